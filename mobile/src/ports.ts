@@ -87,7 +87,7 @@ export interface DownloadRequest {
   mimeType: string;
 }
 
-export type DownloadResult =
+export type FetchFileResult =
   | { kind: 'saved'; file: LocalFile }
   | { kind: 'http_error'; status: number }
   | { kind: 'timeout' }
@@ -100,7 +100,7 @@ export interface FileAccess {
   shrinkImage(file: LocalFile, options: { maxSidePx: number; quality: number }): Promise<LocalFile>;
   addFormPart(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
   /** Downloads to temporary storage, and times out after 15 s without progress. */
-  fetchFile(request: DownloadRequest): Promise<DownloadResult>;
+  fetchFile(request: DownloadRequest): Promise<FetchFileResult>;
   /** Writes a response that is already in memory to temporary storage. */
   writeFile(bytes: Uint8Array, options: { name: string; mimeType: string }): Promise<LocalFile>;
   /** Opens the share sheet on a phone, and saves a download in a browser. */
@@ -186,6 +186,8 @@ export interface Ports {
   reminders: ReminderScheduler | null;
   /** Null where the app cannot open the system's settings. */
   openSettings: (() => void) | null;
+  /** The device's own clock, which a tap reports as `deviceTime`. */
+  getDeviceTime(): Instant;
   createId(): string;
   playHaptic(kind: 'success' | 'error'): void;
   /** Sends an error to crash reporting. Its message must hold no personal data. */

@@ -1,0 +1,26 @@
+const IDLE_TIMEOUT_MS = 15_000;
+
+export interface IdleTimeout {
+  /** Aborts once 15 s pass without a call to `restartTimer`. */
+  signal: AbortSignal;
+  restartTimer(): void;
+  clearTimer(): void;
+}
+
+/** Limits the pauses of a download, not its total time, so that a slow connection can finish. */
+export function startIdleTimeout(): IdleTimeout {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function clearTimer(): void {
+    clearTimeout(timer);
+  }
+
+  function restartTimer(): void {
+    clearTimer();
+    timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+  }
+
+  restartTimer();
+  return { signal: controller.signal, restartTimer, clearTimer };
+}

@@ -1,0 +1,34 @@
+import { selectLanguage } from '@tapak/mobile/src/device/selectLanguage';
+import type { Ports } from '@tapak/mobile/src/ports';
+import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
+import { browserConnectivity } from './connectivity';
+import { browserFiles } from './files';
+import { browserLocation } from './location';
+import { browserPreferenceStorage, browserTokenStorage } from './storage';
+
+export function createBrowserPorts(addresses: { apiUrl: string; basePath: string }): Ports {
+  return {
+    ...addresses,
+    appVersion: null,
+    deviceLanguage: selectLanguage(navigator.language),
+    tokenStorage: browserTokenStorage,
+    preferenceStorage: browserPreferenceStorage,
+    connectivity: browserConnectivity,
+    location: browserLocation,
+    // A browser cannot detect a fake location, so the console offers no tap.
+    integrity: null,
+    camera: null,
+    files: browserFiles,
+    OfficeMap: null,
+    DateTimeDialog: BrowserDateTimeDialog,
+    PdfPreview: null,
+    pushGateway: null,
+    reminders: null,
+    openSettings: null,
+    getDeviceTime: () => Date.now(),
+    createId: () => crypto.randomUUID(),
+    playHaptic: () => undefined,
+    reportError: (error) => window.reportError(error),
+    hideSplash: () => undefined,
+  };
+}
