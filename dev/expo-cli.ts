@@ -1,12 +1,18 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
 
-const OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_ENV = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // The root's tsconfig files cover every workspace.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
 
 /** Runs the Expo CLI without network access. `options.env` adds to this process's environment. */
 export function spawnExpo(args: string[], options: SpawnOptions): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     stdio: ['ignore', 'inherit', 'inherit'],
     ...options,
-    env: { ...process.env, ...OFFLINE_ENV, ...options.env },
+    env: { ...process.env, ...EXPO_ENV, ...options.env },
   });
 }
