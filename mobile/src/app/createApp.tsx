@@ -1,10 +1,53 @@
 import { useEffect, type ComponentType, type ReactElement } from 'react';
-import { Text } from 'react-native';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
 import type { Ports } from '../ports';
+import { PortsContext } from '../shared/hooks';
+import { ToastHost } from '../shared/toast/ToastHost';
+import { connectStore } from '../store/connectStore';
+import { createAppStore } from '../store/createAppStore';
+import { selectLanguage } from '../store/preferencesSlice';
+import { AppearanceProvider } from './AppearanceProvider';
+import { CrashBoundary } from './CrashBoundary';
+import { createTranslator } from './createTranslator';
+import { SessionGate } from './SessionGate';
 
+// Without initial metrics, SafeAreaProvider renders nothing until it has measured the window.
+const ZERO_METRICS = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
+
+/** Builds the root component. `ports` holds everything that touches the outside. */
 export function createApp(ports: Ports): ComponentType {
+  const appStore = createAppStore(ports);
+  const translator = createTranslator(selectLanguage(appStore.getState(), ports.deviceLanguage));
+  appStore.subscribe(() => {
+    const language = selectLanguage(appStore.getState(), ports.deviceLanguage);
+    if (language !== translator.language) void translator.changeLanguage(language);
+  });
+
   return function TapakApp(): ReactElement {
-    useEffect(() => ports.hideSplash(), []);
-    return <Text>Tapak</Text>;
+    useEffect(() => connectStore(appStore, ports), []);
+    return (
+      <PortsContext value={ports}>
+        <Provider store={appStore}>
+          <I18nextProvider i18n={translator}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics ?? ZERO_METRICS}>
+                <AppearanceProvider>
+                  <CrashBoundary onError={ports.reportError}>
+                    <SessionGate />
+                  </CrashBoundary>
+                  <ToastHost />
+                </AppearanceProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </Provider>
+      </PortsContext>
+    );
   };
 }

@@ -1,0 +1,68 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { CurrentUser } from '@tapak/core/api/auth';
+import { applicationRoutes } from '../../features/applications/routes';
+import { attendanceRoutes } from '../../features/attendance/routes';
+import {
+  accountRoutes,
+  firstPasswordRoute,
+  privacyIntroductionRoute,
+  signInRoute,
+} from '../../features/auth/routes';
+import { dashboardRoutes } from '../../features/dashboard/routes';
+import { importRoutes } from '../../features/imports/routes';
+import { notificationRoutes } from '../../features/notifications/routes';
+import { onboardingRoutes } from '../../features/onboarding/routes';
+import { passwordResetRoutes } from '../../features/password-reset/routes';
+import { peopleRoutes } from '../../features/people/routes';
+import { reportRoutes } from '../../features/reports/routes';
+import { reviewRoutes } from '../../features/review/routes';
+import { setupRoutes } from '../../features/setup/routes';
+import type { RouteDefinition, StackParams } from '../../shared/navigation/routeTypes';
+import { RoleTabs } from './RoleTabs';
+import { filterByRole, TABS } from './tabs';
+
+const SIGNED_OUT_ROUTES = [signInRoute, ...passwordResetRoutes];
+
+const FEATURE_ROUTES = [
+  ...accountRoutes,
+  ...applicationRoutes,
+  ...attendanceRoutes,
+  ...dashboardRoutes,
+  ...importRoutes,
+  ...notificationRoutes,
+  ...onboardingRoutes,
+  ...peopleRoutes,
+  ...reportRoutes,
+  ...reviewRoutes,
+  ...setupRoutes,
+];
+
+/** The routes that exist for `user`. The first one is the root of the stack. */
+export function listRoutes(user: CurrentUser | null): RouteDefinition[] {
+  if (!user) return SIGNED_OUT_ROUTES;
+  if (user.mustChangePassword) return [firstPasswordRoute];
+  if (!user.privacyAcknowledged) return [privacyIntroductionRoute];
+  return [{ name: 'Tabs', path: '', component: RoleTabs }, ...filterByRole(FEATURE_ROUTES, user)];
+}
+
+/** Gives every route a browser address under `basePath`. */
+export function createLinking(basePath: string): LinkingOptions<StackParams> {
+  const routes = [
+    ...SIGNED_OUT_ROUTES,
+    firstPasswordRoute,
+    privacyIntroductionRoute,
+    ...FEATURE_ROUTES,
+  ];
+  return {
+    prefixes: [],
+    config: {
+      path: basePath.slice(1) || undefined,
+      // A reloaded screen gets the tabs beneath it, so that Back has a destination.
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: { screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])) },
+        ...Object.fromEntries(routes.map(({ name, path }) => [name, path])),
+      },
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { PendingScreen as ApprovalsScreen } from '../../../shared/navigation/PendingScreen';

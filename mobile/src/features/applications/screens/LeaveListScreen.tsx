@@ -1,0 +1,1 @@
+export { PendingScreen as LeaveListScreen } from '../../../shared/navigation/PendingScreen';

@@ -1,0 +1,1 @@
+export { PendingScreen as HistoryScreen } from '../../../shared/navigation/PendingScreen';

@@ -1,0 +1,1 @@
+export { PendingScreen as TodayScreen } from '../../../shared/navigation/PendingScreen';

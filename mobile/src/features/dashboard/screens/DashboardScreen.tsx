@@ -1,0 +1,1 @@
+export { PendingScreen as DashboardScreen } from '../../../shared/navigation/PendingScreen';

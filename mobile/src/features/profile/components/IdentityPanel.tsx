@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  DetailRow,
+  InitialsAvatar,
+  MenuRow,
+  Panel,
+  Row,
+  StatusPill,
+} from '../../../shared/components';
+import { describePosting } from '../../../shared/i18n/describePosting';
+import { SPACE } from '../../../shared/theme';
+import { useCurrentUser } from '../../../store/hooks';
+
+export function IdentityPanel(): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const user = useCurrentUser();
+  return (
+    <Panel divided>
+      <MenuRow
+        leading={<InitialsAvatar fullName={user.fullName} size={60} />}
+        title={user.fullName}
+        subtitle={describePosting(user)}
+      >
+        <Row wrap gap="xs" style={styles.roles}>
+          <StatusPill tone="primary" label={t(`common:role.${user.role}`)} />
+          {user.actingTiers.map((tier) => (
+            <StatusPill
+              key={tier}
+              tone="warning"
+              label={t('actingAs', { post: t(`common:role.${tier}`) })}
+            />
+          ))}
+        </Row>
+      </MenuRow>
+      <DetailRow label={t('employeeId')} value={user.employeeId} />
+      {user.email !== null && <DetailRow label={t('email')} value={user.email} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ roles: { marginTop: SPACE.sm } });

@@ -1,0 +1,1 @@
+export { PendingScreen as ReportsScreen } from '../../../shared/navigation/PendingScreen';

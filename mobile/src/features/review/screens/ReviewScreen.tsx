@@ -1,0 +1,1 @@
+export { PendingScreen as ReviewScreen } from '../../../shared/navigation/PendingScreen';

@@ -1,0 +1,1 @@
+export { PendingScreen as ManageScreen } from '../../../shared/navigation/PendingScreen';

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, usePalette, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface CountTileProps {
+  value: number | string;
+  label: string;
+  tone: Tone;
+  onPress?(): void;
+}
+
+export function CountTile({ value, label, tone, onPress }: CountTileProps): ReactElement {
+  const palette = usePalette();
+  const tileProps = {
+    'aria-label': `${label}: ${value}`,
+    style: [styles.tile, { backgroundColor: palette.tints[tone] }],
+  };
+  const content = (
+    <>
+      <AppText variant="title" color={tone}>
+        {value}
+      </AppText>
+      <AppText variant="caption" weight="semibold" color={tone} align="center">
+        {/* Breaking at the first space makes a tile as narrow as its words allow. */}
+        {label.replace(' ', '\n')}
+      </AppText>
+    </>
+  );
+  return onPress ? (
+    <Touchable {...tileProps} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...tileProps} accessible role="group">
+      {content}
+    </View>
+  );
+}
+
+/** Shares the width among `CountTile`s, and wraps before a label would be cut. */
+export function TileRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    minWidth: 40,
+    alignItems: 'center',
+    paddingHorizontal: 3,
+    paddingVertical: 10,
+    borderRadius: RADIUS.field,
+  },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value | null;
+  onChange(value: NoInfer<Value>): void;
+}
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress(): void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps): ReactElement {
+  const palette = usePalette();
+  const chipColors = selected
+    ? { backgroundColor: palette.primary, borderColor: palette.primary }
+    : { backgroundColor: palette.card, borderColor: palette.line };
+  return (
+    <Touchable role={role} aria-checked={selected} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, chipColors]}>
+        <AppText variant="small" weight="semibold" color={selected ? 'onPrimary' : 'text'}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** A single choice in a row that scrolls sideways. */
+export function FilterChips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips scroll through the parent's padding, up to the edge.
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
+  group: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: RADIUS.round },
+  chip: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.round,
+  },
+});

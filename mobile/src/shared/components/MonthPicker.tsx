@@ -1,0 +1,144 @@
+import { addMonths, getMonth, listMonths, type IsoMonth } from '@tapak/core/time';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters, useToday } from '../hooks';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
+
+interface MonthPickerProps {
+  month: IsoMonth;
+  minMonth?: IsoMonth;
+  /** Defaults to the current month. */
+  maxMonth?: IsoMonth;
+  onChange(month: IsoMonth): void;
+}
+
+function getYear(month: IsoMonth): number {
+  return Number(month.slice(0, 4));
+}
+
+function MonthGrid({
+  month,
+  minMonth,
+  maxMonth,
+  onChange,
+}: Required<MonthPickerProps>): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const [year, setYear] = useState(getYear(month));
+  return (
+    <>
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-left"
+          color="primary"
+          label={t('previousYear')}
+          disabled={year <= getYear(minMonth)}
+          onPress={() => setYear(year - 1)}
+        />
+        <AppText variant="subheading">{year}</AppText>
+        <IconButton
+          icon="chevron-right"
+          color="primary"
+          label={t('nextYear')}
+          disabled={year >= getYear(maxMonth)}
+          onPress={() => setYear(year + 1)}
+        />
+      </Row>
+      <Row wrap gap="sm">
+        {listMonths(`${year}-01-01`, `${year}-12-31`).map((option) => (
+          <Button
+            key={option}
+            label={formatMonth(option, 'short')}
+            accessibilityLabel={formatMonth(option)}
+            variant={option === month ? 'primary' : 'tonal'}
+            disabled={option < minMonth || option > maxMonth}
+            onPress={() => onChange(option)}
+            style={styles.gridCell}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+export function MonthPicker({
+  month,
+  minMonth = '2000-01',
+  maxMonth,
+  onChange,
+}: MonthPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const currentMonth = getMonth(useToday());
+  const lastMonth = maxMonth ?? currentMonth;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View style={styles.picker}>
+      <IconButton
+        icon="chevron-left"
+        color="primary"
+        label={t('previousMonth')}
+        disabled={month <= minMonth}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <Touchable
+        accessibilityHint={t('chooseMonth')}
+        onPress={() => setIsOpen(true)}
+        style={styles.title}
+      >
+        <AppText variant="subheading" align="center" style={styles.titleText}>
+          {formatMonth(month)}
+        </AppText>
+        <Icon name="menu-down" size={20} />
+      </Touchable>
+      <IconButton
+        icon="chevron-right"
+        color="primary"
+        label={t('nextMonth')}
+        disabled={month >= lastMonth}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
+      {isOpen && (
+        <Sheet title={t('chooseMonth')} onClose={() => setIsOpen(false)}>
+          <MonthGrid
+            month={month}
+            minMonth={minMonth}
+            maxMonth={lastMonth}
+            onChange={(chosenMonth) => {
+              setIsOpen(false);
+              onChange(chosenMonth);
+            }}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin aligns the chevrons, not their touch targets, with the parent's padding.
+  picker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    margin: -SPACE.sm,
+  },
+  title: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.sm,
+    borderRadius: RADIUS.field,
+  },
+  titleText: { flexShrink: 1 },
+  gridCell: { flexGrow: 1, flexBasis: '30%' },
+});

@@ -1,0 +1,42 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  ref?: Ref<View>;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A pressable area with hover, press and disabled feedback. Its role defaults to `button`. */
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactElement {
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      onPress={() => onPress()}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={({ pressed }) => [
+        isHovered && styles.hovered,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: { filter: 'brightness(0.97)' },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

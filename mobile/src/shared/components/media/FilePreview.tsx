@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { LocalFile } from '../../../ports';
+import { usePorts, usePrivateFile } from '../../hooks';
+import { IconButton } from '../IconButton';
+import { MessageView } from '../MessageView';
+import { FullScreenModal } from './FullScreenModal';
+
+function FileContent({ file }: { file: LocalFile }): ReactElement {
+  const { t } = useTranslation();
+  const { PdfPreview } = usePorts();
+  const [hasFailed, setHasFailed] = useState(false);
+  const handleError = (): void => setHasFailed(true);
+
+  if (!hasFailed && file.mimeType.startsWith('image/')) {
+    return (
+      <Image
+        source={file.uri}
+        cachePolicy="none"
+        contentFit="contain"
+        accessibilityLabel={file.name}
+        onError={handleError}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+  if (!hasFailed && PdfPreview) return <PdfPreview file={file} onError={handleError} />;
+  return <MessageView icon="file-alert-outline" title={file.name} message={t('failure.preview')} />;
+}
+
+interface FilePreviewProps {
+  /** A picture or a PDF. Nothing is rendered for null. */
+  file: LocalFile | null;
+  onClose(): void;
+}
+
+export function FilePreview({ file, onClose }: FilePreviewProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { shareFile } = usePrivateFile();
+  if (!file) return null;
+  return (
+    <FullScreenModal
+      title={file.name}
+      onClose={onClose}
+      actions={
+        <IconButton
+          icon="share-variant-outline"
+          variant="hero"
+          label={t('share')}
+          onPress={() => shareFile(file)}
+        />
+      }
+    >
+      <FileContent key={file.uri} file={file} />
+    </FullScreenModal>
+  );
+}

@@ -1,0 +1,7 @@
+export type AuthParams = {
+  SignIn: undefined;
+  FirstPassword: undefined;
+  ChangePassword: undefined;
+  PrivacyIntroduction: undefined;
+  PrivacyNotice: undefined;
+};

@@ -1,0 +1,5 @@
+import type { IsoMonth } from '@tapak/core/time';
+
+export type DashboardParams = {
+  RegionDashboard: { regionId: string; month?: IsoMonth };
+};

@@ -1,0 +1,3 @@
+export type PasswordResetParams = {
+  ForgotPassword: undefined;
+};

@@ -1,0 +1,29 @@
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { LIGHT_PALETTE, type Palette } from './palette';
+import { DESK_MIN_WIDTH } from './tokens';
+
+export interface AppAppearance {
+  palette: Palette;
+  isDark: boolean;
+  /** The multiplier of the text size chosen in Profile. */
+  textScale: number;
+}
+
+export const AppearanceContext = createContext<AppAppearance>({
+  palette: LIGHT_PALETTE,
+  isDark: false,
+  textScale: 1,
+});
+
+export function useAppearance(): AppAppearance {
+  return useContext(AppearanceContext);
+}
+
+export function usePalette(): Palette {
+  return useAppearance().palette;
+}
+
+export function useIsDesk(): boolean {
+  return useWindowDimensions().width >= DESK_MIN_WIDTH;
+}

@@ -1,0 +1,4 @@
+export * from './appearance';
+export * from './dayStatusTones';
+export * from './palette';
+export * from './tokens';
