@@ -64,6 +64,8 @@ export const loginRequestSchema = z
     employeeId: createTextSchema(1, 254).optional(),
     email: createTextSchema(1, 254).optional(),
     password: enteredPasswordSchema,
+    /** A random id of the app's installation. One that has signed in before has its own limit. */
+    installId: createTextSchema(1, 100).optional(),
   })
   .refine((request) => request.employeeId !== undefined || request.email !== undefined, {
     path: ['employeeId'],

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, truncateToMinute, type Instant } from '../time';
+import { addDays, HOUR_MS, MINUTE_MS, toInstant, truncateToMinute, type Instant } from '../time';
 import { isDayClosed, type DayFacts } from './day';
 import type { Shift } from './shift';
 
@@ -67,6 +67,13 @@ export function getTapState(day: Pick<DayFacts, 'inTap' | 'outTap'>): TapState {
 export function selectCurrentDay(days: TapDays, now: Instant): DayFacts {
   const outDay = selectTapDay('out', days, now);
   return getTapState(outDay) === 'in' ? outDay : selectTapDay('in', days, now);
+}
+
+/** The next instant at which `selectCurrentDay` can give another day without a new tap. */
+export function getCurrentDayExpiry({ yesterday, today }: TapDays, now: Instant): Instant {
+  const midnight = toInstant(addDays(today.date, 1), '00:00', today.timezone);
+  const boundaries = [yesterday.shift?.endsAt ?? midnight, yesterday.closesAt, midnight];
+  return Math.min(...boundaries.filter((boundary) => boundary > now));
 }
 
 /** The first reason for which `day` takes no tap of `kind`, or null if there is none. */

@@ -1,0 +1,64 @@
+-- Up Migration
+
+CREATE TYPE tap_kind AS ENUM ('in', 'out');
+
+CREATE TABLE taps (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
+  village_id uuid NOT NULL REFERENCES regions,
+  client_id text,
+  -- The day to which the tap belongs: the start date of an overnight shift.
+  date date NOT NULL,
+  kind tap_kind NOT NULL,
+  server_time timestamptz NOT NULL,
+  device_time timestamptz NOT NULL,
+  -- The office's zone at the time, so that a later change of zone cannot alter this day.
+  timezone time_zone_name NOT NULL,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  accuracy_m double precision NOT NULL,
+  distance_m double precision NOT NULL,
+  mocked boolean NOT NULL,
+  device_id text,
+  selfie_key uuid NOT NULL REFERENCES media,
+  selfie_sha256 bytea NOT NULL,
+  late_min integer NOT NULL,
+  early_min integer NOT NULL,
+  CONSTRAINT taps_one_per_kind UNIQUE (user_id, date, kind),
+  UNIQUE (user_id, client_id)
+);
+CREATE INDEX ON taps (village_id, date);
+-- One index for each flag that compares a tap with earlier taps.
+CREATE INDEX ON taps (device_id, date);
+CREATE INDEX ON taps (selfie_sha256);
+CREATE INDEX ON taps (lat, lng, user_id);
+CALL make_append_only('taps');
+
+-- Separate from taps, because a second person on the same phone also flags the first one's tap.
+CREATE TABLE tap_flags (
+  tap_id uuid NOT NULL REFERENCES taps,
+  flag text NOT NULL,
+  village_id uuid NOT NULL,
+  date date NOT NULL,
+  PRIMARY KEY (tap_id, flag)
+);
+CREATE INDEX ON tap_flags (village_id, date);
+CALL make_append_only('tap_flags');
+
+CREATE TABLE security_events (
+  id uuid PRIMARY KEY,
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  user_id uuid NOT NULL REFERENCES users,
+  village_id uuid NOT NULL REFERENCES regions,
+  kind text NOT NULL CHECK (kind = 'mock'),
+  source text NOT NULL CHECK (source IN ('tap', 'pin_proposal')),
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  accuracy_m double precision NOT NULL,
+  mocked boolean NOT NULL,
+  mock_apps text[] NOT NULL,
+  device_id text,
+  at timestamptz NOT NULL
+);
+CREATE INDEX ON security_events (village_id, at);
+CALL make_append_only('security_events');

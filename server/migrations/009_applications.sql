@@ -1,0 +1,68 @@
+-- Up Migration
+
+CREATE TYPE leave_type AS ENUM ('permission', 'sick', 'duty');
+CREATE TYPE approval_tier AS ENUM ('secretary', 'head');
+CREATE TYPE application_status AS ENUM
+  ('pending_secretary', 'pending_head', 'approved', 'rejected', 'cancelled');
+
+CREATE TABLE applications (
+  id uuid PRIMARY KEY,
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  kind text NOT NULL CHECK (kind IN ('leave', 'correction')),
+  user_id uuid NOT NULL REFERENCES users,
+  -- The village that decides it. A pending application follows a transferred applicant.
+  village_id uuid NOT NULL REFERENCES regions,
+  client_id text,
+  type leave_type CHECK ((type IS NOT NULL) = (kind = 'leave')),
+  part excuse_part CHECK ((part IS NOT NULL) = (kind = 'correction')),
+  start_date date NOT NULL,
+  end_date date NOT NULL CHECK (end_date >= start_date),
+  -- The first date no longer covered, once approved leave has been ended early.
+  resumes_on date,
+  covered_dates daterange GENERATED ALWAYS AS
+    (daterange(start_date, coalesce(resumes_on, end_date + 1))) STORED,
+  reason text NOT NULL,
+  attachment_keys uuid[] NOT NULL,
+  attachment_sha256s bytea[] NOT NULL,
+  status application_status NOT NULL,
+  created_at timestamptz NOT NULL,
+  UNIQUE (user_id, client_id),
+  CONSTRAINT applications_leave_no_overlap
+    EXCLUDE USING gist (user_id WITH =, covered_dates WITH &&)
+    WHERE (kind = 'leave' AND status NOT IN ('rejected', 'cancelled'))
+);
+CREATE INDEX ON applications (village_id, status);
+CALL forbid_deletion('applications');
+
+CREATE TABLE approvals (
+  id uuid PRIMARY KEY,
+  application_id uuid NOT NULL REFERENCES applications,
+  tier approval_tier NOT NULL,
+  approver_id uuid NOT NULL REFERENCES users,
+  decision text NOT NULL CHECK (decision IN ('approved', 'rejected')),
+  comment text,
+  at timestamptz NOT NULL,
+  UNIQUE (application_id, tier)
+);
+CALL make_append_only('approvals');
+
+CREATE TABLE acting_approvers (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  village_id uuid NOT NULL REFERENCES regions,
+  tier approval_tier NOT NULL,
+  user_id uuid NOT NULL REFERENCES users,
+  named_by uuid NOT NULL REFERENCES users,
+  start_date date NOT NULL,
+  end_date date NOT NULL CHECK (end_date >= start_date),
+  -- The dates as instants in the office's time zone. Ending the term early moves ends_at.
+  starts_at timestamptz NOT NULL,
+  ends_at timestamptz NOT NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON acting_approvers (village_id, ends_at);
+CALL forbid_deletion('acting_approvers');
+
+CREATE FUNCTION acting_approvers_at(instant timestamptz) RETURNS SETOF acting_approvers
+LANGUAGE sql STABLE AS $$
+  SELECT * FROM acting_approvers a WHERE a.starts_at <= $1 AND a.ends_at > $1
+$$;

@@ -1,0 +1,119 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { typeParsers } from './type-parsers';
+
+/** SQL text, or named SQL that each connection parses and plans only once. */
+export type Statement = string | { name: string; text: string };
+
+export interface Queryable {
+  /** Returns rows with camelCase keys. See `type-parsers.ts` for the value types. */
+  query<Row>(statement: Statement, values?: unknown[]): Promise<Row[]>;
+}
+
+export interface Database extends Queryable {
+  /** For libraries that take a `pg` pool. */
+  pool: pg.Pool;
+  /** Commits if `work` resolves and rolls back if it rejects. Runs it again after a deadlock. */
+  transact<Result>(work: (connection: Queryable) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const DEFAULT_POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 5000;
+const MAX_TRANSACTION_ATTEMPTS = 3;
+const DEADLOCK_DETECTED = '40P01';
+// The idle timeout releases the village locks of a server that has lost its network.
+const SESSION_OPTIONS =
+  '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c idle_in_transaction_session_timeout=60s';
+
+// For a URL with no user, `pg` reads $USER, which services and containers often do not set.
+pg.defaults.user ??= userInfo().username;
+
+function toCamelCase(name: string): string {
+  return name.replace(/_(.)/g, (_match, character: string) => character.toUpperCase());
+}
+
+function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+  return {
+    async query<Row>(statement: Statement, values: unknown[] = []): Promise<Row[]> {
+      const { name, text } =
+        typeof statement === 'string' ? { name: undefined, text: statement } : statement;
+      const result = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+      const keys = result.fields.map((field) => toCamelCase(field.name));
+      return result.rows.map((cells) => {
+        const row: Record<string, unknown> = {};
+        keys.forEach((key, index) => (row[key] = cells[index]));
+        return row as Row;
+      });
+    },
+  };
+}
+
+async function attemptTransaction<Result>(
+  pool: pg.Pool,
+  work: (connection: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isBroken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await work(createQueryable(client));
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (isBroken = true));
+    throw error;
+  } finally {
+    client.release(isBroken);
+  }
+}
+
+function ignoreConnectionError(): void {
+  // The pool discards the connection, and a query that was using it rejects with the same error.
+}
+
+export function openDatabase(url: string, poolSize = DEFAULT_POOL_SIZE): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: 10 * 60_000,
+    keepAlive: true,
+    options: SESSION_OPTIONS,
+    types: typeParsers,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+
+  return {
+    ...createQueryable(pool),
+    pool,
+    async transact(work) {
+      for (let attempt = 1; ; attempt += 1) {
+        try {
+          return await attemptTransaction(pool, work);
+        } catch (error) {
+          const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+          if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+        }
+      }
+    },
+    close: () => pool.end(),
+  };
+}
+
+/** Runs a statement that always returns a row, such as an aggregate or `INSERT … RETURNING`. */
+export async function queryOne<Row>(
+  db: Queryable,
+  statement: Statement,
+  values: unknown[] = [],
+): Promise<Row> {
+  const [row] = await db.query<Row>(statement, values);
+  if (row === undefined) throw new Error('queryOne expected 1 row, but the statement returned 0');
+  return row;
+}
+
+/** A pattern for `ILIKE` that matches `text` literally, anywhere in a value. */
+export function toContainsPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}

@@ -1,0 +1,16 @@
+// Each argument is SQL written in this codebase, never request input.
+
+/** A timestamp inside a JSON value, in the format of `Date.prototype.toISOString`. */
+export function toIsoSql(column: string): string {
+  return `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** A timestamp as milliseconds since the Unix epoch. */
+export function toInstantSql(column: string): string {
+  return `(extract(epoch FROM ${column}) * 1000)::bigint`;
+}
+
+/** `alias.first, alias.second, …` */
+export function qualifyColumns(alias: string, columns: readonly string[]): string {
+  return columns.map((column) => `${alias}.${column}`).join(', ');
+}

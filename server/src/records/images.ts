@@ -1,0 +1,45 @@
+import sharp from 'sharp';
+import { ApiError } from '../api-error';
+
+export type ImageContentType = 'image/jpeg' | 'image/png';
+
+const MAX_MEGAPIXELS = 52;
+const THUMBNAIL_SIDE_PX = 144;
+const THUMBNAIL_QUALITY = 60;
+const JPEG_FIRST_BYTE = 0xff;
+
+// Uploads reach only these two decoders, whatever else libvips could parse.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'] });
+// No picture is decoded twice, so libvips's cache would only hold memory.
+sharp.cache(false);
+
+function openImage(bytes: Buffer): ReturnType<typeof sharp> {
+  return sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1_000_000, failOn: 'error' });
+}
+
+/**
+ * Decodes the whole picture, since a header check would accept a truncated file.
+ * Throws `invalid_image` or `image_too_large`.
+ */
+export async function validateImage(bytes: Buffer): Promise<ImageContentType> {
+  try {
+    // A small target lets the JPEG decoder work at 1/8 scale.
+    await openImage(bytes).resize(16, 16, { fit: 'fill', kernel: 'linear' }).raw().toBuffer();
+  } catch (error) {
+    const isTooLarge = error instanceof Error && error.message.includes('pixel limit');
+    throw isTooLarge
+      ? new ApiError('image_too_large', { maxMegapixels: MAX_MEGAPIXELS })
+      : new ApiError('invalid_image');
+  }
+  return bytes[0] === JPEG_FIRST_BYTE ? 'image/jpeg' : 'image/png';
+}
+
+export function createThumbnail(bytes: Buffer): Promise<Buffer> {
+  return openImage(bytes)
+    .autoOrient()
+    .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: THUMBNAIL_QUALITY, mozjpeg: true })
+    .toBuffer();
+}

@@ -1,0 +1,116 @@
+import { splitIntoBatches } from '@tapak/core/batches';
+import type { DateRange } from '@tapak/core/rules/facts';
+import { getPersonToday } from '@tapak/core/rules/resolve-facts';
+import {
+  addDays,
+  countDays,
+  getEarlierDate,
+  getFirstDate,
+  getLastDate,
+  getLocalDate,
+  getMonth,
+  listDates,
+  listMonths,
+  type Instant,
+  type IsoDate,
+} from '@tapak/core/time';
+import type { Transaction } from '../../context';
+import { lockUserVillages, lockVillages } from '../locks';
+import { sendNotifications, type NewNotification } from '../notifications';
+import { listVillageIds } from '../scope';
+import { loadFacts, type LoadedPerson } from './load-facts';
+import { storeDays, type ClosedDayChange, type PersonDate } from './store-days';
+import { storeRecaps } from './store-recaps';
+
+// Bounds memory, and how long one batch keeps the event loop from serving taps.
+const MAX_DAYS_PER_BATCH = 1500;
+
+/** Yesterday to tomorrow in every Indonesian time zone: the days that can still be open. */
+export function getOpenRange(now: Date): DateRange {
+  return {
+    startDate: addDays(getLocalDate(now.getTime(), 'Asia/Jakarta'), -1),
+    endDate: addDays(getLocalDate(now.getTime(), 'Asia/Jayapura'), 1),
+  };
+}
+
+function listSettledDays(person: LoadedPerson, dates: IsoDate[], now: Instant): PersonDate[] {
+  const tomorrow = addDays(getPersonToday(person, now), 1);
+  const finalMonths = person.recaps.filter((recap) => recap.isFinal).map((recap) => recap.month);
+  return dates
+    .filter((date) => date <= tomorrow && !finalMonths.includes(getMonth(date)))
+    .map((date) => ({ person, date }));
+}
+
+function createClosingNotices({ userId, date, ...day }: ClosedDayChange): NewNotification[] {
+  if (day.wasClosed) return [];
+  if (day.status === 'absent') return [{ userId, date, kind: 'absence' }];
+  return day.missingOut ? [{ userId, date, kind: 'missing_out_tap' }] : [];
+}
+
+/**
+ * The only writer of daily records, recaps and village totals. It leaves final months alone.
+ * The caller holds the people's village locks, and loaded their facts after taking them.
+ */
+export async function settleFacts(
+  tx: Transaction,
+  people: LoadedPerson[],
+  range: DateRange,
+): Promise<void> {
+  const now = tx.now().getTime();
+  const dates = listDates(range.startDate, range.endDate);
+  const days = people.flatMap((person) => listSettledDays(person, dates, now));
+  const changes = await storeDays(tx, days, now);
+  for (const month of listMonths(range.startDate, range.endDate)) {
+    await storeRecaps(tx, people, month, changes, now);
+  }
+  await sendNotifications(tx, changes.flatMap(createClosingNotices));
+}
+
+/**
+ * Call it after changing any fact of these users. `range` is the dates that the change touches;
+ * those after tomorrow are left to the close-out.
+ */
+export async function settleUsers(
+  tx: Transaction,
+  userIds: string[],
+  range: DateRange = getOpenRange(tx.now()),
+): Promise<void> {
+  const { startDate } = range;
+  const endDate = getEarlierDate(range.endDate, getOpenRange(tx.now()).endDate);
+  if (startDate > endDate) return;
+
+  await lockUserVillages(tx, userIds);
+  const batchSize = Math.ceil(MAX_DAYS_PER_BATCH / countDays(startDate, endDate));
+  for (const batch of splitIntoBatches(userIds, batchSize)) {
+    const people = await loadFacts(tx, batch, { startDate, endDate });
+    await settleFacts(tx, people, { startDate, endDate });
+  }
+}
+
+/** Settles everyone who has a posting in these villages in a month that `range` touches. */
+export async function settleVillages(
+  tx: Transaction,
+  villageIds: string[],
+  range: DateRange = getOpenRange(tx.now()),
+): Promise<void> {
+  await lockVillages(tx, villageIds);
+  const staff = await tx.query<{ userId: string }>(
+    `SELECT user_id FROM postings
+     WHERE village_id = ANY($1) AND (end_date IS NULL OR end_date >= $2) AND start_date <= $3
+     GROUP BY user_id ORDER BY min(village_id::text)`,
+    [villageIds, getFirstDate(getMonth(range.startDate)), getLastDate(getMonth(range.endDate))],
+  );
+  await settleUsers(
+    tx,
+    staff.map((person) => person.userId),
+    range,
+  );
+}
+
+export async function settleRegion(
+  tx: Transaction,
+  regionId: string,
+  range?: DateRange,
+): Promise<void> {
+  await settleVillages(tx, await listVillageIds(tx, regionId), range);
+}
