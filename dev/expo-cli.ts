@@ -1,4 +1,5 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
+import { createRequire } from 'node:module';
 
 const EXPO_ENV = {
   EXPO_OFFLINE: '1',
@@ -10,9 +11,13 @@ const EXPO_ENV = {
 
 /** Runs the Expo CLI without network access. `options.env` adds to this process's environment. */
 export function spawnExpo(args: string[], options: SpawnOptions): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    stdio: ['ignore', 'inherit', 'inherit'],
-    ...options,
-    env: { ...process.env, ...EXPO_ENV, ...options.env },
-  });
+  return spawn(
+    process.execPath,
+    [createRequire(import.meta.url).resolve('expo/bin/cli'), ...args],
+    {
+      stdio: ['ignore', 'inherit', 'inherit'],
+      ...options,
+      env: { ...process.env, ...EXPO_ENV, ...options.env },
+    },
+  );
 }

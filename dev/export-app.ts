@@ -4,7 +4,7 @@ import { spawnExpo } from './expo-cli';
 
 const expoProcess = spawnExpo(
   ['export', '--platform', 'web', '--no-minify', ...process.argv.slice(2)],
-  { cwd: __dirname, env: { TAPAK_DEV_BASE_PATH: '/dev/app' } },
+  { cwd: import.meta.dirname, env: { TAPAK_DEV_BASE_PATH: '/dev/app' } },
 );
 
 expoProcess.on('exit', (exitCode) => {

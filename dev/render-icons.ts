@@ -3,7 +3,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../mobile/assets');
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../mobile/assets');
 const PRIMARY_COLOR = '#1B62C4';
 const WHITE = '#FFFFFF';
 

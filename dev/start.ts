@@ -76,7 +76,7 @@ async function startDevelopment(): Promise<void> {
   const apiUrl = `http://127.0.0.1:${serverPort}`;
   const appUrl = `http://localhost:${appPort}`;
 
-  const serverArgs = [path.join(__dirname, 'server/main.ts'), ...process.argv.slice(2)];
+  const serverArgs = [path.join(import.meta.dirname, 'server/main.ts'), ...process.argv.slice(2)];
   superviseChild(
     'The dev server',
     spawn(process.execPath, ['--import', 'tsx', ...serverArgs], {
@@ -87,7 +87,7 @@ async function startDevelopment(): Promise<void> {
   superviseChild(
     'Metro',
     spawnExpo(['start', '--localhost', '--port', String(appPort)], {
-      cwd: __dirname,
+      cwd: import.meta.dirname,
       // Metro's progress output would bury the sample logins or a database error.
       stdio: ['ignore', 'ignore', 'inherit'],
       env: { EXPO_PUBLIC_API_URL: apiUrl },

@@ -1,0 +1,3 @@
+import type { SampleContext } from './context';
+
+export async function seedSampleReports(_sample: SampleContext): Promise<void> {}
