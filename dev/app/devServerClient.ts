@@ -1,4 +1,3 @@
-import type { ScheduleOverview } from '@tapak/core/api/attendance';
 import type { CurrentUser, Session } from '@tapak/core/api/auth';
 import type { Role } from '@tapak/core/rules/scope';
 import { browserTokenStorage } from '@tapak/web/src/storage';
@@ -27,7 +26,7 @@ export interface SentMail {
 }
 
 /** Separate from the app's client, so the panel and the stand-ins work while the app is offline. */
-const devServerClient = createSessionClient(API_URL, browserTokenStorage);
+export const devServerClient = createSessionClient(API_URL, browserTokenStorage);
 
 async function fetchJson<Body>(path: string): Promise<Body> {
   return (await devServerClient.get<Body>(path)).data;
@@ -35,10 +34,6 @@ async function fetchJson<Body>(path: string): Promise<Body> {
 
 export function fetchCurrentUser(): Promise<CurrentUser> {
   return fetchJson('/me');
-}
-
-export function fetchSchedule(): Promise<ScheduleOverview> {
-  return fetchJson('/schedule');
 }
 
 export function fetchClock(): Promise<DevClock> {

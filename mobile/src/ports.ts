@@ -49,7 +49,7 @@ export interface IntegritySignals {
 }
 
 export interface IntegritySource {
-  /** Never rejects: a failed read sets `signalUnreadable`. */
+  /** Never rejects: a failed read sets `signalUnreadable`. Takes up to 15 s on iOS. */
   readSignals(): Promise<IntegritySignals>;
 }
 
@@ -169,6 +169,8 @@ export interface Ports {
   /** The path under which screens have browser addresses, such as `/app`. Null on a phone. */
   basePath: string | null;
   deviceLanguage: Language;
+  /** Tells a browser the language in use, for screen readers and its offer to translate. */
+  setDocumentLanguage?(language: Language): void;
   tokenStorage: TokenStorage;
   preferenceStorage: PreferenceStorage;
   connectivity: Connectivity;

@@ -1,4 +1,4 @@
-import { selectLanguage } from '@tapak/mobile/src/device/selectLanguage';
+import { toSupportedLanguage } from '@tapak/mobile/src/device/toSupportedLanguage';
 import type { Ports } from '@tapak/mobile/src/ports';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { browserConnectivity } from './connectivity';
@@ -10,7 +10,8 @@ export function createBrowserPorts(addresses: { apiUrl: string; basePath: string
   return {
     ...addresses,
     appVersion: null,
-    deviceLanguage: selectLanguage(navigator.language),
+    deviceLanguage: toSupportedLanguage(navigator.language),
+    setDocumentLanguage: (language) => document.documentElement.setAttribute('lang', language),
     tokenStorage: browserTokenStorage,
     preferenceStorage: browserPreferenceStorage,
     connectivity: browserConnectivity,

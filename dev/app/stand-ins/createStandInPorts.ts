@@ -2,13 +2,19 @@ import type { Ports } from '@tapak/mobile/src/ports';
 import { createBrowserPorts } from '@tapak/web/src/createBrowserPorts';
 import { API_URL, BASE_PATH } from '../addresses';
 import { createSessionClient } from '../createSessionClient';
+import { devServerClient } from '../devServerClient';
 import { standInCamera } from './camera';
 import { createStandInDevice } from './device';
 import { createStandInFiles } from './files';
-import { standInLocation } from './location';
+import { createStandInLocation } from './location';
 import { standInConnectivity, standInHttpAdapter } from './network';
 import { createPollingPushGateway } from './pushGateway';
-import { remindersStore, updateSettings } from './stores';
+import { remindersStore, settingsStore, updateSettings } from './stores';
+
+const standInLocation = createStandInLocation(
+  devServerClient,
+  () => settingsStore.getValue().position,
+);
 
 /** Simulates a user who grants the missing permissions in Settings and returns to the app. */
 async function grantPermissions(): Promise<void> {

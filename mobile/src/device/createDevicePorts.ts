@@ -1,0 +1,58 @@
+import { nativeApplicationVersion } from 'expo-application';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking, Platform } from 'react-native';
+import type { Ports } from '../ports';
+import { AndroidDateTimeDialog } from './AndroidDateTimeDialog';
+import { deviceCamera } from './camera';
+import { createConnectivity } from './connectivity';
+import { createCrashReporter } from './crashReports';
+import { deviceFiles } from './files';
+import { GoogleOfficeMap } from './GoogleOfficeMap';
+import { deviceIntegrity } from './integrity';
+import { IosDateTimeDialog } from './IosDateTimeDialog';
+import { deviceLocation } from './location';
+import { NativePdfPreview } from './NativePdfPreview';
+import { createReminderScheduler } from './reminders';
+import { toSupportedLanguage } from './toSupportedLanguage';
+import type { DeviceSettings } from './embeddedSettings';
+import { createPreferenceStorage, secureTokenStorage } from './storage';
+
+const HAPTIC_TYPES = {
+  success: Haptics.NotificationFeedbackType.Success,
+  error: Haptics.NotificationFeedbackType.Error,
+};
+
+/** The real phone. The splash screen stays up until the app calls `hideSplash`. */
+export function createDevicePorts({ apiUrl, hasMaps, hasCrashReports }: DeviceSettings): Ports {
+  void SplashScreen.preventAutoHideAsync();
+  const deviceLanguage = toSupportedLanguage(getLocales()[0].languageTag);
+
+  return {
+    apiUrl,
+    appVersion: nativeApplicationVersion,
+    basePath: null,
+    deviceLanguage,
+    tokenStorage: secureTokenStorage,
+    preferenceStorage: createPreferenceStorage(),
+    connectivity: createConnectivity(),
+    location: deviceLocation,
+    integrity: deviceIntegrity,
+    camera: deviceCamera,
+    files: deviceFiles,
+    // Google's map view crashes when it is mounted without an API key.
+    OfficeMap: hasMaps ? GoogleOfficeMap : null,
+    DateTimeDialog: Platform.OS === 'ios' ? IosDateTimeDialog : AndroidDateTimeDialog,
+    PdfPreview: NativePdfPreview,
+    pushGateway: null,
+    reminders: createReminderScheduler(deviceLanguage),
+    openSettings: () => void Linking.openSettings(),
+    getDeviceTime: () => Date.now(),
+    createId: randomUUID,
+    playHaptic: (kind) => void Haptics.notificationAsync(HAPTIC_TYPES[kind]),
+    reportError: hasCrashReports ? createCrashReporter() : () => undefined,
+    hideSplash: () => SplashScreen.hide(),
+  };
+}
