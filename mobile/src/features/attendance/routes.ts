@@ -1,7 +1,18 @@
-import { PendingScreen } from '../../shared/navigation/PendingScreen';
+import { VILLAGE_ROLES } from '@tapak/core/rules/scope';
 import type { RouteDefinition } from '../../shared/navigation/routeTypes';
+import { DayDetailScreen } from './screens/DayDetailScreen';
+import { PersonHistoryScreen } from './screens/HistoryScreen';
+import { TapCaptureScreen } from './screens/TapCaptureScreen';
+import { WeekScheduleScreen } from './screens/WeekScheduleScreen';
 
 export const attendanceRoutes: RouteDefinition[] = [
-  { name: 'PersonHistory', path: 'people/:userId/history', component: PendingScreen },
-  { name: 'DayDetail', path: 'days/:date', component: PendingScreen },
+  {
+    name: 'TapCapture',
+    path: 'tap/:kind(in|out)',
+    component: TapCaptureScreen,
+    roles: VILLAGE_ROLES,
+  },
+  { name: 'WeekSchedule', path: 'schedule', component: WeekScheduleScreen, roles: VILLAGE_ROLES },
+  { name: 'PersonHistory', path: 'people/:userId/history', component: PersonHistoryScreen },
+  { name: 'DayDetail', path: 'days/:date', component: DayDetailScreen },
 ];

@@ -1,1 +1,50 @@
-export { PendingScreen as HistoryScreen } from '../../../shared/navigation/PendingScreen';
+import { getMonth } from '@tapak/core/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenFrame } from '../../../shared/components';
+import { useToday } from '../../../shared/hooks';
+import type { ScreenProps, TabScreenProps } from '../../../shared/navigation/routeTypes';
+import { MonthHistoryView } from '../components/history/MonthHistoryView';
+import { useGetMonthHistoryQuery } from '../services/attendanceEndpoints';
+
+export function HistoryScreen({ route, navigation }: TabScreenProps<'History'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const month = route.params?.month ?? getMonth(today);
+  const query = useGetMonthHistoryQuery({ month });
+  return (
+    <ScreenFrame title={t('tabs.History')} width="wide" onRefresh={query.refetch}>
+      <MonthHistoryView
+        query={query}
+        month={month}
+        onChangeMonth={(newMonth) => navigation.setParams({ month: newMonth })}
+      />
+    </ScreenFrame>
+  );
+}
+
+export function PersonHistoryScreen({
+  route,
+  navigation,
+}: ScreenProps<'PersonHistory'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { userId, month = getMonth(today) } = route.params;
+  const query = useGetMonthHistoryQuery({ month, userId });
+  const person = query.data?.user;
+  return (
+    <ScreenFrame
+      title={person?.fullName ?? t('tabs.History')}
+      subtitle={person?.position}
+      width="wide"
+      onRefresh={query.refetch}
+    >
+      <MonthHistoryView
+        query={query}
+        month={month}
+        userId={userId}
+        onChangeMonth={(newMonth) => navigation.setParams({ month: newMonth })}
+      />
+    </ScreenFrame>
+  );
+}

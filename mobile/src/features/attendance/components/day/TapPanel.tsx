@@ -1,0 +1,74 @@
+import type { Tap } from '@tapak/core/api/taps';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  ImageViewer,
+  Notice,
+  Panel,
+  PrivateImage,
+  Row,
+  StatusPill,
+  Touchable,
+} from '../../../../shared/components';
+import { useFormatters } from '../../../../shared/hooks';
+import { RADIUS, SPACE } from '../../../../shared/theme';
+import { TapReviewActions } from '../../../review/components/TapReviewActions';
+import { TAP_BADGES } from '../tapBadges';
+
+export function TapPanel({ tap, isMonthFinal }: { tap: Tap; isMonthFinal: boolean }): ReactElement {
+  const { t } = useTranslation(['attendance', 'common']);
+  const { formatDateTime, formatDistance, formatZonedTime } = useFormatters();
+  const [isSelfieOpen, setIsSelfieOpen] = useState(false);
+  const kindLabel = t(`common:tapKind.${tap.kind}`);
+  return (
+    <Panel>
+      <Row gap="lg">
+        <Touchable
+          aria-label={t('day.openSelfie', { kind: kindLabel })}
+          onPress={() => setIsSelfieOpen(true)}
+        >
+          <PrivateImage mediaKey={tap.selfieKey} label="" style={styles.selfie} />
+        </Touchable>
+        <View style={styles.facts}>
+          <StatusPill label={kindLabel} icon={TAP_BADGES[tap.kind].icon} />
+          <AppText variant="title" style={tap.disallowed && styles.disallowed}>
+            {formatZonedTime(tap.serverTime, tap.timezone)}
+          </AppText>
+          <View>
+            <AppText variant="small" color="secondary">
+              {t('distanceFromOffice', { distance: formatDistance(tap.distanceM) })}
+            </AppText>
+            <AppText
+              variant="small"
+              color="secondary"
+            >{`${t('location.accuracy')} ${formatDistance(tap.accuracyM)}`}</AppText>
+          </View>
+        </View>
+      </Row>
+      {tap.disallowed && (
+        <Notice
+          tone="danger"
+          icon="cancel"
+          title={t('disallowed')}
+          message={[tap.disallowedReason, t('day.disallowedHint')].filter(Boolean).join('\n')}
+        />
+      )}
+      <TapReviewActions tap={tap} isMonthFinal={isMonthFinal} />
+      {isSelfieOpen && (
+        <ImageViewer
+          mediaKey={tap.selfieKey}
+          title={`${kindLabel} · ${formatDateTime(tap.serverTime, tap.timezone)}`}
+          onClose={() => setIsSelfieOpen(false)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  selfie: { width: 96, height: 124, borderRadius: RADIUS.field },
+  facts: { flex: 1, gap: SPACE.sm },
+  disallowed: { textDecorationLine: 'line-through' },
+});

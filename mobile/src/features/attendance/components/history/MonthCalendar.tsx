@@ -1,0 +1,123 @@
+import type { DayRecord } from '@tapak/core/api/attendance';
+import {
+  getFirstDate,
+  getLastDate,
+  getWeekday,
+  listDates,
+  type IsoDate,
+  type IsoMonth,
+} from '@tapak/core/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Row, Touchable } from '../../../../shared/components';
+import { useFormatters, useToday } from '../../../../shared/hooks';
+import { DAY_STATUS_TONES, SPACE, usePalette } from '../../../../shared/theme';
+import { DayStatusPill } from '../DayStatusPill';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const LEGEND_STATUSES = ['present', 'late', 'absent', 'leave'] as const;
+
+interface CalendarDayProps {
+  date: IsoDate;
+  record: DayRecord | undefined;
+  isToday: boolean;
+  onOpenDay?(date: IsoDate): void;
+}
+
+function CalendarDay({ date, record, isToday, onOpenDay }: CalendarDayProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const palette = usePalette();
+  const status = record?.status;
+  const tone = status ? DAY_STATUS_TONES[status] : null;
+  const face = (
+    <View
+      style={[
+        styles.day,
+        tone && { backgroundColor: palette.tints[tone] },
+        isToday && { borderWidth: 2, borderColor: palette.primary },
+      ]}
+    >
+      <AppText
+        variant="small"
+        weight={tone ? 'bold' : 'medium'}
+        color={tone ?? 'text'}
+        maxFontSizeMultiplier={1.2}
+      >
+        {formatDate(date, 'day')}
+        {record?.excused && '*'}
+      </AppText>
+    </View>
+  );
+  if (!record || !onOpenDay) return <View style={styles.cell}>{face}</View>;
+  const label = `${formatDate(date, 'long')}: ${t(status ? `dayStatus.${status}` : 'tapState.not_in')}`;
+  return (
+    <Touchable aria-label={label} onPress={() => onOpenDay(date)} style={styles.cell}>
+      {face}
+    </Touchable>
+  );
+}
+
+interface MonthCalendarProps {
+  month: IsoMonth;
+  days: DayRecord[];
+  onOpenDay?(date: IsoDate): void;
+}
+
+export function MonthCalendar({ month, days, onOpenDay }: MonthCalendarProps): ReactElement {
+  const { t } = useTranslation('attendance');
+  const { formatWeekday } = useFormatters();
+  const today = useToday();
+  const firstDate = getFirstDate(month);
+  return (
+    <>
+      <View style={styles.grid}>
+        {WEEKDAYS.map((weekday) => (
+          <AppText
+            key={weekday}
+            aria-hidden
+            variant="caption"
+            color="secondary"
+            align="center"
+            maxFontSizeMultiplier={1}
+            style={styles.weekday}
+          >
+            {formatWeekday(weekday, 'short')}
+          </AppText>
+        ))}
+        {WEEKDAYS.slice(1, getWeekday(firstDate)).map((weekday) => (
+          <View key={weekday} style={styles.cell} />
+        ))}
+        {listDates(firstDate, getLastDate(month)).map((date) => (
+          <CalendarDay
+            key={date}
+            date={date}
+            record={days.find((day) => day.date === date)}
+            isToday={date === today}
+            onOpenDay={onOpenDay}
+          />
+        ))}
+      </View>
+      <Row aria-hidden wrap gap="xs" justify="center">
+        {LEGEND_STATUSES.map((status) => (
+          <DayStatusPill key={status} status={status} />
+        ))}
+      </Row>
+      {days.some((day) => day.excused) && (
+        <AppText variant="caption" color="secondary" align="center">
+          {t('history.excusedLegend')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const CELL_WIDTH = '14.28%';
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
+  weekday: { width: CELL_WIDTH, paddingBottom: SPACE.xs },
+  cell: { width: CELL_WIDTH, height: 44, padding: 2 },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+});

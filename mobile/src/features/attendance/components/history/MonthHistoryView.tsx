@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DayRecord, MonthHistory } from '@tapak/core/api/attendance';
+import type { IsoDate, IsoMonth } from '@tapak/core/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  DeskColumns,
+  MessageView,
+  MonthPicker,
+  Panel,
+  QueryView,
+  type QueryResult,
+} from '../../../../shared/components';
+import { DayCard } from './DayCard';
+import { MonthCalendar } from './MonthCalendar';
+import { MonthFiguresPanel } from './MonthFiguresPanel';
+
+/** Whether the day has a tap, leave, an excuse or an absence. */
+function hasAttendance({ inTap, status }: DayRecord): boolean {
+  return inTap !== null || (status !== null && status !== 'off' && status !== 'holiday');
+}
+
+interface MonthHistoryViewProps {
+  query: QueryResult<MonthHistory>;
+  month: IsoMonth;
+  /** Omitted for the signed-in user's own history. */
+  userId?: string;
+  onChangeMonth(month: IsoMonth): void;
+}
+
+export function MonthHistoryView({
+  query,
+  month,
+  userId,
+  onChangeMonth,
+}: MonthHistoryViewProps): ReactElement {
+  const { t } = useTranslation('attendance');
+  const navigation = useNavigation();
+  const history = query.currentData;
+  const hasRecords = history?.days.some(hasAttendance) ?? false;
+  const openDay = history?.summaryOnly
+    ? undefined
+    : (date: IsoDate) => navigation.navigate('DayDetail', { date, ...(userId && { userId }) });
+
+  return (
+    <DeskColumns>
+      <Column>
+        <Panel>
+          <MonthPicker month={month} onChange={onChangeMonth} />
+          {(hasRecords || (!history && query.isFetching)) && (
+            <MonthCalendar month={month} days={history?.days ?? []} onOpenDay={openDay} />
+          )}
+        </Panel>
+        {history && hasRecords && <MonthFiguresPanel history={history} />}
+      </Column>
+      <Column gap="sm">
+        <QueryView query={query}>
+          {({ days }) =>
+            hasRecords ? (
+              days
+                .filter((day) => day.status !== 'off' || day.inTap !== null)
+                .reverse()
+                .map((day) => (
+                  <DayCard
+                    key={day.date}
+                    day={day}
+                    onPress={openDay && (() => openDay(day.date))}
+                  />
+                ))
+            ) : (
+              <MessageView
+                icon="calendar-blank-outline"
+                title={t('history.empty')}
+                message={t('history.emptyHint')}
+              />
+            )
+          }
+        </QueryView>
+      </Column>
+    </DeskColumns>
+  );
+}

@@ -1,0 +1,49 @@
+import type { DayRecord } from '@tapak/core/api/attendance';
+import type { TapKind } from '@tapak/core/rules/tap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconBadge, Row } from '../../../../shared/components';
+import { useFormatters } from '../../../../shared/hooks';
+import { TAP_BADGES } from '../tapBadges';
+
+function TapTime({ kind, day }: { kind: TapKind; day: DayRecord }): ReactElement {
+  const { t } = useTranslation('attendance');
+  const { formatClockTime, formatDuration, formatTime } = useFormatters();
+  const tap = day[`${kind}Tap`];
+  const deviationMin = kind === 'in' ? day.lateMin : day.earlyMin;
+  return (
+    <Row accessible gap="sm" align="flex-start">
+      <IconBadge {...TAP_BADGES[kind]} />
+      <View style={styles.text}>
+        <AppText variant="caption" color="secondary">
+          {t(`today.tapTime.${kind}`)}
+        </AppText>
+        <AppText variant="heading" color={tap ? 'text' : 'secondary'}>
+          {tap ? formatTime(tap.serverTime, tap.timezone) : formatClockTime('--:--')}
+        </AppText>
+        {deviationMin > 0 && (
+          <AppText variant="caption" weight="semibold" color="warning">
+            {t(`deviation.${kind}`, { duration: formatDuration(deviationMin) })}
+          </AppText>
+        )}
+        {tap?.disallowed && (
+          <AppText variant="caption" weight="semibold" color="danger">
+            {t('disallowed')}
+          </AppText>
+        )}
+      </View>
+    </Row>
+  );
+}
+
+export function TapTimes({ day }: { day: DayRecord }): ReactElement {
+  return (
+    <Row equal gap="sm" align="flex-start">
+      <TapTime kind="in" day={day} />
+      <TapTime kind="out" day={day} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
