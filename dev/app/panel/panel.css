@@ -176,7 +176,7 @@
 }
 .dev-account {
   display: grid;
-  grid-template-columns: 100px 1fr auto;
+  grid-template-columns: 112px 1fr auto;
   align-items: center;
   gap: 6px;
   width: 100%;
