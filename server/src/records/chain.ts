@@ -71,3 +71,10 @@ export async function readChainHead(tx: Transaction, regionId: string): Promise<
 export function formatChainHead(head: ChainHead): string {
   return `${head.length}:${head.hash}`;
 }
+
+/** Ignores spaces and letter case, since the head is typed from paper. */
+export function parseChainHead(text: string): ChainHead | null {
+  const [, length, hash] =
+    /^(\d{1,15}):([0-9a-f]{64})$/.exec(text.replace(/\s/g, '').toLowerCase()) ?? [];
+  return hash ? { length: Number(length), hash } : null;
+}

@@ -1,12 +1,39 @@
-import type { IsoDate } from '@tapak/core/time';
+import type {
+  APPLICATION_NOTIFICATION_KINDS,
+  DAY_NOTIFICATION_KINDS,
+  PIN_NOTIFICATION_KINDS,
+} from '@tapak/core/api/notifications';
+import type { IsoDate, IsoMonth } from '@tapak/core/time';
 import type { Transaction } from '../context';
 
-export interface NewNotification {
-  userId: string;
-  kind: 'absence' | 'missing_out_tap';
-  /** The day that the notification opens. */
+/** Has no leave type, reason or comment: a notification's text must not reveal a diagnosis. */
+interface ApplicationEvent {
+  kind: (typeof APPLICATION_NOTIFICATION_KINDS)[number];
+  applicationId: string;
+  applicationKind: 'leave' | 'correction';
+  applicantName: string;
+  villageId: string;
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
+interface DayEvent {
+  kind: (typeof DAY_NOTIFICATION_KINDS)[number];
   date: IsoDate;
 }
+
+interface PinEvent {
+  kind: (typeof PIN_NOTIFICATION_KINDS)[number];
+  villageName: string;
+}
+
+interface ReportEvent {
+  kind: 'month_reopened';
+  month: IsoMonth;
+}
+
+export type NotificationEvent = ApplicationEvent | DayEvent | PinEvent | ReportEvent;
+export type NewNotification = NotificationEvent & { userId: string };
 
 /** Stores notifications in the transaction of the change that they report. */
 export async function sendNotifications(
@@ -15,9 +42,10 @@ export async function sendNotifications(
 ): Promise<void> {
   if (notifications.length === 0) return;
   await tx.query(
-    `INSERT INTO notifications (user_id, kind, params, date, at)
-     SELECT n."userId", n.kind, '{}', n.date, $2
-     FROM json_to_recordset($1) AS n("userId" uuid, kind text, date date)`,
+    `INSERT INTO notifications (user_id, kind, params, application_id, date, at)
+     SELECT (n->>'userId')::uuid, n->>'kind', n - 'userId' - 'kind', (n->>'applicationId')::uuid,
+       (n->>'date')::date, $2
+     FROM jsonb_array_elements($1) AS n`,
     [JSON.stringify(notifications), tx.now()],
   );
 }
