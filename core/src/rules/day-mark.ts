@@ -1,0 +1,39 @@
+import type { IsoDate } from '../time';
+import type { DayStatus, ExcusePart, LeaveType } from './day';
+
+/** The letters of the official attendance list. They are the same in every language. */
+export type DayMark = 'H' | 'TL' | 'PC' | 'TL/PC' | 'I' | 'S' | 'DL' | 'TK' | 'L';
+
+export const EXCUSED_SUFFIX = '*';
+
+/** The fields of a daily record that a cell of the day matrix needs. */
+export interface MatrixDay {
+  date: IsoDate;
+  /** Null while an open work day has no in-tap. */
+  status: DayStatus | null;
+  leaveType: LeaveType | null;
+  excused: ExcusePart | null;
+  closed: boolean;
+}
+
+const STATUS_MARKS: Record<Exclude<DayStatus, 'leave'>, DayMark> = {
+  present: 'H',
+  late: 'TL',
+  early: 'PC',
+  late_early: 'TL/PC',
+  absent: 'TK',
+  holiday: 'L',
+  off: 'L',
+};
+const LEAVE_MARKS: Record<LeaveType, DayMark> = { permission: 'I', sick: 'S', duty: 'DL' };
+
+export function getDayMark({ status, leaveType }: MatrixDay): DayMark | null {
+  if (status === 'leave') return leaveType && LEAVE_MARKS[leaveType];
+  return status && STATUS_MARKS[status];
+}
+
+/** A report cell, such as `H*`. Empty for an open day, because the recap does not count it yet. */
+export function formatDayMark(day: MatrixDay | undefined): string {
+  if (!day?.closed) return '';
+  return `${getDayMark(day) ?? ''}${day.excused ? EXCUSED_SUFFIX : ''}`;
+}

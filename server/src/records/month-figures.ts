@@ -1,0 +1,106 @@
+import type { Recap } from '@tapak/core/api/attendance';
+import type { MatrixDay } from '@tapak/core/rules/day-mark';
+import { computeAttendancePct } from '@tapak/core/rules/recap';
+import type { RegionTotals } from '@tapak/core/rules/region-totals';
+import type { Role } from '@tapak/core/rules/scope';
+import { getFirstDate, getLastDate, type IsoMonth } from '@tapak/core/time';
+import type { Queryable } from '../db/database';
+import { DAY_COUNT_COLUMNS } from './settlement/recap-queries';
+
+// The Dashboard, the PDF and the workbook all read a month through these functions.
+// `regionId` is a village, a sub-district or a regency. The caller checks the scope.
+
+export interface OfficialRecap extends Recap {
+  villageId: string;
+  employeeId: string;
+  fullName: string;
+  /** Of the person's last posting in this village and month, not of today's. */
+  position: string;
+  role: Role;
+  /** False for a person with no counted day, no start date up to this month and no sign-in. */
+  hasStarted: boolean;
+}
+
+export interface VillageTotals extends RegionTotals {
+  id: string;
+  name: string;
+  code: string | null;
+  subdistrictId: string;
+  subdistrictName: string;
+  /** The office's start date is in this month or earlier. */
+  hasStarted: boolean;
+  isFinal: boolean;
+  /** Null until the month is first finalised. */
+  revision: number | null;
+}
+
+/** In report order. Grouping the result by `villageId` keeps that order within each village. */
+export async function listOfficialRecaps(
+  db: Queryable,
+  regionId: string,
+  month: IsoMonth,
+): Promise<OfficialRecap[]> {
+  const recaps = await db.query<OfficialRecap>(
+    `SELECT r.*, u.employee_id, u.full_name, posting.position, posting.role,
+       r.work_days > 0 OR coalesce(u.starts_on, u.first_sign_in_at::date, 'infinity') <= $3
+         AS has_started
+     FROM villages_in($1) v
+     JOIN recaps r ON r.village_id = v.id AND r.month = $2
+     JOIN users u ON u.id = r.user_id
+     CROSS JOIN LATERAL (
+       SELECT p.position, p.role FROM postings p
+       WHERE p.user_id = r.user_id AND p.village_id = r.village_id
+       ORDER BY p.start_date <= least(coalesce(r.through_date + 1, $4), $3) DESC, p.starts_at DESC,
+         p.replaced_at DESC
+       LIMIT 1
+     ) posting
+     ORDER BY posting.role DESC, u.full_name, r.user_id`,
+    [regionId, month, getLastDate(month), getFirstDate(month)],
+  );
+  return recaps;
+}
+
+/** Every village, by sub-district and name. Pass any of them to `sumRegionTotals` for a total. */
+export async function listVillageTotals(
+  db: Queryable,
+  regionId: string,
+  month: IsoMonth,
+): Promise<VillageTotals[]> {
+  const counts = ['official_count', ...DAY_COUNT_COLUMNS].map(
+    (column) => `coalesce(t.${column}, 0) AS ${column}`,
+  );
+  const villages = await db.query<Omit<VillageTotals, 'attendancePct'>>(
+    `SELECT v.id, v.name, v.code, v.subdistrict_id, s.name AS subdistrict_name,
+       coalesce(o.starts_on <= $3, false) AS has_started, coalesce(m.is_final, false) AS is_final,
+       m.revision, t.through_date, ${counts.join(', ')}
+     FROM villages_in($1) v
+     JOIN regions s ON s.id = v.parent_id
+     LEFT JOIN offices o ON o.village_id = v.id
+     LEFT JOIN village_month_totals t ON t.village_id = v.id AND t.month = $2
+     LEFT JOIN village_months m ON m.village_id = v.id AND m.month = $2
+     ORDER BY s.name, s.id, v.name, v.id`,
+    [regionId, month, getLastDate(month)],
+  );
+  return villages.map((village) => ({ ...village, attendancePct: computeAttendancePct(village) }));
+}
+
+/**
+ * The days of each person in `listOfficialRecaps`, by user id and oldest first. After a transfer
+ * they include the days in the previous village. A date outside every posting has no entry.
+ */
+export async function loadDayMatrix(
+  db: Queryable,
+  regionId: string,
+  month: IsoMonth,
+): Promise<Map<string, MatrixDay[]>> {
+  const rows = await db.query<{ userId: string; days: MatrixDay[] }>(
+    `SELECT r.user_id, (
+       SELECT coalesce(json_agg(json_build_object('date', d.date, 'status', d.status,
+         'leaveType', d.leave_type, 'excused', d.excused, 'closed', d.closed) ORDER BY d.date), '[]')
+       FROM daily_records d WHERE d.user_id = r.user_id AND d.date BETWEEN $3 AND $4
+     ) AS days
+     FROM villages_in($1) v JOIN recaps r ON r.village_id = v.id AND r.month = $2`,
+    [regionId, month, getFirstDate(month), getLastDate(month)],
+  );
+  return new Map(rows.map((row) => [row.userId, row.days]));
+}
