@@ -1,3 +1,4 @@
+import type { Language } from '@tapak/core/language';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -23,10 +24,14 @@ const ZERO_METRICS = {
 /** Builds the root component. `ports` holds everything that touches the outside. */
 export function createApp(ports: Ports): ComponentType {
   const appStore = createAppStore(ports);
-  const translator = createTranslator(selectLanguage(appStore.getState(), ports.deviceLanguage));
+  const getLanguage = (): Language => selectLanguage(appStore.getState(), ports.deviceLanguage);
+  const translator = createTranslator(getLanguage());
+  ports.setDocumentLanguage?.(getLanguage());
   appStore.subscribe(() => {
-    const language = selectLanguage(appStore.getState(), ports.deviceLanguage);
-    if (language !== translator.language) void translator.changeLanguage(language);
+    const language = getLanguage();
+    if (language === translator.language) return;
+    void translator.changeLanguage(language);
+    ports.setDocumentLanguage?.(language);
   });
 
   return function TapakApp(): ReactElement {

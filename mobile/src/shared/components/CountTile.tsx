@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, usePalette, type Tone } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADIUS, useAppearance, useIsDesk, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** The window width, at normal text size, from which four Indonesian labels fit in one row. */
+const FOUR_TILES_MIN_WIDTH = 355;
 
 interface CountTileProps {
   value: number | string;
@@ -12,10 +15,16 @@ interface CountTileProps {
 }
 
 export function CountTile({ value, label, tone, onPress }: CountTileProps): ReactElement {
-  const palette = usePalette();
+  const { palette, textScale } = useAppearance();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsFourTiles = width / (textScale * fontScale) >= FOUR_TILES_MIN_WIDTH;
+  const isNarrow = !useIsDesk() && fitsFourTiles;
   const tileProps = {
     'aria-label': `${label}: ${value}`,
-    style: [styles.tile, { backgroundColor: palette.tints[tone] }],
+    style: [
+      styles.tile,
+      { minWidth: fitsFourTiles ? '20%' : '45%', backgroundColor: palette.tints[tone] } as const,
+    ],
   };
   const content = (
     <>
@@ -24,7 +33,7 @@ export function CountTile({ value, label, tone, onPress }: CountTileProps): Reac
       </AppText>
       <AppText variant="caption" weight="semibold" color={tone} align="center">
         {/* Breaking at the first space makes a tile as narrow as its words allow. */}
-        {label.replace(' ', '\n')}
+        {isNarrow ? label.replace(' ', '\n') : label}
       </AppText>
     </>
   );
@@ -39,7 +48,7 @@ export function CountTile({ value, label, tone, onPress }: CountTileProps): Reac
   );
 }
 
-/** Shares the width among `CountTile`s, and wraps before a label would be cut. */
+/** Holds `CountTile`s: four in a row, or two on a narrow screen and with large text. */
 export function TileRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
@@ -48,7 +57,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    minWidth: 40,
+
     alignItems: 'center',
     paddingHorizontal: 3,
     paddingVertical: 10,

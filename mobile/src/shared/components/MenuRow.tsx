@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   card: { paddingHorizontal: SPACE.lg, borderRadius: RADIUS.card },
 });

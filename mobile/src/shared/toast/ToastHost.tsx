@@ -7,9 +7,6 @@ import { RADIUS, SPACE, usePalette } from '../theme';
 import type { ToastContent } from './showToast';
 import { ToastManager } from './toastify';
 
-// Toasts appear below the header, so that they never cover its buttons.
-const HEADER_CLEARANCE = 72;
-
 interface ToastCardProps {
   content: ToastContent;
   onDismiss(): void;
@@ -50,19 +47,31 @@ function ToastCard({ content, onDismiss }: ToastCardProps): ReactElement {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <ToastManager<ToastContent>
-      useModal={false}
-      showProgressBar={false}
-      topOffset={insets.top + HEADER_CLEARANCE}
-      config={{ default: ({ props, hide }) => <ToastCard content={props} onDismiss={hide} /> }}
-    />
+    // A toast takes touches across its parent's whole width, so the parent is no wider than it.
+    <View style={styles.host}>
+      <ToastManager<ToastContent>
+        useModal={false}
+        showProgressBar={false}
+        topOffset={insets.top + SPACE.md}
+        config={{ default: ({ props, hide }) => <ToastCard content={props} onDismiss={hide} /> }}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    width: '92%',
+  host: {
+    position: 'absolute',
+    top: 0,
+    width: '94%',
     maxWidth: 440,
+    height: '100%',
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

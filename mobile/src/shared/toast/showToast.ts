@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Tone } from '../theme';
 import { Toast } from './toastify';
 
-const VISIBLE_MS = 4000;
+const VISIBLE_MS = 3500;
 
 export interface ToastContent {
   title: string;

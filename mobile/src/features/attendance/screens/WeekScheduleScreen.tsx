@@ -25,7 +25,7 @@ function PlannedDayRow({ day, isToday }: { day: PlannedDay; isToday: boolean }):
     if (!day.shift || !hours) return { title: t('common:dayStatus.off') };
     if (day.leaveType)
       return { title: t(`common:leaveType.${day.leaveType}`), subtitle: t('week.approvedLeave') };
-    const time = formatters.formatZonedTime(day.shift.lateAfter, day.timezone);
+    const time = formatters.formatTime(day.shift.lateAfter, day.timezone);
     return { title: hours, subtitle: t('week.onTimeUntil', { time }) };
   }
 

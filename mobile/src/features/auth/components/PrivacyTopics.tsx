@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText, IconBadge, Panel, Row } from '../../../shared/components';
 import { StyleSheet } from 'react-native';
-import { MenuRow, Panel } from '../../../shared/components';
-import { SPACE } from '../../../shared/theme';
 
 const TOPICS = [
   { key: 'recorded', icon: 'clipboard-text-outline' },
@@ -12,23 +11,19 @@ const TOPICS = [
   { key: 'thirdParties', icon: 'earth' },
 ] as const;
 
-export function PrivacyTopics(): ReactElement {
+export function PrivacyTopics(): ReactElement[] {
   const { t } = useTranslation('auth');
-  return (
-    <Panel divided>
-      {TOPICS.map(({ key, icon }) => (
-        <MenuRow
-          key={key}
-          icon={icon}
-          title={t(`privacy.${key}.title`)}
-          subtitle={t(`privacy.${key}.text`)}
-          style={styles.topic}
-        />
-      ))}
+  return TOPICS.map(({ key, icon }) => (
+    <Panel key={key}>
+      <Row>
+        <IconBadge icon={icon} />
+        <AppText role="heading" aria-level={2} weight="bold" style={styles.title}>
+          {t(`privacy.${key}.title`)}
+        </AppText>
+      </Row>
+      <AppText color="secondary">{t(`privacy.${key}.text`)}</AppText>
     </Panel>
-  );
+  ));
 }
 
-const styles = StyleSheet.create({
-  topic: { alignItems: 'flex-start', paddingVertical: SPACE.lg },
-});
+const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -16,6 +16,7 @@ import { useCurrentUser } from '../../../store/hooks';
 export function IdentityPanel(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const user = useCurrentUser();
+  const roleLabel = t(`common:role.${user.role}`);
   return (
     <Panel divided>
       <MenuRow
@@ -24,7 +25,7 @@ export function IdentityPanel(): ReactElement {
         subtitle={describePosting(user)}
       >
         <Row wrap gap="xs" style={styles.roles}>
-          <StatusPill tone="primary" label={t(`common:role.${user.role}`)} />
+          {roleLabel !== user.position && <StatusPill tone="primary" label={roleLabel} />}
           {user.actingTiers.map((tier) => (
             <StatusPill
               key={tier}
@@ -40,4 +41,4 @@ export function IdentityPanel(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ roles: { marginTop: SPACE.sm } });
+const styles = StyleSheet.create({ roles: { marginTop: SPACE.xs } });

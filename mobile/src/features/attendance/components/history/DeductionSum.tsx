@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const TERMS = [
   { key: 'late', countField: 'lateCount', rateField: 'latePctPerEvent' },
   { key: 'early', countField: 'earlyCount', rateField: 'earlyPctPerEvent' },
@@ -30,6 +32,7 @@ export function DeductionSum({ counts, rates }: DeductionSumProps): ReactElement
         rate: formatNumber(rates[rateField]),
       }),
     )
+    .map((term) => term.replaceAll(' ', NO_BREAK_SPACE))
     .join(' + ');
   const uncappedPct = computeDeductionPct(counts, { ...rates, maxPctPerMonth: Infinity });
   const equation = `${sum} = ${formatPercent(uncappedPct)}`;

@@ -1,4 +1,5 @@
 import type { DayRecord } from '@tapak/core/api/attendance';
+import type { DayStatus } from '@tapak/core/rules/day';
 import {
   getFirstDate,
   getLastDate,
@@ -13,7 +14,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Row, Touchable } from '../../../../shared/components';
 import { useFormatters, useToday } from '../../../../shared/hooks';
 import { DAY_STATUS_TONES, SPACE, usePalette } from '../../../../shared/theme';
-import { DayStatusPill } from '../DayStatusPill';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const LEGEND_STATUSES = ['present', 'late', 'absent', 'leave'] as const;
@@ -59,6 +59,19 @@ function CalendarDay({ date, record, isToday, onOpenDay }: CalendarDayProps): Re
   );
 }
 
+function LegendEntry({ status }: { status: DayStatus }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <Row gap="xs">
+      <View style={[styles.legendDot, { backgroundColor: palette[DAY_STATUS_TONES[status]] }]} />
+      <AppText variant="caption" color="secondary">
+        {t(`dayStatus.${status}`)}
+      </AppText>
+    </Row>
+  );
+}
+
 interface MonthCalendarProps {
   month: IsoMonth;
   days: DayRecord[];
@@ -99,9 +112,9 @@ export function MonthCalendar({ month, days, onOpenDay }: MonthCalendarProps): R
           />
         ))}
       </View>
-      <Row aria-hidden wrap gap="xs" justify="center">
+      <Row aria-hidden wrap gap="xs" justify="space-around">
         {LEGEND_STATUSES.map((status) => (
-          <DayStatusPill key={status} status={status} />
+          <LegendEntry key={status} status={status} />
         ))}
       </Row>
       {days.some((day) => day.excused) && (
@@ -120,4 +133,5 @@ const styles = StyleSheet.create({
   weekday: { width: CELL_WIDTH, paddingBottom: SPACE.xs },
   cell: { width: CELL_WIDTH, height: 44, padding: 2 },
   day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+  legendDot: { width: 8, height: 8, borderRadius: 4 },
 });

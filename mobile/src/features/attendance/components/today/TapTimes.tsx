@@ -3,7 +3,7 @@ import type { TapKind } from '@tapak/core/rules/tap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconBadge, Row } from '../../../../shared/components';
+import { AppText, Column, IconBadge, Row } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { TAP_BADGES } from '../tapBadges';
 
@@ -13,27 +13,29 @@ function TapTime({ kind, day }: { kind: TapKind; day: DayRecord }): ReactElement
   const tap = day[`${kind}Tap`];
   const deviationMin = kind === 'in' ? day.lateMin : day.earlyMin;
   return (
-    <Row accessible gap="sm" align="flex-start">
-      <IconBadge {...TAP_BADGES[kind]} />
-      <View style={styles.text}>
-        <AppText variant="caption" color="secondary">
-          {t(`today.tapTime.${kind}`)}
-        </AppText>
-        <AppText variant="heading" color={tap ? 'text' : 'secondary'}>
-          {tap ? formatTime(tap.serverTime, tap.timezone) : formatClockTime('--:--')}
-        </AppText>
-        {deviationMin > 0 && (
-          <AppText variant="caption" weight="semibold" color="warning">
-            {t(`deviation.${kind}`, { duration: formatDuration(deviationMin) })}
+    <Column accessible gap="xs">
+      <Row gap="sm">
+        <IconBadge {...TAP_BADGES[kind]} />
+        <View style={styles.text}>
+          <AppText variant="caption" color="secondary">
+            {t(`today.tapTime.${kind}`)}
           </AppText>
-        )}
-        {tap?.disallowed && (
-          <AppText variant="caption" weight="semibold" color="danger">
-            {t('disallowed')}
+          <AppText variant="heading" color={tap ? 'text' : 'secondary'}>
+            {tap ? formatTime(tap.serverTime, tap.timezone) : formatClockTime('--:--')}
           </AppText>
-        )}
-      </View>
-    </Row>
+        </View>
+      </Row>
+      {deviationMin > 0 && (
+        <AppText variant="caption" weight="semibold" color="warning">
+          {t(`deviation.${kind}`, { duration: formatDuration(deviationMin) })}
+        </AppText>
+      )}
+      {tap?.disallowed && (
+        <AppText variant="caption" weight="semibold" color="danger">
+          {t('disallowed')}
+        </AppText>
+      )}
+    </Column>
   );
 }
 
