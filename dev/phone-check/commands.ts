@@ -1,5 +1,6 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { spawnExpo } from '../expo-cli';
@@ -8,7 +9,8 @@ export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 export type BuildEnv = Record<string, string>;
 
-const MOBILE_DIRECTORY = path.join(__dirname, '../../mobile');
+const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../../mobile');
+const AUTOLINKING_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/autolinking');
 
 async function readOutput(child: ChildProcess): Promise<string> {
   const [output, [exitCode]] = await Promise.all([
@@ -34,7 +36,7 @@ export async function runAutolinking<Output>(
   platform: Platform,
   env: BuildEnv,
 ): Promise<Output> {
-  const args = [require.resolve('expo/bin/autolinking'), command, '--platform', platform, '--json'];
+  const args = [AUTOLINKING_CLI_PATH, command, '--platform', platform, '--json'];
   const child = spawn(process.execPath, args, {
     cwd: MOBILE_DIRECTORY,
     env: { ...process.env, ...env },

@@ -1,4 +1,4 @@
-import { startIdleTimeout } from '@tapak/mobile/src/device/idleTimeout';
+import { startIdleTimeout } from '@tapak/mobile/src/store/idleTimeout';
 import { fitImageSize, toJpegName } from '@tapak/mobile/src/device/imageOutput';
 import type { FileAccess } from '@tapak/mobile/src/ports';
 import axios from 'axios';

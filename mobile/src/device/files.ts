@@ -5,7 +5,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
 import type { FileAccess } from '../ports';
 import { toDownloadFailure } from './downloadFailure';
-import { startIdleTimeout } from './idleTimeout';
+import { startIdleTimeout } from '../store/idleTimeout';
 import { fitImageSize, toJpegName } from './imageOutput';
 import {
   allocateTemporaryFile,

@@ -7,7 +7,7 @@ export interface IdleTimeout {
   clearTimer(): void;
 }
 
-/** Limits the pauses of a download, not its total time, so that a slow connection can finish. */
+/** Limits the pauses of a transfer, not its total time, so that a slow connection can finish. */
 export function startIdleTimeout(): IdleTimeout {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
