@@ -10,7 +10,7 @@ CREATE TABLE applications (
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   kind text NOT NULL CHECK (kind IN ('leave', 'correction')),
   user_id uuid NOT NULL REFERENCES users,
-  -- The village that decides it. A pending application follows a transferred applicant.
+  -- The village that decides it. Until it is over, an application follows a transferred applicant.
   village_id uuid NOT NULL REFERENCES regions,
   client_id text,
   type leave_type CHECK ((type IS NOT NULL) = (kind = 'leave')),
@@ -31,20 +31,36 @@ CREATE TABLE applications (
     EXCLUDE USING gist (user_id WITH =, covered_dates WITH &&)
     WHERE (kind = 'leave' AND status NOT IN ('rejected', 'cancelled'))
 );
+CREATE UNIQUE INDEX applications_correction_unique ON applications (user_id, start_date, part)
+  WHERE kind = 'correction' AND status NOT IN ('rejected', 'cancelled');
+CREATE INDEX ON applications (user_id, sequence);
 CREATE INDEX ON applications (village_id, status);
+CREATE INDEX ON applications (status, end_date);
 CALL forbid_deletion('applications');
 
-CREATE TABLE approvals (
+-- One row for each change of an application, decisions included. status, village_id and resumes_on
+-- are the application's values after the change, so the hash chain covers those columns too.
+CREATE TABLE application_events (
   id uuid PRIMARY KEY,
   application_id uuid NOT NULL REFERENCES applications,
-  tier approval_tier NOT NULL,
-  approver_id uuid NOT NULL REFERENCES users,
-  decision text NOT NULL CHECK (decision IN ('approved', 'rejected')),
+  -- 1 for the submission, and 1 more for each later event.
+  version integer NOT NULL,
+  action text NOT NULL CHECK (action IN ('submitted', 'approved', 'rejected', 'cancelled', 'ended',
+    'rerouted', 'transferred', 'blocked', 'unblocked')),
+  -- Null for a change that follows from postings or acting terms.
+  actor_id uuid REFERENCES users,
+  tier approval_tier,
+  -- Whether the actor had that tier as an acting approver.
+  acting boolean NOT NULL,
+  note text,
   comment text,
+  status application_status NOT NULL,
+  village_id uuid NOT NULL REFERENCES regions,
+  resumes_on date,
   at timestamptz NOT NULL,
-  UNIQUE (application_id, tier)
+  CONSTRAINT application_events_version_unique UNIQUE (application_id, version)
 );
-CALL make_append_only('approvals');
+CALL make_append_only('application_events');
 
 CREATE TABLE acting_approvers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -57,7 +73,9 @@ CREATE TABLE acting_approvers (
   -- The dates as instants in the office's time zone. Ending the term early moves ends_at.
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  CONSTRAINT acting_approvers_no_overlap EXCLUDE USING gist (
+    user_id WITH =, village_id WITH =, tier WITH =, tstzrange(starts_at, ends_at) WITH &&)
 );
 CREATE INDEX ON acting_approvers (village_id, ends_at);
 CALL forbid_deletion('acting_approvers');
