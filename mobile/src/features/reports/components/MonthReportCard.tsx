@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function MonthReportCard(_props: { villageId: string }): ReactElement | null {
+  return null;
+}
