@@ -11,6 +11,8 @@ CREATE TABLE media (
   sha256 bytea NOT NULL,
   created_at timestamptz NOT NULL
 );
+-- Lets the Administrator's status page sum sizes from the index alone.
+CREATE INDEX ON media (region_id, created_at) INCLUDE (byte_count);
 CALL make_append_only('media');
 
 -- The bytes have a table of their own, so that an operator can move it to another tablespace.

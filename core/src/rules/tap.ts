@@ -77,7 +77,10 @@ export function getCurrentDayExpiry({ yesterday, today }: TapDays, now: Instant)
 }
 
 /** The first reason for which `day` takes no tap of `kind`, or null if there is none. */
-export function findDayRefusal(kind: TapKind, day: DayFacts): DayRefusal | null {
+export function findDayRefusal(
+  kind: TapKind,
+  day: Pick<DayFacts, 'holidayName' | 'leaveType'> & Record<'inTap' | 'outTap', object | null>,
+): DayRefusal | null {
   if (day.holidayName !== null || day.leaveType) return { code: 'leave_or_holiday' };
   if (kind === 'in' ? day.inTap : day.outTap) return { code: 'duplicate' };
   if (kind === 'out' && !day.inTap) return { code: 'no_in_tap' };

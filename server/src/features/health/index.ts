@@ -1,6 +1,8 @@
+import { systemStatusSchema } from '@tapak/core/api/status';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
-import { definePublicRoute } from '../../http/route';
+import { definePublicRoute, defineRoute } from '../../http/route';
+import { loadSystemStatus } from './status';
 
 const healthRoute = definePublicRoute({
   method: 'get',
@@ -13,4 +15,13 @@ const healthRoute = definePublicRoute({
   },
 });
 
-export const healthFeature: Feature = { routes: [healthRoute] };
+const statusRoute = defineRoute({
+  method: 'get',
+  path: '/admin/status',
+  summary: "Get the regency's media size, last close-out and failing mail",
+  roles: ['admin'],
+  result: systemStatusSchema,
+  handle: ({ context, actor, now }) => loadSystemStatus(context, actor.regencyId, now),
+});
+
+export const healthFeature: Feature = { routes: [healthRoute, statusRoute] };
