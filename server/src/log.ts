@@ -21,7 +21,7 @@ function serializeError(error: unknown): Record<string, unknown> {
   };
 }
 
-/** JSON lines, on standard output unless `destination` is given. Log errors under the key `err`. */
+/** JSON lines, on standard output unless `destination` is given. Log as `({ err }, message)`. */
 export function createLogger(level: Level | 'silent', destination?: DestinationStream): Logger {
   const options = {
     level,

@@ -88,7 +88,7 @@ describe('the log', () => {
   });
 
   test("leaves out a database error's message, which quotes input", async () => {
-    await server.db.query('SELECT $1::uuid', ['Siti']).catch((err) => log.error({ err }));
+    await server.db.query('SELECT $1::uuid', ['Siti']).catch((err) => log.error({ err }, 'failed'));
 
     expect(logLines.at(-1)).toContain('22P02');
     expect(logLines.at(-1)).not.toContain('Siti');
