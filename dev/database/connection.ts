@@ -86,10 +86,12 @@ export async function dropDatabase(url: string): Promise<void> {
   );
 }
 
-/** Creates a database with a random name beside the one in `DATABASE_URL`, and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database with a random name beside the one in `clusterUrl`, and returns its URL. */
+export async function createTemporaryDatabase(
+  clusterUrl = getDatabaseUrl('postgres'),
+): Promise<string> {
   const name = `tapak_test_${randomBytes(6).toString('hex')}`;
-  const url = replaceDatabaseName(getDatabaseUrl(name), name);
+  const url = replaceDatabaseName(clusterUrl, name);
   await createDatabaseIfMissing(url);
   return url;
 }

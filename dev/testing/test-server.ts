@@ -37,6 +37,8 @@ export interface TestServerOptions {
   /** Replaces `mailbox`. Null is a server with no SMTP setting. */
   mailer?: Mailer | null;
   log?: ServerContext['log'];
+  /** A database on the PostgreSQL server to use, instead of the one in `DATABASE_URL`. */
+  clusterUrl?: string;
 }
 
 // Several test files run at once within PostgreSQL's default of 100 connections.
@@ -44,7 +46,7 @@ const TEST_POOL_SIZE = 8;
 
 /** The real server on a free loopback port, with a database of its own and a frozen clock. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const databaseUrl = await createTemporaryDatabase();
+  const databaseUrl = await createTemporaryDatabase(options.clusterUrl);
   const db = openDatabase(databaseUrl, TEST_POOL_SIZE);
   const clock = createAdjustableClock();
   const mailbox = createMailbox(clock);

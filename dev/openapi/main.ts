@@ -1,0 +1,6 @@
+import { writeFileSync } from 'node:fs';
+import { format } from 'prettier';
+import { createOpenApiDocument, OPENAPI_FILE } from './document';
+
+const json = JSON.stringify(createOpenApiDocument());
+writeFileSync(OPENAPI_FILE, await format(json, { parser: 'json', printWidth: 100 }));
