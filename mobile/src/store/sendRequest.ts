@@ -1,8 +1,7 @@
 import { isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import type { FileAccess, LocalFile, Ports } from '../ports';
 import { parseErrorResponse, type ApiFailure } from './apiFailure';
-
-export const REQUEST_TIMEOUT_MS = 15_000;
+import { startIdleTimeout } from './idleTimeout';
 
 /** The thunk middleware's extra argument. */
 export interface ThunkServices {
@@ -61,26 +60,20 @@ export async function sendRequest(
   { http, ports }: ThunkServices,
 ): Promise<ApiResult> {
   const { url, method, params, body, multipart, onProgress, saveAs } = request;
-  const timeoutController = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const restartTimeout = (): void => {
-    clearTimeout(timer);
-    timer = setTimeout(() => timeoutController.abort(), REQUEST_TIMEOUT_MS);
-  };
+  const { signal, restartTimer, clearTimer } = startIdleTimeout();
 
   try {
     const data = multipart ? await createFormData(multipart, ports.files) : body;
-    restartTimeout();
     const response = await http.request({
       url,
       method,
       params,
       data,
-      signal: timeoutController.signal,
-      ...(saveAs && { responseType: 'arraybuffer', onDownloadProgress: restartTimeout }),
+      signal,
+      ...(saveAs && { responseType: 'arraybuffer', onDownloadProgress: restartTimer }),
       ...(multipart && {
         onUploadProgress: ({ progress }) => {
-          restartTimeout();
+          restartTimer();
           onProgress?.(progress ?? 0);
         },
       }),
@@ -90,13 +83,13 @@ export async function sendRequest(
       ? { data: responseBody }
       : { error: parseErrorResponse(response.status, responseBody) };
   } catch (error) {
-    if (timeoutController.signal.aborted) return { error: { kind: 'timeout' } };
+    if (signal.aborted) return { error: { kind: 'timeout' } };
     if (isAxiosError(error)) return { error: { kind: 'offline' } };
     ports.reportError(
       new Error('Failed to build a request or read its response', { cause: error }),
     );
     return { error: { kind: 'unexpected' } };
   } finally {
-    clearTimeout(timer);
+    clearTimer();
   }
 }

@@ -78,6 +78,8 @@ export function AppNavigation(): ReactElement {
       }}
     >
       <Stack.Navigator
+        // An address that was opened while signed out opens after sign-in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => <StackLayout state={state}>{children}</StackLayout>}
       >

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { CurrentUser } from '@tapak/core/api/auth';
 import { applicationRoutes } from '../../features/applications/routes';
 import { attendanceRoutes } from '../../features/attendance/routes';
@@ -55,10 +55,17 @@ export function createLinking(basePath: string): LinkingOptions<StackParams> {
   ];
   return {
     prefixes: [],
+    // A screen that is opened by its address gets its root beneath it, so that Back leads there.
+    getStateFromPath(path, options) {
+      const route = getStateFromPath(path, options)?.routes[0];
+      if (!route) return undefined;
+      const rootName = SIGNED_OUT_ROUTES.some(({ name }) => name === route.name)
+        ? 'SignIn'
+        : 'Tabs';
+      return { routes: route.name === rootName ? [route] : [{ name: rootName }, route] };
+    },
     config: {
       path: basePath.slice(1) || undefined,
-      // A reloaded screen gets the tabs beneath it, so that Back has a destination.
-      initialRouteName: 'Tabs',
       screens: {
         Tabs: { screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])) },
         ...Object.fromEntries(routes.map(({ name, path }) => [name, path])),

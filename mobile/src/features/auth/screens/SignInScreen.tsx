@@ -1,6 +1,6 @@
 import { loginRequestSchema } from '@tapak/core/api/auth';
 import { formatError } from '@tapak/core/errors/catalog';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AppText, Button, Column, FailureNotice, Notice } from '../../../shared/components';
@@ -33,6 +33,7 @@ function SignInNotice({ error }: { error: unknown }): ReactElement | null {
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
+  const language = useLanguage();
   const ports = usePorts();
   const dispatch = useStoreDispatch();
   const [signIn, { error }] = useSignInMutation();
@@ -46,6 +47,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       if (session) dispatch(signedIn(session));
     },
   });
+
+  // A field error holds its text, so a change of language needs a new validation.
+  const { trigger } = form;
+  const { isSubmitted } = form.formState;
+  useEffect(() => {
+    if (isSubmitted) void trigger();
+  }, [language, isSubmitted, trigger]);
 
   return (
     <SignInFrame>

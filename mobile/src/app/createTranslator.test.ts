@@ -1,0 +1,19 @@
+import { createTranslator } from './createTranslator';
+
+/** Replaces each text with the sorted names of its placeholders, except `count`. */
+function listPlaceholders(strings) {
+  if (typeof strings === 'string') {
+    return [...new Set(strings.match(/\{\{(?!count\b)\w+/g))].sort();
+  }
+  return Object.fromEntries(
+    Object.entries(strings).map(([key, value]) => [key, listPlaceholders(value)]),
+  );
+}
+
+test('every Indonesian text has the placeholders of its English text', () => {
+  const translator = createTranslator('en');
+
+  expect(listPlaceholders(translator.getDataByLanguage('id'))).toEqual(
+    listPlaceholders(translator.getDataByLanguage('en')),
+  );
+});
