@@ -58,7 +58,7 @@ CREATE TABLE application_events (
   village_id uuid NOT NULL REFERENCES regions,
   resumes_on date,
   at timestamptz NOT NULL,
-  CONSTRAINT application_events_version_unique UNIQUE (application_id, version)
+  UNIQUE (application_id, version)
 );
 CALL make_append_only('application_events');
 
