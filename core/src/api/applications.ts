@@ -162,7 +162,15 @@ export type ApplicationDetail = z.infer<typeof applicationDetailSchema>;
 export const STATUS_FILTERS = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 
 const applicationFilterSchema = z
-  .object({ status: z.enum(STATUS_FILTERS), kind: z.enum(APPLICATION_KINDS), date: dateSchema })
+  .object({
+    /** For a Secretary or Head: the village's applications in place of their own. */
+    villageId: idSchema,
+    status: z.enum(STATUS_FILTERS),
+    kind: z.enum(APPLICATION_KINDS),
+    /** Only applications that cover a date from `fromDate` to `toDate`. */
+    fromDate: dateSchema,
+    toDate: dateSchema,
+  })
   .partial();
 export type ApplicationFilter = z.infer<typeof applicationFilterSchema>;
 

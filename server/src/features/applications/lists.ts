@@ -4,7 +4,7 @@ import { listDeciders } from '@tapak/core/rules/application-state';
 import { z } from 'zod';
 import { queryOne, type Queryable } from '../../db/database';
 import { createPage, decodeCursor } from '../../http/paging';
-import { getActorRegionId } from '../../records/scope';
+import { getActorRegionId, requireVillage } from '../../records/scope';
 import type { Actor } from '../../records/sessions';
 import { toApplication } from './detail';
 import { IS_PENDING_SQL, selectApplications, type StoredApplication } from './queries';
@@ -28,21 +28,23 @@ function createQueuePage(queue: StoredApplication[], query: PageQuery): Applicat
   return createApplicationPage(rows, query.limit, queue.length);
 }
 
-/** The actor's own leave and corrections, newest first. */
-export async function listOwnApplications(
+/** The actor's own leave and corrections, or a village's, newest first. */
+export async function listApplications(
   db: Queryable,
   actor: Actor,
-  { status, kind, date, cursor, limit }: ApplicationQuery,
+  { villageId, status, kind, fromDate, toDate, cursor, limit }: ApplicationQuery,
   now: Date,
 ): Promise<ApplicationPage> {
+  if (villageId) await requireVillage(db, actor, villageId, 'full');
   const { ids } = await queryOne<{ ids: string[] }>(
     db,
     `SELECT ARRAY(
        SELECT id FROM applications
-       WHERE user_id = $1 AND ($2::text IS NULL OR starts_with(status::text, $2))
-         AND ($3::text IS NULL OR kind = $3) AND ($4::date IS NULL OR covered_dates @> $4::date)
+       WHERE ${villageId ? 'village_id' : 'user_id'} = $1
+         AND ($2::text IS NULL OR starts_with(status::text, $2)) AND ($3::text IS NULL OR kind = $3)
+         AND ($4::date IS NULL OR upper(covered_dates) > $4) AND ($5::date IS NULL OR start_date <= $5)
      ) AS ids`,
-    [actor.id, status, kind, date],
+    [villageId ?? actor.id, status, kind, fromDate, toDate],
   );
   const rows = await selectApplications(
     db,

@@ -17,7 +17,7 @@ import { ROLES, TIERS, VILLAGE_ROLES } from '@tapak/core/rules/scope';
 import { defineRoute, type Route } from '../../http/route';
 import { changeApplication } from './change';
 import { countWorkDays, loadApplicationDetail } from './detail';
-import { listApprovalQueue, listBlockedApplications, listOwnApplications } from './lists';
+import { listApprovalQueue, listBlockedApplications, listApplications } from './lists';
 import { submitCorrection, submitLeave } from './submit';
 
 const ATTACHMENT_LIMITS = {
@@ -102,11 +102,11 @@ export const applicationRoutes = [
   defineRoute({
     method: 'get',
     path: '/leave',
-    summary: "List the user's own leave and corrections, newest first",
+    summary: "List the user's own leave and corrections, or their village's, newest first",
     roles: VILLAGE_ROLES,
     query: applicationQuerySchema,
     result: applicationPageSchema,
-    handle: ({ context, actor, query, now }) => listOwnApplications(context.db, actor, query, now),
+    handle: ({ context, actor, query, now }) => listApplications(context.db, actor, query, now),
   }),
   defineRoute({
     method: 'get',
