@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { ANDROID_PERMISSIONS } from '@tapak/mobile/config/permissions';
-import { AndroidConfig } from 'expo/config-plugins';
+import configPlugins from 'expo/config-plugins';
 import { checkEqual, type CheckResult } from './check-result';
 import type { BuildEnv } from './commands';
 import { isLinked, type NativeProject } from './native-project';
 
 const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidManifestAsync } =
-  AndroidConfig.Manifest;
+  configPlugins.AndroidConfig.Manifest;
 
 /** Merges the app's and the linked libraries' permissions. Maven dependencies are not included. */
 async function listMergedPermissions(project: NativeProject): Promise<string[]> {
