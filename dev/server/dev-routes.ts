@@ -4,6 +4,7 @@ import type { TapakServer } from '@tapak/server/app';
 import { runTransaction, type ServerContext } from '@tapak/server/context';
 import { getOpenRange, settleVillages } from '@tapak/server/records/settlement/settle';
 import express, { type Router } from 'express';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { listSampleLogins } from '../sample/logins';
 import type { AdjustableClock } from './clock';
@@ -31,6 +32,13 @@ function openCurrentDays(context: ServerContext): Promise<void> {
       { startDate: addDays(startDate, 1), endDate },
     );
   });
+}
+
+/** A background worker may have taken a job just before `runPendingWork` looked for it. */
+async function waitForActiveJobs({ db }: ServerContext): Promise<void> {
+  while ((await db.query(`SELECT FROM pgboss.job WHERE state = 'active'`)).length > 0) {
+    await sleep(20);
+  }
 }
 
 export function createDevRouter({ server, clock, mailbox, resetData }: DevControls): Router {
@@ -64,6 +72,7 @@ export function createDevRouter({ server, clock, mailbox, resetData }: DevContro
   });
   router.post('/close-out', async (_request, response) => {
     await server.runPendingWork();
+    await waitForActiveJobs(context);
     response.json(getClockState());
   });
   if (resetData) {

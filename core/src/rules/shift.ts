@@ -39,7 +39,7 @@ export function isOvernight(hours: Hours): boolean {
   return hours.endTime < hours.startTime;
 }
 
-function getWeekdayHours(weeklyHours: WeeklyHours, weekday: number): Hours {
+export function getWeekdayHours(weeklyHours: WeeklyHours, weekday: number): Hours {
   return weeklyHours.dayHours[weekday] ?? weeklyHours;
 }
 
