@@ -1,38 +1,6 @@
-import type {
-  APPLICATION_NOTIFICATION_KINDS,
-  DAY_NOTIFICATION_KINDS,
-  PIN_NOTIFICATION_KINDS,
-} from '@tapak/core/api/notifications';
-import type { IsoDate, IsoMonth } from '@tapak/core/time';
+import type { NotificationEvent } from '@tapak/core/api/notifications';
 import type { Transaction } from '../context';
 
-/** Has no leave type, reason or comment: a notification's text must not reveal a diagnosis. */
-interface ApplicationEvent {
-  kind: (typeof APPLICATION_NOTIFICATION_KINDS)[number];
-  applicationId: string;
-  applicationKind: 'leave' | 'correction';
-  applicantName: string;
-  villageId: string;
-  startDate: IsoDate;
-  endDate: IsoDate;
-}
-
-interface DayEvent {
-  kind: (typeof DAY_NOTIFICATION_KINDS)[number];
-  date: IsoDate;
-}
-
-interface PinEvent {
-  kind: (typeof PIN_NOTIFICATION_KINDS)[number];
-  villageName: string;
-}
-
-interface ReportEvent {
-  kind: 'month_reopened';
-  month: IsoMonth;
-}
-
-export type NotificationEvent = ApplicationEvent | DayEvent | PinEvent | ReportEvent;
 export type NewNotification = NotificationEvent & { userId: string };
 
 /** Stores notifications in the transaction of the change that they report. */

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { notificationRoutes } from './routes';
 
-export const notificationsFeature: Feature = { routes: [] };
+export const notificationsFeature: Feature = { routes: notificationRoutes };

@@ -1,0 +1,64 @@
+import type { InboxSummary, Notification, NotificationQuery } from '@tapak/core/api/notifications';
+import type { Page } from '@tapak/core/api/paging';
+import { z } from 'zod';
+import { ApiError } from '../../api-error';
+import type { Queryable } from '../../db/database';
+import { createPage, decodeCursor } from '../../http/paging';
+import { composeNotificationText, type ReaderLocale } from './compose-text';
+import {
+  countNotifications,
+  markNotificationRead,
+  markNotificationsReadThrough,
+  selectNotifications,
+  type NotificationRow,
+} from './queries';
+
+interface Reader extends ReaderLocale {
+  id: string;
+}
+
+function toNotification(row: NotificationRow, reader: Reader): Notification {
+  const { id, userId, leaveId, read, at, event } = row;
+  return { id, userId, ...composeNotificationText(event, reader), leaveId, read, at, event };
+}
+
+export async function listNotifications(
+  db: Queryable,
+  reader: Reader,
+  query: NotificationQuery,
+): Promise<Page<Notification>> {
+  const rows = await selectNotifications(db, reader.id, {
+    limit: query.limit + 1,
+    beforeSequence: decodeCursor(query.cursor, z.int()),
+    unreadOnly: query.unread,
+  });
+  const { items, next } = createPage(rows, query.limit, (row) => row.sequence);
+  return { items: items.map((row) => toNotification(row, reader)), next };
+}
+
+export async function loadInboxSummary(db: Queryable, reader: Reader): Promise<InboxSummary> {
+  const counts = await countNotifications(db, reader.id);
+  const [latestRow] = await selectNotifications(db, reader.id, { limit: 1 });
+  return { ...counts, latest: latestRow ? toNotification(latestRow, reader) : null };
+}
+
+export async function readNotification(
+  db: Queryable,
+  reader: Reader,
+  id: string,
+): Promise<Notification> {
+  const row = await markNotificationRead(db, reader.id, id);
+  if (!row) throw new ApiError('not_found');
+  return toNotification(row, reader);
+}
+
+export async function readAllNotifications(
+  db: Queryable,
+  reader: Reader,
+  throughId?: string,
+): Promise<InboxSummary> {
+  const newestRow = throughId ? await markNotificationRead(db, reader.id, throughId) : undefined;
+  if (throughId && !newestRow) throw new ApiError('not_found');
+  await markNotificationsReadThrough(db, reader.id, newestRow?.sequence ?? null);
+  return loadInboxSummary(db, reader);
+}
