@@ -120,6 +120,7 @@ export const readinessSchema = z.object({
   /** Villages with a pin, a schedule, a start date, a Head and a Secretary. */
   readyVillageCount: z.int(),
   staffCount: z.int(),
+  pendingPinCount: z.int(),
   gapCounts: z.record(z.enum(READINESS_CHECKS), z.int()),
   /** The regency's holidays in this year and the next. */
   holidayYears: z.array(z.object({ year: z.int(), holidayCount: z.int() })),
