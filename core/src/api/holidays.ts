@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema, timestampSchema } from './fields';
-import { regionReferenceSchema, settingsListQuerySchema, skippedMonthsSchema } from './regions';
+import { regionReferenceSchema, regionSettingsQuerySchema, skippedMonthsSchema } from './regions';
 
 export const holidayNameSchema = createTextSchema(1, 200);
 
@@ -16,8 +16,7 @@ export const savedHolidaySchema = holidaySchema.extend(skippedMonthsSchema.shape
 export type SavedHoliday = z.infer<typeof savedHolidaySchema>;
 
 /** `GET /admin/holidays`, earliest first. */
-export const holidayListQuerySchema = settingsListQuerySchema.extend({
-  regionId: idSchema.optional(),
+export const holidayListQuerySchema = regionSettingsQuerySchema.extend({
   startDate: dateSchema.optional(),
   endDate: dateSchema.optional(),
 });

@@ -57,6 +57,12 @@ export const settingsListQuerySchema = pageQuerySchema.extend({
 });
 export type SettingsListQuery = z.output<typeof settingsListQuerySchema>;
 
+/** The query of lists of settings that any region can have. */
+export const regionSettingsQuerySchema = settingsListQuerySchema.extend({
+  regionId: idSchema.optional(),
+});
+export type RegionSettingsQuery = z.output<typeof regionSettingsQuerySchema>;
+
 /** `GET /admin/regions`: the regency, then sub-districts, then villages, each by name. */
 export const regionListQuerySchema = settingsListQuerySchema.extend({
   type: z.enum(REGION_TYPES).optional(),

@@ -73,6 +73,10 @@ export const setupFieldIssues = {
     en: 'There is no village in these regions yet',
     id: 'Belum ada desa di wilayah ini',
   },
+  holiday_exists: {
+    en: 'This region already has a holiday on that date',
+    id: 'Wilayah ini sudah memiliki hari libur pada tanggal itu',
+  },
   month_in_past: {
     en: 'Choose this month or a later one',
     id: 'Pilih bulan ini atau bulan sesudahnya',

@@ -1,0 +1,66 @@
+import type { Holiday, HolidayChange, NewHoliday, SavedHoliday } from '@tapak/core/api/holidays';
+import type { DateRange } from '@tapak/core/rules/facts';
+import { ApiError } from '../../../api-error';
+import type { Transaction } from '../../../context';
+import { requireRegion } from '../../../records/scope';
+import type { Actor } from '../../../records/sessions';
+import { assertFieldUnchanged, auditSettingsChange, loadRegionToday } from '../settings-change';
+import { requestRegionSettlement } from '../settlement';
+import { insertHoliday, loadHoliday, updateHolidayRow } from './queries';
+
+function toAuditFields({ name, date, regionName, withdrawnAt }: Holiday): object {
+  return { name, date, regionName, withdrawnAt };
+}
+
+function toDateRange({ date }: Holiday): DateRange {
+  return { startDate: date, endDate: date };
+}
+
+export async function createHoliday(
+  tx: Transaction,
+  actor: Actor,
+  input: NewHoliday,
+): Promise<SavedHoliday> {
+  await requireRegion(tx, actor, input.regionId, 'full');
+  const holiday = await loadHoliday(tx, actor, await insertHoliday(tx, input));
+  await auditSettingsChange(tx, actor, {
+    action: 'create',
+    entityType: 'holiday',
+    entityId: holiday.id,
+    entityName: holiday.name,
+    before: null,
+    after: toAuditFields(holiday),
+  });
+  return {
+    ...holiday,
+    ...(await requestRegionSettlement(tx, holiday.regionId, [toDateRange(holiday)])),
+  };
+}
+
+export async function updateHoliday(
+  tx: Transaction,
+  actor: Actor,
+  holidayId: string,
+  { withdrawn, ...change }: HolidayChange,
+): Promise<SavedHoliday> {
+  const before = await loadHoliday(tx, actor, holidayId);
+  assertFieldUnchanged('regionId', change, before);
+  if (before.withdrawnAt) throw new ApiError('setting_withdrawn');
+
+  const after = { ...before, ...change, withdrawnAt: withdrawn ? tx.now().toISOString() : null };
+  const isMoved = after.date !== before.date;
+  const hasStarted = before.date <= (await loadRegionToday(tx, before.regionId));
+  if (hasStarted && (withdrawn || isMoved)) throw new ApiError('holiday_started');
+
+  await updateHolidayRow(tx, after);
+  await auditSettingsChange(tx, actor, {
+    action: withdrawn ? 'withdraw' : 'update',
+    entityType: 'holiday',
+    entityId: holidayId,
+    entityName: after.name,
+    before: toAuditFields(before),
+    after: toAuditFields(after),
+  });
+  const ranges = (isMoved ? [before, after] : [after]).map(toDateRange);
+  return { ...after, ...(await requestRegionSettlement(tx, after.regionId, ranges)) };
+}

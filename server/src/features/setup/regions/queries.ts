@@ -1,0 +1,90 @@
+import { idSchema } from '@tapak/core/api/fields';
+import type { Page } from '@tapak/core/api/paging';
+import {
+  regionNameSchema,
+  type Region,
+  type RegionDetail,
+  type RegionListQuery,
+} from '@tapak/core/api/regions';
+import { REGION_TYPES } from '@tapak/core/rules/scope';
+import { z } from 'zod';
+import { ApiError } from '../../../api-error';
+import { toContainsPattern, type Queryable } from '../../../db/database';
+import { createPage, decodeCursor } from '../../../http/paging';
+import type { Actor } from '../../../records/sessions';
+import { findCountedVillageIds } from '../counted-days';
+import { OFFICE_JSON } from '../offices/store-offices';
+
+const SELECT_REGIONS = `
+  SELECT r.id, r.type, r.name, r.code, r.parent_id, parent.name AS parent_name, r.timezone,
+    r.address, r.signer_name, r.signer_title, r.signer_nip,
+    CASE r.type WHEN 'village' THEN 1 ELSE (SELECT count(*) FROM villages_in(r.id)) END AS village_count,
+    CASE WHEN o.id IS NOT NULL THEN ${OFFICE_JSON} END AS office
+  FROM zoned_regions r
+  LEFT JOIN regions parent ON parent.id = r.parent_id
+  LEFT JOIN offices o ON o.village_id = r.id
+  WHERE r.regency_id = $1`;
+
+const sortKeySchema = z.tuple([z.enum(REGION_TYPES), regionNameSchema, idSchema]);
+
+export async function listRegions(
+  db: Queryable,
+  actor: Actor,
+  query: RegionListQuery,
+): Promise<Page<Region>> {
+  const [type, name, id] = decodeCursor(query.cursor, sortKeySchema) ?? [];
+  const rows = await db.query<Region>(
+    `${SELECT_REGIONS}
+       AND ($2::region_type IS NULL OR r.type = $2) AND ($3::uuid IS NULL OR r.parent_id = $3)
+       AND CASE $4 WHEN 'missing' THEN o.id IS NULL
+         WHEN 'not_started' THEN o.id IS NOT NULL AND o.starts_on IS NULL ELSE true END
+       AND (concat_ws(' ', r.name, CASE r.type WHEN 'village' THEN parent.name END) ILIKE $5
+         OR r.code LIKE $5 OR replace(r.code, '.', '') LIKE $5)
+       AND ($6::region_type IS NULL OR (r.type, lower(r.name), r.id) > ($6, lower($7), $8))
+     ORDER BY r.type, lower(r.name), r.id LIMIT $9`,
+    [
+      actor.regencyId,
+      query.type,
+      query.parentId,
+      query.office,
+      toContainsPattern(query.search),
+      type,
+      name,
+      id,
+      query.limit + 1,
+    ],
+  );
+  return createPage(rows, query.limit, (region) => [region.type, region.name, region.id]);
+}
+
+export async function loadRegionDetail(
+  db: Queryable,
+  actor: Actor,
+  regionId: string,
+): Promise<RegionDetail> {
+  const [region] = await db.query<Region>(`${SELECT_REGIONS} AND r.id = $2`, [
+    actor.regencyId,
+    regionId,
+  ]);
+  if (!region) throw new ApiError('not_found');
+  const countedIds = await findCountedVillageIds(db, [regionId], new Date(actor.serverTime));
+  return { ...region, hasCountedDays: countedIds.has(regionId) };
+}
+
+export async function updateRegionRow(db: Queryable, region: Region): Promise<void> {
+  await db.query(
+    `UPDATE regions SET name = $2, code = $3, parent_id = $4, address = $5, signer_name = $6,
+       signer_title = $7, signer_nip = $8
+     WHERE id = $1`,
+    [
+      region.id,
+      region.name,
+      region.code,
+      region.parentId,
+      region.address,
+      region.signerName,
+      region.signerTitle,
+      region.signerNip,
+    ],
+  );
+}

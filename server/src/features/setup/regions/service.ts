@@ -1,0 +1,97 @@
+import type { NewRegion, Region, RegionChange, RegionDetail } from '@tapak/core/api/regions';
+import { parseRegionCode } from '@tapak/core/region-code';
+import type { RegionType } from '@tapak/core/rules/scope';
+import { randomUUID } from 'node:crypto';
+import { createFieldError } from '../../../api-error';
+import type { Transaction } from '../../../context';
+import { requireRegion } from '../../../records/scope';
+import type { Actor } from '../../../records/sessions';
+import { assertFieldUnchanged, auditSettingsChange } from '../settings-change';
+import { requestSettlement } from '../settlement';
+import { loadRegionDetail, updateRegionRow } from './queries';
+import { insertRegions } from './store-regions';
+
+const PARENT_TYPES: Record<RegionType, RegionType | undefined> = {
+  regency: undefined,
+  subdistrict: 'regency',
+  village: 'subdistrict',
+};
+
+async function assertValidHierarchy(
+  tx: Transaction,
+  actor: Actor,
+  region: Pick<Region, 'type' | 'code' | 'parentId'>,
+): Promise<void> {
+  const parent = region.parentId ? await requireRegion(tx, actor, region.parentId, 'full') : null;
+  if (parent?.type !== PARENT_TYPES[region.type])
+    throw createFieldError('parentId', 'invalid_parent_region');
+  if (region.code === null) return;
+
+  const parsedCode = parseRegionCode(region.code);
+  if (parsedCode?.type !== region.type) throw createFieldError('code', 'invalid_region_code');
+  if (parent?.code && parsedCode.parentCode !== parent.code) {
+    throw createFieldError('code', 'region_code_outside_parent');
+  }
+}
+
+function toAuditFields(region: Region): object {
+  const { type, name, code, parentName, address, signerName, signerTitle, signerNip } = region;
+  return { type, name, code, parentName, address, signerName, signerTitle, signerNip };
+}
+
+function auditRegion(
+  tx: Transaction,
+  actor: Actor,
+  before: Region | null,
+  after: Region,
+): Promise<void> {
+  return auditSettingsChange(tx, actor, {
+    action: before ? 'update' : 'create',
+    entityType: 'region',
+    entityId: after.id,
+    entityName: after.name,
+    before: before && toAuditFields(before),
+    after: toAuditFields(after),
+  });
+}
+
+export async function createRegion(
+  tx: Transaction,
+  actor: Actor,
+  input: NewRegion,
+): Promise<RegionDetail> {
+  const row = {
+    ...input,
+    id: randomUUID(),
+    code: input.code ?? null,
+    parentId: input.parentId ?? actor.regencyId,
+  };
+  await assertValidHierarchy(tx, actor, row);
+  await insertRegions(tx, actor.regencyId, [row]);
+
+  const region = await loadRegionDetail(tx, actor, row.id);
+  await auditRegion(tx, actor, null, region);
+  return region;
+}
+
+export async function updateRegion(
+  tx: Transaction,
+  actor: Actor,
+  regionId: string,
+  change: RegionChange,
+): Promise<RegionDetail> {
+  const before = await loadRegionDetail(tx, actor, regionId);
+  assertFieldUnchanged('type', change, before);
+  const merged = { ...before, ...change };
+  const isMoved = merged.parentId !== before.parentId;
+  // A village inherits its sub-district's holidays and rules, so a move would alter counted days.
+  if (isMoved && before.hasCountedDays)
+    throw createFieldError('parentId', 'attendance_already_counted');
+  if (isMoved || merged.code !== before.code) await assertValidHierarchy(tx, actor, merged);
+  await updateRegionRow(tx, merged);
+
+  const after = await loadRegionDetail(tx, actor, regionId);
+  await auditRegion(tx, actor, before, after);
+  if (isMoved) await requestSettlement(tx, [regionId]);
+  return after;
+}
