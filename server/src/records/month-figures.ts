@@ -1,5 +1,6 @@
 import type { Recap } from '@tapak/core/api/attendance';
 import type { MatrixDay } from '@tapak/core/rules/day-mark';
+import { compareByReportOrder } from '@tapak/core/rules/positions';
 import { computeAttendancePct } from '@tapak/core/rules/recap';
 import type { RegionTotals } from '@tapak/core/rules/region-totals';
 import type { Role } from '@tapak/core/rules/scope';
@@ -54,10 +55,10 @@ export async function listOfficialRecaps(
          p.replaced_at DESC
        LIMIT 1
      ) posting
-     ORDER BY posting.role DESC, u.full_name, r.user_id`,
+     ORDER BY r.user_id`,
     [regionId, month, getLastDate(month), getFirstDate(month)],
   );
-  return recaps;
+  return recaps.sort(compareByReportOrder);
 }
 
 /** Every village, by sub-district and name. Pass any of them to `sumRegionTotals` for a total. */

@@ -1,12 +1,33 @@
 import { SUPERVISOR_ROLES } from '@tapak/core/rules/scope';
-import { PendingScreen } from '../../shared/navigation/PendingScreen';
 import type { RouteDefinition } from '../../shared/navigation/routeTypes';
+import { MockAttemptsScreen } from './screens/MockAttemptsScreen';
+import { RegionReviewScreen } from './screens/ReviewScreen';
+import { TapEvidenceScreen } from './screens/TapEvidenceScreen';
+import { VillageSelfiesScreen } from './screens/VillageSelfiesScreen';
 
 export const reviewRoutes: RouteDefinition[] = [
   {
+    name: 'RegionReview',
+    path: 'regions/:regionId/review',
+    component: RegionReviewScreen,
+    roles: SUPERVISOR_ROLES,
+  },
+  {
     name: 'VillageSelfies',
     path: 'review/selfies/:villageId',
-    component: PendingScreen,
+    component: VillageSelfiesScreen,
+    roles: SUPERVISOR_ROLES,
+  },
+  {
+    name: 'TapEvidence',
+    path: 'review/taps/:tapId',
+    component: TapEvidenceScreen,
+    roles: SUPERVISOR_ROLES,
+  },
+  {
+    name: 'MockAttempts',
+    path: 'review/fake-locations/:userId',
+    component: MockAttemptsScreen,
     roles: SUPERVISOR_ROLES,
   },
 ];

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { dashboardRoutes } from './routes';
 
-export const dashboardFeature: Feature = { routes: [] };
+export const dashboardFeature: Feature = { routes: dashboardRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { reviewRoutes } from './routes';
 
-export const reviewFeature: Feature = { routes: [] };
+export const reviewFeature: Feature = { routes: reviewRoutes };

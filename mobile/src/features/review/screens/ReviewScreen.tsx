@@ -1,1 +1,98 @@
-export { PendingScreen as ReviewScreen } from '../../../shared/navigation/PendingScreen';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  DeskColumns,
+  FilterChips,
+  MonthPicker,
+  Panel,
+  ScreenFrame,
+  SegmentedControl,
+} from '../../../shared/components';
+import { useRefetchOnScreenFocus } from '../../../shared/hooks/useRefetchOnScreenFocus';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { useMonthParam } from '../../dashboard/hooks/useMonthParam';
+import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
+import { FlaggedTapList } from '../components/queue/FlaggedTapList';
+import { MockAttemptGroupList } from '../components/queue/MockAttemptGroupList';
+import { SelfiesLink } from '../components/queue/SelfiesLink';
+import { useGetReviewSummaryQuery } from '../services/reviewEndpoints';
+
+function appendCount(label: string, count: number | undefined): string {
+  return count ? `${label} (${count})` : label;
+}
+
+function ReviewQueue({
+  regionId,
+  initialMonth,
+}: {
+  regionId?: string;
+  initialMonth?: string;
+}): ReactElement {
+  const { t } = useTranslation(['review', 'common']);
+  const { formatRegionName } = useRegionLabels();
+  const [selectedMonth, setSelectedMonth] = useState(initialMonth);
+  const [listName, setListName] = useState<'taps' | 'mocks'>('taps');
+  const [uncheckedOnly, setUncheckedOnly] = useState(true);
+  const month = useMonthParam(selectedMonth);
+  const summaryQuery = useGetReviewSummaryQuery({ regionId, month });
+  useRefetchOnScreenFocus(summaryQuery);
+
+  const region = summaryQuery.data?.region;
+  const summary = summaryQuery.currentData;
+  const filter = { regionId, month, uncheckedOnly };
+  const header = (
+    <>
+      <DeskColumns>
+        <SelfiesLink region={region} />
+        <Panel>
+          <MonthPicker month={month} onChange={setSelectedMonth} />
+        </Panel>
+      </DeskColumns>
+      <DeskColumns>
+        <SegmentedControl
+          label={t('queue.kind')}
+          options={[
+            {
+              value: 'taps',
+              label: appendCount(t('queue.flaggedTaps'), summary?.uncheckedTapCount),
+            },
+            { value: 'mocks', label: appendCount(t('mock.title'), summary?.uncheckedMockCount) },
+          ]}
+          value={listName}
+          onChange={setListName}
+        />
+        <FilterChips
+          label={t('queue.filter')}
+          options={[
+            { value: 'unchecked', label: t('state.unchecked') },
+            { value: 'all', label: t('common:all') },
+          ]}
+          value={uncheckedOnly ? 'unchecked' : 'all'}
+          onChange={(value) => setUncheckedOnly(value === 'unchecked')}
+        />
+      </DeskColumns>
+    </>
+  );
+  return (
+    <ScreenFrame
+      title={t('common:tabs.Review')}
+      subtitle={region && formatRegionName(region.type, region.name)}
+      scroll={false}
+      width="wide"
+    >
+      {listName === 'taps' ? (
+        <FlaggedTapList filter={filter} header={header} />
+      ) : (
+        <MockAttemptGroupList filter={filter} header={header} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+export function ReviewScreen(): ReactElement {
+  return <ReviewQueue />;
+}
+
+export function RegionReviewScreen({ route }: ScreenProps<'RegionReview'>): ReactElement {
+  return <ReviewQueue regionId={route.params.regionId} initialMonth={route.params.month} />;
+}

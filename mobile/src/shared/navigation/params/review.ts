@@ -1,5 +1,8 @@
-import type { IsoDate } from '@tapak/core/time';
+import type { IsoDate, IsoMonth } from '@tapak/core/time';
 
 export type ReviewParams = {
+  RegionReview: { regionId: string; month?: IsoMonth };
   VillageSelfies: { villageId: string; date?: IsoDate };
+  TapEvidence: { tapId: string };
+  MockAttempts: { userId: string };
 };

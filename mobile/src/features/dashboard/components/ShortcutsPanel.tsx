@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { RegionSummary } from '@tapak/core/api/dashboard';
+import type { IsoMonth } from '@tapak/core/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  CountBadge,
+  IconBadge,
+  Panel,
+  Touchable,
+  type IconName,
+} from '../../../shared/components';
+import { useRefetchOnScreenFocus } from '../../../shared/hooks/useRefetchOnScreenFocus';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../../shared/theme';
+import { useGetReviewSummaryQuery } from '../../review/services/reviewEndpoints';
+
+interface ShortcutProps {
+  icon: IconName;
+  label: string;
+  uncheckedCount?: number;
+  onPress(): void;
+}
+
+function Shortcut({ icon, label, uncheckedCount = 0, onPress }: ShortcutProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  return (
+    <Touchable
+      aria-label={
+        uncheckedCount > 0 ? t('shortcut.unchecked', { label, number: uncheckedCount }) : label
+      }
+      onPress={onPress}
+      style={styles.shortcut}
+    >
+      <View>
+        <IconBadge icon={icon} size={44} />
+        {uncheckedCount > 0 && <CountBadge count={uncheckedCount} style={styles.badge} />}
+      </View>
+      <AppText variant="caption" weight="semibold" align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function ShortcutsPanel({
+  region,
+  month,
+}: {
+  region: RegionSummary;
+  month: IsoMonth;
+}): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const navigation = useNavigation();
+  const summaryQuery = useGetReviewSummaryQuery({ regionId: region.id, month });
+  useRefetchOnScreenFocus(summaryQuery);
+  const summary = summaryQuery.currentData;
+  const villageId = region.type === 'village' ? region.id : undefined;
+  return (
+    <Panel style={styles.panel}>
+      {villageId ? (
+        <>
+          <Shortcut
+            icon="account-box-multiple-outline"
+            label={t('shortcut.selfies')}
+            onPress={() => navigation.navigate('VillageSelfies', { villageId })}
+          />
+          <Shortcut
+            icon="view-grid-outline"
+            label={t('shortcut.matrix')}
+            onPress={() => navigation.navigate('DayMatrix', { villageId, month })}
+          />
+        </>
+      ) : (
+        <Shortcut
+          icon="file-chart-outline"
+          label={t('common:tabs.Reports')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Reports', params: { month } }, { pop: true })
+          }
+        />
+      )}
+      <Shortcut
+        icon="shield-check-outline"
+        label={t('common:tabs.Review')}
+        uncheckedCount={summary && summary.uncheckedTapCount + summary.uncheckedMockCount}
+        onPress={() => navigation.navigate('RegionReview', { regionId: region.id, month })}
+      />
+      <Shortcut
+        icon="account-group-outline"
+        label={t('shortcut.directory')}
+        onPress={() => navigation.navigate('Directory', villageId ? { villageId } : undefined)}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACE.sm },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET + SPACE.lg,
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: 6,
+    borderRadius: RADIUS.field,
+  },
+  badge: { position: 'absolute', top: -4, right: -8 },
+});

@@ -1,0 +1,93 @@
+import type { RegionOverview, RegionSummary } from '@tapak/core/api/dashboard';
+import { getLastDate, type IsoMonth } from '@tapak/core/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Column, Divider, MonthPicker, Panel, Row } from '../../../../shared/components';
+import { useFormatters } from '../../../../shared/hooks';
+import { SPACE } from '../../../../shared/theme';
+import { ReportStatePill } from '../regions/RegionPills';
+import { MonthBars } from './MonthBars';
+
+const TOTAL_FIELDS = [
+  { status: 'late', field: 'lateCount' },
+  { status: 'early', field: 'earlyCount' },
+  { status: 'absent', field: 'absentDays' },
+  { status: 'leave', field: 'leaveDays' },
+] as const;
+
+function MonthTotals({ region }: { region: RegionSummary }): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const { formatNumber } = useFormatters();
+  if (region.workDays === 0) {
+    return (
+      <AppText variant="small" color="secondary">
+        {t('month.noFiguresHint')}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.totals}>
+      {TOTAL_FIELDS.map(({ status, field }) => (
+        <AppText key={field} variant="small" color="secondary">
+          <AppText variant="small" weight="bold">
+            {formatNumber(region[field])}
+          </AppText>
+          {` ${t(`common:dayStatus.${status}`)}`}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface MonthPanelProps {
+  overview: RegionOverview;
+  selectedMonth: IsoMonth;
+  onChangeMonth(month: IsoMonth): void;
+}
+
+export function MonthPanel({
+  overview,
+  selectedMonth,
+  onChangeMonth,
+}: MonthPanelProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { formatDate, formatPercent } = useFormatters();
+  const { region, month } = overview;
+  const isLoading = month !== selectedMonth;
+
+  function describePeriod({ workDays, throughDate }: RegionSummary): string {
+    if (workDays === 0 || throughDate === null) return t('month.noFigures');
+    if (throughDate === getLastDate(month)) return t('month.complete');
+    return t('month.upTo', { date: formatDate(throughDate, 'short') });
+  }
+
+  return (
+    <Panel>
+      <MonthPicker month={selectedMonth} onChange={onChangeMonth} />
+      <Column aria-busy={isLoading} style={isLoading && styles.loading}>
+        <Row wrap>
+          <AppText variant="display">{formatPercent(region.attendancePct)}</AppText>
+          <View style={styles.period}>
+            <AppText variant="small" weight="semibold">
+              {t('month.title')}
+            </AppText>
+            <AppText variant="caption" color="secondary">
+              {describePeriod(region)}
+            </AppText>
+          </View>
+        </Row>
+        <MonthBars points={overview.trend} selectedMonth={selectedMonth} onSelect={onChangeMonth} />
+        <Divider />
+        <MonthTotals region={region} />
+        <ReportStatePill region={region} month={month} />
+      </Column>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { opacity: 0.4 },
+  period: { flexGrow: 1, flexBasis: 120 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.xs },
+});

@@ -1,0 +1,85 @@
+import type { RegionSummary } from '@tapak/core/api/dashboard';
+import { countScheduled } from '@tapak/core/rules/today-counts';
+import type { IsoMonth } from '@tapak/core/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row, TwoLineCell, type TableColumn } from '../../../shared/components';
+import { useFormatters } from '../../../shared/hooks';
+import { useIsDesk } from '../../../shared/theme';
+import { AttendanceCell } from '../components/PercentCell';
+import { AttentionPill, ReportStatePill } from '../components/regions/RegionPills';
+import { useEffectiveTextScale } from './useEffectiveTextScale';
+
+type RegionColumn = TableColumn<RegionSummary>;
+
+const COUNT_FIELDS = ['absentDays', 'lateCount'] as const;
+const FIGURE_COLUMN_WIDTH = 92;
+
+export function useRegionColumns(month: IsoMonth): RegionColumn[] {
+  const { t } = useTranslation('dashboard');
+  const { formatNumber } = useFormatters();
+  const isDesk = useIsDesk();
+  const width = FIGURE_COLUMN_WIDTH * useEffectiveTextScale();
+
+  function renderName({ name, today }: RegionSummary): ReactElement {
+    const scheduled = countScheduled(today);
+    const subtitle =
+      scheduled > 0 ? t('regions.presentToday', { present: today.present, scheduled }) : null;
+    return (
+      <View>
+        <TwoLineCell title={name} subtitle={subtitle} />
+      </View>
+    );
+  }
+
+  function renderPills(region: RegionSummary): ReactElement {
+    return (
+      <Row wrap gap="xs">
+        <AttentionPill region={region} />
+        <ReportStatePill region={region} month={month} />
+      </Row>
+    );
+  }
+
+  function renderNameAbovePills(region: RegionSummary): ReactElement {
+    return (
+      <Column gap="xs">
+        {renderName(region)}
+        {renderPills(region)}
+      </Column>
+    );
+  }
+
+  const nameColumn: RegionColumn = {
+    key: 'name',
+    title: t('column.name'),
+    getSortValue: (region) => region.name,
+    renderCell: isDesk ? renderName : renderNameAbovePills,
+  };
+  const statusColumn: RegionColumn = {
+    key: 'status',
+    title: t('column.status'),
+    flex: 2,
+    renderCell: renderPills,
+  };
+  const countColumns = COUNT_FIELDS.map((field): RegionColumn => ({
+    key: field,
+    title: t(`column.${field}`),
+    width,
+    align: 'right',
+    getSortValue: (region) => region[field],
+    renderCell: (region) => formatNumber(region[field]),
+  }));
+  const attendanceColumn: RegionColumn = {
+    key: 'attendance',
+    title: t('column.attendance'),
+    width,
+    align: 'right',
+    getSortValue: (region) => region.attendancePct,
+    renderCell: (region) => <AttendanceCell attendancePct={region.attendancePct} />,
+  };
+  return isDesk
+    ? [nameColumn, statusColumn, ...countColumns, attendanceColumn]
+    : [nameColumn, attendanceColumn];
+}

@@ -1,0 +1,68 @@
+import type { PersonTap } from '@tapak/core/api/review';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Column,
+  Panel,
+  PrivateImage,
+  Row,
+  Touchable,
+} from '../../../../shared/components';
+import { useFormatters } from '../../../../shared/hooks';
+import { RADIUS } from '../../../../shared/theme';
+import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
+import { FlagReasons } from '../FlagReasons';
+import { getReviewState, ReviewStatePill } from '../ReviewStatePill';
+
+export function TapFactsPanel({
+  item,
+  onEnlarge,
+}: {
+  item: PersonTap;
+  onEnlarge(): void;
+}): ReactElement {
+  const { t } = useTranslation(['review', 'attendance']);
+  const { formatDate, formatDistance, formatZonedTime } = useFormatters();
+  const { describePerson } = useRegionLabels();
+  const { tap } = item;
+  const distance = t('attendance:distanceFromOffice', { distance: formatDistance(tap.distanceM) });
+  return (
+    <Panel>
+      <Row gap="lg" align="flex-start">
+        <Touchable
+          aria-label={t('evidence.enlargeSelfie')}
+          onPress={onEnlarge}
+          style={styles.selfieButton}
+        >
+          <PrivateImage mediaKey={tap.selfieKey} label="" style={styles.selfie} />
+        </Touchable>
+        <Column gap="sm" style={styles.facts}>
+          <View>
+            <AppText weight="bold">{item.fullName}</AppText>
+            <AppText variant="small" color="secondary">
+              {describePerson(item)}
+            </AppText>
+          </View>
+          <View>
+            <AppText variant="small" weight="bold">
+              {`${t(`tapKind.${tap.kind}`)} ${formatZonedTime(tap.serverTime, tap.timezone)}`}
+            </AppText>
+            <AppText variant="small" color="secondary">
+              {`${formatDate(tap.date, 'long')}\n${distance}`}
+            </AppText>
+          </View>
+          <ReviewStatePill state={getReviewState(item)} />
+        </Column>
+      </Row>
+      <FlagReasons tap={tap} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  selfieButton: { width: '38%', maxWidth: 180 },
+  selfie: { width: '100%', aspectRatio: 3 / 4, borderRadius: RADIUS.field },
+  facts: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { MockAttemptGroup } from '@tapak/core/api/review';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Column,
+  InitialsAvatar,
+  ListCard,
+  PagedList,
+  Row,
+  StatusPill,
+  TwoLineCell,
+} from '../../../../shared/components';
+import { useFormatters } from '../../../../shared/hooks';
+import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
+import {
+  useListMockAttemptGroupsInfiniteQuery,
+  type ReviewFilter,
+} from '../../services/reviewEndpoints';
+import { ReviewStatePill } from '../ReviewStatePill';
+
+function GroupPills({ group }: { group: MockAttemptGroup }): ReactElement {
+  const { t } = useTranslation('review');
+  return (
+    <Row wrap gap="xs">
+      <StatusPill tone="danger" label={t('mock.attemptCount', { count: group.attemptCount })} />
+      {group.uncheckedCount === 0 && <ReviewStatePill state="checked" />}
+    </Row>
+  );
+}
+
+export function MockAttemptGroupList({
+  filter,
+  header,
+}: {
+  filter: ReviewFilter;
+  header: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation('review');
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormatters();
+  const { describePerson } = useRegionLabels();
+  const query = useListMockAttemptGroupsInfiniteQuery(filter);
+
+  function formatLastAttempt({ lastAt, timezone }: MockAttemptGroup): string {
+    return formatDateTime(lastAt, timezone);
+  }
+
+  function openAttempts({ userId }: MockAttemptGroup): void {
+    navigation.navigate('MockAttempts', { userId });
+  }
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      getKey={(group) => `${group.userId} ${group.villageId}`}
+      renderItem={(group) => (
+        <ListCard
+          leading={<InitialsAvatar fullName={group.fullName} />}
+          title={group.fullName}
+          subtitle={describePerson(group)}
+          onPress={() => openAttempts(group)}
+        >
+          <Column gap="xs">
+            <AppText variant="small" color="secondary">
+              {formatLastAttempt(group)}
+            </AppText>
+            <GroupPills group={group} />
+          </Column>
+        </ListCard>
+      )}
+      columns={[
+        {
+          key: 'name',
+          title: t('column.name'),
+          renderCell: (group) => (
+            <TwoLineCell title={group.fullName} subtitle={describePerson(group)} />
+          ),
+        },
+        { key: 'last', title: t('column.lastAttempt'), renderCell: formatLastAttempt },
+        {
+          key: 'count',
+          title: t('column.attempts'),
+          renderCell: (group) => <GroupPills group={group} />,
+        },
+      ]}
+      onPressRow={openAttempts}
+      empty={{
+        icon: 'map-marker-check-outline',
+        tone: 'success',
+        title: filter.uncheckedOnly ? t('queue.nothingToCheck') : t('mock.none'),
+        message: t('mock.hint'),
+      }}
+    />
+  );
+}

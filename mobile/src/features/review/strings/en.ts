@@ -1,0 +1,117 @@
+export const en = {
+  flagsAndPay: 'A flag asks for a second look. By itself it changes neither attendance nor pay.',
+  selfieOf: 'Selfie of {{name}}, {{time}}',
+  tapKind: { in: 'In', out: 'Out' },
+  state: {
+    unchecked: 'Not checked',
+    checked: 'Checked',
+    disallowed: 'Disallowed',
+    restored: 'Restored',
+  },
+  reviewedBy: {
+    checked: 'Checked by {{name}}',
+    disallowed: 'Disallowed by {{name}}',
+    restored: 'Restored by {{name}}',
+  },
+  flagTitle: {
+    clock_skew: 'Wrong phone clock',
+    shared_device: 'Shared phone',
+    rooted: 'Rooted phone',
+    emulator: 'Not a real phone',
+    signal_unreadable: 'Phone not verified',
+    selfie_reused: 'Selfie used before',
+    coordinates_reused: 'Identical position',
+    outside_shift: 'Outside work hours',
+  },
+  flagReason: {
+    clock_skew:
+      'The phone showed {{deviceTime}}, more than 5 minutes off. The server’s time was recorded.',
+    shared_device: 'Someone else has tapped from the same phone. The phone may have been borrowed.',
+    rooted: 'The phone’s system has been modified, which can hide a fake location.',
+    emulator: 'The app ran on an emulator, where any location can be typed in.',
+    signal_unreadable: 'One of the phone’s security checks could not be read.',
+    selfie_reused: 'This exact picture file was sent with an earlier tap.',
+    coordinates_reused:
+      'The position is exactly that of an earlier day. Real GPS usually differs a little each time.',
+    outside_shift:
+      'The tap in was made after the shift ended, or more than 3 hours before it began.',
+  },
+  column: {
+    selfie: 'Selfie',
+    name: 'Name',
+    time: 'Tap',
+    reason: 'Reason',
+    lastAttempt: 'Latest attempt',
+    attempts: 'Refused',
+  },
+  queue: {
+    kind: 'What to review',
+    filter: 'Show',
+    flaggedTaps: 'Flagged',
+    nothingToCheck: 'Nothing to check in this month',
+    noFlaggedTaps: 'No flagged taps in this month',
+    flaggedTapsHint:
+      'A tap appears here when something about it is unusual, such as a shared phone.',
+  },
+  mock: {
+    title: 'Fake location',
+    none: 'No fake locations',
+    hint: 'A person appears here when a tap is refused for a fake location.',
+    explanation: 'These attempts were refused, so they recorded no attendance.',
+    attemptCount_one: '{{count}} attempt',
+    attemptCount_other: '{{count}} attempts',
+    source: { tap: 'Tried to tap', pin_proposal: 'Tried to propose the office pin' },
+    mockedFix: 'The phone reported that its position was simulated.',
+    apps: 'Installed apps that can fake a location: {{apps}}',
+  },
+  selfies: {
+    title: 'Selfies of the day',
+    date: 'Date',
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
+    emptyTitle: 'No selfies on this day',
+    emptyMessage: 'Nobody has tapped. Choose another date.',
+  },
+  evidence: {
+    title: 'Review tap',
+    enlargeSelfie: 'Enlarge the selfie',
+    sameDevice: 'From the same phone',
+    otherUserOutOfScope: 'The other person works outside your area, so their selfie is not shown.',
+    earlierSelfies: 'Earlier selfies',
+    openDay: 'See the whole day',
+    ownTap: 'This is your own tap, so someone else reviews it.',
+    monthFinal:
+      'This month’s report is final. The tap can be disallowed or restored only after the administrator reopens it.',
+  },
+  action: {
+    checked: {
+      label: 'Mark checked',
+      title: 'Mark as checked',
+      note: 'Note',
+      confirm: 'Save',
+      done: 'Marked as checked',
+    },
+    disallowed: {
+      label: 'Disallow',
+      title: 'Disallow this tap?',
+      note: 'Reason',
+      confirm: 'Disallow',
+      done: 'Tap disallowed',
+    },
+    restored: {
+      label: 'Restore this tap',
+      title: 'Restore this tap?',
+      note: 'Reason',
+      confirm: 'Restore',
+      done: 'Tap restored',
+    },
+  },
+  effect: {
+    checked: 'Write down what you found. Attendance and pay do not change.',
+    disallowed: {
+      in: 'Without its tap in, a work day counts as absent and can reduce pay. {{name}} is told and sees your reason. You can take this back.',
+      out: 'Without its tap out, a work day counts as an early leave and can reduce pay. {{name}} is told and sees your reason. You can take this back.',
+    },
+    restored: 'The tap counts again, and {{name}} is told.',
+  },
+} as const;

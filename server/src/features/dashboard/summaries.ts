@@ -1,0 +1,40 @@
+import type { RegionSummary } from '@tapak/core/api/dashboard';
+import { ATTENTION_REASONS, type AttentionReason } from '@tapak/core/rules/attention';
+import { sumRegionTotals } from '@tapak/core/rules/region-totals';
+import { sumTodayCounts, type LiveStatusGroup } from '@tapak/core/rules/today-counts';
+import type { VillageTotals } from '../../records/month-figures';
+
+/** Everything that the Dashboard knows of one village. Each level is a sum of these. */
+export interface VillageState {
+  totals: VillageTotals;
+  liveStatuses: LiveStatusGroup[];
+  attentionReason: AttentionReason | null;
+}
+
+type RegionIdentity = Pick<RegionSummary, 'id' | 'type' | 'name' | 'parentName'>;
+
+export function summarizeRegion(
+  { id, type, name, parentName }: RegionIdentity,
+  villages: VillageState[],
+): RegionSummary {
+  const totals = villages.map((village) => village.totals);
+  const reasons = villages.flatMap((village) => village.attentionReason ?? []);
+  return {
+    id,
+    type,
+    name,
+    parentName,
+    today: sumTodayCounts(villages.flatMap((village) => village.liveStatuses)),
+    villageCount: villages.length,
+    startedVillageCount: totals.filter((village) => village.hasStarted).length,
+    finalVillageCount: totals.filter((village) => village.isFinal).length,
+    attentionVillageCount: reasons.length,
+    attentionReason: ATTENTION_REASONS.find((reason) => reasons.includes(reason)) ?? null,
+    ...sumRegionTotals(totals),
+  };
+}
+
+export function summarizeVillage(village: VillageState): RegionSummary {
+  const { id, name, subdistrictName } = village.totals;
+  return summarizeRegion({ id, type: 'village', name, parentName: subdistrictName }, [village]);
+}
