@@ -95,7 +95,12 @@ export function TodayNamesScreen({ route, navigation }: ScreenProps<'TodayNames'
             renderCell: (entry) => <EntryPortrait entry={entry} />,
           },
           { key: 'name', title: t('column.name'), renderCell: (entry) => entry.fullName },
-          { key: 'position', title: t('column.position'), flex: 2, renderCell: describePerson },
+          {
+            key: 'position',
+            title: t('column.position'),
+            flex: 2,
+            renderCell: (entry) => describePerson(entry),
+          },
           {
             key: 'status',
             title: t('column.status'),
