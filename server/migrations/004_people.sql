@@ -4,8 +4,9 @@ CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   auth_uid text NOT NULL DEFAULT gen_random_uuid(),
   regency_id uuid NOT NULL REFERENCES regions,
-  employee_id text NOT NULL CHECK (employee_id = btrim(employee_id)),
-  email text CHECK (email = btrim(email)),
+  -- Sign In takes either identifier in one field. The "@" keeps the two from colliding.
+  employee_id text NOT NULL CHECK (employee_id = btrim(employee_id) AND employee_id NOT LIKE '%@%'),
+  email text CHECK (email = btrim(email) AND email LIKE '%@%'),
   full_name text NOT NULL,
   -- Null for an imported account until its slip is printed.
   password_hash text,
@@ -51,9 +52,11 @@ CREATE TYPE user_role AS ENUM ('official', 'secretary', 'head', 'monitor', 'admi
 
 -- A posting has two periods: dates, which decide attendance, and instants, which decide access.
 -- A change ends the current posting and adds the next one. A posting replaced on its first day
--- keeps its row with an empty date range (end_date = start_date - 1).
+-- keeps its row with an empty date range (end_date = start_date - 1). A planned posting that is
+-- withdrawn has an empty range of instants too (replaced_at = starts_at).
 CREATE TABLE postings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES users,
   previous_id uuid REFERENCES postings,
   role user_role NOT NULL,
@@ -71,7 +74,8 @@ CREATE TABLE postings (
   starts_at timestamptz NOT NULL,
   -- The next posting's starts_at.
   replaced_at timestamptz,
-  -- Set by deactivation.
+  -- Deactivation sets both on the person's latest posting.
+  last_day date,
   access_ends_at timestamptz,
   CONSTRAINT postings_schedule_in_village
     FOREIGN KEY (village_id, schedule_id) REFERENCES schedules (village_id, id),
@@ -79,7 +83,7 @@ CREATE TABLE postings (
   CHECK ((subdistrict_id IS NOT NULL) = (role = 'monitor')),
   CONSTRAINT postings_one_holder EXCLUDE USING gist (
     village_id WITH =, role WITH =, tstzrange(starts_at, least(replaced_at, access_ends_at)) WITH &&
-  ) WHERE (role IN ('secretary', 'head'))
+  ) WHERE (role IN ('secretary', 'head')) DEFERRABLE
 );
 CREATE INDEX ON postings (user_id);
 CREATE INDEX ON postings (village_id);
@@ -124,4 +128,6 @@ CREATE TABLE audit_entries (
   at timestamptz NOT NULL
 );
 CREATE INDEX ON audit_entries (regency_id, sequence);
+CREATE INDEX ON audit_entries (regency_id, entity_type, sequence);
+CREATE INDEX ON audit_entries (entity_id);
 CALL make_append_only('audit_entries');

@@ -1,3 +1,7 @@
+import { z } from 'zod';
+import { createTextSchema, dateSchema, idSchema, timestampSchema } from './fields';
+import { pageQuerySchema } from './paging';
+
 export const AUDIT_ACTIONS = [
   'create',
   'update',
@@ -31,3 +35,35 @@ export const AUDIT_ENTITY_TYPES = [
   'report',
 ] as const;
 export type AuditEntityType = (typeof AUDIT_ENTITY_TYPES)[number];
+
+/** `GET /admin/audit`. The dates are inclusive, in the regency's default time zone. */
+export const auditQuerySchema = pageQuerySchema.extend({
+  /** Matches the name of the changed record or of the person who changed it. */
+  search: createTextSchema(0, 100).optional(),
+  entityType: z.enum(AUDIT_ENTITY_TYPES).optional(),
+  entityId: idSchema.optional(),
+  action: z.enum(AUDIT_ACTIONS).optional(),
+  actorId: idSchema.optional(),
+  startDate: dateSchema.optional(),
+  endDate: dateSchema.optional(),
+});
+export type AuditQuery = z.infer<typeof auditQuerySchema>;
+
+const snapshotSchema = z.record(z.string(), z.unknown()).nullable();
+
+export const auditEntrySchema = z.object({
+  id: idSchema,
+  at: timestampSchema,
+  /** Null, like `actorName`, for an operator command. */
+  actorId: idSchema.nullable(),
+  actorName: z.string().nullable(),
+  action: z.enum(AUDIT_ACTIONS),
+  entityType: z.enum(AUDIT_ENTITY_TYPES),
+  entityId: idSchema.nullable(),
+  entityName: z.string(),
+  before: snapshotSchema,
+  after: snapshotSchema,
+  /** The name of each region, user and schedule whose id is in `before` or `after`. */
+  names: z.record(z.string(), z.string()),
+});
+export type AuditEntry = z.infer<typeof auditEntrySchema>;

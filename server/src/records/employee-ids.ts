@@ -51,3 +51,9 @@ export async function generateEmployeeIds(
   }
   return entries.map((entry) => entry.id);
 }
+
+export async function generateEmployeeId(db: Queryable, fullName: string): Promise<string> {
+  const [employeeId] = await generateEmployeeIds(db, [fullName]);
+  if (!employeeId) throw new Error('generateEmployeeIds returned 0 IDs for 1 name');
+  return employeeId;
+}
