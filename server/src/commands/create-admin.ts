@@ -1,5 +1,6 @@
-import { createTextSchema, timeZoneInputSchema } from '@tapak/core/api/fields';
+import { timeZoneInputSchema } from '@tapak/core/api/fields';
 import { emailSchema, employeeIdSchema, fullNameSchema } from '@tapak/core/api/people';
+import { regionNameSchema } from '@tapak/core/api/regions';
 import { parseRegionCode } from '@tapak/core/region-code';
 import type { TimeZone } from '@tapak/core/time';
 import { randomUUID } from 'node:crypto';
@@ -18,7 +19,7 @@ import { runCommandTransaction } from './transaction';
 const ADMIN_POSITION = 'Admin Kabupaten';
 
 const optionsSchema = z.object({
-  regency: createTextSchema(1, 100),
+  regency: regionNameSchema,
   'regency-code': z.string().optional(),
   timezone: timeZoneInputSchema.default('Asia/Jakarta'),
   name: fullNameSchema,

@@ -5,7 +5,7 @@ import type { Transaction } from '../../../context';
 import type { Queryable } from '../../../db/database';
 import { qualifyColumns, toInstantSql } from '../../../db/sql-fragments';
 
-const POSTING_FIELDS = `p.id, p.previous_id, p.start_date, p.end_date, p.entered_on,
+const POSTING_FIELDS = `p.id, p.user_id, p.previous_id, p.start_date, p.end_date, p.entered_on,
   ${toInstantSql('p.starts_at')} AS starts_at, ${toInstantSql('p.replaced_at')} AS replaced_at,
   json_build_object('role', p.role, 'position', p.position, 'villageId', p.village_id,
     'subdistrictId', p.subdistrict_id, 'scheduleId', p.schedule_id) AS terms,
