@@ -1,20 +1,32 @@
-import { VILLAGE_ROLES } from '@tapak/core/rules/scope';
-import { PendingScreen } from '../../shared/navigation/PendingScreen';
+import { TIERS, VILLAGE_ROLES } from '@tapak/core/rules/scope';
 import type { RouteDefinition } from '../../shared/navigation/routeTypes';
+import { ActingApproversScreen } from './screens/ActingApproversScreen';
+import { ActingTermFormScreen } from './screens/ActingTermFormScreen';
+import { ApplicationDetailScreen } from './screens/ApplicationDetailScreen';
+import { CorrectionFormScreen } from './screens/CorrectionFormScreen';
+import { LeaveFormScreen } from './screens/LeaveFormScreen';
+
+const NAMING_ROLES = [...TIERS, 'admin'] as const;
 
 export const applicationRoutes: RouteDefinition[] = [
-  { name: 'LeaveForm', path: 'leave/new', component: PendingScreen, roles: VILLAGE_ROLES },
+  { name: 'LeaveForm', path: 'leave/new', component: LeaveFormScreen, roles: VILLAGE_ROLES },
   {
     name: 'CorrectionForm',
     path: 'corrections/new/:date',
-    component: PendingScreen,
+    component: CorrectionFormScreen,
     roles: VILLAGE_ROLES,
   },
-  { name: 'ApplicationDetail', path: 'applications/:id', component: PendingScreen },
+  { name: 'ApplicationDetail', path: 'applications/:id', component: ApplicationDetailScreen },
   {
     name: 'ActingApprovers',
     path: 'acting-approvers',
-    component: PendingScreen,
-    roles: ['secretary', 'head', 'admin'],
+    component: ActingApproversScreen,
+    roles: NAMING_ROLES,
+  },
+  {
+    name: 'ActingTermForm',
+    path: 'acting-approvers/:villageId/:tier',
+    component: ActingTermFormScreen,
+    roles: NAMING_ROLES,
   },
 ];

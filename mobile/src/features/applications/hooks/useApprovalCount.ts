@@ -1,4 +1,6 @@
+import { useListApprovalQueueInfiniteQuery } from '../services/applicationEndpoints';
+
 /** The count on the Approvals tab. Called only for users who have that tab. */
 export function useApprovalCount(): number {
-  return 0;
+  return useListApprovalQueueInfiniteQuery().data?.pages[0]?.totalCount ?? 0;
 }

@@ -1,1 +1,70 @@
-export { PendingScreen as ApprovalsScreen } from '../../../shared/navigation/PendingScreen';
+import { useNavigation } from '@react-navigation/native';
+import type { ApplicationFilter } from '@tapak/core/api/applications';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips, IconButton, ScreenFrame } from '../../../shared/components';
+import { useToday } from '../../../shared/hooks';
+import { useCurrentUser } from '../../../store/hooks';
+import { ApplicationList } from '../components/ApplicationList';
+import {
+  useListApplicationsInfiniteQuery,
+  useListApprovalQueueInfiniteQuery,
+} from '../services/applicationEndpoints';
+
+const VIEWS = ['waiting', 'current', 'all'] as const;
+
+export function ApprovalsScreen(): ReactElement {
+  const { t } = useTranslation(['applications', 'common']);
+  const navigation = useNavigation();
+  const villageId = useCurrentUser().villageId ?? undefined;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('waiting');
+  const isQueue = view === 'waiting';
+
+  const currentLeave: ApplicationFilter = {
+    kind: 'leave',
+    status: 'approved',
+    fromDate: useToday(),
+  };
+  const filter = view === 'current' ? { villageId, ...currentLeave } : { villageId };
+  const villageQuery = useListApplicationsInfiniteQuery(filter, { skip: isQueue });
+  const queueQuery = useListApprovalQueueInfiniteQuery();
+  const options = VIEWS.map((value) => ({
+    value,
+    label: value === 'all' ? t('common:all') : t(`queue.${value}`),
+  }));
+
+  return (
+    <ScreenFrame
+      title={t('common:tabs.Approvals')}
+      scroll={false}
+      width="wide"
+      actions={
+        <IconButton
+          variant="filled"
+          icon="account-switch-outline"
+          label={t('acting.title')}
+          onPress={() => navigation.navigate('ActingApprovers')}
+        />
+      }
+    >
+      <ApplicationList
+        variant={isQueue ? 'queue' : 'village'}
+        query={isQueue ? queueQuery : villageQuery}
+        header={
+          <FilterChips
+            label={t('queue.filter')}
+            options={options}
+            value={view}
+            onChange={setView}
+          />
+        }
+        empty={{
+          icon: isQueue ? 'check-all' : 'file-document-outline',
+          tone: isQueue ? 'success' : 'primary',
+          title: t(`queue.empty.${view}.title`),
+          message: t(`queue.empty.${view}.message`),
+        }}
+      />
+    </ScreenFrame>
+  );
+}

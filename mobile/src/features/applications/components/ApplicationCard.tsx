@@ -1,0 +1,62 @@
+import type { Application } from '@tapak/core/api/applications';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconBadge, Panel, Row, Touchable } from '../../../shared/components';
+import { RADIUS } from '../../../shared/theme';
+import { useApplicationLabels } from '../hooks/useApplicationLabels';
+import { getApplicationIcon } from './applicationIcons';
+
+interface ApplicationCardProps {
+  application: Application;
+  /** Titles the card with the applicant's name, for a list of other people's applications. */
+  showApplicant?: boolean;
+  pill: ReactNode;
+  onPress(): void;
+}
+
+export function ApplicationCard({
+  application,
+  showApplicant = false,
+  pill,
+  onPress,
+}: ApplicationCardProps): ReactElement {
+  const { t } = useTranslation('applications');
+  const { formatTitle, formatPeriod } = useApplicationLabels();
+  const title = formatTitle(application);
+  const period = formatPeriod(application);
+  return (
+    <Touchable onPress={onPress} style={styles.target}>
+      <Panel>
+        <Row align="flex-start">
+          <IconBadge icon={getApplicationIcon(application)} />
+          <View style={styles.body}>
+            <Row wrap gap="xs" justify="space-between">
+              <AppText weight="semibold" style={styles.title}>
+                {showApplicant ? application.applicantName : title}
+              </AppText>
+              {pill}
+            </Row>
+            <AppText variant="small" weight="medium">
+              {showApplicant ? `${title} · ${period}` : period}
+            </AppText>
+            <AppText variant="small" color="secondary" numberOfLines={1}>
+              {application.reason}
+            </AppText>
+            {(application.blocked || application.resumesOn !== null) && (
+              <AppText variant="caption" weight="semibold" color="warning">
+                {t(application.blocked ? 'needsApprover' : 'endedEarly')}
+              </AppText>
+            )}
+          </View>
+        </Row>
+      </Panel>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { borderRadius: RADIUS.card },
+  body: { flex: 1, gap: 2 },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,97 @@
+import {
+  ATTACHMENT_TYPES,
+  MAX_ATTACHMENT_COUNT,
+  MAX_ATTACHMENT_MB,
+} from '@tapak/core/api/applications';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { LocalFile } from '../../../../ports';
+import { Button, ButtonRow, FailureNotice, FieldFrame, Panel } from '../../../../shared/components';
+import type { FormFieldProps } from '../../../../shared/forms';
+import { usePorts } from '../../../../shared/hooks';
+import { toApiFailure, type ApiFailure } from '../../../../store/apiFailure';
+import { addAttachments, TOO_MANY_FILES } from '../../services/addAttachments';
+import { DocumentCamera } from './DocumentCamera';
+import { DraftAttachmentRow } from './DraftAttachmentRow';
+
+export function AttachmentsField<Values extends FieldValues, Output>({
+  control,
+  name,
+  required = false,
+}: FormFieldProps<Values, Output, { required?: boolean }>): ReactElement {
+  const { t } = useTranslation(['applications', 'common']);
+  const { camera, files } = usePorts();
+  const { field, fieldState } = useController({ control, name });
+  const attachments: LocalFile[] = field.value;
+  const [activeSource, setActiveSource] = useState<'camera' | 'files' | null>(null);
+  const [failure, setFailure] = useState<ApiFailure | null>(null);
+
+  async function addFiles(newFiles: LocalFile[]): Promise<void> {
+    const result = await addAttachments(attachments, newFiles, files);
+    field.onChange(result.attachments);
+    setFailure(result.refusal);
+    setActiveSource(null);
+  }
+
+  async function openSource(source: 'camera' | 'files'): Promise<void> {
+    if (attachments.length === MAX_ATTACHMENT_COUNT) return setFailure(TOO_MANY_FILES);
+    setActiveSource(source);
+    if (source === 'camera') return;
+    try {
+      await addFiles(await files.pickFiles({ mimeTypes: ATTACHMENT_TYPES, multiple: true }));
+    } catch (error) {
+      setFailure(toApiFailure(error));
+      setActiveSource(null);
+    }
+  }
+
+  function removeFile(file: LocalFile): void {
+    field.onChange(attachments.filter(({ uri }) => uri !== file.uri));
+    setFailure(null);
+  }
+
+  const limits = { maxCount: MAX_ATTACHMENT_COUNT, maxMb: MAX_ATTACHMENT_MB };
+  const needsCertificate = required && attachments.length === 0;
+  return (
+    <Panel>
+      <FieldFrame
+        label={t('fields.attachments')}
+        optional={!required}
+        hint={needsCertificate ? t('attachments.certificateHint') : t('attachments.hint', limits)}
+        error={fieldState.error?.message}
+      >
+        {attachments.map((file) => (
+          <DraftAttachmentRow key={file.uri} file={file} onRemove={() => removeFile(file)} />
+        ))}
+        <FailureNotice error={failure} />
+        <ButtonRow>
+          {camera && (
+            <Button
+              variant="tonal"
+              size="small"
+              icon="camera-outline"
+              label={t('attachments.camera')}
+              onPress={() => openSource('camera')}
+            />
+          )}
+          <Button
+            variant="tonal"
+            size="small"
+            icon="paperclip"
+            label={t('attachments.files')}
+            loading={activeSource === 'files'}
+            onPress={() => openSource('files')}
+          />
+        </ButtonRow>
+      </FieldFrame>
+      {camera && activeSource === 'camera' && (
+        <DocumentCamera
+          camera={camera}
+          onCapture={(photo) => addFiles([photo])}
+          onClose={() => setActiveSource(null)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { newActingTermSchema, type VillageTerms } from '@tapak/core/api/acting-approvers';
+import type { Tier } from '@tapak/core/rules/scope';
+import type { IsoDate } from '@tapak/core/time';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  DeskColumns,
+  Notice,
+  Panel,
+  QueryFallback,
+  ScreenFrame,
+  showToast,
+} from '../../../shared/components';
+import { FormDate, FormScreen, FormSelect, useSchemaForm } from '../../../shared/forms';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { useCreateActingTermMutation, useGetVillageTermsQuery } from '../services/actingEndpoints';
+
+function ActingTermForm({ village, tier }: { village: VillageTerms; tier: Tier }): ReactElement {
+  const { t } = useTranslation(['applications', 'common']);
+  const navigation = useNavigation();
+  const [createActingTerm] = useCreateActingTermMutation();
+  const { villageId, villageName, staff, today } = village;
+  const form = useSchemaForm({
+    schema: newActingTermSchema,
+    defaultValues: {
+      villageId,
+      tier,
+      userId: null as string | null,
+      startDate: today,
+      endDate: null as IsoDate | null,
+    },
+    async onSubmit(term) {
+      await createActingTerm(term).unwrap();
+      showToast(t('acting.named'));
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const startDate = useWatch({ control, name: 'startDate' });
+  const candidates = staff
+    .filter((member) => member.role !== tier)
+    .map((member) => ({ value: member.id, label: member.fullName, description: member.position }));
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('acting.name')}
+      subtitle={`${t(`common:role.${tier}`)} · ${villageName}`}
+    >
+      <Panel>
+        <FormSelect
+          control={control}
+          name="userId"
+          label={t('acting.appointee')}
+          options={candidates}
+        />
+        <DeskColumns>
+          <FormDate
+            control={control}
+            name="startDate"
+            label={t('fields.startDate')}
+            minDate={today}
+          />
+          <FormDate
+            control={control}
+            name="endDate"
+            label={t('fields.endDate')}
+            minDate={startDate}
+          />
+        </DeskColumns>
+      </Panel>
+      <Notice message={t('acting.formHint')} />
+    </FormScreen>
+  );
+}
+
+export function ActingTermFormScreen({ route }: ScreenProps<'ActingTermForm'>): ReactElement {
+  const { t } = useTranslation('applications');
+  const query = useGetVillageTermsQuery(route.params.villageId);
+  if (query.currentData)
+    return <ActingTermForm village={query.currentData} tier={route.params.tier} />;
+  return (
+    <ScreenFrame title={t('acting.name')}>
+      <QueryFallback query={query} />
+    </ScreenFrame>
+  );
+}

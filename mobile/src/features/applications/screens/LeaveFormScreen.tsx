@@ -1,0 +1,90 @@
+import {
+  MAX_REASON_LENGTH,
+  MIN_REASON_LENGTH,
+  requiresAttachment,
+} from '@tapak/core/api/applications';
+import { LEAVE_TYPES, type LeaveType } from '@tapak/core/rules/day';
+import { getLaterDate, type IsoDate } from '@tapak/core/time';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { LocalFile } from '../../../ports';
+import { DeskColumns, Panel } from '../../../shared/components';
+import { FormDate, FormScreen, FormSegments, FormText, useSchemaForm } from '../../../shared/forms';
+import { useToday } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { AttachmentsField } from '../components/form/AttachmentsField';
+import { UploadProgress } from '../components/form/UploadProgress';
+import { WorkDayNotice } from '../components/form/WorkDayNotice';
+import { useApplicationSubmission } from '../hooks/useApplicationSubmission';
+import { leaveFormSchema } from '../services/formSchemas';
+
+export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactElement {
+  const { t } = useTranslation(['applications', 'common']);
+  const today = useToday();
+  const initialDate = route.params?.date ?? today;
+  const { submitDraft, uploadedFraction } = useApplicationSubmission('leave');
+  const form = useSchemaForm({
+    schema: leaveFormSchema,
+    defaultValues: {
+      type: 'permission' as LeaveType,
+      startDate: initialDate,
+      endDate: initialDate,
+      reason: '',
+      attachments: [] as LocalFile[],
+    },
+    onSubmit: submitDraft,
+  });
+  const { control } = form;
+  const [type, startDate, endDate] = useWatch({ control, name: ['type', 'startDate', 'endDate'] });
+
+  function adjustEndDate(newStartDate: IsoDate): void {
+    form.setValue('endDate', getLaterDate(endDate, newStartDate), { shouldValidate: true });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('form.title')}
+      submitLabel={t('form.submit')}
+      footer={<UploadProgress fraction={uploadedFraction} />}
+    >
+      <Panel>
+        <FormSegments
+          control={control}
+          name="type"
+          label={t('fields.type')}
+          options={LEAVE_TYPES.map((value) => ({ value, label: t(`common:leaveType.${value}`) }))}
+        />
+        <DeskColumns>
+          <FormDate
+            control={control}
+            name="startDate"
+            label={t('fields.startDate')}
+            onValueChange={adjustEndDate}
+          />
+          <FormDate
+            control={control}
+            name="endDate"
+            label={t('fields.endDate')}
+            minDate={startDate}
+          />
+        </DeskColumns>
+        <WorkDayNotice period={{ startDate, endDate }} />
+        <FormText
+          multiline
+          control={control}
+          name="reason"
+          label={t('fields.reason')}
+          hint={t('form.reasonHint', { minLength: MIN_REASON_LENGTH })}
+          characterLimit={MAX_REASON_LENGTH}
+        />
+      </Panel>
+      <AttachmentsField
+        control={control}
+        name="attachments"
+        required={requiresAttachment({ type, startDate, endDate })}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ActingTerm, NewActingTerm, VillageTerms } from '@tapak/core/api/acting-approvers';
+import type { ApplicationPage } from '@tapak/core/api/applications';
+import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+
+const CHANGED_TAGS = ['ActingApprover', 'Application', 'Approval', 'AuditTrail'] as const;
+
+const actingEndpoints = rootApi.injectEndpoints({
+  endpoints: (build) => ({
+    listBlockedApplications: build.infiniteQuery<ApplicationPage, void, string | null>({
+      infiniteQueryOptions: CURSOR_PAGING,
+      query: ({ pageParam }) => ({
+        url: '/admin/blocked-applications',
+        params: { cursor: pageParam },
+      }),
+      providesTags: ['Application'],
+    }),
+    getVillageTerms: build.query<VillageTerms, string>({
+      query: (villageId) => ({ url: '/acting-approvers', params: { villageId } }),
+      providesTags: ['ActingApprover', 'User'],
+    }),
+    createActingTerm: build.mutation<ActingTerm, NewActingTerm>({
+      query: (body) => ({ url: '/acting-approvers', method: 'POST', body }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+    endActingTerm: build.mutation<ActingTerm, string>({
+      query: (id) => ({ url: `/acting-approvers/${id}/end`, method: 'POST' }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+  }),
+});
+
+export const {
+  useListBlockedApplicationsInfiniteQuery,
+  useGetVillageTermsQuery,
+  useCreateActingTermMutation,
+  useEndActingTermMutation,
+} = actingEndpoints;
