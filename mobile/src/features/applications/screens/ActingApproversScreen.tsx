@@ -7,6 +7,7 @@ import type { ScreenProps, StackNavigation } from '../../../shared/navigation/ro
 import { useCurrentUser } from '../../../store/hooks';
 import { BlockedApplicationList } from '../components/acting/BlockedApplicationList';
 import { PostPanel } from '../components/acting/PostPanel';
+import { VillageField } from '../components/acting/VillageField';
 import { useGetVillageTermsQuery } from '../services/actingEndpoints';
 
 function VillagePosts({ villageId }: { villageId: string }): ReactElement {
@@ -34,7 +35,14 @@ function VillageChoice(): ReactElement {
     navigation.push('ActingApprovers', { villageId });
   return (
     <ScreenFrame title={t('acting.title')} scroll={false}>
-      <BlockedApplicationList onSelectVillage={openVillage} header={<Panel>PICKER</Panel>} />
+      <BlockedApplicationList
+        onSelectVillage={openVillage}
+        header={
+          <Panel>
+            <VillageField onChange={openVillage} />
+          </Panel>
+        }
+      />
     </ScreenFrame>
   );
 }

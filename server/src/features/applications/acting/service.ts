@@ -6,6 +6,7 @@ import { runTransaction, type ServerContext, type Transaction } from '../../../c
 import { queryOne, type Queryable } from '../../../db/database';
 import { recordAudit } from '../../../records/audit';
 import { lockRegency, lockVillages } from '../../../records/locks';
+import { sendNotifications } from '../../../records/notifications';
 import { requireVillage } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { rerouteApplications } from '../reroute';
@@ -85,6 +86,9 @@ export function createActingTerm(
       [villageId, tier, userId, actor.id, startDate, endDate, startsAt, endsAt, now],
     );
     const term = await requireTerm(tx, actor, id);
+    await sendNotifications(tx, [
+      { kind: 'acting_term_created', userId, tier, startDate, endDate },
+    ]);
     await recordTermChange(tx, actor, 'create', term);
     return term;
   });

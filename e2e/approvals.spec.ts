@@ -1,0 +1,105 @@
+import {
+  approveAtBothTiers,
+  createLeave,
+  fetchApplication,
+  sendDecision,
+} from '@tapak/dev/testing/applications';
+import { fetchDay, fetchHistory, sendTap } from '@tapak/dev/testing/taps';
+import { approveFromQueue, pickDate } from './support/applications';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 7: two-tier approval', async ({ page, regency, openApp }) => {
+  const { official, secretary, head } = regency;
+  const { id } = await createLeave(official);
+
+  for (const approver of [secretary, head]) {
+    await openApp(approver);
+    await expect(page.getByRole('tab', { name: 'Approvals' })).toContainText('1');
+    await approveFromQueue(page, official.fullName);
+  }
+
+  await expect(page.getByText('Approved', { exact: true })).toBeVisible();
+  expect((await fetchApplication(official, id)).status).toBe('approved');
+  expect((await official.get('/notifications')).body.items).toHaveLength(2);
+});
+
+test('acceptance 8: rejection comment', async ({ page, regency, openApp }) => {
+  const { official, secretary, head } = regency;
+  const { id } = await createLeave(official);
+  await sendDecision(secretary, id);
+  await openApp(head, { path: `/applications/${id}` });
+  const dialog = page.getByRole('dialog');
+
+  await page.getByRole('button', { name: 'Reject' }).click();
+  await dialog.getByRole('button', { name: 'Reject' }).click();
+  await expect(dialog.getByText('This is required')).toBeVisible();
+  expect((await fetchApplication(official, id)).status).toBe('pending_head');
+
+  await dialog.getByRole('textbox', { name: 'Comment' }).fill('Audit week');
+  await dialog.getByRole('button', { name: 'Reject' }).click();
+  await expect(page.getByText('Rejected by the Head')).toBeVisible();
+  expect((await fetchApplication(official, id)).status).toBe('rejected');
+});
+
+test('a correction of a forgotten out-tap lowers the deduction and leaves the tap unchanged', async ({
+  page,
+  server,
+  regency,
+  openApp,
+}) => {
+  const { official, secretary, head } = regency;
+  server.setTime('2027-02-01 08:00');
+  await sendTap(server, official, 'in').expect(200);
+  await server.advanceTo('2027-02-02 07:30');
+  const { inTap } = await fetchDay(official, '2027-02-01');
+  expect((await fetchHistory(official)).recap.deductionPct).toBe(0.5);
+
+  await openApp(official, { path: '/history' });
+  await page.getByRole('button', { name: 'Mon, 1 Feb' }).click();
+  await page.getByRole('button', { name: 'Ask for a correction' }).click();
+  await expect(page.getByRole('radio', { name: 'Departure' })).toBeChecked();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('I forgot to tap out');
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await expect(page.getByText('Waiting for the Secretary')).toBeVisible();
+  for (const approver of [secretary, head]) {
+    await openApp(approver);
+    await approveFromQueue(page, official.fullName);
+  }
+
+  expect((await fetchHistory(official)).recap.deductionPct).toBe(0);
+  expect(await fetchDay(official, '2027-02-01')).toMatchObject({
+    excused: 'out',
+    inTap,
+    outTap: null,
+  });
+});
+
+test('the applicant cancels the pending application that Home counts', async ({
+  page,
+  regency,
+  openApp,
+}) => {
+  await createLeave(regency.official);
+  await openApp(regency.official);
+
+  await page.getByRole('button', { name: '1 application pending' }).click();
+  await page.getByRole('button', { name: 'Cancel application' }).click();
+  await page.getByRole('button', { name: 'Yes, cancel it' }).click();
+
+  await expect(page.getByText('Cancelled by the applicant')).toBeVisible();
+});
+
+test('the Head ends approved leave early', async ({ page, server, regency, openApp }) => {
+  const { id } = await createLeave(regency.official, { endDate: '2027-02-12' });
+  await approveAtBothTiers(regency, id);
+  server.setTime('2027-02-09 10:00');
+  await openApp(regency.head, { path: '/approvals' });
+
+  await page.getByRole('radio', { name: 'On leave' }).click();
+  await page.getByRole('button', { name: regency.official.fullName }).click();
+  await page.getByRole('button', { name: 'End leave early' }).click();
+  await pickDate(page, 'Back at work on', '2027-02-11');
+  await page.getByRole('button', { name: 'End leave', exact: true }).click();
+
+  await expect(page.getByText('Back at work on 11 Feb 2027')).toBeVisible();
+});
