@@ -1,0 +1,46 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { RegionType } from '@tapak/core/rules/scope';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { SelectField, type PickerOptions } from '../../../shared/components';
+import type { FormFieldProps } from '../../../shared/forms';
+import { useRegionLabels } from '../hooks/useRegionLabels';
+import { useRegionOptions } from '../hooks/useRegionOptions';
+import { useGetRegionQuery } from '../services/regionEndpoints';
+
+interface RegionFieldProps extends PickerOptions {
+  /** Without it, a region of any level can be chosen. */
+  type?: RegionType;
+  value: string | null;
+  onChange(regionId: string): void;
+}
+
+/** The Administrator's picker of a region, with a search on the server. */
+export function RegionField({ type, ...selectProps }: RegionFieldProps): ReactElement {
+  const { formatRegion } = useRegionLabels();
+  const { source } = useRegionOptions(type);
+  const selectedRegion = useGetRegionQuery(selectProps.value || skipToken).currentData;
+  return (
+    <SelectField
+      {...selectProps}
+      {...source}
+      initialLabel={selectedRegion && formatRegion(selectedRegion)}
+    />
+  );
+}
+
+export function FormRegion<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormFieldProps<Values, Output, RegionFieldProps>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <RegionField
+      {...fieldProps}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import type { ScheduleTerms } from '@tapak/core/rules/shift';
+import type { IsoDate } from '@tapak/core/time';
+import type { ReactElement, ReactNode } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, FieldFrame, Notice, Panel, Row } from '../../../../shared/components';
+import { FormDate, FormNumber, FormSwitch, FormText } from '../../../../shared/forms';
+import { useFormatters, useToday } from '../../../../shared/hooks';
+import { WEEKDAYS } from '../../services/formatHours';
+import { WeeklyHoursFields } from './WeeklyHoursFields';
+
+export interface ScheduleFormValues extends ScheduleTerms {
+  name: string;
+  isDefault: boolean;
+  effectiveFrom: IsoDate | null;
+}
+
+export const NEW_SCHEDULE_VALUES: ScheduleFormValues = {
+  name: '',
+  workDays: [1, 2, 3, 4, 5],
+  startTime: '08:00',
+  endTime: '16:00',
+  dayHours: {},
+  graceMin: 10,
+  isDefault: false,
+  effectiveFrom: null,
+};
+
+function WorkDaysField(): ReactElement {
+  const { t } = useTranslation('setup');
+  const { formatWeekday } = useFormatters();
+  const { control } = useFormContext<ScheduleFormValues>();
+  const { field, fieldState } = useController({ control, name: 'workDays' });
+  const dayHours = useController({ control, name: 'dayHours' }).field;
+
+  function toggleWeekday(weekday: number): void {
+    if (!field.value.includes(weekday)) return field.onChange([...field.value, weekday].sort());
+    const { [weekday]: removedHours, ...otherDayHours } = dayHours.value;
+    field.onChange(field.value.filter((workDay) => workDay !== weekday));
+    dayHours.onChange(otherDayHours);
+  }
+
+  return (
+    <FieldFrame label={t('schedule.workDays')} error={fieldState.error?.message}>
+      <Row wrap gap="xs" role="group" aria-label={t('schedule.workDays')}>
+        {WEEKDAYS.map((weekday) => (
+          <Chip
+            key={weekday}
+            label={formatWeekday(weekday, 'short')}
+            selected={field.value.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+interface ScheduleFieldsProps {
+  isNew: boolean;
+  /** A default schedule stays the default until another one replaces it. */
+  isDefaultLocked?: boolean;
+  nameHint?: string;
+  /** Shown below the effective date. */
+  dateNotice?: ReactNode;
+}
+
+/** The `ScheduleFormValues` of the enclosing `FormProvider`. */
+export function ScheduleFields({
+  isNew,
+  isDefaultLocked,
+  nameHint,
+  dateNotice,
+}: ScheduleFieldsProps): ReactElement {
+  const { t } = useTranslation('setup');
+  const today = useToday();
+  const { control } = useFormContext<ScheduleFormValues>();
+  const [workDays, effectiveFrom] = useWatch({ control, name: ['workDays', 'effectiveFrom'] });
+  return (
+    <>
+      <Panel>
+        <FormText control={control} name="name" label={t('schedule.name')} hint={nameHint} />
+        <WorkDaysField />
+      </Panel>
+      <Panel title={t('field.hours')}>
+        <WeeklyHoursFields weekdays={workDays} allowsOvernight />
+        <FormNumber
+          control={control}
+          name="graceMin"
+          label={t('schedule.grace')}
+          hint={t('schedule.graceHint')}
+          keypad="integer"
+          trailing={t('schedule.minutes')}
+        />
+      </Panel>
+      <Panel>
+        <FormDate
+          optional={isNew}
+          control={control}
+          name="effectiveFrom"
+          label={t('field.effectiveFrom')}
+          placeholder={t('field.automatic')}
+          hint={t(isNew ? 'schedule.newDateHint' : 'schedule.changeDateHint')}
+          minDate={today}
+        />
+        {effectiveFrom === today && <Notice tone="warning" message={t('hours.todayWarning')} />}
+        {dateNotice}
+        <FormSwitch
+          control={control}
+          name="isDefault"
+          label={t('schedule.isDefault')}
+          hint={t(isDefaultLocked ? 'schedule.defaultLockedHint' : 'schedule.defaultHint')}
+          disabled={isDefaultLocked}
+        />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import { useDebouncedValue } from '../../../shared/hooks';
+
+export interface SearchText {
+  text: string;
+  /** The value to send to the server. */
+  debouncedText: string;
+  setText(text: string): void;
+}
+
+export function useSearchText(): SearchText {
+  const [text, setText] = useState('');
+  return { text, debouncedText: useDebouncedValue(text.trim()), setText };
+}

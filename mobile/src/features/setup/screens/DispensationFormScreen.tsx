@@ -1,0 +1,72 @@
+import {
+  dispensationCoverageSchema,
+  MAX_DISPENSATION_REASON_LENGTH,
+  newDispensationSchema,
+} from '@tapak/core/api/dispensations';
+import { EXCUSE_PARTS, type ExcusePart } from '@tapak/core/rules/day';
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Panel } from '../../../shared/components';
+import { FormScreen, FormSegments, FormText, useSchemaForm } from '../../../shared/forms';
+import { useToday } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { DateRangeFields } from '../components/DateRangeFields';
+import { CoveragePreview } from '../components/dispensations/CoveragePreview';
+import { FormRegion } from '../components/RegionField';
+import { useFinalMonthsReport } from '../hooks/useFinalMonthsReport';
+import { useCreateDispensationMutation } from '../services/dispensationEndpoints';
+
+export function DispensationFormScreen({
+  navigation,
+}: ScreenProps<'DispensationForm'>): ReactElement {
+  const { t } = useTranslation(['setup', 'common']);
+  const today = useToday();
+  const { reportResult, reportSheet } = useFinalMonthsReport(navigation.goBack);
+  const [createDispensation] = useCreateDispensationMutation();
+  const form = useSchemaForm({
+    schema: newDispensationSchema,
+    defaultValues: {
+      regionId: null as string | null,
+      startDate: today,
+      endDate: today,
+      part: 'day' as ExcusePart,
+      reason: '',
+    },
+    async onSubmit(values) {
+      reportResult(t('dispensation.granted'), await createDispensation(values).unwrap());
+    },
+  });
+  const { control } = form;
+  const part = useWatch({ control, name: 'part' });
+  const coverage = dispensationCoverageSchema.safeParse(useWatch({ control })).data;
+  return (
+    <FormScreen form={form} title={t('dispensation.add')} submitLabel={t('dispensation.grant')}>
+      <Panel>
+        <FormRegion control={control} name="regionId" label={t('field.region')} />
+        <FormProvider {...form}>
+          <DateRangeFields />
+        </FormProvider>
+        <FormSegments
+          control={control}
+          name="part"
+          label={t('dispensation.part')}
+          hint={t(`dispensation.partHint.${part}`)}
+          options={EXCUSE_PARTS.map((value) => ({ value, label: t(`common:excusePart.${value}`) }))}
+        />
+      </Panel>
+      {coverage && <CoveragePreview coverage={coverage} />}
+      <Panel>
+        <FormText
+          multiline
+          control={control}
+          name="reason"
+          label={t('dispensation.reason')}
+          hint={t('dispensation.reasonHint')}
+          characterLimit={MAX_DISPENSATION_REASON_LENGTH}
+        />
+      </Panel>
+      {reportSheet}
+    </FormScreen>
+  );
+}

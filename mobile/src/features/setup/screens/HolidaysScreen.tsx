@@ -1,0 +1,84 @@
+import type { Holiday } from '@tapak/core/api/holidays';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips } from '../../../shared/components';
+import { useFormatters, useToday } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { ImportButton } from '../components/ImportButton';
+import { PeriodPill } from '../components/PeriodPill';
+import { NameCell } from '../components/NameCell';
+import { SettingsList } from '../components/SettingsList';
+import { useRegionLabels } from '../hooks/useRegionLabels';
+import { useSearchText } from '../hooks/useSearchText';
+import { useListHolidaysInfiniteQuery } from '../services/holidayEndpoints';
+
+function renderStatus({ date, withdrawnAt }: Holiday): ReactElement {
+  return (
+    <PeriodPill range={{ startDate: date, endDate: date }} isWithdrawn={withdrawnAt !== null} />
+  );
+}
+
+export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>): ReactElement {
+  const { t } = useTranslation(['setup', 'common']);
+  const { formatDate } = useFormatters();
+  const { formatRegionOf } = useRegionLabels();
+  const today = useToday();
+  const year = today.slice(0, 4);
+  const startDates = { fromThisYear: `${year}-01-01`, upcoming: today, all: undefined };
+  const [filter, setFilter] = useState<keyof typeof startDates>('fromThisYear');
+  const search = useSearchText();
+  const query = useListHolidaysInfiniteQuery({
+    startDate: startDates[filter],
+    search: search.debouncedText,
+  });
+  return (
+    <SettingsList<Holiday>
+      title={t('menu.Holidays.title')}
+      addAction={{ label: t('holiday.add'), onPress: () => navigation.navigate('HolidayForm') }}
+      headerActions={<ImportButton kind="holidays" />}
+      search={search}
+      searchLabel={t('searchNameOrRegion')}
+      filters={
+        <FilterChips
+          label={t('field.dates')}
+          value={filter}
+          onChange={setFilter}
+          options={[
+            { value: 'fromThisYear', label: t('holiday.since', { year }) },
+            { value: 'upcoming', label: t('period.upcoming') },
+            { value: 'all', label: t('common:all') },
+          ]}
+        />
+      }
+      query={query}
+      getCard={(holiday) => ({
+        icon: 'calendar-star-outline',
+        tone: holiday.date < today || holiday.withdrawnAt ? 'neutral' : 'primary',
+        title: holiday.name,
+        subtitle: `${formatDate(holiday.date, 'full')}\n${formatRegionOf(holiday)}`,
+        trailing: holiday.withdrawnAt && renderStatus(holiday),
+      })}
+      columns={[
+        {
+          key: 'name',
+          title: t('field.name'),
+          flex: 1.5,
+          renderCell: (holiday) => <NameCell name={holiday.name} />,
+        },
+        {
+          key: 'date',
+          title: t('field.date'),
+          renderCell: (holiday) => formatDate(holiday.date, 'full'),
+        },
+        { key: 'region', title: t('field.region'), renderCell: formatRegionOf },
+        { key: 'status', title: t('field.status'), width: 130, renderCell: renderStatus },
+      ]}
+      onPressItem={(holiday) => navigation.navigate('HolidayForm', { holidayId: holiday.id })}
+      empty={{
+        icon: 'calendar-star-outline',
+        title: t('holiday.emptyTitle'),
+        message: t('holiday.emptyMessage'),
+      }}
+    />
+  );
+}

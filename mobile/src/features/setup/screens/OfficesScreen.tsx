@@ -1,0 +1,107 @@
+import type { Office } from '@tapak/core/api/attendance';
+import { formatCoordinateText, roundCoordinates } from '@tapak/core/coordinate-text';
+import { TIME_ZONES } from '@tapak/core/time';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips } from '../../../shared/components';
+import { useFormatters } from '../../../shared/hooks';
+import { NO_VALUE } from '../../../shared/i18n/formatters';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { ImportButton } from '../components/ImportButton';
+import { OfficeStatusPill } from '../components/offices/OfficeStatusPill';
+import { NameCell } from '../components/NameCell';
+import { SettingsList } from '../components/SettingsList';
+import { useRegionLabels } from '../hooks/useRegionLabels';
+import { useSearchText } from '../hooks/useSearchText';
+import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
+
+/** Lists villages rather than offices, so that a village with no office can be given one. */
+export function OfficesScreen({ navigation }: ScreenProps<'Offices'>): ReactElement {
+  const { t } = useTranslation(['setup', 'common']);
+  const { formatDistance } = useFormatters();
+  const { formatSubdistrict } = useRegionLabels();
+  const search = useSearchText();
+  const [filter, setFilter] = useState<'all' | 'missing' | 'not_started'>('all');
+  const query = useListRegionsInfiniteQuery({
+    type: 'village',
+    office: filter === 'all' ? undefined : filter,
+    search: search.debouncedText,
+  });
+
+  function formatRadiusAndZone({ radiusM, timezone }: Office): string {
+    return `${formatDistance(radiusM)} · ${TIME_ZONES[timezone].abbreviation}`;
+  }
+
+  return (
+    <SettingsList
+      title={t('menu.Offices.title')}
+      headerActions={<ImportButton kind="offices" />}
+      search={search}
+      searchLabel={t('office.search')}
+      filters={
+        <FilterChips
+          label={t('field.status')}
+          value={filter}
+          onChange={setFilter}
+          options={[
+            { value: 'all', label: t('common:all') },
+            { value: 'missing', label: t('office.status.missing') },
+            { value: 'not_started', label: t('office.status.not_started') },
+          ]}
+        />
+      }
+      query={query}
+      getCard={({ name, parentName, office }) => ({
+        title: name,
+        subtitle: [formatSubdistrict(parentName), office && formatRadiusAndZone(office)]
+          .filter(Boolean)
+          .join('\n'),
+        trailing: <OfficeStatusPill office={office} />,
+      })}
+      columns={[
+        {
+          key: 'village',
+          title: t('common:regionType.village'),
+          renderCell: (village) => <NameCell name={village.name} />,
+        },
+        {
+          key: 'subdistrict',
+          title: t('common:regionType.subdistrict'),
+          renderCell: (village) => village.parentName,
+        },
+        {
+          key: 'pin',
+          title: t('office.coordinates'),
+          flex: 1.3,
+          renderCell: ({ office }) =>
+            office ? formatCoordinateText(roundCoordinates(office)) : NO_VALUE,
+        },
+        {
+          key: 'radius',
+          title: t('office.radiusAndZone'),
+          renderCell: ({ office }) => (office ? formatRadiusAndZone(office) : NO_VALUE),
+        },
+        {
+          key: 'status',
+          title: t('field.status'),
+          width: 170,
+          renderCell: ({ office }) => <OfficeStatusPill office={office} />,
+        },
+      ]}
+      onPressItem={(village) => navigation.navigate('OfficeForm', { villageId: village.id })}
+      empty={
+        filter === 'all'
+          ? {
+              icon: 'office-building-marker-outline',
+              title: t('region.empty.village'),
+              message: t('office.emptyMessage'),
+              action: {
+                label: t('region.add.village'),
+                onPress: () => navigation.navigate('RegionForm', { type: 'village' }),
+              },
+            }
+          : { icon: 'check-circle-outline', tone: 'success', title: t(`office.noneLeft.${filter}`) }
+      }
+    />
+  );
+}

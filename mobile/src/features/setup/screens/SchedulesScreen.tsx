@@ -1,0 +1,83 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Column, TwoLineCell } from '../../../shared/components';
+import { useFormatters } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { SchedulePills } from '../components/schedules/SchedulePills';
+import { SettingsList } from '../components/SettingsList';
+import { useRegionLabels } from '../hooks/useRegionLabels';
+import { useSearchText } from '../hooks/useSearchText';
+import { formatScheduleTerms } from '../services/formatHours';
+import { useGetRegionQuery } from '../services/regionEndpoints';
+import { useListSchedulesInfiniteQuery } from '../services/scheduleEndpoints';
+
+export function SchedulesScreen({ route, navigation }: ScreenProps<'Schedules'>): ReactElement {
+  const { t } = useTranslation(['setup', 'common']);
+  const formatters = useFormatters();
+  const { formatRegion, formatSubdistrict } = useRegionLabels();
+  const villageId = route.params?.villageId;
+  const village = useGetRegionQuery(villageId ?? skipToken).currentData;
+  const search = useSearchText();
+  const query = useListSchedulesInfiniteQuery({ villageId, search: search.debouncedText });
+  return (
+    <SettingsList
+      title={t('menu.Schedules.title')}
+      subtitle={village && formatRegion(village)}
+      addAction={{
+        label: t('schedule.add'),
+        onPress: () => navigation.navigate('ScheduleForm', { villageId }),
+      }}
+      search={search}
+      searchLabel={t('schedule.search')}
+      query={query}
+      getCard={(schedule) => ({
+        title: `${schedule.villageName}, ${schedule.subdistrictName}`,
+        subtitle: schedule.name,
+        children: (
+          <Column gap="sm">
+            <AppText variant="small">{formatScheduleTerms(schedule, formatters)}</AppText>
+            <SchedulePills schedule={schedule} />
+          </Column>
+        ),
+      })}
+      columns={[
+        {
+          key: 'village',
+          title: t('common:regionType.village'),
+          renderCell: (schedule) => (
+            <TwoLineCell
+              title={schedule.villageName}
+              subtitle={formatSubdistrict(schedule.subdistrictName)}
+            />
+          ),
+        },
+        { key: 'name', title: t('schedule.title'), renderCell: (schedule) => schedule.name },
+        {
+          key: 'hours',
+          title: t('field.hours'),
+          flex: 1.7,
+          renderCell: (schedule) => formatScheduleTerms(schedule, formatters),
+        },
+        {
+          key: 'grace',
+          title: t('schedule.graceShort'),
+          width: 80,
+          renderCell: (schedule) => formatters.formatDuration(schedule.graceMin),
+        },
+        {
+          key: 'status',
+          title: t('field.status'),
+          width: 170,
+          renderCell: (schedule) => <SchedulePills schedule={schedule} />,
+        },
+      ]}
+      onPressItem={(schedule) => navigation.navigate('ScheduleForm', { scheduleId: schedule.id })}
+      empty={{
+        icon: 'clock-outline',
+        title: t('schedule.emptyTitle'),
+        message: t('schedule.emptyMessage'),
+      }}
+    />
+  );
+}

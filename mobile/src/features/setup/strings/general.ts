@@ -1,0 +1,69 @@
+import type { Translation } from '../../../shared/i18n/translation';
+
+const en = {
+  importFile: 'Import a file',
+  withdraw: 'Withdraw',
+  remove: 'Remove {{name}}',
+  searchNameOrRegion: 'Search name or region',
+  fixedByAttendance: 'Fixed, because attendance has been counted in this village.',
+  villageCount_one: '{{count}} village',
+  villageCount_other: '{{count}} villages',
+  field: {
+    name: 'Name',
+    region: 'Region',
+    status: 'Status',
+    date: 'Date',
+    dates: 'Dates',
+    hours: 'Hours',
+    startDate: 'Start date',
+    endDate: 'End date',
+    effectiveFrom: 'Applies from',
+    automatic: 'Automatic',
+  },
+  period: { upcoming: 'Upcoming', current: 'In force', past: 'Past', withdrawn: 'Withdrawn' },
+  versions: {
+    title: 'Versions',
+    from: 'From {{start}}',
+    laterVersion:
+      'The change planned for {{start}} still follows. To edit it, choose it under Versions.',
+  },
+  finalMonths: {
+    title: 'Final reports stay as they are',
+    message: 'To apply this to the months below, reopen them under Reports.',
+  },
+} as const;
+
+const id: Translation<typeof en> = {
+  importFile: 'Impor berkas',
+  withdraw: 'Cabut',
+  remove: 'Keluarkan {{name}}',
+  searchNameOrRegion: 'Cari nama atau wilayah',
+  fixedByAttendance: 'Terkunci, karena kehadiran di desa ini sudah dihitung.',
+  villageCount_one: '{{count}} desa',
+  villageCount_other: '{{count}} desa',
+  field: {
+    name: 'Nama',
+    region: 'Wilayah',
+    status: 'Status',
+    date: 'Tanggal',
+    dates: 'Tanggal',
+    hours: 'Jam kerja',
+    startDate: 'Tanggal mulai',
+    endDate: 'Tanggal selesai',
+    effectiveFrom: 'Berlaku mulai',
+    automatic: 'Otomatis',
+  },
+  period: { upcoming: 'Mendatang', current: 'Berlaku', past: 'Sudah lewat', withdrawn: 'Dicabut' },
+  versions: {
+    title: 'Riwayat perubahan',
+    from: 'Mulai {{start}}',
+    laterVersion:
+      'Perubahan yang direncanakan mulai {{start}} tetap berlaku. Untuk mengubahnya, pilih di Riwayat perubahan.',
+  },
+  finalMonths: {
+    title: 'Laporan yang sudah disahkan tidak berubah',
+    message: 'Agar berlaku juga untuk bulan di bawah ini, buka kembali laporannya di menu Laporan.',
+  },
+};
+
+export const generalStrings = { en, id };

@@ -1,0 +1,121 @@
+import type { Translation } from '../../../shared/i18n/translation';
+
+const en = {
+  region: {
+    wholeRegency: 'Whole regency',
+    search: 'Search name or code',
+    add: { subdistrict: 'Add sub-district', village: 'Add village' },
+    empty: {
+      subdistrict: 'No sub-districts yet',
+      village: 'No villages yet',
+      message: 'Add them one by one, or import the whole regency from a file.',
+    },
+    nameHint: {
+      regency: 'The name only, without “Kabupaten”.',
+      subdistrict: 'The name only, without “Kecamatan”.',
+      village: 'The name only, without “Desa”.',
+    },
+    code: 'Kemendagri code',
+    codeHint: 'Such as {{example}}, with or without dots.',
+    address: 'Address',
+    addressHint: 'Printed on the letterhead of its reports.',
+    signer: 'Report signer',
+    signerName: 'Signer’s name',
+    signerTitle: 'Title',
+    signerTitleHint: {
+      regency: 'Such as Kepala Dinas PMD.',
+      subdistrict: 'Such as Camat or Plt. Camat.',
+    },
+  },
+  office: {
+    title: 'Office',
+    search: 'Search village or sub-district',
+    emptyMessage: 'Each village has one office. Add a village first.',
+    noneLeft: { missing: 'No village lacks a pin', not_started: 'No office lacks a start date' },
+    status: {
+      missing: 'No pin',
+      not_started: 'Not started',
+      planned: 'Starts {{date}}',
+      started: 'Active',
+    },
+    pin: 'Office pin',
+    coordinates: 'Coordinates',
+    coordinatesHint: 'Paste them from a map, such as -7.1203, 112.4156.',
+    dragHint: 'Hold the pin, then drag it onto the office.',
+    moved: 'The pin moves {{distance}}. This applies to taps as soon as you save.',
+    useMyPosition: 'Use my position',
+    positionHint: 'Stand at the office, under open sky if you can.',
+    placePinHere: 'Put the pin here',
+    weakPosition:
+      'This position is not accurate enough. Move outdoors, or paste the coordinates instead.',
+    mockedPosition: 'Fake location detected',
+    radius: 'Radius',
+    radiusAndZone: 'Radius and zone',
+    radiusHint: 'From {{min}} to {{max}} m.',
+    timezone: 'Time zone',
+    startsOn: 'Start date',
+    startsOnHint: 'Attendance counts from this date. Clear it if the village is not ready yet.',
+  },
+} as const;
+
+const id: Translation<typeof en> = {
+  region: {
+    wholeRegency: 'Seluruh kabupaten',
+    search: 'Cari nama atau kode',
+    add: { subdistrict: 'Tambah kecamatan', village: 'Tambah desa' },
+    empty: {
+      subdistrict: 'Belum ada kecamatan',
+      village: 'Belum ada desa',
+      message: 'Tambahkan satu per satu, atau impor seluruh kabupaten dari berkas.',
+    },
+    nameHint: {
+      regency: 'Namanya saja, tanpa kata “Kabupaten”.',
+      subdistrict: 'Namanya saja, tanpa kata “Kecamatan”.',
+      village: 'Namanya saja, tanpa kata “Desa”.',
+    },
+    code: 'Kode Kemendagri',
+    codeHint: 'Misalnya {{example}}, dengan atau tanpa titik.',
+    address: 'Alamat',
+    addressHint: 'Dicetak pada kop laporan.',
+    signer: 'Penanda tangan laporan',
+    signerName: 'Nama pejabat',
+    signerTitle: 'Jabatan',
+    signerTitleHint: {
+      regency: 'Misalnya Kepala Dinas PMD.',
+      subdistrict: 'Misalnya Camat atau Plt. Camat.',
+    },
+  },
+  office: {
+    title: 'Kantor',
+    search: 'Cari desa atau kecamatan',
+    emptyMessage: 'Setiap desa memiliki satu kantor. Tambahkan desanya dahulu.',
+    noneLeft: {
+      missing: 'Tidak ada desa tanpa titik kantor',
+      not_started: 'Tidak ada kantor tanpa tanggal mulai',
+    },
+    status: {
+      missing: 'Tanpa titik',
+      not_started: 'Belum mulai',
+      planned: 'Mulai {{date}}',
+      started: 'Aktif',
+    },
+    pin: 'Titik kantor',
+    coordinates: 'Koordinat',
+    coordinatesHint: 'Tempel dari peta, misalnya -7.1203, 112.4156.',
+    dragHint: 'Tekan lama pin, lalu geser ke gedung kantor.',
+    moved: 'Titik bergeser {{distance}} dan langsung berlaku untuk absen setelah disimpan.',
+    useMyPosition: 'Pakai posisi saya',
+    positionHint: 'Berdirilah di kantor desa, sebaiknya di tempat terbuka.',
+    placePinHere: 'Pasang titik di sini',
+    weakPosition: 'Posisi ini kurang akurat. Pindah ke luar ruangan, atau tempel koordinatnya.',
+    mockedPosition: 'Lokasi palsu terdeteksi',
+    radius: 'Radius absen',
+    radiusAndZone: 'Radius dan zona',
+    radiusHint: 'Antara {{min}} dan {{max}} m.',
+    timezone: 'Zona waktu',
+    startsOn: 'Tanggal mulai',
+    startsOnHint: 'Kehadiran dihitung mulai tanggal ini. Kosongkan jika desa belum siap.',
+  },
+};
+
+export const regionStrings = { en, id };
