@@ -2,6 +2,7 @@ import {
   approveAtBothTiers,
   createLeave,
   fetchApplication,
+  fetchQueueIds,
   sendDecision,
 } from '@tapak/dev/testing/applications';
 import { fetchDay, fetchHistory, sendTap } from '@tapak/dev/testing/taps';
@@ -102,4 +103,25 @@ test('the Head ends approved leave early', async ({ page, server, regency, openA
   await page.getByRole('button', { name: 'End leave', exact: true }).click();
 
   await expect(page.getByText('Back at work on 11 Feb 2027')).toBeVisible();
+});
+
+test('the Administrator names an acting Head for a blocked application', async ({
+  page,
+  regency,
+  openApp,
+}) => {
+  const { admin, official, secretary, head } = regency;
+  const { id } = await createLeave(secretary);
+  await admin.post(`/admin/users/${head.id}/deactivate`, {}).expect(200);
+  await openApp(admin, { path: '/acting-approvers' });
+
+  await page.getByRole('button', { name: 'Sukamaju' }).click();
+  await page.getByRole('button', { name: 'Name an acting approver: Village Head' }).click();
+  await page.getByRole('button', { name: 'Official' }).click();
+  await page.getByRole('radio', { name: official.fullName }).click();
+  await pickDate(page, 'End date', '2027-02-28');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText(`Named by ${admin.fullName}`)).toBeVisible();
+  expect(await fetchQueueIds(official)).toEqual([id]);
 });

@@ -10,13 +10,13 @@ import { ROUTE_NOTES } from '../rules/approvers';
 import { EXCUSE_PARTS, LEAVE_TYPES } from '../rules/day';
 import type { DateRange } from '../rules/facts';
 import { TIERS } from '../rules/scope';
-import { countDays } from '../time';
+import { createDateRangeCheck } from './date-range';
 import { createTextSchema, dateSchema, idSchema, timestampSchema, timeZoneSchema } from './fields';
 import { createPageSchema, pageQuerySchema } from './paging';
 
 export const MIN_REASON_LENGTH = 10;
 export const MAX_REASON_LENGTH = 500;
-export const MAX_PERIOD_DAYS = 366;
+const MAX_PERIOD_DAYS = 366;
 export const MAX_ATTACHMENT_COUNT = 3;
 export const MAX_ATTACHMENT_MB = 5;
 export const ATTACHMENT_TYPES = ['image/jpeg', 'image/png', 'application/pdf'];
@@ -24,15 +24,7 @@ export const ATTACHMENT_TYPES = ['image/jpeg', 'image/png', 'application/pdf'];
 /** The dates of leave or of an acting term. */
 export const periodSchema = z
   .object({ startDate: dateSchema, endDate: dateSchema })
-  .refine((period) => period.endDate >= period.startDate, {
-    path: ['endDate'],
-    message: toIssueMessage('end_before_start'),
-  })
-  .refine((period) => countDays(period.startDate, period.endDate) <= MAX_PERIOD_DAYS, {
-    path: ['endDate'],
-    message: toIssueMessage('range_too_long'),
-    params: { limit: MAX_PERIOD_DAYS },
-  });
+  .check(createDateRangeCheck(MAX_PERIOD_DAYS));
 
 const submissionFields = {
   // Multipart encoding turns each line break into CRLF, which must not count as two characters.
