@@ -118,7 +118,7 @@ async function submitSeed(sample: SampleContext, seed: ApplicationSeed): Promise
   const applicant = await loadApplicant(sample, seed.position);
   const startDate = addWeekdays(sample.today, dayOffsets[0]);
   const endDate = addWeekdays(sample.today, dayOffsets[1]);
-  const files = letterTitle ? [await drawLetter(letterTitle)] : [];
+  const files = letterTitle ? [await drawLetter(letterTitle, reason)] : [];
   if (type !== 'correction') {
     return submitLeave(sample.context, applicant, { type, startDate, endDate, reason }, files);
   }
