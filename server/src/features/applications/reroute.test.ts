@@ -150,14 +150,14 @@ describe("the applicant's transfer", () => {
   });
 
   test('moves a waiting application to the new village', async () => {
-    await updateUser(official, { villageId: newVillage.villageId });
+    await updateUser(official, { villageId: newVillage.villageId, effectiveFrom: '2027-02-01' });
 
     expect(await fetchQueueIds(secretary)).toEqual([]);
     expect(await fetchQueueIds(newVillage.secretary)).toEqual([leave.id]);
   });
 
   test('lets the new Secretary open the attachment', async () => {
-    await updateUser(official, { villageId: newVillage.villageId });
+    await updateUser(official, { villageId: newVillage.villageId, effectiveFrom: '2027-02-01' });
 
     const response = await newVillage.secretary.get(`/media/${leave.attachmentKeys[0]}`);
 
@@ -167,7 +167,7 @@ describe("the applicant's transfer", () => {
   test('lets the new Head end approved leave early', async () => {
     await approveAtBothTiers(regency, leave.id);
 
-    await updateUser(official, { villageId: newVillage.villageId });
+    await updateUser(official, { villageId: newVillage.villageId, effectiveFrom: '2027-02-01' });
 
     expect((await fetchApplication(newVillage.head, leave.id)).canEnd).toBe(true);
   });
