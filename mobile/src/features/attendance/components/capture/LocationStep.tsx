@@ -74,21 +74,24 @@ export function LocationStep(props: LocationStepProps): ReactElement {
   }
 
   const fix = reading.status === 'located' ? reading.fix : null;
-  const footer = refusal ? (
-    <Button
-      variant="tonal"
-      icon="crosshairs-gps"
-      label={t('location.checkAgain')}
-      onPress={onRetry}
-    />
-  ) : (
-    <Button
-      icon="camera-outline"
-      label={t('capture.continue')}
-      disabled={!fix}
-      onPress={onContinue}
-    />
-  );
+  // A weak fix improves by itself, and a restart would only discard that progress.
+  const footer =
+    refusal && refusal.code !== 'weak_gps' ? (
+      <Button
+        key="retry"
+        variant="tonal"
+        icon="crosshairs-gps"
+        label={t('location.checkAgain')}
+        onPress={onRetry}
+      />
+    ) : (
+      <Button
+        icon="camera-outline"
+        label={t('capture.continue')}
+        disabled={!fix}
+        onPress={onContinue}
+      />
+    );
   return (
     <CaptureFrame kind={kind} step="location" footer={footer}>
       <GeofenceView
