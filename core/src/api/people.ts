@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { toIssueMessage } from '../errors/field-issues';
-import { ROLES } from '../rules/scope';
+import { ROLES, type Role } from '../rules/scope';
 import { userSchema } from './auth';
 import { createTextSchema, dateSchema, idSchema, timestampSchema } from './fields';
 import { pageQuerySchema } from './paging';
@@ -10,6 +10,9 @@ export type Gender = (typeof GENDERS)[number];
 
 export const ACCOUNT_STATUSES = ['active', 'inactive'] as const;
 export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
+
+/** The roles that edit personnel details and reset passwords, each within its scope. */
+export const PERSONNEL_EDITOR_ROLES: readonly Role[] = ['secretary', 'head', 'admin'];
 
 export const fullNameSchema = createTextSchema(1, 120);
 export const positionSchema = createTextSchema(1, 100);

@@ -85,3 +85,8 @@ export function inferRoleFromPosition(
     title === 'sekretaris' || startsWithTitle(title, [titles.secretary, ...SECRETARY_TITLES]);
   return isSecretary ? 'secretary' : 'official';
 }
+
+/** The position that goes with `role`, or an empty string for a role with no single position. */
+export function getPostTitle(role: Role, titles: PostTitles): string {
+  return role === 'head' || role === 'secretary' ? titles[role] : '';
+}

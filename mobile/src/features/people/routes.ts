@@ -1,10 +1,29 @@
-import { PendingScreen } from '../../shared/navigation/PendingScreen';
+import { PERSONNEL_EDITOR_ROLES } from '@tapak/core/api/people';
 import type { RouteDefinition } from '../../shared/navigation/routeTypes';
+import { AuditTrailScreen } from './screens/AuditTrailScreen';
+import { PersonnelFormScreen } from './screens/PersonnelFormScreen';
+import { PersonScreen } from './screens/PersonScreen';
+import { PostingFormScreen } from './screens/PostingFormScreen';
+import { StaffListScreen } from './screens/StaffListScreen';
+import { UserFormScreen } from './screens/UserFormScreen';
+import { UserListScreen } from './screens/UserListScreen';
 
 export const peopleRoutes: RouteDefinition[] = [
-  { name: 'Users', path: 'manage/users', component: PendingScreen, roles: ['admin'] },
-  { name: 'UserForm', path: 'manage/users/edit', component: PendingScreen, roles: ['admin'] },
-  { name: 'Directory', path: 'directory', component: PendingScreen },
-  { name: 'PersonDetail', path: 'people/:userId', component: PendingScreen },
-  { name: 'AuditTrail', path: 'manage/audit-trail', component: PendingScreen, roles: ['admin'] },
+  { name: 'Users', path: 'manage/users', component: UserListScreen, roles: ['admin'] },
+  { name: 'UserForm', path: 'manage/users/edit', component: UserFormScreen, roles: ['admin'] },
+  {
+    name: 'PostingForm',
+    path: 'manage/users/:userId/posting',
+    component: PostingFormScreen,
+    roles: ['admin'],
+  },
+  { name: 'AuditTrail', path: 'manage/audit-trail', component: AuditTrailScreen, roles: ['admin'] },
+  { name: 'Directory', path: 'directory', component: StaffListScreen },
+  { name: 'PersonDetail', path: 'people/:userId', component: PersonScreen },
+  {
+    name: 'PersonnelForm',
+    path: 'people/:userId/edit',
+    component: PersonnelFormScreen,
+    roles: PERSONNEL_EDITOR_ROLES,
+  },
 ];

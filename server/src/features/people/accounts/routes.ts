@@ -1,6 +1,6 @@
 import { idParamsSchema } from '@tapak/core/api/fields';
 import { createPageSchema } from '@tapak/core/api/paging';
-import { accountSchema, issuedAccountSchema } from '@tapak/core/api/people';
+import { accountSchema, issuedAccountSchema, PERSONNEL_EDITOR_ROLES } from '@tapak/core/api/people';
 import {
   deactivatedAccountSchema,
   deactivationSchema,
@@ -89,7 +89,7 @@ export const accountRoutes: Route[] = [
     method: 'post',
     path: '/people/:id/reset-password',
     summary: 'Replace a password with a temporary one, and return it once',
-    roles: ['secretary', 'head', 'admin'],
+    roles: PERSONNEL_EDITOR_ROLES,
     params: idParamsSchema,
     result: issuedAccountSchema,
     handle: ({ context, actor, params }) => resetPassword(context, actor, params.id),

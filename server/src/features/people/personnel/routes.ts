@@ -3,12 +3,13 @@ import { createPageSchema } from '@tapak/core/api/paging';
 import {
   directoryEntrySchema,
   directoryQuerySchema,
+  PERSONNEL_EDITOR_ROLES,
   personnelChangeSchema,
   personSchema,
 } from '@tapak/core/api/people';
 import { ROLES } from '@tapak/core/rules/scope';
 import { defineRoute, type Route } from '../../../http/route';
-import { listDirectory, PERSONNEL_EDITOR_ROLES, readPerson, updatePerson } from './service';
+import { listDirectory, readPerson, updatePerson } from './service';
 
 export const personnelRoutes: Route[] = [
   defineRoute({

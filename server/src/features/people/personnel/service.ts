@@ -1,13 +1,14 @@
 import type { Page } from '@tapak/core/api/paging';
 import {
   directoryEntrySchema,
+  PERSONNEL_EDITOR_ROLES,
   type DirectoryEntry,
   type DirectoryQuery,
   type Person,
   type PersonnelChange,
 } from '@tapak/core/api/people';
 import { compareByReportOrder } from '@tapak/core/rules/positions';
-import { getRecordAccess, hasRole, VILLAGE_ROLES, type Role } from '@tapak/core/rules/scope';
+import { getRecordAccess, hasRole, VILLAGE_ROLES } from '@tapak/core/rules/scope';
 import { runTransaction, type ServerContext } from '../../../context';
 import type { Queryable } from '../../../db/database';
 import { readPersonnelRecord, updatePersonnelRecords } from '../../../records/personnel';
@@ -20,8 +21,6 @@ import { changeIdentity } from '../accounts/update';
 import { auditUserChange } from '../audit/user-changes';
 import { changePosting } from '../postings/changes';
 import { listPostingEntries } from '../postings/queries';
-
-export const PERSONNEL_EDITOR_ROLES: readonly Role[] = ['secretary', 'head', 'admin'];
 
 /** Village staff by name. A village's staff fit one page, which is in report order. */
 export async function listDirectory(

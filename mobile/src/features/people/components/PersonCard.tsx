@@ -1,0 +1,35 @@
+import type { DirectoryEntry } from '@tapak/core/api/people';
+import type { ReactElement, ReactNode } from 'react';
+import { AppText, Column, InitialsAvatar, ListCard } from '../../../shared/components';
+import type { Tone } from '../../../shared/theme';
+import { useCurrentUser } from '../../../store/hooks';
+
+interface PersonCardProps {
+  person: DirectoryEntry;
+  tone?: Tone;
+  onPress(): void;
+  children?: ReactNode;
+}
+
+/** Names the person's region only to a viewer who sees more than one village. */
+export function PersonCard({ person, tone, onPress, children }: PersonCardProps): ReactElement {
+  const viewer = useCurrentUser();
+  const regionNames = [person.villageName, person.subdistrictName].filter(Boolean).join(' · ');
+  return (
+    <ListCard
+      leading={<InitialsAvatar fullName={person.fullName} size={44} tone={tone} />}
+      title={person.fullName}
+      subtitle={person.position}
+      onPress={onPress}
+    >
+      <Column gap="xs">
+        {viewer.villageId === null && (
+          <AppText variant="caption" color="secondary">
+            {regionNames || viewer.regencyName}
+          </AppText>
+        )}
+        {children}
+      </Column>
+    </ListCard>
+  );
+}

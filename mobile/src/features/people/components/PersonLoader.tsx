@@ -1,0 +1,21 @@
+import type { Person } from '@tapak/core/api/people';
+import type { ReactElement } from 'react';
+import { QueryFallback, ScreenFrame } from '../../../shared/components';
+import { useGetPersonQuery } from '../services/peopleEndpoints';
+
+interface PersonLoaderProps {
+  userId: string;
+  title: string;
+  children(person: Person): ReactElement;
+}
+
+/** Mounts a form screen once the record that supplies its default values has loaded. */
+export function PersonLoader({ userId, title, children }: PersonLoaderProps): ReactElement {
+  const query = useGetPersonQuery(userId);
+  if (query.currentData) return children(query.currentData);
+  return (
+    <ScreenFrame title={title}>
+      <QueryFallback query={query} />
+    </ScreenFrame>
+  );
+}

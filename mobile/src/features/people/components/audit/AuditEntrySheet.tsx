@@ -1,0 +1,71 @@
+import type { AuditEntry } from '@tapak/core/api/audit';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Column,
+  Row,
+  SectionTitle,
+  Sheet,
+  StatusPill,
+} from '../../../../shared/components';
+import { useAuditTextContext } from '../../hooks/useAuditTextContext';
+import {
+  getImportedRecords,
+  listFieldChanges,
+  listRecordChanges,
+} from '../../services/auditChanges';
+import { AUDIT_ACTION_TONES, AUDIT_ENTITY_ICONS } from './auditBadges';
+import { FieldChangeList } from './FieldChangeList';
+
+// An import can change thousands of records.
+const RECORDS_PER_PAGE = 25;
+
+interface AuditEntrySheetProps {
+  entry: AuditEntry;
+  onClose(): void;
+}
+
+export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): ReactElement {
+  const context = useAuditTextContext(entry);
+  const { t, formatDateTime, formatNumber } = context;
+  const [recordCount, setRecordCount] = useState(RECORDS_PER_PAGE);
+  const hiddenCount = getImportedRecords(entry.after).length - recordCount;
+  return (
+    <Sheet title={entry.entityName} onClose={onClose}>
+      <Row wrap gap="sm">
+        <StatusPill
+          tone={AUDIT_ACTION_TONES[entry.action]}
+          label={t(`audit.actions.${entry.action}`)}
+        />
+        <StatusPill
+          icon={AUDIT_ENTITY_ICONS[entry.entityType]}
+          label={t(`audit.entityTypes.${entry.entityType}`)}
+        />
+      </Row>
+      <View>
+        <AppText weight="semibold">
+          {t('audit.byActor', { name: entry.actorName ?? t('audit.operator') })}
+        </AppText>
+        <AppText variant="small" color="secondary">
+          {formatDateTime(entry.at)}
+        </AppText>
+      </View>
+      <FieldChangeList changes={listFieldChanges(entry, context)} />
+      {listRecordChanges(entry, context, recordCount).map(({ title, changes }, index) => (
+        <Column key={index} gap="sm">
+          <SectionTitle title={title} />
+          <FieldChangeList changes={changes} />
+        </Column>
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="tonal"
+          label={t('audit.showMore', { number: formatNumber(hiddenCount) })}
+          onPress={() => setRecordCount(recordCount + RECORDS_PER_PAGE)}
+        />
+      )}
+    </Sheet>
+  );
+}

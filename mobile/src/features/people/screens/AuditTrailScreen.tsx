@@ -1,0 +1,101 @@
+import { AUDIT_ACTIONS, AUDIT_ENTITY_TYPES, type AuditEntry } from '@tapak/core/api/audit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField, PagedList, ScreenFrame, SelectField } from '../../../shared/components';
+import { useDebouncedValue } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { AuditEntrySheet } from '../components/audit/AuditEntrySheet';
+import { AuditEntryCard, useAuditColumns } from '../components/audit/AuditEntryViews';
+import { FilterBar } from '../components/FilterBar';
+import { useListAuditEntriesInfiniteQuery } from '../services/peopleEndpoints';
+
+export function AuditTrailScreen({ route, navigation }: ScreenProps<'AuditTrail'>): ReactElement {
+  const { entityId, entityType, action, startDate, endDate } = route.params ?? {};
+  const { t } = useTranslation(['people', 'common']);
+  const [search, setSearch] = useState('');
+  const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
+  const query = useListAuditEntriesInfiniteQuery({
+    ...route.params,
+    search: useDebouncedValue(search),
+  });
+  const columns = useAuditColumns();
+  const activeFilterCount = [entityType, action, startDate, endDate].filter(Boolean).length;
+
+  const filterBar = (
+    <FilterBar
+      searchLabel={t('audit.search')}
+      search={search}
+      onSearch={setSearch}
+      activeFilterCount={activeFilterCount}
+      onClearFilters={() => navigation.replaceParams({ entityId })}
+    >
+      <SelectField
+        label={t('audit.record')}
+        placeholder={t('common:all')}
+        options={AUDIT_ENTITY_TYPES.map((value) => ({
+          value,
+          label: t(`audit.entityTypes.${value}`),
+        }))}
+        value={entityType ?? null}
+        onChange={(value) => navigation.setParams({ entityType: value })}
+        onClear={() => navigation.setParams({ entityType: undefined })}
+      />
+      <SelectField
+        label={t('audit.action')}
+        placeholder={t('common:all')}
+        options={AUDIT_ACTIONS.map((value) => ({ value, label: t(`audit.actions.${value}`) }))}
+        value={action ?? null}
+        onChange={(value) => navigation.setParams({ action: value })}
+        onClear={() => navigation.setParams({ action: undefined })}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('audit.startDate')}
+        value={startDate ?? null}
+        maxDate={endDate}
+        onChange={(value) => navigation.setParams({ startDate: value })}
+        onClear={() => navigation.setParams({ startDate: undefined })}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('audit.endDate')}
+        value={endDate ?? null}
+        minDate={startDate}
+        onChange={(value) => navigation.setParams({ endDate: value })}
+        onClear={() => navigation.setParams({ endDate: undefined })}
+      />
+    </FilterBar>
+  );
+
+  return (
+    <ScreenFrame
+      title={t('audit.title')}
+      subtitle={entityId && query.data?.pages[0]?.items[0]?.entityName}
+      scroll={false}
+      width="wide"
+    >
+      <PagedList
+        query={query}
+        getKey={(entry) => entry.id}
+        header={filterBar}
+        renderItem={(entry) => (
+          <AuditEntryCard entry={entry} onPress={() => setSelectedEntry(entry)} />
+        )}
+        columns={columns}
+        onPressRow={(entry) => setSelectedEntry(entry)}
+        empty={
+          search || activeFilterCount > 0
+            ? {
+                icon: 'text-search',
+                title: t('common:noMatches'),
+                message: t('filters.noMatchesHint'),
+              }
+            : { icon: 'history', title: t('audit.emptyTitle'), message: t('audit.emptyMessage') }
+        }
+      />
+      {selectedEntry && (
+        <AuditEntrySheet entry={selectedEntry} onClose={() => setSelectedEntry(null)} />
+      )}
+    </ScreenFrame>
+  );
+}

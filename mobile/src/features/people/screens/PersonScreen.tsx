@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, DeskColumns, QueryView, ScreenFrame } from '../../../shared/components';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { useIsDesk } from '../../../shared/theme';
+import { useCurrentUser } from '../../../store/hooks';
+import { AccountPanel } from '../components/person/AccountPanel';
+import { CallButton } from '../components/person/CallButton';
+import { PersonActions } from '../components/person/PersonActions';
+import { PersonnelPanels } from '../components/person/PersonnelPanels';
+import { PostingsPanel } from '../components/person/PostingsPanel';
+import { usePostingFormatter } from '../hooks/usePostingFormatter';
+import { useGetPersonQuery } from '../services/peopleEndpoints';
+
+export function PersonScreen({ route }: ScreenProps<'PersonDetail'>): ReactElement {
+  const { t } = useTranslation('people');
+  const formatPosting = usePostingFormatter();
+  const isDesk = useIsDesk();
+  const isOwnRecord = useCurrentUser().id === route.params.userId;
+  const query = useGetPersonQuery(route.params.userId);
+  const phone = query.currentData?.personnel.phone;
+  return (
+    <ScreenFrame
+      hero={{}}
+      width="wide"
+      title={query.currentData?.fullName ?? t('record.title')}
+      subtitle={query.currentData && formatPosting(query.currentData)}
+      actions={phone && !isOwnRecord && !isDesk ? <CallButton phone={phone} /> : null}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {(person) => (
+          <DeskColumns>
+            <Column>
+              <AccountPanel account={person} />
+              <PersonActions person={person} />
+              {isDesk && <PostingsPanel person={person} />}
+            </Column>
+            <Column>
+              <PersonnelPanels person={person} />
+              {!isDesk && <PostingsPanel person={person} />}
+            </Column>
+          </DeskColumns>
+        )}
+      </QueryView>
+    </ScreenFrame>
+  );
+}

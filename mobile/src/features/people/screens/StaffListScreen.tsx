@@ -1,0 +1,103 @@
+import { ACCOUNT_STATUSES, type AccountStatus, type DirectoryEntry } from '@tapak/core/api/people';
+import { hasRole, SUPERVISOR_ROLES } from '@tapak/core/rules/scope';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChips, PagedList, ScreenFrame, SearchField } from '../../../shared/components';
+import { useDebouncedValue } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { useCurrentUser } from '../../../store/hooks';
+import { PersonCard } from '../components/PersonCard';
+import { PersonCell } from '../components/PersonCell';
+import { useListDirectoryInfiniteQuery } from '../services/peopleEndpoints';
+
+/** The directory of village staff. */
+export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>): ReactElement {
+  const { t } = useTranslation(['people', 'common']);
+  const viewer = useCurrentUser();
+  const isSupervisor = hasRole(viewer, SUPERVISOR_ROLES);
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<AccountStatus>('active');
+  const query = useListDirectoryInfiniteQuery({
+    search: useDebouncedValue(search),
+    regionId: route.params?.villageId,
+    status,
+  });
+  const tone = status === 'active' ? 'primary' : 'neutral';
+
+  // Of a colleague, an Official sees the attendance but not the personnel record.
+  function openEntry({ id: userId }: DirectoryEntry): void {
+    if (isSupervisor || userId === viewer.id) navigation.navigate('PersonDetail', { userId });
+    else navigation.navigate('PersonHistory', { userId });
+  }
+
+  return (
+    <ScreenFrame
+      title={t('directory.title')}
+      subtitle={viewer.villageName ? `${viewer.terms.village} ${viewer.villageName}` : undefined}
+      scroll={false}
+      width="wide"
+    >
+      <PagedList
+        query={query}
+        getKey={(entry) => entry.id}
+        header={
+          <>
+            <SearchField label={t('directory.search')} value={search} onChange={setSearch} />
+            {isSupervisor && (
+              <FilterChips
+                label={t('fields.status')}
+                options={ACCOUNT_STATUSES.map((value) => ({
+                  value,
+                  label: t(`directory.${value}.label`),
+                }))}
+                value={status}
+                onChange={setStatus}
+              />
+            )}
+          </>
+        }
+        renderItem={(entry) => (
+          <PersonCard person={entry} tone={tone} onPress={() => openEntry(entry)} />
+        )}
+        columns={[
+          {
+            key: 'name',
+            title: t('fields.name'),
+            flex: 1.5,
+            renderCell: (entry) => <PersonCell fullName={entry.fullName} tone={tone} />,
+          },
+          {
+            key: 'position',
+            title: t('fields.position'),
+            flex: 1.2,
+            renderCell: (entry) => entry.position,
+          },
+          {
+            key: 'village',
+            title: t('fields.villageId'),
+            renderCell: (entry) => entry.villageName,
+          },
+          {
+            key: 'subdistrict',
+            title: t('fields.subdistrictId'),
+            renderCell: (entry) => entry.subdistrictName,
+          },
+        ]}
+        onPressRow={openEntry}
+        empty={
+          search
+            ? {
+                icon: 'account-search-outline',
+                title: t('common:noMatches'),
+                message: t('directory.noMatchesHint'),
+              }
+            : {
+                icon: 'account-group-outline',
+                title: t(`directory.${status}.emptyTitle`),
+                message: t(`directory.${status}.emptyMessage`),
+              }
+        }
+      />
+    </ScreenFrame>
+  );
+}
