@@ -52,6 +52,7 @@ CREATE TABLE exports (
   file_name text NOT NULL,
   status text NOT NULL CHECK (status IN ('pending', 'ready', 'failed')),
   progress real NOT NULL DEFAULT 0,
+  attempt_count integer NOT NULL DEFAULT 0,
   bytes bytea CHECK ((bytes IS NOT NULL) = (status = 'ready')),
   created_at timestamptz NOT NULL
 );

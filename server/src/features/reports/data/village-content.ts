@@ -1,0 +1,142 @@
+import { officialFiguresSchema } from '@tapak/core/api/reports';
+import { formatDayMark, type MatrixDay } from '@tapak/core/rules/day-mark';
+import { sumRegionTotals } from '@tapak/core/rules/region-totals';
+import { getReportState } from '@tapak/core/rules/report-state';
+import {
+  getFirstDate,
+  getLastDate,
+  listDates,
+  type IsoDate,
+  type IsoMonth,
+} from '@tapak/core/time';
+import type { Queryable } from '../../../db/database';
+import {
+  listOfficialRecaps,
+  listVillageTotals,
+  loadDayMatrix,
+  type OfficialRecap,
+  type VillageTotals,
+} from '../../../records/month-figures';
+import { groupBy } from './group-by';
+import type { ReportDispensation, ReportOfficial, VillageContent } from './report-data';
+
+type Identifiers = Pick<ReportOfficial, 'userId' | 'nip' | 'nipd'>;
+
+const LIST_IDENTIFIERS = {
+  name: 'list-report-identifiers',
+  text: 'SELECT user_id, nip, nipd FROM personnel_records WHERE user_id = ANY($1)',
+};
+
+// A transferred person brings the dispensations of their days in the previous village.
+const LIST_DISPENSATIONS = {
+  name: 'list-report-dispensations',
+  text: `SELECT DISTINCT r.village_id, d.id, region.type AS region_type, region.name AS region_name,
+      d.start_date, d.end_date, d.part, d.reason
+    FROM recaps r
+    JOIN postings p ON p.user_id = r.user_id
+    JOIN regions posted ON posted.id = p.village_id
+    JOIN dispensations d ON d.region_id IN (posted.id, posted.parent_id, posted.regency_id)
+    JOIN regions region ON region.id = d.region_id
+    WHERE r.village_id = ANY($1) AND r.month = $2 AND d.withdrawn_at IS NULL
+      AND d.end_date >= greatest(p.start_date, $3) AND d.start_date <= least(p.end_date, $4)
+    ORDER BY d.start_date, d.id`,
+};
+
+function listMarks(dates: IsoDate[], days: MatrixDay[]): string[] {
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  return dates.map((date) => formatDayMark(daysByDate.get(date)));
+}
+
+async function loadLiveContents(
+  db: Queryable,
+  regionId: string,
+  month: IsoMonth,
+  villages: VillageTotals[],
+): Promise<VillageContent[]> {
+  if (villages.length === 0) return [];
+  const dates = listDates(getFirstDate(month), getLastDate(month));
+  const recaps = await listOfficialRecaps(db, regionId, month);
+  const daysByUserId = await loadDayMatrix(db, regionId, month);
+  const identifiers = await db.query<Identifiers>(LIST_IDENTIFIERS, [
+    recaps.map((recap) => recap.userId),
+  ]);
+  const dispensations = await db.query<ReportDispensation & { villageId: string }>(
+    LIST_DISPENSATIONS,
+    [villages.map((village) => village.id), month, getFirstDate(month), getLastDate(month)],
+  );
+
+  const identifiersByUserId = new Map(identifiers.map((row) => [row.userId, row]));
+  const recapsByVillageId = groupBy(recaps, (recap) => recap.villageId);
+  const dispensationsByVillageId = groupBy(dispensations, (row) => row.villageId);
+
+  const createOfficial = (recap: OfficialRecap, village: VillageTotals): ReportOfficial => ({
+    ...officialFiguresSchema.parse(recap),
+    employeeId: recap.employeeId,
+    nip: identifiersByUserId.get(recap.userId)?.nip ?? null,
+    nipd: identifiersByUserId.get(recap.userId)?.nipd ?? null,
+    hasStarted: recap.workDays > 0 || (recap.hasStarted && village.hasStarted),
+    marks: listMarks(dates, daysByUserId.get(recap.userId) ?? []),
+  });
+
+  return villages.map((village) => {
+    const { id, name, code, subdistrictId, subdistrictName, revision } = village;
+    const villageRecaps = recapsByVillageId.get(id) ?? [];
+    return {
+      id,
+      name,
+      code,
+      subdistrictId,
+      subdistrictName,
+      revision,
+      state: getReportState(village),
+      totals: sumRegionTotals([village]),
+      officials: villageRecaps.map((recap) => createOfficial(recap, village)),
+      rates: villageRecaps[0]?.rates ?? null,
+      dispensations: dispensationsByVillageId.get(id) ?? [],
+    };
+  });
+}
+
+async function loadFinalContents(
+  db: Queryable,
+  month: IsoMonth,
+  villages: VillageTotals[],
+): Promise<VillageContent[]> {
+  if (villages.length === 0) return [];
+  const rows = await db.query<{ content: VillageContent }>(
+    `SELECT content FROM village_months JOIN final_reports USING (village_id, month, revision)
+     WHERE village_id = ANY($1) AND month = $2`,
+    [villages.map((village) => village.id), month],
+  );
+  return rows.map((row) => row.content);
+}
+
+/**
+ * Every village of a region, by sub-district and name. A final village is read from its final
+ * report, so that a later change of a name or a dispensation cannot alter what was signed.
+ */
+export async function loadVillageContents(
+  db: Queryable,
+  regionId: string,
+  month: IsoMonth,
+): Promise<VillageContent[]> {
+  const villages = await listVillageTotals(db, regionId, month);
+  const liveVillages = villages.filter((village) => !village.isFinal);
+  const finalVillages = villages.filter((village) => village.isFinal);
+  const contents = [
+    ...(await loadLiveContents(db, regionId, month, liveVillages)),
+    ...(await loadFinalContents(db, month, finalVillages)),
+  ];
+  const contentsById = new Map(contents.map((content) => [content.id, content]));
+  return villages.flatMap((village) => contentsById.get(village.id) ?? []);
+}
+
+export async function loadVillageContent(
+  db: Queryable,
+  villageId: string,
+  month: IsoMonth,
+): Promise<VillageContent> {
+  const [content] = await loadVillageContents(db, villageId, month);
+  if (content?.id !== villageId) throw new Error(`villageId ${villageId} is not a village`);
+  return content;
+}

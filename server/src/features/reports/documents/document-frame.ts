@@ -1,0 +1,54 @@
+import { getLocalDate } from '@tapak/core/time';
+import type { DocumentOrigin, Issuer, Signer, VillageIdentity } from '../data/report-data';
+import type { Column, PrintDocument, Signature } from './document';
+import { formatDate } from './format';
+import { getBareName, listLetterheadLines } from './region-titles';
+
+function createSignature(firstLine: string, { title, name, identifier }: Signer): Signature {
+  return { lines: [firstLine, title], name, identifier };
+}
+
+/** What every printed document has: the paper, the letterhead and the signature block. */
+export function createDocumentFrame({
+  issuer,
+  signers,
+  createdAt,
+}: DocumentOrigin): Pick<PrintDocument, 'paper' | 'createdAt' | 'letterhead' | 'signatures'> {
+  const dateLine = `${getBareName(issuer)}, ${formatDate(getLocalDate(createdAt.getTime(), issuer.timezone))}`;
+  return {
+    paper: issuer.paper,
+    createdAt,
+    letterhead: {
+      lines: listLetterheadLines(issuer),
+      address: issuer.address,
+      logoJpeg: issuer.logoJpeg,
+    },
+    signatures: {
+      left: signers.secretary && createSignature('Mengetahui,', signers.head),
+      right: createSignature(dateLine, signers.secretary ?? signers.head),
+    },
+  };
+}
+
+/** The columns that say which village a worksheet's row is from. A village's own sheet has none. */
+export function createVillageColumns({
+  type,
+  terms,
+}: Issuer): Column<{ village: VillageIdentity }>[] {
+  if (type === 'village') return [];
+  return [
+    { title: terms.village, type: 'text', width: 22, getValue: ({ village }) => village.name },
+    {
+      title: terms.subdistrict,
+      type: 'text',
+      width: 20,
+      getValue: ({ village }) => village.subdistrictName,
+    },
+    {
+      title: 'Kode Wilayah',
+      type: 'identifier',
+      width: 15,
+      getValue: ({ village }) => village.code,
+    },
+  ];
+}

@@ -1,0 +1,37 @@
+import type { ExportFormat } from '@tapak/core/api/reports';
+import type { IsoMonth } from '@tapak/core/time';
+import type { Queryable } from '../../../db/database';
+import { loadRecapData, loadTapLog } from '../data/recap-data';
+import { loadRegisterVillages } from '../data/register-data';
+import type { DocumentOrigin } from '../data/report-data';
+import { loadVillageContents } from '../data/village-content';
+import type { ExportData } from '../render';
+
+export type ExportOptions = { format: ExportFormat } & (
+  { kind: 'recap'; month: IsoMonth } | { kind: 'register' }
+);
+
+/** `regionId` limits the result's villages to one sub-district of the issuer. */
+export async function loadExportData(
+  db: Queryable,
+  origin: DocumentOrigin,
+  options: ExportOptions,
+  regionId: string = origin.issuer.id,
+): Promise<ExportData> {
+  if (options.kind === 'register') {
+    return {
+      ...origin,
+      kind: 'register',
+      villages: await loadRegisterVillages(db, regionId, origin.createdAt),
+    };
+  }
+  const { month, format } = options;
+  const data = await loadRecapData(
+    db,
+    origin,
+    month,
+    await loadVillageContents(db, regionId, month),
+  );
+  const hasTapLog = format === 'xlsx' && origin.issuer.type === 'village';
+  return { ...data, kind: 'recap', taps: hasTapLog ? await loadTapLog(db, regionId, month) : [] };
+}

@@ -1,0 +1,104 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { serialize } from 'node:v8';
+import type { ServerContext } from '../../../context';
+import type { Queryable } from '../../../db/database';
+import type { JobType } from '../../../db/job-queue';
+import type { JobHandler } from '../../../feature';
+import { loadDocumentOrigin } from '../data/origin';
+import { readSnapshot } from '../data/read-snapshot';
+import type { ExportData } from '../render';
+import type { renderLargeExport } from '../worker-tasks';
+import { loadExportData, type ExportOptions } from './export-data';
+import { finishExport, startExportAttempt, updateExportProgress } from './queries';
+
+interface ExportJobData {
+  exportId: string;
+  regionId: string;
+  authorId: string;
+  options: ExportOptions;
+}
+
+interface BatchedData {
+  data: ExportData;
+  villageBatches: Uint8Array[];
+}
+
+/** After a server is killed, another takes the job at the next maintenance pass past its expiry. */
+export const EXPORT_JOB: JobType<ExportJobData> = {
+  name: 'render-export',
+  retryLimit: 2,
+  retryDelaySeconds: 1,
+  expireInSeconds: 40,
+};
+
+/** The share of the progress that loading takes. Rendering takes the rest. */
+const LOADING_SHARE = 0.4;
+const PROGRESS_INTERVAL_MS = 400;
+
+async function listSubdistrictIds(db: Queryable, regionId: string): Promise<string[]> {
+  const subdistricts = await db.query<{ id: string }>(
+    'SELECT id FROM regions WHERE parent_id = $1 ORDER BY name, id',
+    [regionId],
+  );
+  return subdistricts.map((subdistrict) => subdistrict.id);
+}
+
+/** Loads a regency one sub-district at a time, so that taps are served in between. */
+function loadInBatches({ db, clock }: ServerContext, job: ExportJobData): Promise<BatchedData> {
+  return readSnapshot(db, async (connection) => {
+    const origin = await loadDocumentOrigin(connection, job.regionId, job.authorId, clock.now());
+    const regionIds =
+      origin.issuer.type === 'regency'
+        ? await listSubdistrictIds(connection, job.regionId)
+        : [job.regionId];
+    const villageBatches: Uint8Array[] = [];
+    let data: ExportData | undefined;
+    for (const regionId of regionIds) {
+      data = await loadExportData(connection, origin, job.options, regionId);
+      villageBatches.push(serialize(data.villages));
+      await updateExportProgress(
+        db,
+        job.exportId,
+        (LOADING_SHARE * villageBatches.length) / regionIds.length,
+      );
+    }
+    if (!data) throw new Error(`regionId ${job.regionId} has no sub-districts`);
+    return { data: { ...data, villages: [] }, villageBatches };
+  });
+}
+
+async function renderOffThread(
+  { db, workers }: ServerContext,
+  job: ExportJobData,
+  batchedData: BatchedData,
+): Promise<Uint8Array> {
+  const progress = new Float32Array(new SharedArrayBuffer(Float32Array.BYTES_PER_ELEMENT));
+  const rendering = workers.runTask<typeof renderLargeExport>('renderLargeExport', {
+    ...batchedData,
+    format: job.options.format,
+    progress,
+  });
+  for (;;) {
+    const bytes = await Promise.race([rendering, sleep(PROGRESS_INTERVAL_MS, null)]);
+    if (bytes) return bytes;
+    await updateExportProgress(
+      db,
+      job.exportId,
+      LOADING_SHARE + (1 - LOADING_SHARE) * (progress[0] ?? 0),
+    );
+  }
+}
+
+async function runExportJob(context: ServerContext, job: ExportJobData): Promise<void> {
+  const attemptCount = await startExportAttempt(context.db, job.exportId);
+  if (attemptCount === null) return;
+  try {
+    const bytes = await renderOffThread(context, job, await loadInBatches(context, job));
+    await finishExport(context.db, job.exportId, bytes);
+  } catch (error) {
+    if (attemptCount > EXPORT_JOB.retryLimit) await finishExport(context.db, job.exportId, null);
+    throw error;
+  }
+}
+
+export const exportJobHandler: JobHandler<ExportJobData> = { type: EXPORT_JOB, run: runExportJob };

@@ -1,0 +1,34 @@
+import type { Note } from '../documents/document';
+import type { Canvas, TextStyle } from './canvas';
+import type { Block } from './pagination';
+import { shrinkToFit, wrapText } from './wrap-text';
+
+const LABEL_WIDTH = 82;
+const LINE_HEIGHT = 10.5;
+const TABLE_GAP = 9;
+const NOTE_GAP = 2.5;
+const TEXT_STYLE: TextStyle = { size: 7.5 };
+const LABEL_STYLE: TextStyle = { size: 7.5, weight: 'bold' };
+
+function createLineBlocks(canvas: Canvas, { label, paragraphs }: Note, marginTop: number): Block[] {
+  const labelStyle = shrinkToFit(canvas, label, LABEL_WIDTH - 6, LABEL_STYLE);
+  return paragraphs
+    .flatMap((paragraph) => wrapText(canvas, paragraph, canvas.width - LABEL_WIDTH, TEXT_STYLE))
+    .map((line, index) => ({
+      height: LINE_HEIGHT,
+      marginTop: index === 0 ? marginTop : 0,
+      keepWithPrevious: true,
+      draw(y) {
+        const middleY = y + LINE_HEIGHT / 2;
+        if (index === 0) canvas.drawText(label, canvas.left, middleY, labelStyle);
+        canvas.drawText(line, canvas.left + LABEL_WIDTH, middleY, TEXT_STYLE);
+      },
+    }));
+}
+
+/** One block for each line, so that a list longer than a page can continue on the next. */
+export function createNoteBlocks(canvas: Canvas, notes: Note[]): Block[] {
+  return notes.flatMap((note, index) =>
+    createLineBlocks(canvas, note, index === 0 ? TABLE_GAP : NOTE_GAP),
+  );
+}

@@ -1,0 +1,99 @@
+import { printedPageHeaderFooter } from 'write-excel-file/features';
+import writeXlsxFile, {
+  type Cell,
+  type FileContent,
+  type Row,
+  type Sheet,
+} from 'write-excel-file/node';
+import { COLORS, MARK_STYLES } from '../documents/colors';
+import type { CellValue, ColumnHeader, Workbook, Worksheet } from '../documents/document';
+import { createCell, createHeaderCell, createTotalCell } from './cells';
+import { createPrintSetup } from './print-setup';
+
+/** The three title rows and the header row. */
+const FROZEN_ROW_COUNT = 4;
+/** Every sheet has its names in the second column. */
+const FROZEN_COLUMN_COUNT = 2;
+const PAGE_OPTIONS = {
+  orientation: 'landscape',
+  printedPageFooter: { left: '&A', right: 'Halaman &P dari &N' },
+} as const;
+
+function createTitleRows({ title, subject, footer }: Workbook): Row[] {
+  return [
+    [{ value: title, fontWeight: 'bold', fontSize: 13, height: 22 }],
+    [{ value: subject, fontWeight: 'bold' }],
+    [
+      {
+        value: `${footer.edition} · ${footer.timestamp}`,
+        textColor: COLORS.secondary,
+        alignVertical: 'top',
+        height: 24,
+      },
+    ],
+  ];
+}
+
+/** Shades the day matrix with one rule for each mark, instead of one style for each cell. */
+function createMarkShading(
+  columns: ColumnHeader[],
+  rowCount: number,
+): Sheet<FileContent>['conditionalFormatting'] {
+  const firstIndex = columns.findIndex((column) => column.type === 'dayMark');
+  if (firstIndex === -1) return undefined;
+  const cellRange = {
+    from: { row: FROZEN_ROW_COUNT + 1, column: firstIndex + 1 },
+    to: { row: FROZEN_ROW_COUNT + rowCount, column: columns.length },
+  };
+  return Object.entries(MARK_STYLES)
+    .filter(([, style]) => style.fill)
+    .map(([mark, style]) => ({
+      cellRange,
+      condition: { operator: '=', value: mark },
+      style: { backgroundColor: style.fill, textColor: style.color },
+    }));
+}
+
+function createTableSheet(workbook: Workbook, { name, table }: Worksheet): Sheet<FileContent> {
+  const { columns, totalRow } = table;
+  const createRow = (values: CellValue[], toCell = createCell): Cell[] =>
+    columns.map((column, index) => toCell(values[index] ?? null, column.type));
+  const bodyRows = table.sections.flatMap((section) => section.rows.map((row) => createRow(row)));
+  return {
+    ...PAGE_OPTIONS,
+    sheet: name,
+    columns: columns.map(({ width }) => ({ width })),
+    stickyRowsCount: FROZEN_ROW_COUNT,
+    stickyColumnsCount: FROZEN_COLUMN_COUNT,
+    conditionalFormatting: createMarkShading(columns, bodyRows.length),
+    data: [
+      ...createTitleRows(workbook),
+      columns.map(createHeaderCell),
+      ...bodyRows,
+      ...(totalRow ? [createRow(totalRow, createTotalCell)] : []),
+    ],
+  };
+}
+
+function createNotesSheet(workbook: Workbook): Sheet<FileContent> {
+  const noteRows = workbook.notes.flatMap(({ label, paragraphs }) =>
+    paragraphs.map((paragraph, index): Row => [
+      index === 0 ? { value: label, fontWeight: 'bold', alignVertical: 'top' } : null,
+      { value: paragraph, wrap: true, alignVertical: 'top' },
+    ]),
+  );
+  return {
+    ...PAGE_OPTIONS,
+    sheet: 'Keterangan',
+    showGridLines: false,
+    columns: [{ width: 22 }, { width: 130 }],
+    data: [...createTitleRows(workbook), [], ...noteRows],
+  };
+}
+
+export function renderXlsx(workbook: Workbook): Promise<Buffer> {
+  const sheets = workbook.sheets.map((sheet) => createTableSheet(workbook, sheet));
+  if (workbook.notes.length > 0) sheets.push(createNotesSheet(workbook));
+  const features = [printedPageHeaderFooter, createPrintSetup(workbook.paper, FROZEN_ROW_COUNT)];
+  return writeXlsxFile(sheets, { features }).toBuffer();
+}
