@@ -1,7 +1,29 @@
 import { SUPERVISOR_ROLES } from '@tapak/core/rules/scope';
-import { PendingScreen } from '../../shared/navigation/PendingScreen';
 import type { RouteDefinition } from '../../shared/navigation/routeTypes';
+import { ExportScreen } from './screens/ExportScreen';
+import { FinalReportScreen } from './screens/FinalReportScreen';
+import { RegionReportsScreen } from './screens/ReportsScreen';
+import { VillageReportScreen } from './screens/VillageReportScreen';
 
 export const reportRoutes: RouteDefinition[] = [
-  { name: 'Export', path: 'export', component: PendingScreen, roles: SUPERVISOR_ROLES },
+  { name: 'Export', path: 'export', component: ExportScreen, roles: SUPERVISOR_ROLES },
+  {
+    name: 'RegionReports',
+    path: 'region-reports/:regionId',
+    component: RegionReportsScreen,
+    roles: ['monitor', 'admin'],
+  },
+  {
+    name: 'VillageReport',
+    path: 'village-reports/:villageId',
+    component: VillageReportScreen,
+    roles: SUPERVISOR_ROLES,
+  },
+  // The server's verification page links to this path.
+  {
+    name: 'FinalReport',
+    path: 'final-reports/:id',
+    component: FinalReportScreen,
+    roles: SUPERVISOR_ROLES,
+  },
 ];

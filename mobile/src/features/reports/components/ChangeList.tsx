@@ -1,0 +1,80 @@
+import type {
+  ComparedField,
+  ComparedValue,
+  OfficialChange,
+} from '@tapak/core/rules/report-changes';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Column, Panel, Row } from '../../../shared/components';
+import { useFormatters } from '../../../shared/hooks';
+import { NO_VALUE } from '../../../shared/i18n/formatters';
+
+interface ChangeLineProps {
+  label: string;
+  before: string;
+  after: string;
+}
+
+function ChangeLine({ label, before, after }: ChangeLineProps): ReactElement {
+  return (
+    <Row justify="space-between" gap="xs" wrap>
+      <AppText variant="small" color="secondary">
+        {label}
+      </AppText>
+      <AppText variant="small" color="secondary">
+        {`${before || NO_VALUE}  →  `}
+        <AppText variant="small" weight="bold">
+          {after || NO_VALUE}
+        </AppText>
+      </AppText>
+    </Row>
+  );
+}
+
+export function ChangeList({
+  title,
+  changes,
+}: {
+  title: string;
+  changes: OfficialChange[];
+}): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatDate, formatPercent } = useFormatters();
+
+  function formatValue(field: ComparedField, value: ComparedValue): string {
+    const isPercentage = field === 'attendancePct' || field === 'deductionPct';
+    return isPercentage && typeof value === 'number' ? formatPercent(value) : String(value ?? '');
+  }
+
+  return (
+    <Panel title={title}>
+      {changes.length === 0 && <AppText color="secondary">{t('village.noChanges')}</AppText>}
+      {changes.map(({ userId, fullName, kind, days, fields }) => (
+        <Column key={userId} gap="xs">
+          <AppText weight="semibold">{fullName}</AppText>
+          {kind !== 'changed' && (
+            <AppText variant="small" color="secondary">
+              {t(`change.${kind}`)}
+            </AppText>
+          )}
+          {days.map(({ date, before, after }) => (
+            <ChangeLine
+              key={date}
+              label={formatDate(date, 'weekdayAndDate')}
+              before={before}
+              after={after}
+            />
+          ))}
+          {fields.map(({ field, before, after }) => (
+            <ChangeLine
+              key={field}
+              label={t(`field.${field}`)}
+              before={formatValue(field, before)}
+              after={formatValue(field, after)}
+            />
+          ))}
+        </Column>
+      ))}
+    </Panel>
+  );
+}

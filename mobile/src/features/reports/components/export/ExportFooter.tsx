@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EXPORT_MIME_TYPES } from '@tapak/core/api/reports';
+import type { LocalFile } from '../../../../ports';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Column,
+  FailureNotice,
+  FilePreview,
+  MenuRow,
+  ProgressMeter,
+  Row,
+} from '../../../../shared/components';
+import { useFormatters, usePorts, usePrivateFile } from '../../../../shared/hooks';
+import type { ExportState } from '../../hooks/useFileExport';
+
+function ReadyFile({ file }: { file: LocalFile }): ReactElement {
+  const { t } = useTranslation(['reports', 'common']);
+  const { PdfPreview } = usePorts();
+  const { previewFile, shareFile, previewedFile, closePreview } = usePrivateFile();
+  const canPreview = PdfPreview !== null && file.mimeType === EXPORT_MIME_TYPES.pdf;
+  return (
+    <Column gap="xs" role="status">
+      <MenuRow icon="check" tone="success" title={t('export.ready')} subtitle={file.name} />
+      <ButtonRow>
+        {canPreview && (
+          <Button
+            variant="tonal"
+            icon="eye-outline"
+            label={t('export.view')}
+            onPress={() => previewFile(file)}
+          />
+        )}
+        <Button
+          icon="share-variant-outline"
+          label={t(canPreview ? 'common:share' : 'export.share')}
+          onPress={() => shareFile(file)}
+        />
+      </ButtonRow>
+      <FilePreview file={previewedFile} onClose={closePreview} />
+    </Column>
+  );
+}
+
+function RenderProgress({ fraction }: { fraction: number }): ReactElement {
+  const { t } = useTranslation('reports');
+  const { formatNumber } = useFormatters();
+  return (
+    <Column gap="sm">
+      <Row justify="space-between">
+        <AppText weight="semibold">{t('export.making')}</AppText>
+        <AppText weight="bold" color="primary">{`${formatNumber(fraction * 100, 0)}%`}</AppText>
+      </Row>
+      <ProgressMeter fraction={fraction} label={t('export.making')} />
+      <AppText variant="small" color="secondary">
+        {t('export.makingHint')}
+      </AppText>
+    </Column>
+  );
+}
+
+interface ExportFooterProps {
+  state: ExportState;
+  label: string;
+  disabled: boolean;
+  onExport(): void;
+}
+
+/** The export button, then its progress, then the finished file. */
+export function ExportFooter({
+  state,
+  label,
+  disabled,
+  onExport,
+}: ExportFooterProps): ReactElement {
+  const { t } = useTranslation(['reports', 'common']);
+  switch (state.status) {
+    case 'rendering':
+      return <RenderProgress fraction={state.progress} />;
+    case 'ready':
+      return <ReadyFile file={state.file} />;
+    case 'failed':
+      return (
+        <Column>
+          <FailureNotice title={t('export.failed')} error={state.error} />
+          <Button icon="refresh" label={t('common:retry')} onPress={onExport} />
+        </Column>
+      );
+    default:
+      return (
+        <Button
+          icon="tray-arrow-down"
+          label={state.status === 'downloading' ? t('export.downloading') : label}
+          loading={state.status !== 'idle'}
+          disabled={disabled}
+          onPress={onExport}
+        />
+      );
+  }
+}

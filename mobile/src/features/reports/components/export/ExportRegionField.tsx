@@ -1,0 +1,51 @@
+import type { ReportProgress } from '@tapak/core/api/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SelectField, type SelectOption } from '../../../../shared/components';
+import { usePreviousMonth } from '../../hooks/usePreviousMonth';
+import { useRegionTitle } from '../../hooks/useRegionTitle';
+import { useGetReportProgressQuery } from '../../services/reportEndpoints';
+
+interface ExportRegionFieldProps {
+  regionId: string;
+  onChange(regionId: string): void;
+}
+
+/** Offers every region in the user's scope. */
+export function ExportRegionField({ regionId, onChange }: ExportRegionFieldProps): ReactElement {
+  const { t } = useTranslation(['reports', 'common']);
+  const getRegionTitle = useRegionTitle();
+  // The regions are the same for any month, and the Reports tab has usually loaded this one.
+  const query = useGetReportProgressQuery({ month: usePreviousMonth() });
+
+  function listOptions({ region, subdistricts, villages }: ReportProgress): SelectOption<string>[] {
+    return [
+      {
+        value: region.id,
+        label: getRegionTitle(region),
+        description: t(`common:regionType.${region.type}`),
+      },
+      ...subdistricts
+        .filter(({ id }) => id !== region.id)
+        .map(({ id, name }) => ({
+          value: id,
+          label: getRegionTitle({ type: 'subdistrict', name }),
+        })),
+      ...villages.map(({ id, name, subdistrictName }) => ({
+        value: id,
+        label: getRegionTitle({ type: 'village', name }),
+        description: getRegionTitle({ type: 'subdistrict', name: subdistrictName }),
+      })),
+    ];
+  }
+
+  return (
+    <SelectField
+      label={t('export.region')}
+      query={query}
+      options={query.currentData ? listOptions(query.currentData) : []}
+      value={regionId}
+      onChange={onChange}
+    />
+  );
+}

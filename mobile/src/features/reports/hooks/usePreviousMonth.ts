@@ -1,0 +1,7 @@
+import { addMonths, getMonth, type IsoMonth } from '@tapak/core/time';
+import { useToday } from '../../../shared/hooks';
+
+/** The month whose report is due. */
+export function usePreviousMonth(): IsoMonth {
+  return addMonths(getMonth(useToday()), -1);
+}
