@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TIERS } from '../rules/scope';
-import { booleanTextSchema, dateSchema, idSchema, monthSchema, timestampSchema } from './fields';
-import { createPageSchema, pageQuerySchema } from './paging';
+import { dateSchema, idSchema, monthSchema, timestampSchema } from './fields';
+import { createPageSchema } from './paging';
 
 /** Has no leave type, reason or comment: a notification must not reveal a diagnosis. */
 const applicationEventSchema = z.object({
@@ -70,10 +70,6 @@ export const notificationSchema = z.object({
 export type Notification = z.infer<typeof notificationSchema>;
 
 /** `GET /notifications`, newest first. */
-export const notificationQuerySchema = pageQuerySchema.extend({
-  unread: booleanTextSchema.default(false),
-});
-export type NotificationQuery = z.output<typeof notificationQuerySchema>;
 export const notificationPageSchema = createPageSchema(notificationSchema);
 
 /** `GET /notifications/summary`, which the app polls. */

@@ -30,6 +30,10 @@ export const authFieldIssues = {
     id: 'Pilih kata sandi yang berbeda dari yang sekarang',
   },
   password_mismatch: { en: 'The passwords differ', id: 'Kata sandi tidak sama' },
+  malformed_reset_code: {
+    en: 'Enter all the digits of the code in the e-mail',
+    id: 'Masukkan semua angka kode dari e-mail',
+  },
   invalid_reset_code: {
     en: 'This code is wrong or has expired',
     id: 'Kode ini salah atau sudah kedaluwarsa',

@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '@tapak/core/batches';
+import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Database, Queryable } from './database';
 
@@ -7,6 +9,8 @@ export interface JobType<Data extends object> {
   retryDelaySeconds: number;
   /** A job that has run for this long counts as failed, as after its server was killed. */
   expireInSeconds: number;
+  /** How many jobs of this type one server runs at once. Defaults to 1. */
+  concurrency?: number;
   /** Never set. It ties the type of the job's data to its name. */
   dataType?: Data;
 }
@@ -30,7 +34,10 @@ export interface JobQueue {
   stop(): Promise<void>;
 }
 
-const POLLING_INTERVAL_SECONDS = 0.5;
+/** A job that throws this is cancelled instead of retried. */
+export class PermanentJobError extends Error {}
+
+const POLLING_INTERVAL_MS = 500;
 const MAINTENANCE_INTERVAL_SECONDS = 10;
 const DRAIN_BATCH_SIZE = 10_000;
 const STOP_TIMEOUT_MS = 15_000;
@@ -57,12 +64,42 @@ export async function openJobQueue(
   boss.on('error', onError);
   await installQueues(db, boss, types);
 
-  async function runJob(worker: JobWorker, data: object): Promise<void> {
+  const runningBatches = new Set<Promise<unknown>>();
+  let pollingLoops: Promise<void>[] = [];
+  let isStopping = false;
+
+  /** Resolves to whether the job succeeded. */
+  async function runJob(worker: JobWorker, job: PgBoss.Job<object>): Promise<boolean> {
+    const { name } = worker.type;
     try {
-      await worker.run(data);
+      await worker.run(job.data);
+      await boss.complete(name, job.id);
+      return true;
     } catch (error) {
       onError(error);
-      throw error;
+      // If the database is unreachable, the job stays active until it expires and is retried.
+      if (error instanceof PermanentJobError) await boss.cancel(name, job.id).catch(onError);
+      else await boss.fail(name, job.id).catch(onError);
+      return false;
+    }
+  }
+
+  /** Runs `jobs` concurrently, and resolves to whether any of them succeeded. */
+  async function runBatch(worker: JobWorker, jobs: PgBoss.Job<object>[]): Promise<boolean> {
+    const batch = Promise.all(jobs.map((job) => runJob(worker, job)));
+    runningBatches.add(batch);
+    const results = await batch;
+    runningBatches.delete(batch);
+    return results.includes(true);
+  }
+
+  // `boss.work` sleeps after every batch, even with a backlog, and fails a batch as a whole.
+  async function pollQueue(worker: JobWorker): Promise<void> {
+    const { name, concurrency = 1 } = worker.type;
+    while (!isStopping) {
+      const jobs = await boss.fetch<object>(name, { batchSize: concurrency });
+      const hasProgressed = await runBatch(worker, jobs);
+      if (!hasProgressed) await sleep(POLLING_INTERVAL_MS);
     }
   }
 
@@ -80,28 +117,23 @@ export async function openJobQueue(
       );
     },
     async startWorkers(workers) {
-      for (const worker of workers) {
-        const options = { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS };
-        await boss.work<object>(worker.type.name, options, async (jobs) => {
-          for (const job of jobs) await runJob(worker, job.data);
-        });
-      }
+      pollingLoops = workers.map(pollQueue);
     },
     async drain(workers) {
       for (const worker of workers) {
-        const { name } = worker.type;
+        const { name, concurrency = 1 } = worker.type;
         const jobs = await boss.fetch<object>(name, {
           batchSize: DRAIN_BATCH_SIZE,
           ignoreStartAfter: true,
         });
-        for (const job of jobs) {
-          await runJob(worker, job.data).then(
-            () => boss.complete(name, job.id),
-            () => boss.fail(name, job.id),
-          );
-        }
+        for (const batch of splitIntoBatches(jobs, concurrency)) await runBatch(worker, batch);
       }
+      await Promise.all(runningBatches);
     },
-    stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
+    async stop() {
+      isStopping = true;
+      await Promise.race([Promise.all(pollingLoops), sleep(STOP_TIMEOUT_MS, null, { ref: false })]);
+      await boss.stop();
+    },
   };
 }

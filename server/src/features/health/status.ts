@@ -2,7 +2,7 @@ import type { SystemStatus } from '@tapak/core/api/status';
 import { DAY_MS, MINUTE_MS } from '@tapak/core/time';
 import type { ServerContext } from '../../context';
 import { queryOne } from '../../db/database';
-import { MAIL_JOB } from '../../records/mail-job';
+import { MAIL_JOBS } from '../../records/mail-job';
 
 const GROWTH_WINDOW_DAYS = 30;
 const CLOSE_OUT_TOLERANCE_MS = 15 * MINUTE_MS;
@@ -33,8 +33,9 @@ export async function loadSystemStatus(
       db,
       `SELECT count(*) AS failing_count, min(job.created_on) AS oldest_failing_at
        FROM pgboss.job JOIN users u ON u.id::text = job.data->>'userId'
-       WHERE job.name = $2 AND job.state IN ('retry', 'failed') AND u.regency_id = $1`,
-      [regencyId, MAIL_JOB.name],
+       WHERE job.name = ANY($2) AND u.regency_id = $1
+         AND (job.state IN ('retry', 'failed', 'cancelled') OR job.state = 'active' AND job.retry_count > 0)`,
+      [regencyId, MAIL_JOBS.map((type) => type.name)],
     ),
   ]);
   const projectedYearlyByteCount = Math.round((media.recentByteCount * 365) / GROWTH_WINDOW_DAYS);

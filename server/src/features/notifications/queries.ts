@@ -1,5 +1,6 @@
 import type { InboxSummary, Notification } from '@tapak/core/api/notifications';
 import { queryOne, type Queryable } from '../../db/database';
+import type { ReaderLocale } from './compose-text';
 
 export type NotificationRow = Omit<Notification, 'title' | 'body'> & { sequence: number };
 
@@ -10,13 +11,13 @@ const COLUMNS = `id, sequence, user_id, application_id AS leave_id, read, at,
 export function selectNotifications(
   db: Queryable,
   userId: string,
-  filter: { limit: number; beforeSequence?: number | null; unreadOnly?: boolean },
+  filter: { limit: number; beforeSequence?: number | null },
 ): Promise<NotificationRow[]> {
   return db.query<NotificationRow>(
     `SELECT ${COLUMNS} FROM notifications
-     WHERE user_id = $1 AND ($2::bigint IS NULL OR sequence < $2) AND NOT (read AND $3)
-     ORDER BY sequence DESC LIMIT $4`,
-    [userId, filter.beforeSequence, filter.unreadOnly ?? false, filter.limit],
+     WHERE user_id = $1 AND ($2::bigint IS NULL OR sequence < $2)
+     ORDER BY sequence DESC LIMIT $3`,
+    [userId, filter.beforeSequence, filter.limit],
   );
 }
 
@@ -59,4 +60,37 @@ export async function markNotificationsReadThrough(
      WHERE user_id = $1 AND NOT read AND ($2::bigint IS NULL OR sequence <= $2)`,
     [userId, throughSequence],
   );
+}
+
+/** Oldest first. */
+export function selectNotificationsByIds(db: Queryable, ids: string[]): Promise<NotificationRow[]> {
+  return db.query<NotificationRow>(
+    `SELECT ${COLUMNS} FROM notifications WHERE id = ANY($1) ORDER BY sequence`,
+    [ids],
+  );
+}
+
+export interface MailRecipient extends ReaderLocale {
+  email: string;
+  fullName: string;
+}
+
+/** Returns undefined for a user who is deactivated, has no address, or has the toggle off. */
+export async function findMailRecipient(
+  db: Queryable,
+  userId: string,
+  now: Date,
+): Promise<MailRecipient | undefined> {
+  const [recipient] = await db.query<MailRecipient>(
+    {
+      name: 'find-mail-recipient',
+      text: `SELECT u.email, u.full_name, account.language, settings.terms
+             FROM users_at($2) u
+             JOIN users account ON account.id = u.id
+             JOIN regency_settings settings ON settings.regency_id = u.regency_id
+             WHERE u.id = $1 AND u.active AND u.email IS NOT NULL AND account.notifications_enabled`,
+    },
+    [userId, now],
+  );
+  return recipient;
 }

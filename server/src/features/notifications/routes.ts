@@ -2,10 +2,10 @@ import { idParamsSchema } from '@tapak/core/api/fields';
 import {
   inboxSummarySchema,
   notificationPageSchema,
-  notificationQuerySchema,
   notificationSchema,
   readAllRequestSchema,
 } from '@tapak/core/api/notifications';
+import { pageQuerySchema } from '@tapak/core/api/paging';
 import { ROLES } from '@tapak/core/rules/scope';
 import { defineRoute, type Route } from '../../http/route';
 import {
@@ -21,7 +21,7 @@ export const notificationRoutes: Route[] = [
     path: '/notifications',
     summary: "List the user's notifications, newest first",
     roles: ROLES,
-    query: notificationQuerySchema,
+    query: pageQuerySchema,
     result: notificationPageSchema,
     handle: ({ context, actor, language, query }) =>
       listNotifications(context.db, { ...actor, language }, query),

@@ -1,5 +1,5 @@
-import type { InboxSummary, Notification, NotificationQuery } from '@tapak/core/api/notifications';
-import type { Page } from '@tapak/core/api/paging';
+import type { InboxSummary, Notification } from '@tapak/core/api/notifications';
+import type { Page, PageQuery } from '@tapak/core/api/paging';
 import { z } from 'zod';
 import { ApiError } from '../../api-error';
 import type { Queryable } from '../../db/database';
@@ -25,12 +25,11 @@ function toNotification(row: NotificationRow, reader: Reader): Notification {
 export async function listNotifications(
   db: Queryable,
   reader: Reader,
-  query: NotificationQuery,
+  query: PageQuery,
 ): Promise<Page<Notification>> {
   const rows = await selectNotifications(db, reader.id, {
     limit: query.limit + 1,
     beforeSequence: decodeCursor(query.cursor, z.int()),
-    unreadOnly: query.unread,
   });
   const { items, next } = createPage(rows, query.limit, (row) => row.sequence);
   return { items: items.map((row) => toNotification(row, reader)), next };
