@@ -146,14 +146,18 @@ export interface PushGateway {
 }
 
 export interface Reminder {
+  /** By the device's own clock. */
   at: Instant;
   title: string;
   body: string;
 }
 
+export type ReminderAccess = 'granted' | 'denied';
+
 export interface ReminderScheduler {
-  /** Resolves to whether the system will show reminders. */
-  requestAccess(): Promise<boolean>;
+  /** Shows the system prompt at most once for each launch of the app. */
+  requestAccess(): Promise<ReminderAccess>;
+  checkAccess(): Promise<ReminderAccess>;
   /** Cancels every scheduled reminder, then schedules `reminders`. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
 }

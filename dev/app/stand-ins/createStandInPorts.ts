@@ -41,7 +41,8 @@ export function createStandInPorts(): Ports {
     files: createStandInFiles(),
     pushGateway: createPollingPushGateway(gatewayClient, browserPorts.tokenStorage),
     reminders: {
-      requestAccess: async () => true,
+      requestAccess: async () => 'granted',
+      checkAccess: async () => 'granted',
       replaceReminders: async (reminders) => remindersStore.setValue(reminders),
     },
     openSettings: grantPermissions,

@@ -8,6 +8,7 @@ import type {
   LocationFix,
   Ports,
   Reminder,
+  ReminderAccess,
   ViewfinderProps,
 } from '@tapak/mobile/src/ports';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
@@ -23,6 +24,7 @@ export interface MemoryDevice {
   cameraAccess: CameraAccess;
   filesToPick: LocalFile[];
   sharedFiles: LocalFile[];
+  reminderAccess: ReminderAccess;
   reminders: Reminder[];
   reportedErrors: Error[];
   openSettingsCount: number;
@@ -58,6 +60,7 @@ function createMemoryDevice(): MemoryDevice {
     cameraAccess: 'granted',
     filesToPick: [],
     sharedFiles: [],
+    reminderAccess: 'granted',
     reminders: [],
     reportedErrors: [],
     openSettingsCount: 0,
@@ -154,7 +157,8 @@ export function createMemoryPlatform(initialState: Partial<MemoryDevice> = {}): 
     PdfPreview: null,
     pushGateway: null,
     reminders: {
-      requestAccess: async () => true,
+      requestAccess: async () => device.reminderAccess,
+      checkAccess: async () => device.reminderAccess,
       replaceReminders: async (reminders) => updateDevice({ reminders }),
     },
     openSettings: () => updateDevice({ openSettingsCount: device.openSettingsCount + 1 }),

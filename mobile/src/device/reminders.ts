@@ -1,12 +1,14 @@
 import type { Language, LocalizedText } from '@tapak/core/language';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Reminder, ReminderScheduler } from '../ports';
+import type { Reminder, ReminderAccess, ReminderScheduler } from '../ports';
 
 const CHANNEL_ID = 'reminders';
 const CHANNEL_NAME: LocalizedText = { id: 'Pengingat absen', en: 'Attendance reminders' };
 /** iOS keeps at most this many pending notifications for an app. */
 const MAX_REMINDER_COUNT = 64;
+/** On iOS a trigger is truncated to whole seconds, and is rejected if it is then in the past. */
+const MIN_LEAD_MS = 2000;
 
 async function createChannel(language: Language): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -16,11 +18,29 @@ async function createChannel(language: Language): Promise<void> {
   });
 }
 
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function checkAccess(): Promise<ReminderAccess> {
+  // From Android 13, only `status`, and not `granted`, reflects `areNotificationsEnabled`.
+  const { status } = await Notifications.getPermissionsAsync();
+  const isGranted = status === Notifications.PermissionStatus.GRANTED;
+  return isGranted && !(await isChannelBlocked()) ? 'granted' : 'denied';
+}
+
+async function showPermissionPrompt(language: Language): Promise<void> {
+  // Android 13 shows the prompt only after a channel exists.
+  await createChannel(language);
+  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+}
+
 async function scheduleReminders(reminders: Reminder[]): Promise<void> {
   const earliestFirst = [...reminders].sort((first, second) => first.at - second.at);
   for (const { at, title, body } of earliestFirst.slice(0, MAX_REMINDER_COUNT)) {
-    // iOS rejects a trigger in the past.
-    if (at <= Date.now()) continue;
+    if (at < Date.now() + MIN_LEAD_MS) continue;
     await Notifications.scheduleNotificationAsync({
       content: { title, body, sound: true },
       trigger: {
@@ -45,18 +65,23 @@ export function createReminderScheduler(language: Language): ReminderScheduler {
 
   // Replacements run in sequence: two interleaved ones would leave duplicate reminders.
   let previousReplacement: Promise<unknown> = Promise.resolve();
+  let promptPromise: Promise<void> | undefined;
 
   return {
     async requestAccess() {
-      // Android 13 shows the permission prompt only after a channel exists.
-      await createChannel(language);
-      return (await Notifications.requestPermissionsAsync()).granted;
+      if ((await checkAccess()) === 'granted') return 'granted';
+      promptPromise ??= showPermissionPrompt(language);
+      await promptPromise;
+      return checkAccess();
     },
+    checkAccess,
     replaceReminders(reminders) {
       const replacement = previousReplacement.then(async () => {
         await createChannel(language);
         await Notifications.cancelAllScheduledNotificationsAsync();
         await scheduleReminders(reminders);
+        // A delivered reminder would otherwise stay in the tray after its tap, or after sign-out.
+        await Notifications.dismissAllNotificationsAsync();
       });
       previousReplacement = replacement.catch(() => undefined);
       return replacement;

@@ -1,6 +1,6 @@
-import { PendingScreen } from '../../shared/navigation/PendingScreen';
 import type { RouteDefinition } from '../../shared/navigation/routeTypes';
+import { InboxScreen } from './screens/InboxScreen';
 
 export const notificationRoutes: RouteDefinition[] = [
-  { name: 'Inbox', path: 'inbox', component: PendingScreen },
+  { name: 'Inbox', path: 'inbox', component: InboxScreen },
 ];

@@ -1,7 +1,47 @@
 import type { Translation } from '../../shared/i18n/translation';
 
-const en = {} as const;
+const en = {
+  title: 'Notifications',
+  titleWithUnread: 'Notifications, {{unreadCount}} unread',
+  unread: 'Unread',
+  unreadCount: '{{unreadCount}} unread',
+  arrivals: '{{arrivalCount}} new notifications',
+  markRead: 'Mark read',
+  markAllRead: 'Mark all read',
+  askForCorrection: 'Ask for a correction',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  empty: {
+    title: 'No notifications yet',
+    message: 'News about applications and attendance will appear here.',
+  },
+  toggle: {
+    onWithReminders: 'Alerts, e-mails and reminders to tap',
+    on: 'Alerts and e-mails',
+    off: 'Silenced. Your inbox still receives them.',
+  },
+} as const;
 
-const id: Translation<typeof en> = {};
+const id: Translation<typeof en> = {
+  title: 'Notifikasi',
+  titleWithUnread: 'Notifikasi, {{unreadCount}} belum dibaca',
+  unread: 'Belum dibaca',
+  unreadCount: '{{unreadCount}} belum dibaca',
+  arrivals: '{{arrivalCount}} notifikasi baru',
+  markRead: 'Tandai dibaca',
+  markAllRead: 'Tandai semua dibaca',
+  askForCorrection: 'Ajukan koreksi',
+  today: 'Hari ini',
+  yesterday: 'Kemarin',
+  empty: {
+    title: 'Belum ada notifikasi',
+    message: 'Kabar tentang pengajuan dan kehadiran akan muncul di sini.',
+  },
+  toggle: {
+    onWithReminders: 'Pemberitahuan, e-mail, dan pengingat absen',
+    on: 'Pemberitahuan dan e-mail',
+    off: 'Disenyapkan. Daftar notifikasi tetap terisi.',
+  },
+};
 
 export const notificationStrings = { en, id };

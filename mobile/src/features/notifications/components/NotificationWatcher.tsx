@@ -1,6 +1,67 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { Notification } from '@tapak/core/api/notifications';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../shared/components';
+import { useCurrentUser, useStoreDispatch } from '../../../store/hooks';
+import { rootApi } from '../../../store/rootApi';
+import { useNotificationActions } from '../hooks/useNotificationActions';
+import { usePushGateway } from '../hooks/usePushGateway';
+import { ALL_AFFECTED_TAGS, getAffectedTags } from '../services/affectedTags';
+import {
+  INBOX_LIST_TAG,
+  INBOX_SUMMARY_TAG,
+  useGetInboxSummaryQuery,
+} from '../services/inboxEndpoints';
+import { KIND_BADGES } from './kindBadges';
 
-/** Mounted while a user is signed in. */
-export function NotificationWatcher(): ReactElement | null {
+export const INBOX_POLL_INTERVAL_MS = 20_000;
+
+/** Mounted while a user is signed in. Refreshes what a new notification concerns, and announces it. */
+export function NotificationWatcher(): null {
+  const { t } = useTranslation('notifications');
+  const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
+  const { notificationsEnabled } = useCurrentUser();
+  const { openNotification } = useNotificationActions();
+  const hasGateway = usePushGateway(() =>
+    dispatch(rootApi.util.invalidateTags([INBOX_SUMMARY_TAG])),
+  );
+  const { data: summary } = useGetInboxSummaryQuery(undefined, {
+    pollingInterval: hasGateway ? 0 : INBOX_POLL_INTERVAL_MS,
+    skipPollingIfUnfocused: true,
+  });
+
+  function announceArrivals(latest: Notification, arrivalCount: number): void {
+    if (arrivalCount === 1) {
+      showToast(latest.title, {
+        message: latest.body,
+        tone: KIND_BADGES[latest.event.kind].tone,
+        onPress: () => openNotification(latest),
+      });
+    } else {
+      showToast(t('arrivals', { arrivalCount }), {
+        message: latest.title,
+        tone: 'primary',
+        onPress: () => navigation.navigate('Inbox'),
+      });
+    }
+  }
+
+  const handleArrivals = useEffectEvent((latest: Notification, arrivalCount: number) => {
+    const tags = arrivalCount === 1 ? getAffectedTags(latest.event) : ALL_AFFECTED_TAGS;
+    dispatch(rootApi.util.invalidateTags([INBOX_LIST_TAG, ...tags]));
+    if (notificationsEnabled && !latest.read) announceArrivals(latest, arrivalCount);
+  });
+
+  // The first summary of a session is the baseline: what it counts is not new.
+  const knownCountRef = useRef<number>(undefined);
+  useEffect(() => {
+    if (!summary) return;
+    const arrivalCount = summary.totalCount - (knownCountRef.current ?? summary.totalCount);
+    knownCountRef.current = summary.totalCount;
+    if (arrivalCount > 0 && summary.latest) handleArrivals(summary.latest, arrivalCount);
+  }, [summary]);
+
   return null;
 }

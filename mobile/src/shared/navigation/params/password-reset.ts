@@ -1,3 +1,4 @@
 export type PasswordResetParams = {
   ForgotPassword: undefined;
+  ResetCode: { identifier: string };
 };

@@ -1,0 +1,8 @@
+import { showToast } from '../../../shared/components';
+import { useFailureFormatter } from '../../../shared/hooks';
+
+/** Returns a rejection handler for a request that has no form to show its failure in. */
+export function useFailureToast(): (error: unknown) => void {
+  const formatFailure = useFailureFormatter();
+  return (error) => showToast(formatFailure(error), { tone: 'danger' });
+}
