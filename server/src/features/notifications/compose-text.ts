@@ -19,7 +19,12 @@ function createDateFormats(
   };
 }
 
-const DAY_FORMATS = createDateFormats({ dateStyle: 'full' });
+const DAY_FORMATS = createDateFormats({
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+});
 const RANGE_FORMATS = createDateFormats({ dateStyle: 'long' });
 const MONTH_FORMATS = createDateFormats({ month: 'long', year: 'numeric' });
 const ENGLISH_POSTS = { secretary: 'Village Secretary', head: 'Village Head' };
