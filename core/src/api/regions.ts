@@ -5,6 +5,7 @@ import { REGION_TYPES } from '../rules/scope';
 import { officeSchema } from './attendance';
 import { createTextSchema, idSchema, timeZoneSchema } from './fields';
 import { pageQuerySchema } from './paging';
+import { personnelSchema } from './people';
 
 export const regionNameSchema = createTextSchema(1, 100);
 
@@ -13,17 +14,12 @@ const regionCodeSchema = createTextSchema(1, 40)
   .refine((text) => parseRegionCode(text) !== null, toIssueMessage('invalid_region_code'))
   .transform((text) => parseRegionCode(text)?.code ?? text);
 
-// A NIP is usually printed in four groups.
-const signerNipSchema = createTextSchema(1, 40)
-  .transform((text) => text.replace(/[\s.]/g, ''))
-  .refine((digits) => /^\d{18}$/.test(digits), toIssueMessage('invalid_signer_nip'));
-
 /** What a region's reports print. A village's signers come from its postings. */
 const letterheadShape = {
   address: createTextSchema(1, 200).nullish(),
   signerName: createTextSchema(1, 100).nullish(),
   signerTitle: createTextSchema(1, 100).nullish(),
-  signerNip: signerNipSchema.nullish(),
+  signerNip: personnelSchema.shape.nip.optional(),
 };
 
 export const regionSchema = z.object({

@@ -89,5 +89,4 @@ export const setupFieldIssues = {
     en: 'Enter a package name such as com.example.app',
     id: 'Isi nama paket, misalnya com.contoh.aplikasi',
   },
-  invalid_signer_nip: { en: 'A NIP has 18 digits', id: 'NIP terdiri dari 18 angka' },
 } as const satisfies FieldIssueTexts;

@@ -24,7 +24,7 @@ export function RegionField({ type, ...selectProps }: RegionFieldProps): ReactEl
     <SelectField
       {...selectProps}
       {...source}
-      initialLabel={selectedRegion && formatRegion(selectedRegion)}
+      initialLabel={selectedRegion ? formatRegion(selectedRegion) : '…'}
     />
   );
 }

@@ -17,6 +17,7 @@ import { useFormatters, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { LoadingForm } from '../components/LoadingForm';
+import { LockedField } from '../components/LockedField';
 import { FormRegion } from '../components/RegionField';
 import { useFinalMonthsReport } from '../hooks/useFinalMonthsReport';
 import { useRegionLabels } from '../hooks/useRegionLabels';
@@ -55,6 +56,8 @@ function WithdrawHolidayButton({ holiday }: { holiday: Holiday }): ReactElement 
 function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { regencyId } = useCurrentUser();
+  const { formatDate } = useFormatters();
+  const { formatRegionOf } = useRegionLabels();
   const today = useToday();
   const { reportResult, reportSheet } = useFinalMonthsReport(useNavigation().goBack);
   const [createHoliday] = useCreateHolidayMutation();
@@ -80,22 +83,23 @@ function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
     <FormScreen form={form} title={t(holiday ? 'holiday.title' : 'holiday.add')}>
       <Panel>
         <FormText control={control} name="name" label={t('field.name')} autoCapitalize="words" />
-        <FormDate
-          control={control}
-          name="date"
-          label={t('field.date')}
-          disabled={hasStarted}
-          hint={hasStarted ? t('holiday.startedHint') : undefined}
-        />
+        {hasStarted ? (
+          <LockedField
+            label={t('field.date')}
+            value={formatDate(holiday.date, 'full')}
+            hint={t('holiday.startedHint')}
+          />
+        ) : (
+          <FormDate control={control} name="date" label={t('field.date')} />
+        )}
         {!hasStarted && date !== null && date <= today && (
           <Notice tone="warning" message={t('holiday.pastWarning')} />
         )}
-        <FormRegion
-          control={control}
-          name="regionId"
-          label={t('field.region')}
-          disabled={holiday !== undefined}
-        />
+        {holiday ? (
+          <LockedField label={t('field.region')} value={formatRegionOf(holiday)} />
+        ) : (
+          <FormRegion control={control} name="regionId" label={t('field.region')} />
+        )}
       </Panel>
       {holiday && !hasStarted && <WithdrawHolidayButton holiday={holiday} />}
       {reportSheet}

@@ -14,9 +14,10 @@ import {
   FormText,
   useSchemaForm,
 } from '../../../shared/forms';
-import { useToday } from '../../../shared/hooks';
+import { useFormatters, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { LoadingForm } from '../components/LoadingForm';
+import { LockedField } from '../components/LockedField';
 import { CurrentPositionSheet } from '../components/offices/CurrentPositionSheet';
 import { PinPreview } from '../components/offices/PinPreview';
 import { useCloseSavedForm } from '../hooks/useCloseSavedForm';
@@ -35,6 +36,7 @@ interface OfficeFormProps {
 function OfficeForm({ village, defaultRadiusM }: OfficeFormProps): ReactElement {
   const { t } = useTranslation('setup');
   const { formatRegion } = useRegionLabels();
+  const { formatDate } = useFormatters();
   const today = useToday();
   const closeSavedForm = useCloseSavedForm();
   const [createOffice] = useCreateOfficeMutation();
@@ -102,16 +104,23 @@ function OfficeForm({ village, defaultRadiusM }: OfficeFormProps): ReactElement 
           label={t('office.timezone')}
           options={TIME_ZONE_OPTIONS}
         />
-        <FormDate
-          optional={!village.hasCountedDays}
-          control={control}
-          name="startsOn"
-          label={t('office.startsOn')}
-          placeholder={t('office.status.not_started')}
-          hint={t(village.hasCountedDays ? 'fixedByAttendance' : 'office.startsOnHint')}
-          disabled={village.hasCountedDays}
-          minDate={today}
-        />
+        {village.hasCountedDays && office?.startsOn ? (
+          <LockedField
+            label={t('office.startsOn')}
+            value={formatDate(office.startsOn)}
+            hint={t('fixedByAttendance')}
+          />
+        ) : (
+          <FormDate
+            optional
+            control={control}
+            name="startsOn"
+            label={t('office.startsOn')}
+            placeholder={t('office.status.not_started')}
+            hint={t('office.startsOnHint')}
+            minDate={today}
+          />
+        )}
       </Panel>
       {isLocating && (
         <CurrentPositionSheet onConfirm={movePin} onClose={() => setIsLocating(false)} />

@@ -13,6 +13,7 @@ import { Panel } from '../../../shared/components';
 import { FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { LoadingForm } from '../components/LoadingForm';
+import { LockedField } from '../components/LockedField';
 import { FormRegion } from '../components/RegionField';
 import { RegionLinks } from '../components/RegionLinks';
 import { useCloseSavedForm } from '../hooks/useCloseSavedForm';
@@ -77,14 +78,19 @@ function RegionForm({ type, parentId, region }: RegionFormProps): ReactElement {
           hint={t(`region.nameHint.${type}`)}
           autoCapitalize="words"
         />
-        {type === 'village' && (
+        {region?.hasCountedDays && (
+          <LockedField
+            label={t('common:regionType.subdistrict')}
+            value={region.parentName ?? ''}
+            hint={t('fixedByAttendance')}
+          />
+        )}
+        {type === 'village' && !region?.hasCountedDays && (
           <FormRegion
             control={control}
             name="parentId"
             type="subdistrict"
             label={t('common:regionType.subdistrict')}
-            disabled={region?.hasCountedDays}
-            hint={region?.hasCountedDays ? t('fixedByAttendance') : undefined}
           />
         )}
         <FormText

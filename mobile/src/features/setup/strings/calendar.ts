@@ -37,7 +37,7 @@ const en = {
     preview: {
       title: 'What it covers',
       people: 'People',
-      workDays: 'Work days',
+      workDays: 'Days',
       excused_one:
         '{{dayCount}} of these days now shows a lateness, early leave or absence that will be excused.',
       excused_other:
@@ -87,7 +87,7 @@ const id: Translation<typeof en> = {
     preview: {
       title: 'Cakupan',
       people: 'Orang',
-      workDays: 'Hari kerja',
+      workDays: 'Hari',
       excused_one:
         '{{dayCount}} hari di antaranya kini tercatat terlambat, pulang cepat, atau tanpa keterangan, dan akan dibebaskan.',
       excused_other:

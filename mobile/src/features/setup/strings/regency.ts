@@ -91,7 +91,7 @@ const id: Translation<typeof en> = {
       'HP yang berisi aplikasi pemalsu lokasi tidak dapat absen. Daftarkan di sini aplikasi yang aman, misalnya bawaan pabrik. Lokasi palsu tetap ditolak.',
     packageNames: 'Nama paket',
     packageNamesHint:
-      'Satu per baris, seperti yang tertera pada absen yang ditolak di menu Tinjau.',
+      'Satu per baris, seperti yang tertera pada absen yang ditolak di menu Tinjauan.',
   },
   status: {
     healthy: 'Normal',

@@ -3,9 +3,11 @@ import type { IsoDate } from '@tapak/core/time';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip, FieldFrame, Notice, Panel, Row } from '../../../../shared/components';
 import { FormDate, FormNumber, FormSwitch, FormText } from '../../../../shared/forms';
 import { useFormatters, useToday } from '../../../../shared/hooks';
+import { SPACE } from '../../../../shared/theme';
 import { WEEKDAYS } from '../../services/formatHours';
 import { WeeklyHoursFields } from './WeeklyHoursFields';
 
@@ -42,7 +44,7 @@ function WorkDaysField(): ReactElement {
 
   return (
     <FieldFrame label={t('schedule.workDays')} error={fieldState.error?.message}>
-      <Row wrap gap="xs" role="group" aria-label={t('schedule.workDays')}>
+      <Row wrap style={styles.weekdays} role="group" aria-label={t('schedule.workDays')}>
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
@@ -116,3 +118,7 @@ export function ScheduleFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  weekdays: { columnGap: SPACE.sm, rowGap: 0 },
+});
