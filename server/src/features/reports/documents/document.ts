@@ -62,7 +62,7 @@ export interface PrintChapter {
   /** Every chapter after the first has one. */
   heading?: string;
   startsPage: boolean;
-  density: 'regular' | 'compact' | 'narrow';
+  density: 'regular' | 'medium' | 'compact' | 'narrow';
   table: Table;
   notes: Note[];
 }

@@ -36,7 +36,7 @@ export const DEDUCTION_COLUMN = createFieldColumn('deductionPct', {
 
 /** The figures that both a person and a region have. A deduction is only ever a person's. */
 export const FIGURE_COLUMNS: FieldColumn<Figures>[] = [
-  createFieldColumn('workDays', { title: 'Hari Kerja', type: 'count', width: 10 }),
+  createFieldColumn('workDays', { title: 'Hari Kerja', type: 'count', width: 12 }),
   createFieldColumn('presentDays', { title: 'H', caption: 'Hadir', type: 'count', width: 10 }),
   createFieldColumn('permissionDays', { title: 'I', caption: 'Izin', type: 'count', width: 10 }),
   createFieldColumn('sickDays', { title: 'S', caption: 'Sakit', type: 'count', width: 10 }),

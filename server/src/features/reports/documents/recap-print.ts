@@ -103,7 +103,8 @@ function createMatrixChapter(data: RecapData, closingNotes: Note[] = []): PrintC
     ...createDispensationNotes(data),
     ...closingNotes,
   ];
-  return createDetailChapter('Daftar Hadir Harian', table, notes);
+  const density = data.issuer.type === 'village' ? 'medium' : 'compact';
+  return { ...createDetailChapter('Daftar Hadir Harian', table, notes), density };
 }
 
 function createVillageChapters(data: RecapData): PrintChapter[] {

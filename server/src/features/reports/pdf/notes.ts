@@ -3,12 +3,12 @@ import type { Canvas, TextStyle } from './canvas';
 import type { Block } from './pagination';
 import { shrinkToFit, wrapText } from './wrap-text';
 
-const LABEL_WIDTH = 82;
-const LINE_HEIGHT = 10.5;
-const TABLE_GAP = 9;
+const LABEL_WIDTH = 76;
+const LINE_HEIGHT = 11.5;
+const TABLE_GAP = 10;
 const NOTE_GAP = 2.5;
-const TEXT_STYLE: TextStyle = { size: 7.5 };
-const LABEL_STYLE: TextStyle = { size: 7.5, weight: 'bold' };
+const TEXT_STYLE: TextStyle = { size: 8 };
+const LABEL_STYLE: TextStyle = { size: 8, weight: 'bold' };
 
 function createLineBlocks(canvas: Canvas, { label, paragraphs }: Note, marginTop: number): Block[] {
   const labelStyle = shrinkToFit(canvas, label, LABEL_WIDTH - 6, LABEL_STYLE);

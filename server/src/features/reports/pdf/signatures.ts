@@ -99,7 +99,7 @@ export function createSignatureBlock(
   const nameOffset = titleLineCount * LINE_HEIGHT + SIGNING_HEIGHT;
   return {
     height: Math.max(nameOffset + (nameLineCount + 1) * LINE_HEIGHT, QR_BLOCK_HEIGHT),
-    marginTop: 16,
+    marginTop: 22,
     keepWithPrevious: true,
     draw(y) {
       for (const column of columns) drawSignature(canvas, column, y, y + nameOffset);

@@ -7,6 +7,7 @@ import { shrinkToFit } from './wrap-text';
 
 const DENSITIES = {
   regular: { fontSize: 9, lineHeight: 11.5, paddingX: 6, paddingY: 4 },
+  medium: { fontSize: 8.5, lineHeight: 10.5, paddingX: 5, paddingY: 3.75 },
   compact: { fontSize: 7.5, lineHeight: 9.5, paddingX: 4, paddingY: 3 },
   narrow: { fontSize: 7, lineHeight: 9, paddingX: 3, paddingY: 3 },
 };

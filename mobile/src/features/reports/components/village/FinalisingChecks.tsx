@@ -20,7 +20,7 @@ function UnexcusedDayRow({ day }: { day: UnexcusedDay }): ReactElement {
   const { userId, fullName, date, kind } = day;
   return (
     <MenuRow
-      leading={<InitialsAvatar name={fullName} />}
+      leading={<InitialsAvatar fullName={fullName} />}
       title={fullName}
       subtitle={`${formatDate(date, 'weekdayAndDate')} · ${t(`village.unexcused.${kind}`)}`}
       onPress={() => navigation.navigate('DayDetail', { date, userId })}
