@@ -9,6 +9,7 @@ const DIFFERENCE_TEXTS: Record<DifferenceKind, string> = {
   record_added: 'was added outside Tapak: it is in no chain',
   link_missing: 'follows a link that was removed',
   media_changed: 'has a file that was replaced or removed',
+  state_changed: 'has a status, village or end date that its decisions do not give',
   head_changed: 'does not end at its stored head',
 };
 

@@ -1,5 +1,6 @@
 import { queryOne, type Database, type Queryable } from '../../db/database';
 import { createDigestSql, type ChainHead } from '../../records/chain';
+import { findInconsistentApplications } from '../applications/chained-tables';
 import { CHAINED_TABLES, MEDIA_REFERENCES_SQL } from './chained-tables';
 
 export type DifferenceKind =
@@ -8,11 +9,12 @@ export type DifferenceKind =
   | 'record_added'
   | 'link_missing'
   | 'media_changed'
+  | 'state_changed'
   | 'head_changed';
 
 export interface Difference {
   kind: DifferenceKind;
-  /** Null, like `position`, for a record that is in no chain. */
+  /** Null, like `position`, for a difference that is at no link. */
   regionId: string | null;
   regionName: string | null;
   position: number | null;
@@ -23,7 +25,7 @@ export interface Difference {
 export interface Verification {
   chainCount: number;
   recordCount: number;
-  /** The first difference of each chain, then one for each table that has unlinked records. */
+  /** The first difference of each chain, then those that are at no link. */
   differences: Difference[];
   /** The printed heads that no stored chain passes through. */
   unmatchedHeads: ChainHead[];
@@ -76,19 +78,42 @@ async function isHeadStored(db: Queryable, head: ChainHead): Promise<boolean> {
   return isStored;
 }
 
+/** An application's status is not chained itself, but must follow from its chained events. */
+async function findStateDifferences(db: Queryable): Promise<Difference[]> {
+  const applications = await findInconsistentApplications(db);
+  return applications.map((application) => ({
+    kind: 'state_changed',
+    regionId: null,
+    regionName: null,
+    position: null,
+    recordTable: 'applications',
+    recordId: application.id,
+  }));
+}
+
+export async function findDifferences(
+  db: Queryable,
+  printedHeads: ChainHead[],
+): Promise<Verification> {
+  const counts = await queryOne<{ chainCount: number; recordCount: number }>(
+    db,
+    'SELECT count(*) AS chain_count, coalesce(sum(length), 0) AS record_count FROM chain_heads WHERE length > 0',
+  );
+  const differences = [
+    ...(await db.query<Difference>(FIND_DIFFERENCES)),
+    ...(await findStateDifferences(db)),
+  ];
+  const unmatchedHeads: ChainHead[] = [];
+  for (const head of printedHeads) {
+    if (!(await isHeadStored(db, head))) unmatchedHeads.push(head);
+  }
+  return { ...counts, differences, unmatchedHeads };
+}
+
 /** Recomputes every chain from the stored records and files, in one snapshot of the database. */
 export function verifyChains(db: Database, printedHeads: ChainHead[] = []): Promise<Verification> {
   return db.transact(async (snapshot) => {
     await snapshot.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
-    const counts = await queryOne<{ chainCount: number; recordCount: number }>(
-      snapshot,
-      'SELECT count(*) AS chain_count, coalesce(sum(length), 0) AS record_count FROM chain_heads WHERE length > 0',
-    );
-    const differences = await snapshot.query<Difference>(FIND_DIFFERENCES);
-    const unmatchedHeads: ChainHead[] = [];
-    for (const head of printedHeads) {
-      if (!(await isHeadStored(snapshot, head))) unmatchedHeads.push(head);
-    }
-    return { ...counts, differences, unmatchedHeads };
+    return findDifferences(snapshot, printedHeads);
   });
 }
