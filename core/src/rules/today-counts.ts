@@ -1,6 +1,6 @@
 import { LATE_STATUSES, PRESENT_STATUSES, type DayStatus } from './day';
 
-export const TODAY_CATEGORIES = ['present', 'late', 'absent', 'notYet', 'leave'] as const;
+export const TODAY_CATEGORIES = ['present', 'late', 'leave', 'absent', 'notYet'] as const;
 export type TodayCategory = (typeof TODAY_CATEGORIES)[number];
 export type TodayCounts = Record<TodayCategory, number>;
 

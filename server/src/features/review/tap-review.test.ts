@@ -163,7 +163,7 @@ describe('disallowing', () => {
 
     const response = await official.get('/notifications').expect(200);
 
-    expect(response.body.items.map((item) => item.kind)).toEqual([
+    expect(response.body.items.map((item) => item.event.kind)).toEqual([
       'tap_restored',
       'tap_disallowed',
     ]);

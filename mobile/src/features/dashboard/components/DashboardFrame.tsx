@@ -1,25 +1,22 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { RegionSummary } from '@tapak/core/api/dashboard';
 import { MINUTE_MS, type IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   MessageView,
   MonthPicker,
   Notice,
   Panel,
   QueryView,
-  Row,
   ScreenFrame,
 } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { getErrorCode } from '../../../store/apiFailure';
-import { useCurrentUser } from '../../../store/hooks';
-import { InboxButton } from '../../notifications/components/InboxButton';
 import { useMonthParam } from '../hooks/useMonthParam';
 import { useRegionLabels } from '../hooks/useRegionLabels';
 import { useGetRegionOverviewQuery } from '../services/overviewEndpoints';
+import { DashboardActions } from './DashboardActions';
 import { OverviewPanels } from './OverviewPanels';
 import { VillageSearchButton } from './VillageSearchButton';
 
@@ -36,8 +33,6 @@ export function DashboardFrame({
   onChangeMonth,
 }: DashboardFrameProps): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
-  const navigation = useNavigation();
-  const user = useCurrentUser();
   const { formatMonth } = useFormatters();
   const { formatRegionName } = useRegionLabels();
   const month = useMonthParam(monthParam);
@@ -67,7 +62,6 @@ export function DashboardFrame({
   const region = query.data?.region;
   // The previous month stays on screen while the next one loads, so the layout does not jump.
   const overview = query.isFetching ? query.data : query.currentData;
-  const isHomeTab = regionId === undefined && user.villageId === null;
   return (
     <ScreenFrame
       title={region ? formatRegionName(region.type, region.name) : t('common:tabs.Dashboard')}
@@ -78,20 +72,7 @@ export function DashboardFrame({
           <VillageSearchButton regionId={region.id} month={month} />
         ),
       }}
-      actions={
-        <Row gap="sm">
-          <Button
-            variant="hero"
-            size="small"
-            icon="tray-arrow-down"
-            label={t('export')}
-            onPress={() =>
-              navigation.navigate('Export', { regionId: regionId ?? region?.id, month })
-            }
-          />
-          {isHomeTab && <InboxButton />}
-        </Row>
-      }
+      actions={<DashboardActions regionId={regionId} month={month} />}
       onRefresh={query.refetch}
     >
       {monthParam !== undefined && monthParam !== month && (

@@ -1,7 +1,9 @@
 import type { RegionOverview } from '@tapak/core/api/dashboard';
 import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
-import { Column, DeskColumns } from '../../../shared/components';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../../shared/components';
+import { useIsDesk } from '../../../shared/theme';
 import { MonthReportCard } from '../../reports/components/MonthReportCard';
 import { MonthPanel } from './month/MonthPanel';
 import { OfficialsPanel } from './OfficialsPanel';
@@ -22,23 +24,26 @@ export function OverviewPanels({
   selectedMonth,
   onChangeMonth,
 }: OverviewPanelsProps): ReactElement {
+  const isDesk = useIsDesk();
   const { region } = overview;
   const isVillage = region.type === 'village';
   return (
     <>
-      <DeskColumns>
-        <Column>
+      <Column style={isDesk && styles.deskRow}>
+        <Column style={isDesk && styles.deskColumn}>
           <TodayCountsPanel overview={overview} />
           <ShortcutsPanel region={region} month={selectedMonth} />
           {isVillage && <MonthReportCard villageId={region.id} />}
-          {overview.priorityVillages.length > 0 && <PriorityVillagesPanel overview={overview} />}
         </Column>
-        <MonthPanel
-          overview={overview}
-          selectedMonth={selectedMonth}
-          onChangeMonth={onChangeMonth}
-        />
-      </DeskColumns>
+        <Column style={isDesk && styles.deskColumn}>
+          <MonthPanel
+            overview={overview}
+            selectedMonth={selectedMonth}
+            onChangeMonth={onChangeMonth}
+          />
+        </Column>
+      </Column>
+      {overview.priorityVillages.length > 0 && <PriorityVillagesPanel overview={overview} />}
       {isVillage ? (
         <OfficialsPanel overview={overview} />
       ) : (
@@ -47,3 +52,9 @@ export function OverviewPanels({
     </>
   );
 }
+
+// Unlike `DeskColumns`, these columns stretch to the same height.
+const styles = StyleSheet.create({
+  deskRow: { flexDirection: 'row' },
+  deskColumn: { flex: 1 },
+});

@@ -97,7 +97,14 @@ export function ShortcutsPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACE.sm },
+  panel: {
+    flexGrow: 1,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    padding: SPACE.sm,
+  },
   shortcut: {
     flexGrow: 1,
     minWidth: TOUCH_TARGET + SPACE.lg,

@@ -3,15 +3,17 @@ import type { RegionOverview } from '@tapak/core/api/dashboard';
 import { countScheduled, type TodayCategory } from '@tapak/core/rules/today-counts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, CountTile, Panel, TileRow } from '../../../shared/components';
+import { StyleSheet } from 'react-native';
+import { AppText, CountTile, Icon, Panel, TileRow, Touchable } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
-import { DAY_STATUS_TONES } from '../../../shared/theme';
+import { DAY_STATUS_TONES, RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../../../shared/theme';
 
 const TILE_CATEGORIES = ['present', 'late', 'absent', 'leave'] as const;
 
 export function TodayCountsPanel({ overview }: { overview: RegionOverview }): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
+  const palette = usePalette();
   const { formatNumber, formatZonedTime } = useFormatters();
   const { today, region } = overview;
   const scheduledCount = countScheduled(today);
@@ -39,13 +41,17 @@ export function TodayCountsPanel({ overview }: { overview: RegionOverview }): Re
         ))}
       </TileRow>
       {today.notYet > 0 && (
-        <Button
-          variant="tonal"
-          size="small"
-          icon="clock-outline"
-          label={`${t('category.notYet')}: ${formatNumber(today.notYet)}`}
+        <Touchable
+          aria-label={`${t('category.notYet')}: ${today.notYet}`}
           onPress={() => openNames('notYet')}
-        />
+          style={[styles.notYetRow, { backgroundColor: palette.tints.neutral }]}
+        >
+          <AppText variant="subheading">{formatNumber(today.notYet)}</AppText>
+          <AppText variant="small" weight="semibold" color="secondary" style={styles.notYetLabel}>
+            {t('category.notYet')}
+          </AppText>
+          <Icon name="chevron-right" />
+        </Touchable>
       )}
       {scheduledCount === 0 && (
         <AppText variant="small" color="secondary">
@@ -55,3 +61,17 @@ export function TodayCountsPanel({ overview }: { overview: RegionOverview }): Re
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  notYetRow: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    marginTop: -6,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+    borderRadius: RADIUS.field,
+  },
+  notYetLabel: { flex: 1 },
+});

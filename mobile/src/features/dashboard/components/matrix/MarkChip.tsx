@@ -35,12 +35,17 @@ export function MarkChip({
         align="center"
       >
         {mark.replace('/', '\n')}
-        {isExcused && EXCUSED_SUFFIX}
       </AppText>
+      {isExcused && (
+        <AppText weight="bold" color={tone} style={styles.suffix}>
+          {EXCUSED_SUFFIX}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  suffix: { position: 'absolute', top: 0, right: 1 },
   chip: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
 });

@@ -7,6 +7,7 @@ import { useEffectiveTextScale } from '../../hooks/useEffectiveTextScale';
 import { MarkChip } from './MarkChip';
 
 const CHIP_SIZE = 28;
+const ENTRY_MIN_WIDTH = 120;
 const LEGEND_ENTRIES = [
   { mark: 'H', labelKey: 'common:dayStatus.present' },
   { mark: 'TL', labelKey: 'common:dayStatus.late' },
@@ -25,7 +26,7 @@ export function MarkLegend(): ReactElement {
     <Panel>
       <Row wrap>
         {LEGEND_ENTRIES.map(({ mark, labelKey }) => (
-          <Row key={mark} gap="sm">
+          <Row key={mark} gap="sm" style={{ minWidth: ENTRY_MIN_WIDTH }}>
             <View style={{ width: chipSize, height: chipSize }}>
               <MarkChip mark={mark} />
             </View>

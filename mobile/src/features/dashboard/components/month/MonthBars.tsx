@@ -3,15 +3,17 @@ import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Rect, type RectProps } from 'react-native-svg';
 import { AppText, Touchable } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { NO_VALUE } from '../../../../shared/i18n/formatters';
 import { RADIUS, SPACE, useIsDesk, usePalette } from '../../../../shared/theme';
 
-const PLOT_HEIGHTS = { phone: 96, desk: 112 };
-const BAR_SHAPE = { x: '16%', width: '68%', rx: 7 };
+const EMPTY_BAR_HEIGHT_PCT = 2;
 const UNSELECTED_OPACITY = 0.3;
+
+function getBarShape(heightPct: number): RectProps {
+  return { x: '18%', y: `${100 - heightPct}%`, width: '64%', height: `${heightPct}%`, rx: 7 };
+}
 
 interface MonthBarProps {
   point: MonthPoint;
@@ -26,11 +28,10 @@ function MonthBar({
 }: MonthBarProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const palette = usePalette();
-  const { formatMonth, formatNumber, formatPercent } = useFormatters();
-  const plotHeight = useIsDesk() ? PLOT_HEIGHTS.desk : PLOT_HEIGHTS.phone;
-  // The axis starts at 0, so a small difference between months is not exaggerated.
-  const barHeight = (plotHeight * (attendancePct ?? 0)) / 100;
-  const spokenValue = attendancePct === null ? t('month.noFigures') : formatPercent(attendancePct);
+  const { formatMonth, formatPercent } = useFormatters();
+  const isDesk = useIsDesk();
+  const percentText = formatPercent(attendancePct);
+  const spokenValue = attendancePct === null ? t('month.noFigures') : percentText;
   const labelProps = {
     variant: 'caption',
     align: 'center',
@@ -47,19 +48,21 @@ function MonthBar({
       onPress={onPress}
       style={styles.column}
     >
-      <AppText {...labelProps}>
-        {attendancePct === null ? NO_VALUE : formatNumber(attendancePct)}
-      </AppText>
-      <Svg aria-hidden width="100%" height={plotHeight}>
-        <Rect {...BAR_SHAPE} height={plotHeight} fill={palette.page} />
-        <Rect
-          {...BAR_SHAPE}
-          y={plotHeight - barHeight}
-          height={barHeight}
-          fill={palette.primary}
-          fillOpacity={isSelected ? 1 : UNSELECTED_OPACITY}
-        />
-      </Svg>
+      <AppText {...labelProps}>{isDesk ? percentText : percentText.replace('%', '')}</AppText>
+      <View aria-hidden style={styles.plot}>
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          {/* The axis starts at 0, so a small difference between months is not exaggerated. */}
+          {attendancePct ? (
+            <Rect
+              {...getBarShape(attendancePct)}
+              fill={palette.primary}
+              fillOpacity={isSelected ? 1 : UNSELECTED_OPACITY}
+            />
+          ) : (
+            <Rect {...getBarShape(EMPTY_BAR_HEIGHT_PCT)} rx={1} fill={palette.line} />
+          )}
+        </Svg>
+      </View>
       <AppText {...labelProps}>{formatMonth(month, 'short')}</AppText>
     </Touchable>
   );
@@ -89,6 +92,7 @@ export function MonthBars({ points, selectedMonth, onSelect }: MonthBarsProps): 
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', marginHorizontal: -SPACE.sm },
+  plot: { flexGrow: 1, minHeight: 96 },
+  chart: { flexGrow: 1, flexDirection: 'row', marginHorizontal: -SPACE.sm },
   column: { flex: 1, gap: SPACE.xs, borderRadius: RADIUS.pill },
 });

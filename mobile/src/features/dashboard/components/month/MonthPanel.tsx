@@ -5,20 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Divider, MonthPicker, Panel, Row } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { SPACE } from '../../../../shared/theme';
+import { SPACE, useIsDesk } from '../../../../shared/theme';
 import { ReportStatePill } from '../regions/RegionPills';
 import { MonthBars } from './MonthBars';
 
 const TOTAL_FIELDS = [
   { status: 'late', field: 'lateCount' },
   { status: 'early', field: 'earlyCount' },
-  { status: 'absent', field: 'absentDays' },
   { status: 'leave', field: 'leaveDays' },
+  { status: 'absent', field: 'absentDays' },
 ] as const;
 
 function MonthTotals({ region }: { region: RegionSummary }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const { formatNumber } = useFormatters();
+  const isDesk = useIsDesk();
   if (region.workDays === 0) {
     return (
       <AppText variant="small" color="secondary">
@@ -29,7 +30,7 @@ function MonthTotals({ region }: { region: RegionSummary }): ReactElement {
   return (
     <View style={styles.totals}>
       {TOTAL_FIELDS.map(({ status, field }) => (
-        <AppText key={field} variant="small" color="secondary">
+        <AppText key={field} variant="small" color="secondary" style={!isDesk && styles.halfWidth}>
           <AppText variant="small" weight="bold">
             {formatNumber(region[field])}
           </AppText>
@@ -63,9 +64,9 @@ export function MonthPanel({
   }
 
   return (
-    <Panel>
+    <Panel style={styles.grow}>
       <MonthPicker month={selectedMonth} onChange={onChangeMonth} />
-      <Column aria-busy={isLoading} style={isLoading && styles.loading}>
+      <Column aria-busy={isLoading} style={[styles.grow, isLoading && styles.loading]}>
         <Row wrap>
           <AppText variant="display">{formatPercent(region.attendancePct)}</AppText>
           <View style={styles.period}>
@@ -87,7 +88,14 @@ export function MonthPanel({
 }
 
 const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
   loading: { opacity: 0.4 },
   period: { flexGrow: 1, flexBasis: 120 },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.xs },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACE.xs,
+  },
+  halfWidth: { width: '50%' },
 });

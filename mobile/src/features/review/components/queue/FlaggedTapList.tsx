@@ -56,7 +56,7 @@ export function FlaggedTapList({
 
   function describeTap({ tap }: PersonTap): string {
     const time = formatTime(tap.serverTime, tap.timezone);
-    return `${t(`tapKind.${tap.kind}`)} · ${formatDate(tap.date, 'weekdayAndDate')}, ${time}`;
+    return `${t(`tapKind.${tap.kind}`)} ${formatDate(tap.date, 'short')}, ${time}`;
   }
 
   function openTap({ tap }: PersonTap): void {
@@ -75,9 +75,7 @@ export function FlaggedTapList({
           subtitle={describePerson(item)}
           onPress={() => openTap(item)}
         >
-          <AppText variant="small" color="secondary">
-            {describeTap(item)}
-          </AppText>
+          <AppText variant="small">{describeTap(item)}</AppText>
           <FlagPills item={item} />
         </ListCard>
       )}
