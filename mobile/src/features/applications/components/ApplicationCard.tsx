@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconBadge, Panel, Row, Touchable } from '../../../shared/components';
+import { useFormatters } from '../../../shared/hooks';
 import { RADIUS } from '../../../shared/theme';
 import { useApplicationLabels } from '../hooks/useApplicationLabels';
 import { getApplicationIcon } from './applicationIcons';
@@ -24,7 +25,7 @@ export function ApplicationCard({
   const { t } = useTranslation('applications');
   const { formatTitle, formatPeriod } = useApplicationLabels();
   const title = formatTitle(application);
-  const period = formatPeriod(application);
+  const dates = useFormatters().formatDateRange(application.startDate, application.endDate);
   return (
     <Touchable onPress={onPress} style={styles.target}>
       <Panel>
@@ -38,7 +39,7 @@ export function ApplicationCard({
               {pill}
             </Row>
             <AppText variant="small" weight="medium">
-              {showApplicant ? `${title} · ${period}` : period}
+              {showApplicant ? `${title} · ${dates}` : formatPeriod(application)}
             </AppText>
             <AppText variant="small" color="secondary" numberOfLines={1}>
               {application.reason}

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ApplicationFilter } from '@tapak/core/api/applications';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChips, IconButton, ScreenFrame } from '../../../shared/components';
+import {
+  FilterChips,
+  IconButton,
+  ScreenFrame,
+  type ButtonAction,
+} from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
 import { useCurrentUser } from '../../../store/hooks';
 import { ApplicationList } from '../components/ApplicationList';
@@ -32,20 +37,18 @@ export function ApprovalsScreen(): ReactElement {
     value,
     label: value === 'all' ? t('common:all') : t(`queue.${value}`),
   }));
+  const actingAction: ButtonAction = {
+    icon: 'account-switch-outline',
+    label: t('acting.title'),
+    onPress: () => navigation.navigate('ActingApprovers'),
+  };
 
   return (
     <ScreenFrame
       title={t('common:tabs.Approvals')}
       scroll={false}
       width="wide"
-      actions={
-        <IconButton
-          variant="filled"
-          icon="account-switch-outline"
-          label={t('acting.title')}
-          onPress={() => navigation.navigate('ActingApprovers')}
-        />
-      }
+      actions={<IconButton variant="filled" {...actingAction} />}
     >
       <ApplicationList
         variant={isQueue ? 'queue' : 'village'}
@@ -63,6 +66,9 @@ export function ApprovalsScreen(): ReactElement {
           tone: isQueue ? 'success' : 'primary',
           title: t(`queue.empty.${view}.title`),
           message: t(`queue.empty.${view}.message`),
+          action: isQueue
+            ? { ...actingAction, variant: 'text', label: t('acting.prompt') }
+            : undefined,
         }}
       />
     </ScreenFrame>

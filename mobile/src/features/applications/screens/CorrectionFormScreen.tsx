@@ -1,20 +1,20 @@
-import { MAX_REASON_LENGTH, MIN_REASON_LENGTH } from '@tapak/core/api/applications';
 import { EXCUSE_PARTS } from '@tapak/core/rules/day';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../ports';
 import { Notice, Panel } from '../../../shared/components';
-import { FormDate, FormScreen, FormSegments, FormText, useSchemaForm } from '../../../shared/forms';
+import { FormDate, FormScreen, FormSegments, useSchemaForm } from '../../../shared/forms';
 import { useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { AttachmentsField } from '../components/form/AttachmentsField';
+import { ReasonField } from '../components/form/ReasonField';
 import { UploadProgress } from '../components/form/UploadProgress';
 import { useApplicationSubmission } from '../hooks/useApplicationSubmission';
 import { correctionFormSchema } from '../services/formSchemas';
 
 export function CorrectionFormScreen({ route }: ScreenProps<'CorrectionForm'>): ReactElement {
-  const { t } = useTranslation(['applications', 'common']);
+  const { t } = useTranslation('applications');
   const today = useToday();
   const { submitDraft, uploadedFraction } = useApplicationSubmission('correction');
   const form = useSchemaForm({
@@ -44,16 +44,9 @@ export function CorrectionFormScreen({ route }: ScreenProps<'CorrectionForm'>): 
           name="part"
           label={t('fields.part')}
           hint={t(`corrections.partHint.${part}`)}
-          options={EXCUSE_PARTS.map((value) => ({ value, label: t(`common:excusePart.${value}`) }))}
+          options={EXCUSE_PARTS.map((value) => ({ value, label: t(`corrections.part.${value}`) }))}
         />
-        <FormText
-          multiline
-          control={control}
-          name="reason"
-          label={t('fields.reason')}
-          hint={t('form.reasonHint', { minLength: MIN_REASON_LENGTH })}
-          characterLimit={MAX_REASON_LENGTH}
-        />
+        <ReasonField control={control} name="reason" />
       </Panel>
       <AttachmentsField control={control} name="attachments" />
       <Notice message={t('corrections.explanation')} />

@@ -1,19 +1,16 @@
-import {
-  MAX_REASON_LENGTH,
-  MIN_REASON_LENGTH,
-  requiresAttachment,
-} from '@tapak/core/api/applications';
+import { requiresAttachment } from '@tapak/core/api/applications';
 import { LEAVE_TYPES, type LeaveType } from '@tapak/core/rules/day';
 import { getLaterDate, type IsoDate } from '@tapak/core/time';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../ports';
-import { DeskColumns, Panel } from '../../../shared/components';
-import { FormDate, FormScreen, FormSegments, FormText, useSchemaForm } from '../../../shared/forms';
+import { DeskColumns, Notice, Panel } from '../../../shared/components';
+import { FormDate, FormScreen, FormSegments, useSchemaForm } from '../../../shared/forms';
 import { useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { AttachmentsField } from '../components/form/AttachmentsField';
+import { ReasonField } from '../components/form/ReasonField';
 import { UploadProgress } from '../components/form/UploadProgress';
 import { WorkDayNotice } from '../components/form/WorkDayNotice';
 import { useApplicationSubmission } from '../hooks/useApplicationSubmission';
@@ -35,8 +32,15 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
     },
     onSubmit: submitDraft,
   });
-  const { control } = form;
+  const { control, clearErrors } = form;
   const [type, startDate, endDate] = useWatch({ control, name: ['type', 'startDate', 'endDate'] });
+
+  const needsAttachment = requiresAttachment({ type, startDate, endDate });
+  const attachmentError = useFormState({ control }).errors.attachments?.message;
+
+  useEffect(() => {
+    if (!needsAttachment) clearErrors('attachments');
+  }, [needsAttachment, clearErrors]);
 
   function adjustEndDate(newStartDate: IsoDate): void {
     form.setValue('endDate', getLaterDate(endDate, newStartDate), { shouldValidate: true });
@@ -47,7 +51,13 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
       form={form}
       title={t('form.title')}
       submitLabel={t('form.submit')}
-      footer={<UploadProgress fraction={uploadedFraction} />}
+      footer={
+        <>
+          {/* On a small phone, the attachments are below the visible area. */}
+          {attachmentError !== undefined && <Notice tone="danger" message={attachmentError} />}
+          <UploadProgress fraction={uploadedFraction} />
+        </>
+      }
     >
       <Panel>
         <FormSegments
@@ -71,20 +81,9 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
           />
         </DeskColumns>
         <WorkDayNotice period={{ startDate, endDate }} />
-        <FormText
-          multiline
-          control={control}
-          name="reason"
-          label={t('fields.reason')}
-          hint={t('form.reasonHint', { minLength: MIN_REASON_LENGTH })}
-          characterLimit={MAX_REASON_LENGTH}
-        />
+        <ReasonField control={control} name="reason" />
       </Panel>
-      <AttachmentsField
-        control={control}
-        name="attachments"
-        required={requiresAttachment({ type, startDate, endDate })}
-      />
+      <AttachmentsField control={control} name="attachments" required={needsAttachment} />
     </FormScreen>
   );
 }

@@ -46,7 +46,7 @@ export const en = {
   },
   queue: {
     filter: 'Show',
-    waiting: 'Waiting for you',
+    waiting: 'Waiting',
     current: 'On leave',
     today: 'Today',
     age_one: '{{count}} day ago',
@@ -95,6 +95,7 @@ export const en = {
       'Once approved, that part counts as on time. Your taps stay as they were recorded.',
     monthFinal:
       'This month’s report is final. To correct this day, ask the administrator to reopen it.',
+    part: { in: 'Arrival', out: 'Departure', day: 'All day' },
     partHint: {
       in: 'You arrived on time, but your tap in was late or missing.',
       out: 'You stayed until the end, but your tap out was early or missing.',
@@ -103,7 +104,7 @@ export const en = {
   },
   detail: {
     title: 'Application',
-    recordedDay: 'That day’s record',
+    recordedDay: 'On record',
     noTaps: 'No taps',
     redacted: 'The reason, comments and attachments are private to the village.',
     blockedMessage:
@@ -163,6 +164,7 @@ export const en = {
   },
   acting: {
     title: 'Acting approvers',
+    prompt: 'Going to be away?',
     explanation:
       'An acting approver decides applications while a post’s holder is away or the post is vacant.',
     chooseVillageTitle: 'Every application has an approver',

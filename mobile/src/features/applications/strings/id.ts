@@ -49,7 +49,7 @@ export const id: Translation<typeof en> = {
   },
   queue: {
     filter: 'Tampilkan',
-    waiting: 'Menunggu Anda',
+    waiting: 'Menunggu',
     current: 'Sedang izin',
     today: 'Hari ini',
     age_one: '{{count}} hari lalu',
@@ -98,6 +98,7 @@ export const id: Translation<typeof en> = {
       'Setelah disetujui, bagian itu dihitung tepat waktu. Catatan absen Anda tidak berubah.',
     monthFinal:
       'Laporan bulan ini sudah disahkan. Untuk mengoreksi tanggal ini, minta admin membukanya kembali.',
+    part: { in: 'Masuk', out: 'Pulang', day: 'Seharian' },
     partHint: {
       in: 'Anda datang tepat waktu, tetapi absen masuk terlambat atau tidak tercatat.',
       out: 'Anda bekerja sampai selesai, tetapi absen pulang terlalu cepat atau tidak tercatat.',
@@ -106,7 +107,7 @@ export const id: Translation<typeof en> = {
   },
   detail: {
     title: 'Pengajuan',
-    recordedDay: 'Catatan hari itu',
+    recordedDay: 'Tercatat',
     noTaps: 'Tidak ada catatan absen',
     redacted: 'Alasan, catatan, dan lampiran hanya dapat dilihat pihak desa.',
     blockedMessage:
@@ -168,6 +169,7 @@ export const id: Translation<typeof en> = {
   },
   acting: {
     title: 'Plh. dan Plt.',
+    prompt: 'Akan berhalangan?',
     explanation:
       'Plh. atau Plt. memutuskan pengajuan selama pejabatnya berhalangan atau jabatannya kosong.',
     chooseVillageTitle: 'Tidak ada pengajuan yang tertahan',

@@ -2,9 +2,10 @@ import type { Attachment } from '@tapak/core/api/applications';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { FilePreview, MenuRow, Panel, PrivateImage } from '../../../../shared/components';
-import { useFormatters, usePrivateFile } from '../../../../shared/hooks';
-import { RADIUS, usePalette } from '../../../../shared/theme';
+import { FilePreview, Icon, Panel, PrivateImage } from '../../../../shared/components';
+import { usePrivateFile } from '../../../../shared/hooks';
+import { usePalette } from '../../../../shared/theme';
+import { AttachmentRow } from '../AttachmentRow';
 
 export function AttachmentsPanel({
   attachments,
@@ -13,39 +14,31 @@ export function AttachmentsPanel({
 }): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { formatFileSize } = useFormatters();
   const { openFile, pendingUrl, previewedFile, closePreview } = usePrivateFile();
   if (attachments.length === 0) return null;
 
   function renderRow({ key, fileName, contentType, byteCount }: Attachment): ReactElement {
     const url = `/media/${key}`;
-    const thumbnail = <PrivateImage thumbnail mediaKey={key} label="" style={styles.thumbnail} />;
+    const spinner = <ActivityIndicator aria-label={t('loading')} color={palette.primary} />;
     return (
-      <MenuRow
+      <AttachmentRow
         key={key}
-        icon="file-pdf-box"
-        tone="danger"
-        leading={contentType.startsWith('image/') ? thumbnail : undefined}
-        title={fileName}
-        subtitle={formatFileSize(byteCount)}
-        trailing={
-          pendingUrl === url && (
-            <ActivityIndicator aria-label={t('loading')} color={palette.primary} />
-          )
+        fileName={fileName}
+        mimeType={contentType}
+        byteCount={byteCount}
+        thumbnail={
+          <PrivateImage thumbnail mediaKey={key} label="" style={StyleSheet.absoluteFill} />
         }
+        trailing={pendingUrl === url ? spinner : <Icon name="chevron-right" />}
         onPress={() => openFile({ url, name: fileName, mimeType: contentType })}
       />
     );
   }
 
   return (
-    <>
-      <Panel divided>{attachments.map(renderRow)}</Panel>
+    <Panel>
+      {attachments.map(renderRow)}
       <FilePreview file={previewedFile} onClose={closePreview} />
-    </>
+    </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 40, height: 40, borderRadius: RADIUS.pill },
-});

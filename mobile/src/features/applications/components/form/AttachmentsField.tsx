@@ -6,8 +6,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { LocalFile } from '../../../../ports';
-import { Button, ButtonRow, FailureNotice, FieldFrame, Panel } from '../../../../shared/components';
+import { Button, FailureNotice, FieldFrame, Panel, Row } from '../../../../shared/components';
 import type { FormFieldProps } from '../../../../shared/forms';
 import { usePorts } from '../../../../shared/hooks';
 import { toApiFailure, type ApiFailure } from '../../../../store/apiFailure';
@@ -20,7 +21,7 @@ export function AttachmentsField<Values extends FieldValues, Output>({
   name,
   required = false,
 }: FormFieldProps<Values, Output, { required?: boolean }>): ReactElement {
-  const { t } = useTranslation(['applications', 'common']);
+  const { t } = useTranslation('applications');
   const { camera, files } = usePorts();
   const { field, fieldState } = useController({ control, name });
   const attachments: LocalFile[] = field.value;
@@ -59,17 +60,18 @@ export function AttachmentsField<Values extends FieldValues, Output>({
         label={t('fields.attachments')}
         optional={!required}
         hint={needsCertificate ? t('attachments.certificateHint') : t('attachments.hint', limits)}
-        error={fieldState.error?.message}
+        error={fieldState.error && t('attachments.certificateHint')}
       >
         {attachments.map((file) => (
           <DraftAttachmentRow key={file.uri} file={file} onRemove={() => removeFile(file)} />
         ))}
         <FailureNotice error={failure} />
-        <ButtonRow>
+        <Row wrap gap="sm">
           {camera && (
             <Button
               variant="tonal"
               size="small"
+              style={styles.source}
               icon="camera-outline"
               label={t('attachments.camera')}
               onPress={() => openSource('camera')}
@@ -78,12 +80,13 @@ export function AttachmentsField<Values extends FieldValues, Output>({
           <Button
             variant="tonal"
             size="small"
+            style={styles.source}
             icon="paperclip"
             label={t('attachments.files')}
             loading={activeSource === 'files'}
             onPress={() => openSource('files')}
           />
-        </ButtonRow>
+        </Row>
       </FieldFrame>
       {camera && activeSource === 'camera' && (
         <DocumentCamera
@@ -95,3 +98,5 @@ export function AttachmentsField<Values extends FieldValues, Output>({
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ source: { flexGrow: 1 } });

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LocalFile } from '../../../../ports';
-import { FilePreview, IconButton, MenuRow, Row } from '../../../../shared/components';
-import { useFormatters, usePrivateFile } from '../../../../shared/hooks';
-import { RADIUS, SPACE } from '../../../../shared/theme';
+import { FilePreview, IconButton, Row } from '../../../../shared/components';
+import { usePrivateFile } from '../../../../shared/hooks';
+import { AttachmentRow } from '../AttachmentRow';
 
 interface DraftAttachmentRowProps {
   file: LocalFile;
@@ -14,28 +14,25 @@ interface DraftAttachmentRowProps {
 
 export function DraftAttachmentRow({ file, onRemove }: DraftAttachmentRowProps): ReactElement {
   const { t } = useTranslation('applications');
-  const { formatFileSize } = useFormatters();
   const { previewFile, previewedFile, closePreview } = usePrivateFile();
-  const thumbnail = file.mimeType.startsWith('image/') ? (
-    <Image
-      source={{ uri: file.uri }}
-      accessibilityLabel=""
-      cachePolicy="memory"
-      style={styles.thumbnail}
-    />
-  ) : undefined;
   return (
     <Row gap="xs">
-      <MenuRow
-        icon="file-pdf-box"
-        tone="danger"
-        leading={thumbnail}
-        title={file.name}
-        subtitle={formatFileSize(file.byteCount)}
-        trailing={<></>}
-        onPress={() => previewFile(file)}
-        style={styles.file}
-      />
+      <View style={styles.file}>
+        <AttachmentRow
+          fileName={file.name}
+          mimeType={file.mimeType}
+          byteCount={file.byteCount}
+          thumbnail={
+            <Image
+              source={{ uri: file.uri }}
+              accessibilityLabel=""
+              cachePolicy="memory"
+              style={StyleSheet.absoluteFill}
+            />
+          }
+          onPress={() => previewFile(file)}
+        />
+      </View>
       <IconButton
         icon="close"
         color="secondary"
@@ -47,7 +44,4 @@ export function DraftAttachmentRow({ file, onRemove }: DraftAttachmentRowProps):
   );
 }
 
-const styles = StyleSheet.create({
-  file: { flex: 1, paddingVertical: SPACE.xs },
-  thumbnail: { width: 40, height: 40, borderRadius: RADIUS.pill },
-});
+const styles = StyleSheet.create({ file: { flex: 1 } });
