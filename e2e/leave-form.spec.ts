@@ -74,3 +74,14 @@ test('a submit retried after a lost reply makes one application', async ({ page,
   await expect(page.getByText('Pending Secretary')).toBeVisible();
   expect(await fetchApplications(regency.official)).toHaveLength(1);
 });
+
+test('an upload in progress shows a progress bar', async ({ page }) => {
+  await attachPdfs(page, [TEST_PDF]);
+  await expect(page.getByText(TEST_PDF.name)).toBeVisible();
+  // A route that is never fulfilled keeps the request pending.
+  await page.route('**/leave', () => undefined);
+
+  await page.getByRole('button', { name: 'Submit' }).click();
+
+  await expect(page.getByRole('progressbar', { name: 'Uploading attachments' })).toBeVisible();
+});

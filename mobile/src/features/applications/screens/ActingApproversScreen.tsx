@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Panel, QueryView, ScreenFrame } from '../../../shared/components';
 import type { ScreenProps, StackNavigation } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
+import { RegionField } from '../../setup/components/RegionField';
 import { BlockedApplicationList } from '../components/acting/BlockedApplicationList';
 import { PostPanel } from '../components/acting/PostPanel';
-import { VillageField } from '../components/acting/VillageField';
 import { useGetVillageTermsQuery } from '../services/actingEndpoints';
 
 function VillagePosts({ villageId }: { villageId: string }): ReactElement {
@@ -39,7 +39,12 @@ function VillageChoice(): ReactElement {
         onSelectVillage={openVillage}
         header={
           <Panel>
-            <VillageField onChange={openVillage} />
+            <RegionField
+              type="village"
+              label={t('common:regionType.village')}
+              value={null}
+              onChange={openVillage}
+            />
           </Panel>
         }
       />

@@ -37,7 +37,7 @@ export function ApprovalsScreen(): ReactElement {
     value,
     label: value === 'all' ? t('common:all') : t(`queue.${value}`),
   }));
-  const actingAction: ButtonAction = {
+  const actingAction: Required<ButtonAction> = {
     icon: 'account-switch-outline',
     label: t('acting.title'),
     onPress: () => navigation.navigate('ActingApprovers'),

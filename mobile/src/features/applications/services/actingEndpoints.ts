@@ -14,12 +14,6 @@ const actingEndpoints = rootApi.injectEndpoints({
       }),
       providesTags: ['Application'],
     }),
-    searchActingVillages: build.query<
-      { items: { id: string; name: string; parentName: string }[] },
-      string
-    >({
-      query: (search) => ({ url: '/admin/regions', params: { type: 'village', search } }),
-    }),
     getVillageTerms: build.query<VillageTerms, string>({
       query: (villageId) => ({ url: '/acting-approvers', params: { villageId } }),
       providesTags: ['ActingApprover', 'User'],
@@ -37,7 +31,6 @@ const actingEndpoints = rootApi.injectEndpoints({
 
 export const {
   useListBlockedApplicationsInfiniteQuery,
-  useSearchActingVillagesQuery,
   useGetVillageTermsQuery,
   useCreateActingTermMutation,
   useEndActingTermMutation,
