@@ -24,8 +24,13 @@ export const sessionSlice = createSlice({
       status: 'signed_in',
       ...payload,
     }),
-    userReceived: (state, { payload: user }: PayloadAction<CurrentUser>): SessionState =>
-      'token' in state ? { status: 'signed_in', token: state.token, user } : state,
+    userReceived: (state, { payload: user }: PayloadAction<CurrentUser>): SessionState => {
+      // A late response for the previous user must not replace the current one.
+      const isOtherUser = state.status === 'signed_in' && state.user.id !== user.id;
+      return 'token' in state && !isOtherUser
+        ? { status: 'signed_in', token: state.token, user }
+        : state;
+    },
     signedOut: (_state, { payload: reason }: PayloadAction<SignOutReason>): SessionState => ({
       status: 'signed_out',
       reason,

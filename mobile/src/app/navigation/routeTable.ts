@@ -1,4 +1,4 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
 import type { CurrentUser } from '@tapak/core/api/auth';
 import { applicationRoutes } from '../../features/applications/routes';
 import { attendanceRoutes } from '../../features/attendance/routes';
@@ -45,6 +45,14 @@ export function listRoutes(user: CurrentUser | null): RouteDefinition[] {
   return [{ name: 'Tabs', path: '', component: RoleTabs }, ...filterByRole(FEATURE_ROUTES, user)];
 }
 
+/** Sign In, or the tabs with the tab selected that the route's path begins with. */
+function findRootRoute(routeName: string): InitialState['routes'][number] {
+  if (SIGNED_OUT_ROUTES.some(({ name }) => name === routeName)) return { name: 'SignIn' };
+  const path = FEATURE_ROUTES.find(({ name }) => name === routeName)?.path;
+  const tab = TABS.find(({ name }) => path?.startsWith(`${name.toLowerCase()}/`));
+  return { name: 'Tabs', state: tab && { routes: [{ name: tab.name }] } };
+}
+
 /** Gives every route a browser address under `basePath`. */
 export function createLinking(basePath: string): LinkingOptions<StackParams> {
   const routes = [
@@ -59,10 +67,8 @@ export function createLinking(basePath: string): LinkingOptions<StackParams> {
     getStateFromPath(path, options) {
       const route = getStateFromPath(path, options)?.routes[0];
       if (!route) return undefined;
-      const rootName = SIGNED_OUT_ROUTES.some(({ name }) => name === route.name)
-        ? 'SignIn'
-        : 'Tabs';
-      return { routes: route.name === rootName ? [route] : [{ name: rootName }, route] };
+      const rootRoute = findRootRoute(route.name);
+      return { routes: route.name === rootRoute.name ? [route] : [rootRoute, route] };
     },
     config: {
       path: basePath.slice(1) || undefined,

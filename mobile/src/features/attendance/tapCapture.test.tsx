@@ -74,6 +74,7 @@ describe('the location step', () => {
     platform.device.fix = { ...FIX_AT_OFFICE, accuracyM: 51 };
     await openTapCapture();
     expect(screen.getByText('Weak GPS, move outdoors')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Continue to selfie' })).toBeDisabled();
 
     act(() => platform.emitFix({ ...FIX_AT_OFFICE, accuracyM: 50 }));
 

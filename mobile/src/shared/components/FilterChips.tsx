@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../theme';
+import { RADIUS, SPACE, TOUCH_TARGET, useIsDesk, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -40,13 +40,32 @@ export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps)
   );
 }
 
-/** A single choice in a row that scrolls sideways. */
+/** A single choice. The row scrolls sideways on a phone and wraps on a desk. */
 export function FilterChips<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const isDesk = useIsDesk();
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isDesk ? styles.wrapped : styles.padded]}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (isDesk) return group;
   return (
     <ScrollView
       horizontal
@@ -54,17 +73,7 @@ export function FilterChips<Value extends string>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
     >
-      <View role="radiogroup" aria-label={label} style={styles.group}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      {group}
     </ScrollView>
   );
 }
@@ -72,7 +81,9 @@ export function FilterChips<Value extends string>({
 const styles = StyleSheet.create({
   // The chips scroll through the parent's padding, up to the edge.
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
-  group: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  group: { flexDirection: 'row', columnGap: SPACE.sm },
+  wrapped: { flexWrap: 'wrap' },
+  padded: { paddingHorizontal: SPACE.lg },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: RADIUS.round },
   chip: {
     paddingHorizontal: SPACE.lg,

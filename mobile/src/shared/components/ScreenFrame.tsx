@@ -90,6 +90,8 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
       <OfflineBanner />
       {scroll ? (
         <ScrollView
+          // Lets a keyboard scroll a screen that has only text.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type KeyboardEvent, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -18,10 +19,22 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** A pressable area with hover, press and disabled feedback. Its role defaults to `button`. */
 export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactElement {
   const [isHovered, setIsHovered] = useState(false);
+  const isChoice = pressableProps.role === 'checkbox' || pressableProps.role === 'radio';
+
+  // In a browser, Pressable handles the space bar only for the `button` role.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      {...(isChoice &&
+        Platform.OS === 'web' &&
+        !pressableProps.disabled && { onKeyDown: handleKeyDown })}
       onPress={() => onPress()}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}

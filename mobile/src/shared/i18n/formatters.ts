@@ -35,6 +35,7 @@ const SEPARATORS = {
 };
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
+const GIGABYTE = 1024 * MEGABYTE;
 
 /** An ISO timestamp from the API, or an instant. */
 type Timestamp = string | Instant;
@@ -117,10 +118,11 @@ export function createFormatters(language: Language, defaultZone: TimeZone): For
     formatPercent: (value) =>
       typeof value === 'number' ? `${formatDecimal(value, 1, 2)}%` : NO_VALUE,
     formatDistance: (distanceM) => `${formatDecimal(distanceM, 0, 0)} m`,
-    formatFileSize: (byteCount) =>
-      byteCount < MEGABYTE
-        ? `${Math.ceil(byteCount / KILOBYTE)} KB`
-        : `${formatDecimal(byteCount / MEGABYTE, 0, 1)} MB`,
+    formatFileSize(byteCount) {
+      if (byteCount < MEGABYTE) return `${Math.ceil(byteCount / KILOBYTE)} KB`;
+      if (byteCount < GIGABYTE) return `${formatDecimal(byteCount / MEGABYTE, 0, 1)} MB`;
+      return `${formatDecimal(byteCount / GIGABYTE, 0, 1)} GB`;
+    },
   };
   return formatters;
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Office, ScheduleOverview } from '@tapak/core/api/attendance';
 import type { TapKind } from '@tapak/core/rules/tap';
+import type { Instant } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CameraSource, IntegritySource, LocalFile } from '../../../../ports';
 import { showToast } from '../../../../shared/components';
-import { useFormatters, usePorts } from '../../../../shared/hooks';
+import { useFormatters, usePorts, useServerMinute } from '../../../../shared/hooks';
 import { useLocationReading } from '../../hooks/useLocationReading';
 import { useMockReport } from '../../hooks/useMockReport';
 import { useTapSubmission, type TapOutcome } from '../../hooks/useTapSubmission';
@@ -16,7 +17,9 @@ import { LocationStep } from './LocationStep';
 import { SelfieStep } from './SelfieStep';
 
 type CaptureStep =
-  { name: 'location' } | { name: 'selfie' } | { name: 'confirm'; selfie: LocalFile };
+  | { name: 'location' }
+  | { name: 'selfie' }
+  | { name: 'confirm'; selfie: LocalFile; takenAt: Instant };
 
 interface CaptureFlowProps {
   kind: TapKind;
@@ -37,6 +40,7 @@ export function CaptureFlow({
   const { t } = useTranslation('attendance');
   const { formatZonedTime } = useFormatters();
   const ports = usePorts();
+  const now = useServerMinute();
   const navigation = useNavigation();
   const [step, setStep] = useState<CaptureStep>({ name: 'location' });
   const locationReader = useLocationReading(integrity);
@@ -79,7 +83,7 @@ export function CaptureFlow({
       <SelfieStep
         kind={kind}
         camera={camera}
-        onCapture={(selfie) => setStep({ name: 'confirm', selfie })}
+        onCapture={(selfie) => setStep({ name: 'confirm', selfie, takenAt: now })}
       />
     );
   }
@@ -88,6 +92,7 @@ export function CaptureFlow({
       kind={kind}
       day={overview.today}
       selfie={step.selfie}
+      selfieTakenAt={step.takenAt}
       refusalNotice={
         refusal && <LocationRefusalNotice refusal={refusal} signals={reading.signals} />
       }

@@ -29,6 +29,7 @@ interface ConfirmStepProps {
   kind: TapKind;
   day: PlannedDay;
   selfie: LocalFile;
+  selfieTakenAt: Instant;
   /** Set while the current position would be refused. It disables the submit button. */
   refusalNotice: ReactNode;
   onRetake(): void;
@@ -36,11 +37,11 @@ interface ConfirmStepProps {
 }
 
 export function ConfirmStep(props: ConfirmStepProps): ReactElement {
-  const { kind, day, selfie, refusalNotice, onRetake, onSubmit } = props;
+  const { kind, day, selfie, selfieTakenAt, refusalNotice, onRetake, onSubmit } = props;
   const { t } = useTranslation(['attendance', 'common']);
   const { formatDuration } = useFormatters();
   const now = useServerMinute();
-  const [selfieTakenAt] = useState(now);
+
   const [submission, setSubmission] = useState<
     TapOutcome | { status: 'idle' | 'confirming' | 'pending' }
   >({ status: 'idle' });

@@ -88,7 +88,7 @@ export function LocationStep(props: LocationStepProps): ReactElement {
       <Button
         icon="camera-outline"
         label={t('capture.continue')}
-        disabled={!fix}
+        disabled={!fix || refusal !== null}
         onPress={onContinue}
       />
     );
