@@ -1,6 +1,6 @@
-import { PendingScreen } from '../../shared/navigation/PendingScreen';
 import type { RouteDefinition } from '../../shared/navigation/routeTypes';
+import { ImportScreen } from './screens/ImportScreen';
 
 export const importRoutes: RouteDefinition[] = [
-  { name: 'Import', path: 'manage/import', component: PendingScreen, roles: ['admin'] },
+  { name: 'Import', path: 'manage/import', component: ImportScreen, roles: ['admin'] },
 ];

@@ -1,3 +1,5 @@
+import type { ImportKind } from '@tapak/core/api/imports';
+
 export type ImportParams = {
-  Import: { kind?: 'regions' | 'offices' | 'staff' | 'holidays' } | undefined;
+  Import: { kind?: ImportKind } | undefined;
 };

@@ -1,0 +1,68 @@
+import type { Translation } from '../../../shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Impor data',
+  kindLabel: 'Data yang diimpor',
+  kind: {
+    regions: {
+      name: 'Wilayah',
+      title: 'Kecamatan dan desa',
+      message:
+        'Daftar kode dan nama wilayah Kemendagri. Dari daftar se-Indonesia, hanya kabupaten Anda yang diambil.',
+      formats: 'Excel atau CSV',
+      tip: 'Mulailah dari sini: kantor dan perangkat dicocokkan dengan desa-desa ini.',
+      next: 'Lanjut: impor kantor',
+    },
+    offices: {
+      name: 'Kantor',
+      title: 'Titik kantor desa',
+      message: 'Lintang dan bujur setiap kantor desa. Templatnya sudah memuat daftar desa Anda.',
+      formats: 'Excel atau CSV',
+      tip: 'Kehadiran belum dihitung sebelum Anda menetapkan tanggal mulai.',
+      next: 'Lanjut: impor perangkat',
+    },
+    staff: {
+      name: 'Perangkat',
+      title: 'Kepala dan perangkat desa',
+      message: 'Daftar milik dinas, Buku Aparat (A.4), atau ekspor OpenSID, apa adanya.',
+      formats: 'Excel, CSV, atau OpenSID',
+      tip: 'Tidak ada yang dinonaktifkan, dipindahkan, atau berganti peran.',
+      next: 'Lanjut: cetak slip masuk',
+    },
+    holidays: {
+      name: 'Libur',
+      title: 'Hari libur dan cuti bersama',
+      message: 'Tanggal dan nama dari SKB tahunan. Berlaku untuk seluruh kabupaten.',
+      formats: 'Excel, CSV, atau ICS',
+      tip: 'Tanggal dibaca sebelum bulan: 07/01/2027 berarti 7 Januari.',
+      next: 'Periksa kesiapan',
+    },
+  },
+  limits: '{{formats}} · maks. {{maxMb}} MB',
+  chooseFile: 'Pilih berkas',
+  changeFile: 'Pilih berkas lain',
+  chooseCorrectedFile: 'Pilih berkas perbaikan',
+  downloadTemplate: 'Unduh templat',
+  assurance: {
+    preview: 'Anda melihat pratinjau sebelum ada yang disimpan.',
+    repeat: 'Impor ulang tidak menggandakan data, dan sel kosong tidak menghapus apa pun.',
+  },
+  previewTitle: 'Pratinjau',
+  reading: 'Membaca berkas…',
+  outcome: { created: 'Baru', updated: 'Berubah', unchanged: 'Tetap', skipped: 'Dilewati' },
+  outcomeLabel: 'Baris yang ditampilkan',
+  problems_one: '{{total}} masalah di berkas ini',
+  problems_other: '{{total}} masalah di berkas ini',
+  problemsHint: 'Belum ada yang disimpan. Perbaiki berkasnya, lalu pilih lagi.',
+  village: 'Desa untuk berkas ini',
+  nothingToImport: 'Tidak ada yang perlu diimpor',
+  nothingToImportHint: 'Berkas ini tidak menambah atau mengubah apa pun.',
+  confirm_one: 'Impor {{total}} data',
+  confirm_other: 'Impor {{total}} data',
+  row: 'Baris',
+  sheet: 'Lembar {{name}}',
+  showMore: 'Tampilkan lagi',
+  truncated: 'Ditampilkan {{listed}} pertama dari {{total}}.',
+  doneTitle: 'Impor selesai',
+};

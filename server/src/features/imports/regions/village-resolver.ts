@@ -1,0 +1,117 @@
+import { parseRegionCode } from '@tapak/core/region-code';
+import type { PlanInput, StoredRegion } from '../plan';
+import { RowError, type ImportReport } from '../report';
+import type { DataRow } from '../tables/data-row';
+import type { Heading } from '../tables/heading';
+import { VILLAGE_COLUMNS, type VillageField } from './columns';
+import type { RegionIndex } from './region-index';
+import { requireRegionCode } from './require-code';
+
+type VillageValues = DataRow<VillageField>['values'];
+type VillageMatch = StoredRegion | 'urban_ward';
+
+/** Returns undefined after it has reported a problem. */
+export type VillageResolver = (row: DataRow<VillageField>) => VillageMatch | undefined;
+
+export const URBAN_WARD_NAME = /^(kelurahan |kel\.)/i;
+
+function matchByCode(index: RegionIndex, value: string, name: string | undefined): VillageMatch {
+  const { code, isUrbanWard } = requireRegionCode(value);
+  const village = index.findByCode(code);
+  if (!village && isUrbanWard) return 'urban_ward';
+  if (village?.type !== 'village') throw new RowError('unknown_village', { value });
+
+  // Another spelling is harmless. The name of another village means that one of the two is wrong.
+  const namedVillages = name ? index.findByName('village', name) : [];
+  if (name && namedVillages.length > 0 && !namedVillages.includes(village)) {
+    throw new RowError('code_name_mismatch', { code, name: village.name, value: name });
+  }
+  return village;
+}
+
+function matchByName(index: RegionIndex, name: string, subdistrictName?: string): VillageMatch {
+  const subdistrict = subdistrictName
+    ? index.findOneByName('subdistrict', subdistrictName)
+    : undefined;
+  if (subdistrictName && !subdistrict) {
+    throw new RowError('unknown_subdistrict', { value: subdistrictName });
+  }
+  const village = index.findOneByName('village', name, subdistrict?.id);
+  if (village) return village;
+  if (URBAN_WARD_NAME.test(name)) return 'urban_ward';
+  throw new RowError('unknown_village', {
+    value: subdistrict ? `${name}, ${subdistrict.name}` : name,
+  });
+}
+
+function matchVillage(index: RegionIndex, values: VillageValues): VillageMatch | null {
+  const { villageCode, village, subdistrict } = values;
+  if (villageCode) return matchByCode(index, villageCode, village);
+  if (village && parseRegionCode(village)) return matchByCode(index, village, undefined);
+  return village ? matchByName(index, village, subdistrict) : null;
+}
+
+/** The heading's village, if it is one of the regency's. A title is free text, so it may be none. */
+function findHeadingValues(index: RegionIndex, heading: Heading): VillageValues {
+  const names = heading.villageNames.length > 0 ? heading.villageNames : [heading.sheetName ?? ''];
+  const code = parseRegionCode(heading.villageCode ?? heading.sheetName ?? '');
+  return {
+    villageCode: code?.type === 'village' ? code.code : undefined,
+    village: names.find((name) => index.findByName('village', name).length > 0),
+    subdistrict: heading.subdistrictName,
+  };
+}
+
+export function createVillageResolver(
+  { chosenVillageId }: PlanInput,
+  index: RegionIndex,
+  report: ImportReport,
+): VillageResolver {
+  const chosenVillage = index.findById(chosenVillageId);
+  const matchesByHeading = new Map<Heading, VillageMatch | undefined>();
+
+  function resolveValues(values: VillageValues): VillageMatch | undefined {
+    const { villageCode, village = '', subdistrict } = values;
+    // The chosen village tells apart the villages that share a name.
+    const isChosenName =
+      chosenVillage && !villageCode && index.findByName('village', village).includes(chosenVillage);
+    const hasKnownSubdistrict = index.findByName('subdistrict', subdistrict ?? '').length > 0;
+    if (isChosenName && !hasKnownSubdistrict) return chosenVillage;
+
+    const match = matchVillage(index, values) ?? chosenVillage;
+    if (chosenVillage && typeof match === 'object' && match !== chosenVillage) {
+      throw new RowError('other_village_chosen', {
+        name: index.describeRegion(match),
+        chosenName: index.describeRegion(chosenVillage),
+      });
+    }
+    return match;
+  }
+
+  function resolveHeading(heading: Heading): VillageMatch {
+    const match = resolveValues(findHeadingValues(index, heading));
+    if (match) return match;
+    const value = heading.villageNames.at(-1);
+    throw value ? new RowError('unknown_village', { value }) : new RowError('village_not_named');
+  }
+
+  return ({ location, heading, values }) => {
+    if ('village' in values || 'villageCode' in values) {
+      return report.attemptRow(location, () => {
+        const subdistrict = values.subdistrict ?? heading.subdistrictName;
+        const match = resolveValues({ ...values, subdistrict });
+        if (!match) throw new RowError('missing_value', { column: VILLAGE_COLUMNS.village });
+        return match;
+      });
+    }
+    // A heading's problem is reported once, not for each row under it.
+    if (!matchesByHeading.has(heading) && !report.hasProblem(heading.location)) {
+      matchesByHeading.set(
+        heading,
+        report.attemptRow(heading.location, () => resolveHeading(heading)),
+      );
+    }
+    report.needsVillage ||= !matchesByHeading.get(heading);
+    return matchesByHeading.get(heading);
+  };
+}

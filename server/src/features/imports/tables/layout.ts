@@ -1,0 +1,27 @@
+import type { LocalizedText } from '@tapak/core/language';
+
+/** `en` and `id` are the column's titles in templates and messages. Both match as headers. */
+export interface Column extends LocalizedText {
+  /** Other titles, the most specific first: of two columns for a field, the earlier title wins. */
+  aliases: string[];
+  /** A merged cell or a ditto mark repeats the value above. In other columns it is empty. */
+  isRepeatable?: true;
+}
+
+export type ColumnIndexes<Field extends string> = Map<Field, number>;
+
+export interface TableLayout<Field extends string> {
+  columns: Record<Field, Column>;
+  /** A header needs at least one field of each group. Messages name a group by its first field. */
+  requiredGroups: [Field, ...Field[]][];
+  /** Finds the columns from a data row, for a sheet with no header. */
+  inferColumns?(cells: string[]): [Field, number][];
+}
+
+/** The first field of the first required group in which no field passes `isPresent`. */
+export function findMissingField<Field extends string>(
+  layout: TableLayout<Field>,
+  isPresent: (field: Field) => boolean,
+): Field | undefined {
+  return layout.requiredGroups.find((fields) => !fields.some(isPresent))?.[0];
+}

@@ -1,0 +1,82 @@
+import { MAX_IMPORT_ROW_COUNT } from '@tapak/core/api/imports';
+import { LimitExceededError, WHOLE_FILE } from '../files/errors';
+import { readSheets } from '../files/read-sheets';
+import type { PlanInput } from '../plan';
+import type { ImportReport } from '../report';
+import type { DataRow } from './data-row';
+import { createHeaderParser } from './header';
+import { createHeadingParser, type Heading } from './heading';
+import type { TableLayout } from './layout';
+import { listFilledCells } from './non-data-rows';
+import { readTable, type TableContext } from './read-table';
+import { splitTables, type SheetTables } from './split-tables';
+
+// With fewer known titles, a sheet beside a readable one is a summary or a list of choices.
+const MIN_FIELD_COUNT_OF_DATA_SHEET = 3;
+
+function readSheetRows<Field extends string>(
+  context: TableContext<Field>,
+  { titleRows, tables }: SheetTables<Field>,
+  initialHeading: Heading,
+): DataRow<Field>[] {
+  const { report, parseHeading } = context;
+  const { sheet } = initialHeading.location;
+  let heading = initialHeading;
+  for (const { number, cells } of titleRows) {
+    heading = parseHeading(heading, listFilledCells(cells).join(' '), { sheet, row: number });
+  }
+  return tables.flatMap((table) => {
+    const { duplicateTitle, ignoredTitles } = table.header;
+    if (duplicateTitle) {
+      const location = { sheet, row: table.headerRowNumber };
+      report.addProblem(location, 'duplicate_column', { column: duplicateTitle });
+    }
+    for (const title of ignoredTitles) report.addNoticeItem('ignored_columns', title);
+    const result = readTable(context, table, heading);
+    heading = result.heading;
+    return result.dataRows;
+  });
+}
+
+/** The data rows of every sheet. Reports each sheet, column and row that it leaves out. */
+export async function readDataRows<Field extends string>(
+  { bytes, terms }: PlanInput,
+  layout: TableLayout<Field>,
+  report: ImportReport,
+): Promise<DataRow<Field>[]> {
+  const context = { layout, report, parseHeading: createHeadingParser(terms) };
+  const parseHeader = createHeaderParser(layout, terms);
+  const sheets = (await readSheets(bytes))
+    .filter((sheet) => sheet.rows.length > 0)
+    .map((sheet) => ({ name: sheet.name, ...splitTables(sheet, layout, parseHeader) }));
+  const hasTable = sheets.some(({ tables }) => tables.length > 0);
+
+  const dataRows = sheets.flatMap((sheetTables) => {
+    const { name, tables, incompleteHeader } = sheetTables;
+    const sheet = sheets.length > 1 ? name : null;
+    if (tables.length > 0) {
+      const heading = { location: { sheet, row: 0 }, sheetName: name, villageNames: [] };
+      return readSheetRows(context, sheetTables, heading);
+    }
+    if (
+      incompleteHeader &&
+      (!hasTable || incompleteHeader.fieldCount >= MIN_FIELD_COUNT_OF_DATA_SHEET)
+    ) {
+      const column = layout.columns[incompleteHeader.missingField];
+      report.addProblem({ sheet, row: incompleteHeader.rowNumber }, 'missing_column', { column });
+    } else if (sheet) {
+      report.addNoticeItem('ignored_sheets', sheet);
+    }
+    return [];
+  });
+
+  if (dataRows.length > MAX_IMPORT_ROW_COUNT) {
+    throw new LimitExceededError('too_many_rows', MAX_IMPORT_ROW_COUNT);
+  }
+  if (dataRows.length === 0 && !report.hasProblem()) {
+    const columns = layout.requiredGroups.map(([field]) => layout.columns[field][report.language]);
+    const code = hasTable || sheets.length === 0 ? 'no_rows' : 'no_header';
+    report.addProblem(WHOLE_FILE, code, { columns: columns.join(', ') });
+  }
+  return dataRows;
+}

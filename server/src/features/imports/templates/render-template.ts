@@ -1,0 +1,78 @@
+import type { ImportKind } from '@tapak/core/api/imports';
+import type { Language } from '@tapak/core/language';
+import writeExcelFile, { type Row } from 'write-excel-file/node';
+import { COLORS } from '../../reports/documents/colors';
+import type { StoredRegion } from '../plan';
+import { GUIDE_NAME, GUIDE_TITLES, TEMPLATE_COLUMNS, TEMPLATE_NAMES } from './contents';
+
+interface TemplateRequest {
+  kind: ImportKind;
+  language: Language;
+  regions: StoredRegion[];
+}
+
+// Empty cells formatted as Text keep Excel from turning typed codes and NIKs into numbers.
+const FORMATTED_ROW_COUNT = 1000;
+const MIN_COLUMN_WIDTH = 20;
+
+function createHeaderRow(titles: string[]): Row {
+  return titles.map((value) => ({
+    value,
+    fontWeight: 'bold',
+    backgroundColor: COLORS.primaryTint,
+    height: 22,
+    alignVertical: 'center',
+  }));
+}
+
+function createTextRow(values: string[]): Row {
+  return values.map((value) => ({ value, type: String, format: '@' }));
+}
+
+function listVillageCells(regions: StoredRegion[]): string[][] {
+  const namesById = new Map(regions.map((region) => [region.id, region.name]));
+  return regions
+    .filter((region) => region.type === 'village')
+    .map((village) => [
+      village.code ?? '',
+      namesById.get(village.parentId ?? '') ?? '',
+      village.name,
+    ]);
+}
+
+/** Examples are on the guide sheet only, so that none is imported by accident. */
+export function renderImportTemplate({
+  kind,
+  language,
+  regions,
+}: TemplateRequest): Promise<Buffer> {
+  const columns = TEMPLATE_COLUMNS[kind];
+  const filledRows = kind === 'offices' ? listVillageCells(regions) : [];
+  const dataRows = Array.from(
+    { length: Math.max(FORMATTED_ROW_COUNT, filledRows.length) },
+    (_, rowIndex) =>
+      createTextRow(
+        columns.map((_column, columnIndex) => filledRows[rowIndex]?.[columnIndex] ?? ''),
+      ),
+  );
+  return writeExcelFile([
+    {
+      sheet: TEMPLATE_NAMES[kind][language],
+      stickyRowsCount: 1,
+      columns: columns.map(([column, example]) => ({
+        width: Math.max(MIN_COLUMN_WIDTH, column[language].length + 4, example.length + 6),
+      })),
+      data: [createHeaderRow(columns.map(([column]) => column[language])), ...dataRows],
+    },
+    {
+      sheet: GUIDE_NAME[language],
+      columns: [{ width: 28 }, { width: 28 }, { width: 90 }],
+      data: [
+        createHeaderRow(GUIDE_TITLES.map((title) => title[language])),
+        ...columns.map(([column, example, advice]) =>
+          createTextRow([column[language], example, advice[language]]),
+        ),
+      ],
+    },
+  ]).toBuffer();
+}

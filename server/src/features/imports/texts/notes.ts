@@ -1,0 +1,60 @@
+import type { LocalizedText } from '@tapak/core/language';
+
+/** Texts of the preview that do not block an import: reasons for skips, and notices. */
+export const NOTES = {
+  urban_ward: {
+    en: 'A kelurahan has no village government.',
+    id: 'Kelurahan bukan pemerintahan desa.',
+  },
+  other_regency: { en: 'Outside your regency.', id: 'Di luar kabupaten Anda.' },
+  repeated_row: { en: 'Repeats row {{otherRow}}.', id: 'Mengulang baris {{otherRow}}.' },
+  repeated_date: {
+    en: 'Row {{otherRow}} already makes this date a holiday.',
+    id: 'Tanggal ini sudah diliburkan oleh baris {{otherRow}}.',
+  },
+  no_coordinates: { en: 'No coordinates yet.', id: 'Koordinat belum diisi.' },
+  pin_moved: { en: 'The pin moves {{distanceM}} m.', id: 'Titik bergeser {{distanceM}} m.' },
+  withdrawn_holiday: {
+    en: 'This holiday was withdrawn. Add it in Holidays to bring it back.',
+    id: 'Hari libur ini pernah ditarik. Tambahkan di menu Hari libur untuk memulihkannya.',
+  },
+  not_a_day_off: {
+    en: 'The calendar marks this as cancelled or as not a day off.',
+    id: 'Kalender menandainya sebagai batal atau bukan hari libur.',
+  },
+  vacant_post: { en: 'The post is vacant.', id: 'Jabatan ini kosong.' },
+  dismissed: {
+    en: 'No longer in office. No account is made or deactivated.',
+    id: 'Sudah tidak menjabat. Tidak ada akun yang dibuat atau dinonaktifkan.',
+  },
+  deactivated: {
+    en: 'This account is deactivated. Reactivate it in Users.',
+    id: 'Akun ini nonaktif. Aktifkan kembali di menu Pengguna.',
+  },
+  posted_elsewhere: {
+    en: 'This person is posted elsewhere. Transfer them in Users.',
+    id: 'Orang ini bertugas di tempat lain. Pindahkan di menu Pengguna.',
+  },
+  position_kept: {
+    en: 'The position stays {{position}}. Change it, with the role, in Users.',
+    id: 'Jabatan tetap {{position}}. Ubah bersama perannya di menu Pengguna.',
+  },
+  kept_positions: {
+    en: 'Positions that only Users can change: {{list}}',
+    id: 'Jabatan yang hanya dapat diubah di menu Pengguna: {{list}}',
+  },
+  ignored_sheets: { en: 'Sheets not read: {{list}}', id: 'Lembar yang tidak dibaca: {{list}}' },
+  ignored_columns: { en: 'Columns not read: {{list}}', id: 'Kolom yang tidak dibaca: {{list}}' },
+  ignored_rows: {
+    en: 'Rows taken as headings, totals or signatures: {{list}}',
+    id: 'Baris yang dianggap judul, jumlah, atau tanda tangan: {{list}}',
+  },
+  final_months: {
+    en: 'Final reports that stay as they are: {{list}}',
+    id: 'Laporan sah yang tidak ikut berubah: {{list}}',
+  },
+  male: { en: 'Male', id: 'Laki-laki' },
+  female: { en: 'Female', id: 'Perempuan' },
+} as const satisfies Record<string, LocalizedText>;
+
+export type NoteCode = keyof typeof NOTES;

@@ -1,0 +1,96 @@
+import { dateSchema } from '@tapak/core/api/fields';
+import { addDays, countDays, listDates, type IsoDate } from '@tapak/core/time';
+
+// Indonesian, English and older Indonesian spellings. A prefix of three or more letters matches.
+const MONTH_NAMES = [
+  ['januari', 'january'],
+  ['februari', 'february', 'pebruari'],
+  ['maret', 'march', 'mrt'],
+  ['april'],
+  ['mei', 'may'],
+  ['juni', 'june'],
+  ['juli', 'july'],
+  ['agustus', 'august', 'agst', 'agt'],
+  ['september'],
+  ['oktober', 'october'],
+  ['november', 'nopember'],
+  ['desember', 'december'],
+];
+const WEEKDAY_PATTERNS = [
+  'senin|sen|monday|mon',
+  'selasa|sel|tuesday|tue',
+  'rabu|rab|wednesday|wed',
+  'kamis|kam|thursday|thu',
+  "jum['’]?at|jum|friday|fri",
+  'sabtu|sab|saturday|sat',
+  'minggu|ahad|min|sunday|sun',
+];
+const LEADING_WEEKDAYS = new RegExp(`^((${WEEKDAY_PATTERNS.join('|')})\\b[ ,./–-]*)+`, 'i');
+// A time in UTC is left out, except midnight: its date can differ from the office's.
+const TRAILING_TIME =
+  /[ t](\d{1,2}[:.]\d\d([:.]\d\d(\.\d+)?)?( ?[ap]m|\+0[789]:?00)?|00:00:00(\.0+)?(z|\+00:00))$/;
+const RANGE_SEPARATOR = / ?(?:s[./]d\.?|sampai(?: dengan)?|hingga|–|—) ?| (?:-|to|sd) /;
+const EXCEL_EPOCH = '1899-12-30';
+export const MAX_RANGE_DAYS = 31;
+
+function parseMonth(text: string): number {
+  if (/^\d{1,2}$/.test(text)) return Number(text);
+  if (text.length < 3) return 0;
+  return MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(text))) + 1;
+}
+
+function createDate(year: string, month: string, day: string): IsoDate | null {
+  const date = `${year}-${String(parseMonth(month)).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return dateSchema.safeParse(date).success ? date : null;
+}
+
+/** The ISO weekday that `text` starts with, or null. */
+export function parseWeekday(text: string): number | null {
+  const index = WEEKDAY_PATTERNS.findIndex((names) => new RegExp(`^(${names})\\b`, 'i').test(text));
+  return index === -1 ? null : index + 1;
+}
+
+/**
+ * Parses an ISO, day-first or written-out date, or Excel's serial number. A two-digit year gives
+ * null. `defaultYear` completes a written-out date that has no year, as in a decree's table.
+ */
+export function parseDate(text: string, defaultYear = ''): IsoDate | null {
+  const bareText = text.toLowerCase().replace(LEADING_WEEKDAYS, '').replace(TRAILING_TIME, '');
+  if (/^[1-6]\d{4}$/.test(bareText)) return addDays(EXCEL_EPOCH, Number(bareText));
+
+  const parts = bareText.replace(/(?<=\d)(st|nd|rd|th)\b/, '').split(/[ ,./–-]+/);
+  const [first = '', second = '', third] = parts;
+  if (parts.length > 3) return null;
+  if (/^\d{4}$/.test(first)) return createDate(first, second, third ?? '');
+  if (/^[a-z]/.test(first)) return createDate(third ?? defaultYear, first, second);
+  return createDate(third ?? (/^[a-z]/.test(second) ? defaultYear : ''), second, first);
+}
+
+/** Null if the range is reversed or longer than `MAX_RANGE_DAYS`. */
+export function expandRange(startDate: IsoDate | null, endDate: IsoDate | null): IsoDate[] | null {
+  if (!startDate || !endDate || endDate < startDate) return null;
+  return countDays(startDate, endDate) > MAX_RANGE_DAYS ? null : listDates(startDate, endDate);
+}
+
+/** Parses one date, a range (`10–11 Maret 2027`) or a list (`9, 12 dan 15 Maret 2027`). */
+export function parseDates(text: string, defaultYear = ''): IsoDate[] | null {
+  const singleDate = parseDate(text, defaultYear);
+  if (singleDate) return [singleDate];
+
+  const bareText = text
+    .toLowerCase()
+    .replace(LEADING_WEEKDAYS, '')
+    .replace(/^(\d{1,2})-(?=\d{1,2} [a-z])/, '$1–');
+  const isRange = RANGE_SEPARATOR.test(bareText);
+  const parts = bareText.split(isRange ? RANGE_SEPARATOR : /,? (?:dan|and|&) |, ?/);
+  const lastDate = parseDate(parts.at(-1) ?? '', defaultYear);
+  if (!lastDate) return null;
+
+  // Earlier parts take the month and the year that they omit from the last part.
+  const [year = '', month = ''] = lastDate.split('-');
+  const dates = parts.map((part) =>
+    /^\d{1,2}$/.test(part) ? createDate(year, month, part) : parseDate(part, year),
+  );
+  if (isRange) return dates.length === 2 ? expandRange(dates[0] ?? null, lastDate) : null;
+  return dates.every((date) => date !== null) ? dates : null;
+}
