@@ -136,3 +136,10 @@ export const readinessGapSchema = z.object({
   subdistrictName: z.string(),
 });
 export type ReadinessGap = z.infer<typeof readinessGapSchema>;
+
+/** `POST /admin/offices/start`: gives a start date to each office in the region that has none. */
+export const officeStartSchema = z.object({ regionId: idSchema.nullish(), startsOn: dateSchema });
+export type OfficeStart = z.output<typeof officeStartSchema>;
+
+export const officeStartResultSchema = z.object({ villageCount: z.int() });
+export type OfficeStartResult = z.infer<typeof officeStartResultSchema>;

@@ -1,7 +1,0 @@
-import type { Translation } from '../../shared/i18n/translation';
-
-const en = {} as const;
-
-const id: Translation<typeof en> = {};
-
-export const onboardingStrings = { en, id };
