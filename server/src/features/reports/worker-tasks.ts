@@ -12,6 +12,9 @@ interface RenderTaskInput {
   progress: Float32Array;
 }
 
+/** Does nothing. Running it makes the pool start a thread and load the renderers. */
+export function startRenderThread(): void {}
+
 export function renderLargeExport({
   data,
   villageBatches,

@@ -52,11 +52,12 @@ async function loadLiveContents(
   regionId: string,
   month: IsoMonth,
   villages: VillageTotals[],
+  includesDays: boolean,
 ): Promise<VillageContent[]> {
   if (villages.length === 0) return [];
   const dates = listDates(getFirstDate(month), getLastDate(month));
   const recaps = await listOfficialRecaps(db, regionId, month);
-  const daysByUserId = await loadDayMatrix(db, regionId, month);
+  const daysByUserId = includesDays ? await loadDayMatrix(db, regionId, month) : null;
   const identifiers = await db.query<Identifiers>(LIST_IDENTIFIERS, [
     recaps.map((recap) => recap.userId),
   ]);
@@ -75,7 +76,7 @@ async function loadLiveContents(
     nip: identifiersByUserId.get(recap.userId)?.nip ?? null,
     nipd: identifiersByUserId.get(recap.userId)?.nipd ?? null,
     hasStarted: recap.workDays > 0 || (recap.hasStarted && village.hasStarted),
-    marks: listMarks(dates, daysByUserId.get(recap.userId) ?? []),
+    marks: daysByUserId ? listMarks(dates, daysByUserId.get(recap.userId) ?? []) : [],
   });
 
   return villages.map((village) => {
@@ -119,12 +120,13 @@ export async function loadVillageContents(
   db: Queryable,
   regionId: string,
   month: IsoMonth,
+  { includesDays = true } = {},
 ): Promise<VillageContent[]> {
   const villages = await listVillageTotals(db, regionId, month);
   const liveVillages = villages.filter((village) => !village.isFinal);
   const finalVillages = villages.filter((village) => village.isFinal);
   const contents = [
-    ...(await loadLiveContents(db, regionId, month, liveVillages)),
+    ...(await loadLiveContents(db, regionId, month, liveVillages, includesDays)),
     ...(await loadFinalContents(db, month, finalVillages)),
   ];
   const contentsById = new Map(contents.map((content) => [content.id, content]));

@@ -2,7 +2,7 @@
 
 export type Paper = 'F4' | 'A4';
 
-/** A `label` is one of our own fixed words. A `date` is `YYYY-MM-DD`, and a `time` is `HH:mm`. */
+/** A `label` is text with no cell format. A `date` is `YYYY-MM-DD`, and a `time` is `HH:mm`. */
 export type ValueType =
   | 'text'
   | 'identifier'

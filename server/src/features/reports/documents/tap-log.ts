@@ -23,8 +23,8 @@ function describeReview({ isDisallowed, flags }: TapLogEntry): string {
 
 const TAP_COLUMNS: Column<TapLogEntry>[] = [
   { title: 'Tanggal', type: 'date', width: 12, getValue: (tap) => tap.date },
-  NAME_COLUMN,
-  { title: 'ID Pegawai', type: 'identifier', width: 18, getValue: (tap) => tap.employeeId },
+  { ...NAME_COLUMN, type: 'label' },
+  { title: 'ID Pegawai', type: 'label', width: 18, getValue: (tap) => tap.employeeId },
   { title: 'Absen', type: 'label', width: 9, getValue: (tap) => KIND_LABELS[tap.kind] },
   { title: 'Jam', type: 'time', width: 8, getValue: (tap) => tap.time },
   {
@@ -38,14 +38,14 @@ const TAP_COLUMNS: Column<TapLogEntry>[] = [
     caption: '(menit)',
     type: 'count',
     width: 11,
-    getValue: (tap) => tap.lateMin,
+    getValue: (tap) => tap.lateMin || null,
   },
   {
     title: 'Pulang cepat',
     caption: '(menit)',
     type: 'count',
     width: 13,
-    getValue: (tap) => tap.earlyMin,
+    getValue: (tap) => tap.earlyMin || null,
   },
   { title: 'Jarak', caption: '(m)', type: 'count', width: 9, getValue: (tap) => tap.distanceM },
   { title: 'Akurasi', caption: '(m)', type: 'count', width: 9, getValue: (tap) => tap.accuracyM },

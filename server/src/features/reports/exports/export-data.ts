@@ -26,12 +26,10 @@ export async function loadExportData(
     };
   }
   const { month, format } = options;
-  const data = await loadRecapData(
-    db,
-    origin,
-    month,
-    await loadVillageContents(db, regionId, month),
-  );
+  // A regency's PDF has no day matrix, which is most of the loading time.
+  const includesDays = format === 'xlsx' || origin.issuer.type !== 'regency';
+  const villages = await loadVillageContents(db, regionId, month, { includesDays });
+  const data = await loadRecapData(db, origin, month, villages);
   const hasTapLog = format === 'xlsx' && origin.issuer.type === 'village';
   return { ...data, kind: 'recap', taps: hasTapLog ? await loadTapLog(db, regionId, month) : [] };
 }

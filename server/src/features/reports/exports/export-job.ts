@@ -7,7 +7,7 @@ import type { JobHandler } from '../../../feature';
 import { loadDocumentOrigin } from '../data/origin';
 import { readSnapshot } from '../data/read-snapshot';
 import type { ExportData } from '../render';
-import type { renderLargeExport } from '../worker-tasks';
+import type { renderLargeExport, startRenderThread } from '../worker-tasks';
 import { loadExportData, type ExportOptions } from './export-data';
 import { finishExport, startExportAttempt, updateExportProgress } from './queries';
 
@@ -93,7 +93,11 @@ async function runExportJob(context: ServerContext, job: ExportJobData): Promise
   const attemptCount = await startExportAttempt(context.db, job.exportId);
   if (attemptCount === null) return;
   try {
-    const bytes = await renderOffThread(context, job, await loadInBatches(context, job));
+    const [batchedData] = await Promise.all([
+      loadInBatches(context, job),
+      context.workers.runTask<typeof startRenderThread>('startRenderThread', undefined),
+    ]);
+    const bytes = await renderOffThread(context, job, batchedData);
     await finishExport(context.db, job.exportId, bytes);
   } catch (error) {
     if (attemptCount > EXPORT_JOB.retryLimit) await finishExport(context.db, job.exportId, null);

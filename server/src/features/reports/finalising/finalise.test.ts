@@ -102,7 +102,7 @@ describe('a final report', () => {
 
   test('includes a change that had not been settled yet', async () => {
     const { head, villageId } = await createReportedRegency(server);
-    await seedHoliday(server.db, villageId, '2027-02-08');
+    await seedHoliday(server.db, villageId, '2027-02-08', 'Pilkades');
 
     await finaliseReport(head, villageId);
 

@@ -1,4 +1,4 @@
-import { create, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
@@ -9,6 +9,7 @@ const FONT_FEATURES = { tnum: true, liga: false, calt: false };
 const SPACE_CODE_POINT = 0x20;
 // In thousandths of an em. At the font's own 170, words run together in small print.
 const SPACE_WIDTH = 250;
+const MAX_CACHED_WORD_COUNT = 2000;
 
 function resolveFontPath(variant: string): string {
   return createRequire(import.meta.url).resolve(
@@ -21,17 +22,30 @@ export const FONT_PATHS: Record<FontWeight, string> = {
   bold: resolveFontPath('700Bold'),
 };
 
-function loadFont(path: string): PDFKit.Mixins.PDFFontSource {
-  const font = create(readFileSync(path)) as Font;
-  // Passing `features` to each text call would bypass pdfkit's cache of laid-out words.
-  const layoutText = font.layout.bind(font);
-  font.layout = (text) => {
-    const run = layoutText(text, { ...FONT_FEATURES });
-    run.positions.forEach((position, index) => {
-      if (run.glyphs[index]?.codePoints[0] === SPACE_CODE_POINT) position.xAdvance = SPACE_WIDTH;
-    });
+function widenSpaces(run: GlyphRun): GlyphRun {
+  run.positions.forEach((position, index) => {
+    if (run.glyphs[index]?.codePoints[0] === SPACE_CODE_POINT) position.xAdvance = SPACE_WIDTH;
+  });
+  return run;
+}
+
+/**
+ * pdfkit caches laid-out words for one document only, and not at all if a call passes `features`.
+ * It scales each run in place to 1000 units per em, which this font already has, so runs can be shared.
+ */
+function createCachedLayout(layoutText: Font['layout']): (word: string) => GlyphRun {
+  const runsByWord = new Map<string, GlyphRun>();
+  return (word) => {
+    if (runsByWord.size >= MAX_CACHED_WORD_COUNT) runsByWord.clear();
+    const run = runsByWord.get(word) ?? widenSpaces(layoutText(word, { ...FONT_FEATURES }));
+    runsByWord.set(word, run);
     return run;
   };
+}
+
+function loadFont(path: string): PDFKit.Mixins.PDFFontSource {
+  const font = create(readFileSync(path)) as Font;
+  font.layout = createCachedLayout(font.layout.bind(font));
   // pdfkit accepts a parsed fontkit font, but its type definitions do not list one.
   return font as unknown as PDFKit.Mixins.PDFFontSource;
 }

@@ -5,6 +5,7 @@ import type { Block } from './pagination';
 import { createHeaderBlock, createRowBlock, type TableLayout } from './table-rows';
 import { shrinkToFit } from './wrap-text';
 
+const MIN_ROWS_AT_BREAK = 3;
 const DENSITIES = {
   regular: { fontSize: 9, lineHeight: 11.5, paddingX: 6, paddingY: 4 },
   medium: { fontSize: 8.5, lineHeight: 10.5, paddingX: 5, paddingY: 3.75 },
@@ -49,25 +50,34 @@ function createHeadingBlock(layout: TableLayout, title: string, detail: string):
   };
 }
 
+/** A page break leaves at least `MIN_ROWS_AT_BREAK` of the rows on each side. */
+function createRowBlocks(
+  layout: TableLayout,
+  rows: TableSection['rows'],
+  pageHeader: Block[],
+): Block[] {
+  return rows.map((row, index) => ({
+    ...createRowBlock(layout, row),
+    pageHeader,
+    keepWithPrevious: index < MIN_ROWS_AT_BREAK || rows.length - index < MIN_ROWS_AT_BREAK,
+  }));
+}
+
 function createSectionBlocks(
   layout: TableLayout,
   header: Block,
   { heading, rows }: TableSection,
 ): Block[] {
-  if (!heading)
-    return rows.map((row) => ({ ...createRowBlock(layout, row), pageHeader: [header] }));
+  if (!heading) return createRowBlocks(layout, rows, [header]);
 
-  const pageHeader = [
-    header,
-    createHeadingBlock(layout, `${heading.title} (lanjutan)`, heading.detail),
-  ];
+  const continuedHeading = createHeadingBlock(
+    layout,
+    `${heading.title} (lanjutan)`,
+    heading.detail,
+  );
   return [
     { ...createHeadingBlock(layout, heading.title, heading.detail), pageHeader: [header] },
-    ...rows.map((row, index) => ({
-      ...createRowBlock(layout, row),
-      pageHeader,
-      keepWithPrevious: index === 0,
-    })),
+    ...createRowBlocks(layout, rows, [header, continuedHeading]),
   ];
 }
 

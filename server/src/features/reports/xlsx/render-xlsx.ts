@@ -1,4 +1,3 @@
-import { printedPageHeaderFooter } from 'write-excel-file/features';
 import writeXlsxFile, {
   type Cell,
   type FileContent,
@@ -14,10 +13,6 @@ import { createPrintSetup } from './print-setup';
 const FROZEN_ROW_COUNT = 4;
 /** Every sheet has its names in the second column. */
 const FROZEN_COLUMN_COUNT = 2;
-const PAGE_OPTIONS = {
-  orientation: 'landscape',
-  printedPageFooter: { left: '&A', right: 'Halaman &P dari &N' },
-} as const;
 
 function createTitleRows({ title, subject, footer }: Workbook): Row[] {
   return [
@@ -60,7 +55,6 @@ function createTableSheet(workbook: Workbook, { name, table }: Worksheet): Sheet
     columns.map((column, index) => toCell(values[index] ?? null, column.type));
   const bodyRows = table.sections.flatMap((section) => section.rows.map((row) => createRow(row)));
   return {
-    ...PAGE_OPTIONS,
     sheet: name,
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: FROZEN_ROW_COUNT,
@@ -83,7 +77,6 @@ function createNotesSheet(workbook: Workbook): Sheet<FileContent> {
     ]),
   );
   return {
-    ...PAGE_OPTIONS,
     sheet: 'Keterangan',
     showGridLines: false,
     columns: [{ width: 22 }, { width: 130 }],
@@ -94,6 +87,6 @@ function createNotesSheet(workbook: Workbook): Sheet<FileContent> {
 export function renderXlsx(workbook: Workbook): Promise<Buffer> {
   const sheets = workbook.sheets.map((sheet) => createTableSheet(workbook, sheet));
   if (workbook.notes.length > 0) sheets.push(createNotesSheet(workbook));
-  const features = [printedPageHeaderFooter, createPrintSetup(workbook.paper, FROZEN_ROW_COUNT)];
+  const features = [createPrintSetup(workbook.paper, FROZEN_ROW_COUNT)];
   return writeXlsxFile(sheets, { features }).toBuffer();
 }
