@@ -116,6 +116,7 @@ test('the Administrator names an acting Head for a blocked application', async (
   await openApp(admin, { path: '/acting-approvers' });
 
   await page.getByRole('button', { name: 'Sukamaju' }).click();
+  await expect(page.getByText('1 application has nobody to decide it')).toBeVisible();
   await page.getByRole('button', { name: 'Name an acting approver: Village Head' }).click();
   await page.getByRole('button', { name: 'Official' }).click();
   await page.getByRole('radio', { name: official.fullName }).click();

@@ -155,7 +155,7 @@ export const STATUS_FILTERS = ['pending', 'approved', 'rejected', 'cancelled'] a
 
 const applicationFilterSchema = z
   .object({
-    /** For a Secretary or Head: the village's applications in place of their own. */
+    /** A village's applications in place of the user's own. It needs full access to the village. */
     villageId: idSchema,
     status: z.enum(STATUS_FILTERS),
     kind: z.enum(APPLICATION_KINDS),

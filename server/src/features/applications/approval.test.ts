@@ -170,6 +170,8 @@ describe('scope', () => {
 
   test.each([
     ['head', 200],
+    ['admin', 200],
+    ['monitor', 403],
     ['official', 404],
   ])("the %s gets %i for the village's list", async (role, status) => {
     expect((await regency[role].get(`/leave?villageId=${regency.villageId}`)).status).toBe(status);

@@ -102,8 +102,8 @@ export const applicationRoutes = [
   defineRoute({
     method: 'get',
     path: '/leave',
-    summary: "List the user's own leave and corrections, or their village's, newest first",
-    roles: VILLAGE_ROLES,
+    summary: "List the user's own leave and corrections, or a village's, newest first",
+    roles: [...VILLAGE_ROLES, 'admin'],
     query: applicationQuerySchema,
     result: applicationPageSchema,
     handle: ({ context, actor, query, now }) => listApplications(context.db, actor, query, now),
