@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppText, Column, InitialsAvatar, ListCard } from '../../../shared/components';
 import type { Tone } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
+import { useWorkplaceName } from '../hooks/useWorkplaceName';
 
 interface PersonCardProps {
   person: DirectoryEntry;
@@ -14,7 +15,7 @@ interface PersonCardProps {
 /** Names the person's region only to a viewer who sees more than one village. */
 export function PersonCard({ person, tone, onPress, children }: PersonCardProps): ReactElement {
   const viewer = useCurrentUser();
-  const regionNames = [person.villageName, person.subdistrictName].filter(Boolean).join(' · ');
+  const workplaceName = useWorkplaceName(person);
   return (
     <ListCard
       leading={<InitialsAvatar fullName={person.fullName} size={44} tone={tone} />}
@@ -25,7 +26,7 @@ export function PersonCard({ person, tone, onPress, children }: PersonCardProps)
       <Column gap="xs">
         {viewer.villageId === null && (
           <AppText variant="caption" color="secondary">
-            {regionNames || viewer.regencyName}
+            {workplaceName}
           </AppText>
         )}
         {children}

@@ -9,22 +9,20 @@ import { CallButton } from '../components/person/CallButton';
 import { PersonActions } from '../components/person/PersonActions';
 import { PersonnelPanels } from '../components/person/PersonnelPanels';
 import { PostingsPanel } from '../components/person/PostingsPanel';
-import { usePostingFormatter } from '../hooks/usePostingFormatter';
+import { PostingSummary } from '../components/person/PostingSummary';
 import { useGetPersonQuery } from '../services/peopleEndpoints';
 
 export function PersonScreen({ route }: ScreenProps<'PersonDetail'>): ReactElement {
   const { t } = useTranslation('people');
-  const formatPosting = usePostingFormatter();
   const isDesk = useIsDesk();
   const isOwnRecord = useCurrentUser().id === route.params.userId;
   const query = useGetPersonQuery(route.params.userId);
   const phone = query.currentData?.personnel.phone;
   return (
     <ScreenFrame
-      hero={{}}
+      hero={{ content: query.currentData && <PostingSummary person={query.currentData} /> }}
       width="wide"
       title={query.currentData?.fullName ?? t('record.title')}
-      subtitle={query.currentData && formatPosting(query.currentData)}
       actions={phone && !isOwnRecord && !isDesk ? <CallButton phone={phone} /> : null}
       onRefresh={query.refetch}
     >

@@ -22,7 +22,10 @@ function PostingForm({ person }: { person: Person }): ReactElement {
   const [updateUser] = useUpdateUserMutation();
   const [reactivateUser] = useReactivateUserMutation();
   const [isReactivation] = useState(!person.active);
-  const [defaultValues] = useState({ ...normalizeTerms(person), effectiveFrom: null });
+  const [defaultValues] = useState({
+    ...normalizeTerms(person),
+    effectiveFrom: null as string | null,
+  });
   const plannedPostings = person.postings.filter((posting) => posting.state === 'planned');
 
   async function savePosting(values: UserChange): Promise<void> {
@@ -37,8 +40,10 @@ function PostingForm({ person }: { person: Person }): ReactElement {
   }
 
   const form = useSchemaForm({ schema: userChangeSchema, defaultValues, onSubmit: savePosting });
-  const villageId = useWatch({ control: form.control, name: 'villageId' });
+  const { villageId, scheduleId, effectiveFrom } = useWatch({ control: form.control });
   const isTransfer = defaultValues.villageId !== null && villageId !== defaultValues.villageId;
+  const changesToday =
+    effectiveFrom === today && (isTransfer || scheduleId !== defaultValues.scheduleId);
 
   return (
     <FormProvider {...form}>
@@ -67,6 +72,7 @@ function PostingForm({ person }: { person: Person }): ReactElement {
             />
           )}
         </Panel>
+        {changesToday && <Notice tone="warning" message={t('posting.sameDayEffect')} />}
         {isTransfer && <Notice icon="swap-horizontal" message={t('posting.transferEffect')} />}
       </FormScreen>
     </FormProvider>

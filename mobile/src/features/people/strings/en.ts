@@ -64,6 +64,8 @@ export const en = {
     effectiveFromHint:
       'If empty, a role or position applies at once, and another village or schedule from tomorrow.',
     transferEffect: 'The whole month’s recap and any waiting application move to the new village.',
+    sameDayEffect:
+      'Today’s taps are judged by the new hours. After a transfer, Tap Out works only at the new office.',
     roleMismatch: 'This position usually decides leave, which the Official role cannot do.',
     useRole: 'Use the role {{role}}',
   },

@@ -16,7 +16,7 @@ export const id: Translation<typeof en> = {
     create: 'Buat akun',
   },
   directory: {
-    title: 'Daftar perangkat desa',
+    title: 'Daftar perangkat',
     search: 'Cari nama atau jabatan',
     noMatchesHint: 'Periksa ejaannya, atau ketik lebih sedikit kata.',
     active: {
@@ -69,6 +69,8 @@ export const id: Translation<typeof en> = {
       'Jika kosong, peran dan jabatan langsung berlaku; desa atau jadwal lain berlaku mulai besok.',
     transferEffect:
       'Rekap satu bulan penuh dan pengajuan yang masih menunggu ikut pindah ke desa baru.',
+    sameDayEffect:
+      'Absen hari ini dinilai dengan jam yang baru. Setelah mutasi, absen pulang harus di kantor yang baru.',
     roleMismatch:
       'Jabatan ini biasanya menyetujui izin, tetapi peran yang dipilih tidak dapat melakukannya.',
     useRole: 'Pakai peran {{role}}',

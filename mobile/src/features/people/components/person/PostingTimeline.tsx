@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconBadge, Row, StatusPill } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { SPACE, usePalette } from '../../../../shared/theme';
-import { usePostingFormatter } from '../../hooks/usePostingFormatter';
+import { useWorkplaceName } from '../../hooks/useWorkplaceName';
 
 const STATE_BADGES = {
   planned: { icon: 'calendar-clock-outline', tone: 'warning' },
@@ -23,7 +23,7 @@ function PostingStep({
   const { state, startDate, endDate, scheduleName } = posting;
   const { t } = useTranslation(['people', 'common']);
   const { formatDate, formatDateRange } = useFormatters();
-  const formatPosting = usePostingFormatter();
+  const workplaceName = useWorkplaceName(posting);
   const palette = usePalette();
 
   function formatPeriod(): string {
@@ -42,7 +42,8 @@ function PostingStep({
         {!isLast && <View style={[styles.connector, { backgroundColor: palette.line }]} />}
       </View>
       <View style={[styles.text, !isLast && styles.spaced]}>
-        <AppText weight="semibold">{formatPosting(posting)}</AppText>
+        <AppText weight="semibold">{posting.position}</AppText>
+        <AppText variant="small">{workplaceName}</AppText>
         <AppText variant="small" color="secondary">
           {[t(`common:role.${posting.role}`), scheduleName].filter(Boolean).join(' · ')}
         </AppText>

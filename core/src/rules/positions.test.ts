@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import { compareByReportOrder, inferRoleFromPosition } from './positions';
+
+const TITLES = { head: 'Perbekel', secretary: 'Sekretaris Desa' };
+
+test.each([
+  ['KEPALA DESA', 'head'],
+  ['Pj. Kades Sukamaju', 'head'],
+  ['Perbekel', 'head'],
+  ['Sekertaris Desa', 'secretary'],
+  ['Sekretaris', 'secretary'],
+  ['Plt. Sekretaris Desa', 'official'],
+  ['Sekretaris BPD', 'official'],
+  ['Kepala Dusun', 'official'],
+  ['Staf Kepala Desa', 'official'],
+])('the position "%s" has the role %s', (position, expectedRole) => {
+  expect(inferRoleFromPosition(position, TITLES)).toBe(expectedRole);
+});
+
+test('report order recognizes other spellings and numbered hamlets', () => {
+  const positions = [
+    'Perbekel',
+    'Sekdes',
+    'Kepala Seksi Pemerintahan',
+    'Kasi Kesra',
+    'KASI PELAYANAN',
+    'Kaur TU & Umum',
+    'Kepala Urusan Keuangan',
+    'Kaur Perencanaan',
+    'Kadus 2',
+    'Kadus 10',
+    'Staf Desa',
+    'Operator',
+  ];
+  const staff = positions.map((position) => ({
+    position,
+    role: inferRoleFromPosition(position, TITLES),
+    fullName: 'Siti',
+  }));
+
+  expect([...staff].reverse().sort(compareByReportOrder)).toEqual(staff);
+});

@@ -1,0 +1,25 @@
+import type { DirectoryEntry } from '@tapak/core/api/people';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, InitialsAvatar, Row } from '../../../../shared/components';
+import { useWorkplaceName } from '../../hooks/useWorkplaceName';
+
+/** The content of the hero, below the person's name. */
+export function PostingSummary({ person }: { person: DirectoryEntry }): ReactElement {
+  const workplaceName = useWorkplaceName(person);
+  return (
+    <Row>
+      <InitialsAvatar fullName={person.fullName} size={48} />
+      <View style={styles.text}>
+        <AppText weight="semibold" color="onHero">
+          {person.position}
+        </AppText>
+        <AppText variant="small" color="onHeroSecondary">
+          {workplaceName}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
