@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, showToast } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
-import { useRegionTitle } from '../hooks/useRegionTitle';
+import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { useReopenReportMutation } from '../services/reportEndpoints';
 
 interface ReopenDialogProps {
@@ -16,7 +16,7 @@ interface ReopenDialogProps {
 export function ReopenDialog({ region, month, onClose }: ReopenDialogProps): ReactElement {
   const { t } = useTranslation('reports');
   const monthName = useFormatters().formatMonth(month);
-  const getRegionTitle = useRegionTitle();
+  const { formatRegionName } = useRegionLabels();
   const [reopenReport] = useReopenReportMutation();
 
   async function submitReason(reason: string): Promise<void> {
@@ -27,7 +27,7 @@ export function ReopenDialog({ region, month, onClose }: ReopenDialogProps): Rea
   return (
     <ConfirmDialog
       title={t('reopen.title', { month: monthName })}
-      message={t('reopen.message', { region: getRegionTitle(region) })}
+      message={t('reopen.message', { region: formatRegionName(region.type, region.name) })}
       confirmLabel={t('reopen.action')}
       comment={{ label: t('reopen.reason'), required: true, maxLength: MAX_REOPEN_REASON_LENGTH }}
       onConfirm={submitReason}

@@ -18,7 +18,7 @@ import { ExportFooter } from '../components/export/ExportFooter';
 import { ExportRegionField } from '../components/export/ExportRegionField';
 import { FormatPicker } from '../components/export/FormatPicker';
 import { useFileExport } from '../hooks/useFileExport';
-import { useRegionTitle } from '../hooks/useRegionTitle';
+import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { useGetReportProgressQuery } from '../services/reportEndpoints';
 
 const NOTICE_SKELETON_HEIGHTS = [72];
@@ -27,7 +27,7 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>): Reac
   const { t } = useTranslation('reports');
   const user = useCurrentUser();
   const today = useToday();
-  const getRegionTitle = useRegionTitle();
+  const { formatRegionName } = useRegionLabels();
   const {
     kind = 'recap',
     month = getMonth(today),
@@ -50,7 +50,7 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>): Reac
   return (
     <ScreenFrame
       title={t('export.title')}
-      subtitle={query.data && getRegionTitle(query.data.region)}
+      subtitle={query.data && formatRegionName(query.data.region.type, query.data.region.name)}
       onRefresh={query.refetch}
       footer={
         <ExportFooter

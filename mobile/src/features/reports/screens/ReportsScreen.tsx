@@ -12,7 +12,7 @@ import type { ScreenProps, TabScreenProps } from '../../../shared/navigation/rou
 import { ChildRegionList } from '../components/region/ChildRegionList';
 import { RegionSummary } from '../components/region/RegionSummary';
 import { usePreviousMonth } from '../hooks/usePreviousMonth';
-import { useRegionTitle } from '../hooks/useRegionTitle';
+import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { useGetReportProgressQuery } from '../services/reportEndpoints';
 
 interface RegionReportsProps {
@@ -28,14 +28,14 @@ function RegionReports({
   onChangeMonth,
 }: RegionReportsProps): ReactElement {
   const { t } = useTranslation();
-  const getRegionTitle = useRegionTitle();
+  const { formatRegionName } = useRegionLabels();
   const previousMonth = usePreviousMonth();
   const month = chosenMonth ?? previousMonth;
   const query = useGetReportProgressQuery({ regionId, month });
   return (
     <ScreenFrame
       title={t('tabs.Reports')}
-      subtitle={query.data && getRegionTitle(query.data.region)}
+      subtitle={query.data && formatRegionName(query.data.region.type, query.data.region.name)}
       width="wide"
       onRefresh={query.refetch}
     >

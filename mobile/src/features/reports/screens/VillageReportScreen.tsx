@@ -15,7 +15,7 @@ import { ReopenDialog } from '../components/ReopenDialog';
 import { FinaliseDialog } from '../components/village/FinaliseDialog';
 import { VillageReportView } from '../components/village/VillageReportView';
 import { usePreviousMonth } from '../hooks/usePreviousMonth';
-import { useRegionTitle } from '../hooks/useRegionTitle';
+import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { useGetVillageReportQuery } from '../services/reportEndpoints';
 
 export function VillageReportScreen({
@@ -25,7 +25,7 @@ export function VillageReportScreen({
   const { t } = useTranslation('reports');
   const user = useCurrentUser();
   const previousMonth = usePreviousMonth();
-  const getRegionTitle = useRegionTitle();
+  const { formatRegionName } = useRegionLabels();
   const [openDialog, setOpenDialog] = useState<'finalise' | 'reopen' | null>(null);
   const { villageId, month = previousMonth } = route.params;
   const query = useGetVillageReportQuery({ villageId, month });
@@ -68,7 +68,7 @@ export function VillageReportScreen({
   return (
     <ScreenFrame
       title={t('monthlyRecap')}
-      subtitle={query.data && getRegionTitle(query.data.region)}
+      subtitle={query.data && formatRegionName(query.data.region.type, query.data.region.name)}
       width="wide"
       onRefresh={query.refetch}
       footer={renderActions()}

@@ -6,7 +6,12 @@ export const id: Translation<typeof en> = {
   register: 'Buku aparat',
   revision: 'Revisi {{revision}}',
   firstEdition: 'Terbitan pertama',
-  state: { not_started: 'Belum mulai', draft: 'Draf', reopened: 'Dibuka kembali', final: 'Sah' },
+  state: {
+    not_started: 'Belum mulai',
+    draft: 'Draf',
+    reopened: 'Dibuka kembali',
+    final: 'Disahkan',
+  },
   status: { current: 'Berlaku', reopened: 'Dibuka kembali', superseded: 'Digantikan' },
   empty: { title: 'Tidak ada kehadiran pada {{month}}', message: 'Pilih bulan lain.' },
   export: {
@@ -15,7 +20,7 @@ export const id: Translation<typeof en> = {
     region: 'Wilayah',
     format: 'Format',
     pdf: 'PDF',
-    pdfHint: 'Untuk dicetak dan ditandatangani',
+    pdfHint: 'Siap cetak dan tanda tangan',
     xlsx: 'XLSX',
     xlsxHint: 'Untuk diolah di Excel',
     submit: 'Ekspor {{format}}',
@@ -38,7 +43,7 @@ export const id: Translation<typeof en> = {
   region: {
     progress: '{{finalCount}} dari {{startedCount}}',
     progressLabel: 'desa sudah mengesahkan',
-    subdistrictProgress: '{{finalCount}} dari {{startedCount}} sah',
+    subdistrictProgress: '{{finalCount}} dari {{startedCount}} disahkan',
     attendance: 'Kehadiran {{percent}}',
     exportRecap: 'Ekspor rekap',
   },
@@ -65,18 +70,18 @@ export const id: Translation<typeof en> = {
   finalise: {
     action: 'Sahkan',
     exportDraft: 'Ekspor draf',
-    title: 'Sahkan rekap {{month}}?',
+    title: 'Sahkan {{month}}?',
     message:
       'Hari dan angkanya dikunci, dan izin atau koreksi untuk bulan itu tidak dapat diajukan lagi. Hanya Admin Kabupaten yang dapat membukanya kembali.',
     recentWarning_one: '{{count}} catatan pada tiga hari kerja terakhir akan tetap dihitung.',
     recentWarning_other: '{{count}} catatan pada tiga hari kerja terakhir akan tetap dihitung.',
-    done: 'Rekap {{month}} sudah sah',
+    done: 'Rekap {{month}} disahkan',
   },
   reopen: {
     action: 'Buka kembali',
     regionAction: 'Buka kembali rekap ini',
-    regionHint_one: 'Untuk {{count}} desa yang sudah sah',
-    regionHint_other: 'Untuk {{count}} desa yang sudah sah',
+    regionHint_one: 'Untuk {{count}} desa yang sudah disahkan',
+    regionHint_other: 'Untuk {{count}} desa yang sudah disahkan',
     title: 'Buka kembali {{month}}?',
     message:
       'Di {{region}}, angka dapat berubah lagi dan setiap rekap harus disahkan ulang sebagai revisi bernomor. Laporan sebelumnya tetap tersimpan.',

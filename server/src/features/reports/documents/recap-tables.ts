@@ -21,7 +21,7 @@ const STATE_LABELS: Record<ReportState, string> = {
   not_started: 'Belum mulai',
   draft: 'Draf',
   reopened: 'Dibuka kembali',
-  final: 'Sah',
+  final: 'Disahkan',
 };
 const MEMBERSHIP_LABELS = { added: 'Ditambahkan ke laporan', removed: 'Dikeluarkan dari laporan' };
 const COMPARED_COLUMNS = [NAME_COLUMN, POSITION_COLUMN, ...FIGURE_COLUMNS, DEDUCTION_COLUMN];
@@ -50,7 +50,7 @@ export function createVillageSummaryTable({ issuer, villages }: RecapData): Tabl
     ORDINAL_COLUMN,
     { title: issuer.terms.village, type: 'text', width: 36, getValue: (village) => village.name },
     ...(issuer.type === 'regency' ? [subdistrictColumn] : []),
-    { title: 'Status', type: 'text', width: 21, getValue: describeVillageState },
+    { title: 'Status', type: 'text', width: 24, getValue: describeVillageState },
     OFFICIAL_COUNT_COLUMN,
     ...FIGURE_COLUMNS,
   ];
@@ -68,9 +68,9 @@ export function createSubdistrictSummaryTable({ issuer, villages }: RecapData): 
     ORDINAL_COLUMN,
     { title: issuer.terms.subdistrict, type: 'text', width: 36, getValue: (row) => row.name },
     {
-      title: `${issuer.terms.village} Sah`,
+      title: 'Sudah Disahkan',
       type: 'text',
-      width: 21,
+      width: 24,
       getValue: (row) => `${row.finalCount} dari ${row.startedCount}`,
     },
     OFFICIAL_COUNT_COLUMN,

@@ -41,18 +41,18 @@ type OfficialRow = ReportOfficial & { village: VillageContent };
 function createFiguresSheet({ issuer, villages }: RecapData, rows: OfficialRow[]): Worksheet {
   const columns: Column<OfficialRow>[] = [
     ORDINAL_COLUMN,
-    NAME_COLUMN,
-    POSITION_COLUMN,
+    { ...NAME_COLUMN, width: 30 },
+    { ...POSITION_COLUMN, width: 27 },
     ...createVillageColumns(issuer),
     ...FIGURE_COLUMNS,
     DEDUCTION_COLUMN,
-    { title: 'ID Pegawai', type: 'identifier', width: 18, getValue: (row) => row.employeeId },
+    { title: 'ID Pegawai', type: 'identifier', width: 15, getValue: (row) => row.employeeId },
     { title: 'NIP', type: 'identifier', width: 21, getValue: (row) => row.nip },
     { title: 'NIPD', type: 'identifier', width: 21, getValue: (row) => row.nipd },
     {
       title: 'Status',
       type: 'label',
-      width: 15,
+      width: 18,
       getValue: (row) => (row.hasStarted ? describeVillageState(row.village) : 'Belum mulai'),
     },
   ];

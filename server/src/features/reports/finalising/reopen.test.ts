@@ -91,7 +91,7 @@ describe('reopening', () => {
     await sendReopen(admin, { villageId }).expect(200);
 
     const response = await head.get('/notifications').expect(200);
-    expect(response.body.items[0].kind).toBe('month_reopened');
+    expect(response.body.items[0].event.kind).toBe('month_reopened');
   });
 
   test('a region reopens each of its final villages', async () => {

@@ -57,7 +57,7 @@ function renderDetails(report: PublicReport, language: Language): string {
     `<div><dt>${PAGE_TEXTS[label][language]}</dt><dd>${valueHtml}</dd></div>`;
 
   return `<section>
-  <h2>${PAGE_TEXTS.report[language]}, ${month}</h2>
+  <h2>${PAGE_TEXTS.report[language]}<br>${month}</h2>
   <p>${escapeHtml(`${village}, ${regency}`)}</p>
   <dl>
     ${renderRow('number', escapeHtml(report.number))}

@@ -6,15 +6,19 @@ import { NO_VALUE } from '../documents/format';
 
 type CellStyle = Omit<CellObject, 'value' | 'type'>;
 
+/** A cell that changes any font property has to name the whole font again. */
+export const BASE_FONT = { fontFamily: 'Calibri', fontSize: 11 };
+export const BOLD_FONT = { ...BASE_FONT, fontWeight: 'bold' } as const;
+
 // The `@` format keeps a cell text when someone edits it: a NIP keeps its 18 digits, and a name
 // that begins with "=" never becomes a formula.
 const CELL_STYLES: Record<ValueType, CellStyle | null> = {
-  text: { format: '@', wrap: true },
-  identifier: { format: '@' },
+  text: { format: '@', indent: 1, wrap: true },
+  identifier: { format: '@', indent: 1 },
   attendancePct: { format: '0.0' },
   deductionPct: { format: '0.00' },
-  date: { format: 'dd/mm/yyyy' },
-  time: { format: 'hh:mm' },
+  date: { format: 'dd/mm/yyyy', align: 'left' },
+  time: { format: 'hh:mm', align: 'left' },
   // Most of a regency's half a million cells have these types, and each styled cell costs time.
   label: null,
   ordinal: null,
@@ -40,22 +44,23 @@ export function createTotalCell(value: CellValue, type: ValueType): Cell {
   const cell = createCell(value, type);
   return {
     ...(typeof cell === 'object' ? cell : { value: cell }),
-    fontWeight: 'bold',
+    ...BOLD_FONT,
     backgroundColor: COLORS.sectionFill,
     topBorderStyle: 'thin',
   } as CellObject;
 }
 
 export function createHeaderCell({ title, caption, type }: ColumnHeader): Cell {
-  const isLeftAligned = ['text', 'identifier', 'label', 'dayMark'].includes(type);
+  const isNumeric = ['ordinal', 'count', 'attendancePct', 'deductionPct'].includes(type);
   return {
     value: caption ? `${title}\n${caption}` : title,
-    fontWeight: 'bold',
+    ...BOLD_FONT,
     backgroundColor: COLORS.headerFill,
     bottomBorderStyle: 'thin',
-    align: isLeftAligned ? 'left' : 'right',
+    align: isNumeric ? 'right' : 'left',
+    indent: CELL_STYLES[type]?.indent,
     alignVertical: 'top',
     wrap: true,
-    height: 32,
+    height: 34,
   };
 }

@@ -6,7 +6,7 @@ import writeXlsxFile, {
 } from 'write-excel-file/node';
 import { COLORS, MARK_STYLES } from '../documents/colors';
 import type { CellValue, ColumnHeader, Workbook, Worksheet } from '../documents/document';
-import { createCell, createHeaderCell, createTotalCell } from './cells';
+import { BASE_FONT, BOLD_FONT, createCell, createHeaderCell, createTotalCell } from './cells';
 import { createPrintSetup } from './print-setup';
 
 /** The three title rows and the header row. */
@@ -16,11 +16,12 @@ const FROZEN_COLUMN_COUNT = 2;
 
 function createTitleRows({ title, subject, footer }: Workbook): Row[] {
   return [
-    [{ value: title, fontWeight: 'bold', fontSize: 13, height: 22 }],
-    [{ value: subject, fontWeight: 'bold' }],
+    [{ value: title, ...BOLD_FONT, fontSize: 14, height: 22 }],
+    [{ value: subject, ...BOLD_FONT }],
     [
       {
         value: `${footer.edition} · ${footer.timestamp}`,
+        ...BASE_FONT,
         textColor: COLORS.secondary,
         alignVertical: 'top',
         height: 24,
@@ -72,7 +73,7 @@ function createTableSheet(workbook: Workbook, { name, table }: Worksheet): Sheet
 function createNotesSheet(workbook: Workbook): Sheet<FileContent> {
   const noteRows = workbook.notes.flatMap(({ label, paragraphs }) =>
     paragraphs.map((paragraph, index): Row => [
-      index === 0 ? { value: label, fontWeight: 'bold', alignVertical: 'top' } : null,
+      index === 0 ? { value: label, ...BOLD_FONT, alignVertical: 'top' } : null,
       { value: paragraph, wrap: true, alignVertical: 'top' },
     ]),
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, type SelectOption } from '../../../../shared/components';
 import { usePreviousMonth } from '../../hooks/usePreviousMonth';
-import { useRegionTitle } from '../../hooks/useRegionTitle';
+import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
 import { useGetReportProgressQuery } from '../../services/reportEndpoints';
 
 interface ExportRegionFieldProps {
@@ -14,7 +14,7 @@ interface ExportRegionFieldProps {
 /** Offers every region in the user's scope. */
 export function ExportRegionField({ regionId, onChange }: ExportRegionFieldProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const getRegionTitle = useRegionTitle();
+  const { formatRegionName } = useRegionLabels();
   // The regions are the same for any month, and the Reports tab has usually loaded this one.
   const query = useGetReportProgressQuery({ month: usePreviousMonth() });
 
@@ -22,19 +22,19 @@ export function ExportRegionField({ regionId, onChange }: ExportRegionFieldProps
     return [
       {
         value: region.id,
-        label: getRegionTitle(region),
+        label: formatRegionName(region.type, region.name),
         description: t(`common:regionType.${region.type}`),
       },
       ...subdistricts
         .filter(({ id }) => id !== region.id)
         .map(({ id, name }) => ({
           value: id,
-          label: getRegionTitle({ type: 'subdistrict', name }),
+          label: formatRegionName('subdistrict', name),
         })),
       ...villages.map(({ id, name, subdistrictName }) => ({
         value: id,
-        label: getRegionTitle({ type: 'village', name }),
-        description: getRegionTitle({ type: 'subdistrict', name: subdistrictName }),
+        label: formatRegionName('village', name),
+        description: formatRegionName('subdistrict', subdistrictName),
       })),
     ];
   }

@@ -3,7 +3,7 @@ import type { ReportProgress } from '@tapak/core/api/reports';
 import { isRegionFinal, type FinalCounts, type ReportState } from '@tapak/core/rules/report-state';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, Panel } from '../../../../shared/components';
+import { Icon, MenuRow, Panel, Row } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
 import { ReportStatePill } from '../ReportStatePill';
@@ -78,7 +78,12 @@ export function ChildRegionList({ progress }: { progress: ReportProgress }): Rea
           key={id}
           title={name}
           subtitle={state === 'not_started' ? null : detail}
-          trailing={<ReportStatePill state={state} />}
+          trailing={
+            <Row gap="xs">
+              <ReportStatePill state={state} />
+              <Icon name="chevron-right" />
+            </Row>
+          }
           onPress={onPress}
         />
       ))}

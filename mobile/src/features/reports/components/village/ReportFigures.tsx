@@ -2,14 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { OfficialFigures, VillageReport } from '@tapak/core/api/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  DataTable,
-  Panel,
-  TwoLineCell,
-  type TableColumn,
-} from '../../../../shared/components';
+import { DataTable, Panel, TwoLineCell, type TableColumn } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
+import { AttendanceCell, DeductionCell } from '../../../dashboard/components/PercentCell';
 
 export function ReportFigures({ report }: { report: VillageReport }): ReactElement {
   const { t } = useTranslation('reports');
@@ -29,19 +24,13 @@ export function ReportFigures({ report }: { report: VillageReport }): ReactEleme
       key: 'attendance',
       title: t('field.attendancePct'),
       align: 'right',
-      renderCell: (official) => (
-        <AppText weight="bold">{formatPercent(official.attendancePct)}</AppText>
-      ),
+      renderCell: (official) => <AttendanceCell attendancePct={official.attendancePct} />,
     },
     {
       key: 'deduction',
       title: t('field.deductionPct'),
       align: 'right',
-      renderCell: ({ deductionPct }) => (
-        <AppText weight="bold" color={deductionPct > 0 ? 'danger' : 'secondary'}>
-          {formatPercent(deductionPct)}
-        </AppText>
-      ),
+      renderCell: ({ deductionPct }) => <DeductionCell deductionPct={deductionPct} />,
     },
   ];
 
