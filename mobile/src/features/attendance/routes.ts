@@ -14,5 +14,5 @@ export const attendanceRoutes: RouteDefinition[] = [
   },
   { name: 'WeekSchedule', path: 'schedule', component: WeekScheduleScreen, roles: VILLAGE_ROLES },
   { name: 'PersonHistory', path: 'people/:userId/history', component: PersonHistoryScreen },
-  { name: 'DayDetail', path: 'days/:date', component: DayDetailScreen },
+  { name: 'DayDetail', path: 'history/days/:date', component: DayDetailScreen },
 ];

@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADIUS, useAppearance, useIsDesk, type Tone } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, useIsCompact, useIsDesk, usePalette, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-/** The window width, at normal text size, from which four Indonesian labels fit in one row. */
-const FOUR_TILES_MIN_WIDTH = 355;
 
 interface CountTileProps {
   value: number | string;
@@ -15,16 +12,12 @@ interface CountTileProps {
 }
 
 export function CountTile({ value, label, tone, onPress }: CountTileProps): ReactElement {
-  const { palette, textScale } = useAppearance();
-  const { width, fontScale } = useWindowDimensions();
-  const fitsFourTiles = width / (textScale * fontScale) >= FOUR_TILES_MIN_WIDTH;
-  const isNarrow = !useIsDesk() && fitsFourTiles;
+  const palette = usePalette();
+  const isCompact = useIsCompact();
+  const isNarrow = !useIsDesk() && !isCompact;
   const tileProps = {
     'aria-label': `${label}: ${value}`,
-    style: [
-      styles.tile,
-      { minWidth: fitsFourTiles ? '20%' : '45%', backgroundColor: palette.tints[tone] } as const,
-    ],
+    style: [styles.tile, isCompact && styles.halfWidth, { backgroundColor: palette.tints[tone] }],
   };
   const content = (
     <>
@@ -55,8 +48,10 @@ export function TileRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  halfWidth: { flexBasis: '45%' },
   tile: {
     flexGrow: 1,
+    minWidth: '20%',
 
     alignItems: 'center',
     paddingHorizontal: 3,

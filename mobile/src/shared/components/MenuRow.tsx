@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SPACE, TOUCH_TARGET, usePalette, type Tone } from '../theme';
+import { RADIUS, SPACE, TOUCH_TARGET, useIsCompact, usePalette, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -22,11 +22,12 @@ export interface MenuRowProps {
 
 export function MenuRow(props: MenuRowProps): ReactElement {
   const { title, subtitle, icon, tone, leading, trailing, onPress, style, children } = props;
+  const isCompact = useIsCompact();
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, isCompact && styles.compactText]}>
           <AppText weight="semibold">{title}</AppText>
           {subtitle ? (
             <AppText variant="small" color="secondary">
@@ -77,5 +78,6 @@ const styles = StyleSheet.create({
     rowGap: SPACE.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  compactText: { flexBasis: 120 },
   card: { paddingHorizontal: SPACE.lg, borderRadius: RADIUS.card },
 });

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH_TARGET, useIsDesk, usePalette } from '../theme';
+import { SPACE, TOUCH_TARGET, useIsCompact, useIsDesk, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -65,6 +65,7 @@ export function Hero({
 }: HeroProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isCompact = useIsCompact();
   return (
     <LinearGradient colors={palette.heroGradient} style={styles.hero}>
       <View style={[styles.heroContent, { maxWidth }]}>
@@ -78,7 +79,7 @@ export function Hero({
                 {eyebrow}
               </AppText>
             ) : null}
-            <AppText role="heading" variant="title" color="onHero">
+            <AppText role="heading" variant={isCompact ? 'heading' : 'title'} color="onHero">
               {title}
             </AppText>
             {subtitle ? (
@@ -107,7 +108,7 @@ const styles = StyleSheet.create({
   },
   deskHeader: { paddingHorizontal: SPACE.xl },
   titles: { flex: 1 },
-  side: { minWidth: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  side: { minWidth: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   hero: { paddingBottom: HERO_OVERLAP + SPACE.lg, marginBottom: -HERO_OVERLAP - SPACE.lg },
   heroContent: {
     width: '100%',

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { LIGHT_PALETTE, type Palette } from './palette';
-import { DESK_MIN_WIDTH } from './tokens';
+import { DESK_MIN_WIDTH, REGULAR_MIN_WIDTH } from './tokens';
 
 export interface AppAppearance {
   palette: Palette;
@@ -22,6 +22,13 @@ export function useAppearance(): AppAppearance {
 
 export function usePalette(): Palette {
   return useAppearance().palette;
+}
+
+/** Whether the text is large for the window: a small phone, or a larger text size. */
+export function useIsCompact(): boolean {
+  const { textScale } = useAppearance();
+  const { width, fontScale } = useWindowDimensions();
+  return width / (textScale * fontScale) < REGULAR_MIN_WIDTH;
 }
 
 export function useIsDesk(): boolean {

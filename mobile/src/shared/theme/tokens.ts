@@ -4,6 +4,8 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 }
 export const RADIUS = { pill: 8, field: 12, card: 16, sheet: 24, round: 999 } as const;
 export const TOUCH_TARGET = 48;
 
+/** The window width, at normal text size, from which four Indonesian tile labels fit in a row. */
+export const REGULAR_MIN_WIDTH = 355;
 /** From this window width, tabs become a side rail and lists become tables. */
 export const DESK_MIN_WIDTH = 900;
 export const CONTENT_MAX_WIDTHS = { narrow: 680, wide: 1160 } as const;

@@ -29,8 +29,8 @@ function DayContent({ history, date }: { history: MonthHistory; date: IsoDate })
         />
       )}
       {isOwnDay && <CorrectionAction day={day} isMonthFinal={history.final} />}
-      {day.inTap && <TapPanel tap={day.inTap} isMonthFinal={history.final} />}
-      {day.outTap && <TapPanel tap={day.outTap} isMonthFinal={history.final} />}
+      {day.inTap && <TapPanel tap={day.inTap} />}
+      {day.outTap && <TapPanel tap={day.outTap} />}
     </>
   );
 }

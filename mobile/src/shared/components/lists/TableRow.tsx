@@ -50,6 +50,7 @@ export function TableHeader<Item>({
   return (
     <View style={[styles.header, style]}>
       {columns.map((column) => {
+        const isSortable = onSort !== undefined && column.getSortValue !== undefined;
         const isSorted = sort?.key === column.key;
         const title = (
           <View style={styles.title}>
@@ -62,6 +63,7 @@ export function TableHeader<Item>({
             >
               {column.title}
             </AppText>
+            {isSortable && !isSorted && <Icon name="unfold-more-horizontal" size={14} />}
             {isSorted && (
               <Icon
                 name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
@@ -71,7 +73,7 @@ export function TableHeader<Item>({
             )}
           </View>
         );
-        return onSort && column.getSortValue ? (
+        return isSortable ? (
           <Touchable
             key={column.key}
             aria-label={t('sortBy', { column: column.title })}

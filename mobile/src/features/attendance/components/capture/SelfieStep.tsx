@@ -67,8 +67,8 @@ export function SelfieStep({ kind, camera, onCapture }: SelfieStepProps): ReactE
 const styles = StyleSheet.create({
   guide: { alignItems: 'center', justifyContent: 'flex-end' },
   hint: {
-    margin: SPACE.lg,
-    paddingHorizontal: SPACE.lg,
+    margin: SPACE.sm,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
     backgroundColor: DARK_PALETTE.scrim,

@@ -32,9 +32,7 @@ export function TapSummary({ kind, day, now, deviationMin }: TapSummaryProps): R
           )}
         </Row>
         <AppText variant="small" color="secondary">
-          {shift
-            ? `${formatters.formatDate(day.date, 'weekdayAndDate')} · ${t('shift')} ${shift}`
-            : t('today.dayOffHint')}
+          {shift ? `${t('shift')} ${shift}` : t('today.dayOffHint')}
         </AppText>
       </Column>
     </Panel>

@@ -17,7 +17,7 @@ import { RADIUS, SPACE } from '../../../../shared/theme';
 import { TapReviewActions } from '../../../review/components/TapReviewActions';
 import { TAP_BADGES } from '../tapBadges';
 
-export function TapPanel({ tap, isMonthFinal }: { tap: Tap; isMonthFinal: boolean }): ReactElement {
+export function TapPanel({ tap }: { tap: Tap }): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
   const { formatDateTime, formatDistance, formatZonedTime } = useFormatters();
   const [isSelfieOpen, setIsSelfieOpen] = useState(false);
@@ -55,7 +55,7 @@ export function TapPanel({ tap, isMonthFinal }: { tap: Tap; isMonthFinal: boolea
           message={[tap.disallowedReason, t('day.disallowedHint')].filter(Boolean).join('\n')}
         />
       )}
-      <TapReviewActions tap={tap} isMonthFinal={isMonthFinal} />
+      <TapReviewActions tap={tap} />
       {isSelfieOpen && (
         <ImageViewer
           mediaKey={tap.selfieKey}

@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Column, IconBadge, Row } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
+import { useIsCompact } from '../../../../shared/theme';
 import { TAP_BADGES } from '../tapBadges';
 
 function TapTime({ kind, day }: { kind: TapKind; day: DayRecord }): ReactElement {
   const { t } = useTranslation('attendance');
   const { formatClockTime, formatDuration, formatTime } = useFormatters();
+  const isCompact = useIsCompact();
   const tap = day[`${kind}Tap`];
   const deviationMin = kind === 'in' ? day.lateMin : day.earlyMin;
   return (
     <Column accessible gap="xs">
       <Row gap="sm">
-        <IconBadge {...TAP_BADGES[kind]} />
+        {!isCompact && <IconBadge {...TAP_BADGES[kind]} />}
         <View style={styles.text}>
           <AppText variant="caption" color="secondary">
             {t(`today.tapTime.${kind}`)}
