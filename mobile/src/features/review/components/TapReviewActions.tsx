@@ -8,7 +8,7 @@ import { useCurrentUser } from '../../../store/hooks';
 import { FlagReasons } from './FlagReasons';
 
 /** In Day Detail, at the foot of a tap's card: its flags, and a supervisor's link to review it. */
-export function TapReviewActions({ tap }: { tap: Tap; isMonthFinal?: boolean }): ReactElement {
+export function TapReviewActions({ tap }: { tap: Tap }): ReactElement {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const user = useCurrentUser();
