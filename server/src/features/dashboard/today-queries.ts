@@ -11,21 +11,27 @@ import { createPersonLabelSql } from '../../records/person-label';
 
 // Each person's current day in region $1 at minute $2: last night's shift until it ends, and
 // otherwise the date at their office. An in-tap made at $2 would belong to the same day.
+// OFFSET 0 keeps each lateral subquery an index lookup. As a plain join, it is several times slower.
 const CURRENT_DAYS = `
-  SELECT DISTINCT ON (d.user_id) d.*,
-    coalesce(d.status::text, CASE WHEN d.late_after < $2 THEN 'absent' ELSE 'not_yet' END)
-      AS live_status
-  FROM (
+  WITH village AS (
     SELECT id, ($2::timestamptz AT TIME ZONE z.timezone)::date AS today
     FROM villages_in($1) JOIN zoned_regions z USING (id)
-  ) v
-  CROSS JOIN LATERAL (
-    SELECT * FROM daily_records
-    WHERE village_id = v.id AND date = v.today - 1 AND NOT closed AND ends_at > $2
+  ), overnight AS (
+    SELECT d.* FROM village v, LATERAL (
+      SELECT * FROM daily_records
+      WHERE village_id = v.id AND date = v.today - 1 AND NOT closed AND ends_at > $2 OFFSET 0
+    ) d
+  ), current_day AS (
+    SELECT * FROM overnight
     UNION ALL
-    SELECT * FROM daily_records WHERE village_id = v.id AND date = v.today
-  ) d
-  ORDER BY d.user_id, d.date`;
+    SELECT d.* FROM village v, LATERAL (
+      SELECT * FROM daily_records WHERE village_id = v.id AND date = v.today OFFSET 0
+    ) d
+    WHERE d.user_id NOT IN (SELECT user_id FROM overnight)
+  )
+  SELECT *, coalesce(status::text, CASE WHEN late_after < $2 THEN 'absent' ELSE 'not_yet' END)
+    AS live_status
+  FROM current_day`;
 
 const cursorSchema = z.tuple([createTextSchema(0, 500), idSchema]);
 
