@@ -28,7 +28,7 @@ test.each(recordTables)('the database refuses DELETE and TRUNCATE on $name', asy
   );
 });
 
-test.each(['taps', 'approvals', 'security_events', 'audit_entries'])(
+test.each(['taps', 'application_events', 'security_events', 'audit_entries'])(
   'the database refuses UPDATE on %s',
   async (name) => {
     await expect(server.db.query(`UPDATE ${name} SET id = id`)).rejects.toThrow(
