@@ -26,7 +26,9 @@ function computeSpanDeg({ office, position }: OfficeMapProps): number {
 export function GoogleOfficeMap({ office, position, onMovePin }: OfficeMapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [isMapReady, setIsMapReady] = useState(false);
+  const [hasSize, setHasSize] = useState(false);
   const spanDeg = computeSpanDeg({ office, position });
+  const isPinEditable = onMovePin !== undefined;
   const region = useMemo(
     () => ({
       latitude: office.lat,
@@ -38,8 +40,9 @@ export function GoogleOfficeMap({ office, position, onMovePin }: OfficeMapProps)
   );
 
   useEffect(() => {
-    if (isMapReady) mapRef.current?.animateToRegion(region);
-  }, [isMapReady, region]);
+    // On Android the map can be ready before its layout, and `animateToRegion` then throws.
+    if (isMapReady && hasSize) mapRef.current?.animateToRegion(region);
+  }, [isMapReady, hasSize, region]);
 
   return (
     <MapView
@@ -48,6 +51,11 @@ export function GoogleOfficeMap({ office, position, onMovePin }: OfficeMapProps)
       userInterfaceStyle="light"
       initialRegion={region}
       onMapReady={() => setIsMapReady(true)}
+      onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width > 0 && layout.height > 0)}
+      // A map that pans takes every drag from the screen's ScrollView.
+      scrollEnabled={isPinEditable}
+      // Satellite imagery shows the office's roof where the street map has no buildings.
+      mapType={isPinEditable ? 'hybrid' : 'standard'}
       moveOnMarkerPress={false}
       pitchEnabled={false}
       rotateEnabled={false}
@@ -64,7 +72,7 @@ export function GoogleOfficeMap({ office, position, onMovePin }: OfficeMapProps)
       <Marker
         coordinate={toLatLng(office)}
         pinColor={OVERLAY_COLOR}
-        draggable={onMovePin !== undefined}
+        draggable={isPinEditable}
         onDragEnd={({ nativeEvent: { coordinate } }) =>
           onMovePin?.({ lat: coordinate.latitude, lng: coordinate.longitude })
         }

@@ -1,10 +1,24 @@
 import { Camera, CameraView } from 'expo-camera';
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import type { CameraAccess, CameraSource, ViewfinderProps } from '../ports';
 import { moveToTemporaryFiles } from './temporaryFiles';
 
 const PHOTO_QUALITY = 0.85;
+const START_TIMEOUT_MS = 15_000;
+
+/**
+ * Android otherwise decodes and rotates the sensor's full resolution in memory, which a cheap phone
+ * may lack. iOS accepts only its own presets.
+ */
+const ANDROID_PICTURE_SIZES = { front: '1280x960', back: '2048x1536' };
 
 function toCameraAccess(permission: { granted: boolean }): CameraAccess {
   return permission.granted ? 'granted' : 'denied';
@@ -12,6 +26,15 @@ function toCameraAccess(permission: { granted: boolean }): CameraAccess {
 
 function DeviceViewfinder({ ref, facing, onReady, onError }: ViewfinderProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
+  const [hasStarted, setHasStarted] = useState(false);
+
+  // Android emits no event for a camera that is bound but fails to open, as during a video call.
+  const reportStartTimeout = useEffectEvent(onError);
+  useEffect(() => {
+    if (hasStarted) return undefined;
+    const timer = setTimeout(() => reportStartTimeout(), START_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [hasStarted]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -25,7 +48,11 @@ function DeviceViewfinder({ ref, facing, onReady, onError }: ViewfinderProps): R
     <CameraView
       ref={cameraRef}
       facing={facing}
-      onCameraReady={onReady}
+      pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZES[facing] : undefined}
+      onCameraReady={() => {
+        setHasStarted(true);
+        onReady();
+      }}
       onMountError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -4,6 +4,7 @@ import type { LocationAccess, LocationSource } from '../ports';
 import { toLocationAccess, toLocationFix } from './locationResults';
 
 const MAX_FIX_AGE_MS = 15_000;
+const FIRST_FIX_TIMEOUT_MS = 45_000;
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,
@@ -47,9 +48,13 @@ export const deviceLocation: LocationSource = {
   watchPosition(onFix, onError) {
     // The subscription arrives asynchronously, possibly after the caller has unsubscribed.
     let isWatching = true;
+    // Android never calls the error handler of a running watch. A later fix is still delivered.
+    const firstFixTimer = setTimeout(handleError, FIRST_FIX_TIMEOUT_MS);
 
     function handleLocation(location: Location.LocationObject): void {
-      if (isWatching && !isStaleFix(location)) onFix(toLocationFix(location));
+      if (!isWatching || isStaleFix(location)) return;
+      clearTimeout(firstFixTimer);
+      onFix(toLocationFix(location));
     }
 
     function handleError(): undefined {
@@ -64,6 +69,7 @@ export const deviceLocation: LocationSource = {
 
     return () => {
       isWatching = false;
+      clearTimeout(firstFixTimer);
       void subscriptionPromise.then((subscription) => subscription?.remove());
     };
   },
