@@ -16,8 +16,8 @@ const en = {
     message: 'News about applications and attendance will appear here.',
   },
   toggle: {
-    onWithReminders: 'Alerts, e-mails and reminders to tap',
-    on: 'Alerts and e-mails',
+    onWithReminders: 'E-mails, alerts and tap reminders',
+    on: 'E-mails and alerts',
     off: 'Silenced. Your inbox still receives them.',
   },
 } as const;
@@ -38,8 +38,8 @@ const id: Translation<typeof en> = {
     message: 'Kabar tentang pengajuan dan kehadiran akan muncul di sini.',
   },
   toggle: {
-    onWithReminders: 'Pemberitahuan, e-mail, dan pengingat absen',
-    on: 'Pemberitahuan dan e-mail',
+    onWithReminders: 'E-mail, kabar baru, dan pengingat absen',
+    on: 'E-mail dan kabar baru',
     off: 'Disenyapkan. Daftar notifikasi tetap terisi.',
   },
 };

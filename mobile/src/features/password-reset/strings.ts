@@ -22,8 +22,7 @@ const en = {
   code: {
     title: 'Enter the code',
     sentTitle: 'Check your e-mail',
-    sentMessage:
-      'If {{identifier}} is an account with an e-mail address, a code is on its way. Look in Spam too.',
+    sentMessage: 'If this account has an e-mail address, a code is on its way. Look in Spam too.',
     label: 'Code',
     hint: '{{length}} digits, valid for {{lifetimeMin}} minutes',
     resend: 'Send a new code',
@@ -55,8 +54,7 @@ const id: Translation<typeof en> = {
   code: {
     title: 'Masukkan kode',
     sentTitle: 'Periksa e-mail Anda',
-    sentMessage:
-      'Jika {{identifier}} terdaftar dan memiliki e-mail, kode sedang dikirim. Periksa juga folder Spam.',
+    sentMessage: 'Jika akun ini memiliki e-mail, kode sedang dikirim. Periksa juga folder Spam.',
     label: 'Kode',
     hint: '{{length}} angka, berlaku {{lifetimeMin}} menit',
     resend: 'Kirim kode baru',

@@ -38,12 +38,13 @@ export function ResetCodeScreen({ route, navigation }: ScreenProps<'ResetCode'>)
   }
 
   return (
-    <FormScreen form={form} title={t('code.title')} submitLabel={t('auth:password.submit')}>
-      <Notice
-        icon="email-outline"
-        title={t('code.sentTitle')}
-        message={t('code.sentMessage', { identifier })}
-      />
+    <FormScreen
+      form={form}
+      title={t('code.title')}
+      subtitle={identifier}
+      submitLabel={t('auth:password.submit')}
+    >
+      <Notice icon="email-outline" title={t('code.sentTitle')} message={t('code.sentMessage')} />
       <Panel>
         <FormText
           control={form.control}
