@@ -21,7 +21,7 @@ const LIST_TAPS = {
   name: 'list-report-taps',
   text: `SELECT u.full_name, u.employee_id, t.date, t.kind, t.timezone, t.late_min, t.early_min,
       to_char(t.server_time AT TIME ZONE t.timezone, 'HH24:MI') AS time,
-      round(t.distance_m) AS distance_m, round(t.accuracy_m) AS accuracy_m,
+      round(t.distance_m) AS distance_m,
       ARRAY(SELECT flag FROM tap_flags WHERE tap_id = t.id ORDER BY flag) AS flags,
       (SELECT true FROM disallowed_taps WHERE tap_id = t.id) IS NOT NULL AS is_disallowed
     FROM recaps r

@@ -100,7 +100,6 @@ export interface TapLogEntry {
   lateMin: number;
   earlyMin: number;
   distanceM: number;
-  accuracyM: number;
   flags: TapFlag[];
   isDisallowed: boolean;
 }

@@ -59,16 +59,17 @@ describe("a village's workbook", () => {
     );
   });
 
-  test("logs each tap with the office's date and time", () => {
-    const [date, , , kind, time, zone, lateMin] = workbook['Log Absen'][3];
+  test("logs a day's taps with the office's date and times", () => {
+    const [date, , , inTime, outTime, zone, lateMin] = workbook['Log Absen'][2];
+    const times = [inTime, outTime].map((time) => time.toISOString().slice(11, 16));
 
-    expect([
-      date.toISOString().slice(0, 10),
-      time.toISOString().slice(11, 16),
-      zone,
-      kind,
-      lateMin,
-    ]).toEqual(['2027-02-02', '08:25', 'WIB', 'Masuk', 15]);
+    expect([date, ...times, zone, lateMin]).toEqual([
+      new Date('2027-02-02'),
+      '08:25',
+      '16:00',
+      'WIB',
+      15,
+    ]);
   });
 
   test('freezes the header rows', () => {

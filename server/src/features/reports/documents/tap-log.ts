@@ -1,8 +1,8 @@
 import type { TapFlag, TapKind } from '@tapak/core/rules/tap';
 import { TIME_ZONES } from '@tapak/core/time';
+import { groupBy } from '../data/group-by';
 import type { TapLogEntry } from '../data/report-data';
 import { createTable, type Column, type Table } from './document';
-import { NAME_COLUMN } from './recap-columns';
 
 const KIND_LABELS: Record<TapKind, string> = { in: 'Masuk', out: 'Pulang' };
 const FLAG_LABELS: Record<TapFlag, string> = {
@@ -16,42 +16,70 @@ const FLAG_LABELS: Record<TapFlag, string> = {
   outside_shift: 'Jauh di luar jam kerja',
 };
 
-function describeReview({ isDisallowed, flags }: TapLogEntry): string {
-  const labels = flags.map((flag) => FLAG_LABELS[flag]);
-  return (isDisallowed ? ['Dinyatakan tidak sah', ...labels] : labels).join('; ');
+interface TappedDay {
+  /** Every tapped day has one, because an out-tap needs an earlier in-tap. */
+  inTap: TapLogEntry;
+  outTap: TapLogEntry | undefined;
 }
 
-const TAP_COLUMNS: Column<TapLogEntry>[] = [
-  { title: 'Tanggal', type: 'date', width: 12, getValue: (tap) => tap.date },
-  { ...NAME_COLUMN, type: 'label' },
-  { title: 'ID Pegawai', type: 'label', width: 18, getValue: (tap) => tap.employeeId },
-  { title: 'Absen', type: 'label', width: 9, getValue: (tap) => KIND_LABELS[tap.kind] },
-  { title: 'Jam', type: 'time', width: 8, getValue: (tap) => tap.time },
+function describeReview(tap: TapLogEntry | undefined): string[] {
+  if (!tap) return [];
+  const labels = tap.flags.map((flag) => FLAG_LABELS[flag]);
+  if (tap.isDisallowed) labels.unshift('Dinyatakan tidak sah');
+  return labels.length > 0 ? [`${KIND_LABELS[tap.kind]}: ${labels.join('; ')}.`] : [];
+}
+
+const TAP_COLUMNS: Column<TappedDay>[] = [
+  { title: 'Tanggal', type: 'date', width: 12, getValue: ({ inTap }) => inTap.date },
+  { title: 'Nama', type: 'label', width: 34, getValue: ({ inTap }) => inTap.fullName },
+  { title: 'ID Pegawai', type: 'label', width: 18, getValue: ({ inTap }) => inTap.employeeId },
+  { title: 'Masuk', type: 'time', width: 9, getValue: ({ inTap }) => inTap.time },
+  { title: 'Pulang', type: 'time', width: 9, getValue: ({ outTap }) => outTap?.time ?? null },
   {
     title: 'Zona',
     type: 'label',
     width: 7,
-    getValue: (tap) => TIME_ZONES[tap.timezone].abbreviation,
+    getValue: ({ inTap }) => TIME_ZONES[inTap.timezone].abbreviation,
   },
   {
     title: 'Terlambat',
     caption: '(menit)',
     type: 'count',
-    width: 11,
-    getValue: (tap) => tap.lateMin || null,
+    width: 12,
+    getValue: ({ inTap }) => inTap.lateMin || null,
   },
   {
     title: 'Pulang cepat',
     caption: '(menit)',
     type: 'count',
-    width: 13,
-    getValue: (tap) => tap.earlyMin || null,
+    width: 14,
+    getValue: ({ outTap }) => outTap?.earlyMin || null,
   },
-  { title: 'Jarak', caption: '(m)', type: 'count', width: 9, getValue: (tap) => tap.distanceM },
-  { title: 'Akurasi', caption: '(m)', type: 'count', width: 9, getValue: (tap) => tap.accuracyM },
-  { title: 'Catatan', type: 'text', width: 44, getValue: describeReview },
+  {
+    title: 'Jarak masuk',
+    caption: '(m)',
+    type: 'count',
+    width: 14,
+    getValue: ({ inTap }) => inTap.distanceM,
+  },
+  {
+    title: 'Jarak pulang',
+    caption: '(m)',
+    type: 'count',
+    width: 14,
+    getValue: ({ outTap }) => outTap?.distanceM ?? null,
+  },
+  {
+    title: 'Catatan',
+    type: 'text',
+    width: 44,
+    getValue: ({ inTap, outTap }) => [inTap, outTap].flatMap(describeReview).join(' '),
+  },
 ];
 
+/** One row for each person and day. In `taps`, a day's in-tap comes before its out-tap. */
 export function createTapLogTable(taps: TapLogEntry[]): Table {
-  return createTable(TAP_COLUMNS, taps);
+  const tapsByDay = groupBy(taps, (tap) => `${tap.date} ${tap.employeeId}`);
+  const days = [...tapsByDay.values()].map(([inTap, outTap]) => ({ inTap, outTap }));
+  return createTable(TAP_COLUMNS, days);
 }
