@@ -27,7 +27,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
       refreshing={isRefreshing}
       onRefresh={refreshContent}
       colors={[palette.primary]}
-      tintColor={palette.primary}
+      tintColor={controlProps.tintColor ?? palette.primary}
       progressBackgroundColor={palette.card}
     />
   );

@@ -79,6 +79,9 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
       behavior="padding"
       style={[styles.fill, { backgroundColor: palette.page }]}
     >
+      {hero && scroll && (
+        <View style={[styles.overscroll, { backgroundColor: palette.heroGradient[0] }]} />
+      )}
       {isFocused && <StatusBar style={hero || isDark ? 'light' : 'dark'} />}
       <View
         style={{
@@ -93,8 +96,10 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           // Lets a keyboard scroll a screen that has only text.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          contentContainerStyle={[styles.scrollContent, { backgroundColor: palette.page }]}
+          refreshControl={
+            onRefresh && <PullToRefresh onRefresh={onRefresh} tintColor={hero && palette.onHero} />
+          }
         >
           {heroHeader}
           <View style={[styles.content, { maxWidth, paddingBottom }]}>{children}</View>
@@ -135,6 +140,8 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // What iOS reveals above the hero when the content is pulled down.
+  overscroll: { position: 'absolute', top: 0, right: 0, left: 0, height: '50%' },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, width: '100%', alignSelf: 'center', gap: SPACE.md, padding: SPACE.lg },
   footer: { borderTopWidth: 1 },

@@ -60,7 +60,7 @@ export const en = {
       denied: {
         title: 'Location access is needed',
         message:
-          'Your location shows that you are at the office. Tapak reads it only while this screen is open.',
+          'Tapak needs your location to confirm that you are at the office, and reads it only while this screen is open.',
       },
       approximate: {
         title: 'Precise location is needed',

@@ -61,7 +61,7 @@ export const id: Translation<typeof en> = {
       denied: {
         title: 'Izin lokasi diperlukan',
         message:
-          'Lokasi menunjukkan bahwa Anda berada di kantor. Tapak membacanya hanya selama layar ini terbuka.',
+          'Lokasi dipakai untuk memastikan bahwa Anda berada di kantor. Tapak membacanya hanya selama layar ini terbuka.',
       },
       approximate: {
         title: 'Lokasi akurat diperlukan',

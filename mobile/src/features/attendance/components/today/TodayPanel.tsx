@@ -48,16 +48,16 @@ export function TodayPanel({ overview }: { overview: ScheduleOverview }): ReactE
           onPress={() => navigation.navigate('WeekSchedule')}
           style={styles.shift}
         >
-          <AppText variant="small" color="secondary">
-            {t('today.shift')}
-          </AppText>
           <Row gap="xs">
-            <AppText variant="subheading">
-              {formatShift(today, formatters) ??
-                t(hasSchedule ? 'common:dayStatus.off' : 'today.noSchedule')}
+            <AppText variant="small" color="secondary">
+              {t('today.shift')}
             </AppText>
-            <Icon name="chevron-right" color="primary" size={20} />
+            <Icon name="chevron-right" color="primary" size={18} />
           </Row>
+          <AppText variant="subheading">
+            {formatShift(today, formatters) ??
+              t(hasSchedule ? 'common:dayStatus.off' : 'today.noSchedule')}
+          </AppText>
         </Touchable>
         {isExempt ? (
           <DayStatusPill status={today.status} />
