@@ -119,3 +119,25 @@ test("a schedule cannot be applied to another regency's villages", async () => {
 
   expect(response.status).toBe(404);
 });
+
+test("a schedule applied to many villages is audited with each village's earlier hours", async () => {
+  const { admin, regencyId, villageId } = await createTestRegency(server);
+
+  await admin.post('/admin/schedules/apply', {
+    ...STANDARD_SCHEDULE,
+    name: 'Pagi',
+    startTime: '07:30',
+    regionIds: [regencyId],
+  });
+
+  const entries = await server.db.query(
+    'SELECT before, after FROM audit_entries WHERE regency_id = $1',
+    [regencyId],
+  );
+  expect(entries).toMatchObject([
+    {
+      before: { records: [{ villageId, startTime: '08:00' }] },
+      after: { effectiveFrom: '2027-02-01', records: [{ villageId, startTime: '07:30' }] },
+    },
+  ]);
+});

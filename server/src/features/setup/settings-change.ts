@@ -1,9 +1,7 @@
 import type { IsoDate } from '@tapak/core/time';
-import { isDeepStrictEqual } from 'node:util';
 import { createFieldError } from '../../api-error';
 import { runTransaction, type ServerContext, type Transaction } from '../../context';
 import { queryOne } from '../../db/database';
-import { recordAudit, type AuditChange } from '../../records/audit';
 import { lockRegency } from '../../records/locks';
 import type { Actor } from '../../records/sessions';
 
@@ -17,15 +15,6 @@ export function changeSettings<Result>(
     await lockRegency(tx, actor.regencyId);
     return work(tx);
   });
-}
-
-/** A save that changed nothing gets no audit entry. */
-export async function auditSettingsChange(
-  tx: Transaction,
-  actor: Actor,
-  change: AuditChange,
-): Promise<void> {
-  if (!isDeepStrictEqual(change.before, change.after)) await recordAudit(tx, actor, change);
 }
 
 /** The latest current date in the region's time zones: no village has that date in its past. */

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, Panel, StatusPill } from '../../../shared/components';
+import { StyleSheet } from 'react-native';
+import { MenuRow, Panel, Row, showToast, StatusPill } from '../../../shared/components';
+import { SPACE } from '../../../shared/theme';
 
 interface VersionRow {
   /** The formatted date or month from which the version applies. */
@@ -16,9 +18,14 @@ export function VersionHistory({ versions }: { versions: VersionRow[] }): ReactE
   const { t } = useTranslation('setup');
   const currentVersion = versions.find((version) => !version.isPlanned);
 
+  // The fields that this fills are usually scrolled out of view.
+  function editVersion(version: VersionRow): void {
+    version.onEdit();
+    showToast(t('versions.loaded', { start: version.start }), { tone: 'primary' });
+  }
+
   function renderStatus(version: VersionRow): ReactElement {
-    if (version.isPlanned)
-      return <StatusPill tone="primary" icon="pencil-outline" label={t('period.upcoming')} />;
+    if (version.isPlanned) return <StatusPill tone="primary" label={t('period.upcoming')} />;
     return version === currentVersion ? (
       <StatusPill tone="success" label={t('period.current')} />
     ) : (
@@ -33,10 +40,15 @@ export function VersionHistory({ versions }: { versions: VersionRow[] }): ReactE
           key={version.start}
           title={t('versions.from', { start: version.start })}
           subtitle={version.summary}
-          trailing={renderStatus(version)}
-          onPress={version.isPlanned ? version.onEdit : undefined}
-        />
+          onPress={version.isPlanned ? () => editVersion(version) : undefined}
+        >
+          <Row style={styles.status}>{renderStatus(version)}</Row>
+        </MenuRow>
       ))}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { marginTop: SPACE.xs },
+});

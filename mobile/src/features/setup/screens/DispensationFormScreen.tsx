@@ -20,7 +20,7 @@ import { useCreateDispensationMutation } from '../services/dispensationEndpoints
 export function DispensationFormScreen({
   navigation,
 }: ScreenProps<'DispensationForm'>): ReactElement {
-  const { t } = useTranslation(['setup', 'common']);
+  const { t } = useTranslation('setup');
   const today = useToday();
   const { reportResult, reportSheet } = useFinalMonthsReport(navigation.goBack);
   const [createDispensation] = useCreateDispensationMutation();
@@ -52,7 +52,10 @@ export function DispensationFormScreen({
           name="part"
           label={t('dispensation.part')}
           hint={t(`dispensation.partHint.${part}`)}
-          options={EXCUSE_PARTS.map((value) => ({ value, label: t(`common:excusePart.${value}`) }))}
+          options={EXCUSE_PARTS.map((value) => ({
+            value,
+            label: t(`dispensation.partOption.${value}`),
+          }))}
         />
       </Panel>
       {coverage && <CoveragePreview coverage={coverage} />}

@@ -26,6 +26,7 @@ const en = {
     emptyMessage:
       'When the signal is down or a flood keeps people away, excuse the whole region at once.',
     part: 'Excuses',
+    partOption: { in: 'In', out: 'Out', day: 'All day' },
     partHint: {
       in: 'Nobody is late. A day with no tap at all counts as present.',
       out: 'Nobody leaves early. Tapping in is still required.',
@@ -76,6 +77,7 @@ const id: Translation<typeof en> = {
     emptyMessage:
       'Saat sinyal mati atau banjir menghalangi absen, bebaskan satu wilayah sekaligus.',
     part: 'Yang dibebaskan',
+    partOption: { in: 'Masuk', out: 'Pulang', day: 'Sehari' },
     partHint: {
       in: 'Tidak ada yang terlambat. Hari tanpa absen sama sekali dihitung hadir.',
       out: 'Tidak ada yang pulang cepat. Absen masuk tetap wajib.',

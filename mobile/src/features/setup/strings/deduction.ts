@@ -22,8 +22,8 @@ const en = {
     },
     example: {
       title: 'Worked example',
-      month:
-        'In one month, an official is late {{lateCount}} times, leaves early {{earlyCount}} times and is absent for {{absentDays}} day.',
+      month: 'One official’s month:',
+      capped: 'Deduction, at the cap',
       invalid: 'Enter numbers from 0 to 100 to see the example.',
       deduction: 'Deduction',
     },
@@ -62,8 +62,8 @@ const id: Translation<typeof en> = {
     },
     example: {
       title: 'Contoh perhitungan',
-      month:
-        'Dalam sebulan, seorang perangkat terlambat {{lateCount}} kali, pulang cepat {{earlyCount}} kali, dan {{absentDays}} hari tanpa keterangan.',
+      month: 'Seorang perangkat dalam sebulan:',
+      capped: 'Potongan, sesuai batas',
       invalid: 'Isi angka 0 sampai 100 untuk melihat contohnya.',
       deduction: 'Potongan',
     },

@@ -24,6 +24,7 @@ const en = {
   versions: {
     title: 'Versions',
     from: 'From {{start}}',
+    loaded: 'The form now shows the version from {{start}}',
     laterVersion:
       'The change planned for {{start}} still follows. To edit it, choose it under Versions.',
   },
@@ -57,6 +58,7 @@ const id: Translation<typeof en> = {
   versions: {
     title: 'Riwayat perubahan',
     from: 'Mulai {{start}}',
+    loaded: 'Formulir kini berisi versi mulai {{start}}',
     laterVersion:
       'Perubahan yang direncanakan mulai {{start}} tetap berlaku. Untuk mengubahnya, pilih di Riwayat perubahan.',
   },

@@ -12,7 +12,8 @@ import { createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { assertFieldUnchanged, auditSettingsChange, loadRegionToday } from '../settings-change';
+import { createAuditRecorder } from '../audit-recorder';
+import { assertFieldUnchanged, loadRegionToday } from '../settings-change';
 import { requestRegionSettlement } from '../settlement';
 import { findRegionRuleId, insertRuleVersion, loadDeductionRule } from './queries';
 
@@ -26,26 +27,14 @@ function resolveEffectiveMonth(
   return month;
 }
 
-function toAuditFields(rule: DeductionRule): object {
-  return { effectiveMonth: rule.effectiveMonth, ...deductionRatesSchema.parse(rule) };
-}
-
-async function auditAndSettle(
-  tx: Transaction,
-  actor: Actor,
-  before: DeductionRule | null,
-  after: DeductionRule,
-): Promise<void> {
-  await auditSettingsChange(tx, actor, {
-    action: before ? 'update' : 'create',
-    entityType: 'deduction_rule',
-    entityId: after.id,
-    entityName: after.regionName,
-    before: before && toAuditFields(before),
-    after: toAuditFields(after),
-  });
-  await requestRegionSettlement(tx, after.regionId);
-}
+const auditRule = createAuditRecorder<DeductionRule>({
+  entityType: 'deduction_rule',
+  getName: (rule) => rule.regionName,
+  getFields: ({ effectiveMonth, ...rule }) => ({
+    effectiveMonth,
+    ...deductionRatesSchema.parse(rule),
+  }),
+});
 
 export async function updateDeductionRule(
   tx: Transaction,
@@ -73,7 +62,8 @@ export async function updateDeductionRule(
 
   await insertRuleVersion(tx, { ...before, ...rates, effectiveMonth });
   const after = await loadDeductionRule(tx, actor, ruleId, effectiveMonth);
-  await auditAndSettle(tx, actor, before, after);
+  await auditRule(tx, actor, before, after);
+  await requestRegionSettlement(tx, after.regionId);
   return after;
 }
 
@@ -91,6 +81,7 @@ export async function createDeductionRule(
   const effectiveMonth = resolveEffectiveMonth('first', input.effectiveMonth, today);
   await insertRuleVersion(tx, { ...input, id, effectiveMonth });
   const rule = await loadDeductionRule(tx, actor, id, effectiveMonth);
-  await auditAndSettle(tx, actor, null, rule);
+  await auditRule(tx, actor, null, rule);
+  await requestRegionSettlement(tx, rule.regionId);
   return rule;
 }

@@ -10,14 +10,16 @@ import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { assertFieldUnchanged, auditSettingsChange } from '../settings-change';
+import { createAuditRecorder } from '../audit-recorder';
+import { assertFieldUnchanged } from '../settings-change';
 import { requestRegionSettlement } from '../settlement';
 import { insertDispensation, loadDispensation, updateDispensationRow } from './queries';
 
-function toAuditFields(dispensation: Dispensation): object {
-  const { regionName, startDate, endDate, part, reason, withdrawnAt } = dispensation;
-  return { regionName, startDate, endDate, part, reason, withdrawnAt };
-}
+const auditDispensation = createAuditRecorder<Dispensation>({
+  entityType: 'dispensation',
+  getName: (dispensation) => dispensation.regionName,
+  getFields: ({ id, regionId, regionType, regionParentName, createdAt, ...fields }) => fields,
+});
 
 export async function createDispensation(
   tx: Transaction,
@@ -26,14 +28,7 @@ export async function createDispensation(
 ): Promise<SavedDispensation> {
   await requireRegion(tx, actor, input.regionId, 'full');
   const dispensation = await loadDispensation(tx, actor, await insertDispensation(tx, input));
-  await auditSettingsChange(tx, actor, {
-    action: 'create',
-    entityType: 'dispensation',
-    entityId: dispensation.id,
-    entityName: dispensation.regionName,
-    before: null,
-    after: toAuditFields(dispensation),
-  });
+  await auditDispensation(tx, actor, null, dispensation);
   return { ...dispensation, ...(await requestRegionSettlement(tx, input.regionId, [input])) };
 }
 
@@ -52,14 +47,7 @@ export async function updateDispensation(
   if (!validation.success) throw new ApiError('invalid_input', { fields: validation.issues });
 
   await updateDispensationRow(tx, after);
-  await auditSettingsChange(tx, actor, {
-    action: withdrawn ? 'withdraw' : 'update',
-    entityType: 'dispensation',
-    entityId: id,
-    entityName: after.regionName,
-    before: toAuditFields(before),
-    after: toAuditFields(after),
-  });
+  await auditDispensation(tx, actor, before, after, withdrawn ? 'withdraw' : 'update');
   const isMoved = after.startDate !== before.startDate || after.endDate !== before.endDate;
   const ranges = isMoved ? [before, after] : [after];
   return { ...after, ...(await requestRegionSettlement(tx, after.regionId, ranges)) };

@@ -4,13 +4,16 @@ import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { assertFieldUnchanged, auditSettingsChange, loadRegionToday } from '../settings-change';
+import { createAuditRecorder } from '../audit-recorder';
+import { assertFieldUnchanged, loadRegionToday } from '../settings-change';
 import { requestRegionSettlement } from '../settlement';
 import { insertHoliday, loadHoliday, updateHolidayRow } from './queries';
 
-function toAuditFields({ name, date, regionName, withdrawnAt }: Holiday): object {
-  return { name, date, regionName, withdrawnAt };
-}
+const auditHoliday = createAuditRecorder<Holiday>({
+  entityType: 'holiday',
+  getName: (holiday) => holiday.name,
+  getFields: ({ name, date, regionName, withdrawnAt }) => ({ name, date, regionName, withdrawnAt }),
+});
 
 function toDateRange({ date }: Holiday): DateRange {
   return { startDate: date, endDate: date };
@@ -23,14 +26,7 @@ export async function createHoliday(
 ): Promise<SavedHoliday> {
   await requireRegion(tx, actor, input.regionId, 'full');
   const holiday = await loadHoliday(tx, actor, await insertHoliday(tx, input));
-  await auditSettingsChange(tx, actor, {
-    action: 'create',
-    entityType: 'holiday',
-    entityId: holiday.id,
-    entityName: holiday.name,
-    before: null,
-    after: toAuditFields(holiday),
-  });
+  await auditHoliday(tx, actor, null, holiday);
   return {
     ...holiday,
     ...(await requestRegionSettlement(tx, holiday.regionId, [toDateRange(holiday)])),
@@ -53,14 +49,7 @@ export async function updateHoliday(
   if (hasStarted && (withdrawn || isMoved)) throw new ApiError('holiday_started');
 
   await updateHolidayRow(tx, after);
-  await auditSettingsChange(tx, actor, {
-    action: withdrawn ? 'withdraw' : 'update',
-    entityType: 'holiday',
-    entityId: holidayId,
-    entityName: after.name,
-    before: toAuditFields(before),
-    after: toAuditFields(after),
-  });
+  await auditHoliday(tx, actor, before, after, withdrawn ? 'withdraw' : 'update');
   const ranges = (isMoved ? [before, after] : [after]).map(toDateRange);
   return { ...after, ...(await requestRegionSettlement(tx, after.regionId, ranges)) };
 }

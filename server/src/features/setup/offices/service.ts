@@ -1,37 +1,36 @@
-import type { Office } from '@tapak/core/api/attendance';
 import type { ListedOffice, NewOffice, OfficeChange } from '@tapak/core/api/offices';
 import { getEarlierDate, getLocalDate } from '@tapak/core/time';
 import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import type { Actor } from '../../../records/sessions';
 import { getOpenRange } from '../../../records/settlement/settle';
+import { createAuditRecorder } from '../audit-recorder';
 import { loadRegionDetail } from '../regions/queries';
-import { assertFieldUnchanged, auditSettingsChange } from '../settings-change';
+import { assertFieldUnchanged } from '../settings-change';
 import { requestSettlement } from '../settlement';
 import { loadOffice } from './queries';
 import { storeOffices, type OfficeWrite } from './store-offices';
 
-function toAuditFields({ lat, lng, radiusM, timezone, startsOn }: Office): object {
-  return { lat, lng, radiusM, timezone, startsOn };
-}
+const auditOffice = createAuditRecorder<ListedOffice>({
+  entityType: 'office',
+  getName: (office) => `${office.villageName}, ${office.subdistrictName}`,
+  getFields: ({ lat, lng, radiusM, timezone, startsOn }) => ({
+    lat,
+    lng,
+    radiusM,
+    timezone,
+    startsOn,
+  }),
+});
 
-async function storeAuditedOffice(
+async function storeOffice(
   tx: Transaction,
   actor: Actor,
   write: OfficeWrite,
 ): Promise<ListedOffice> {
   const [change] = await storeOffices(tx, [write]);
   if (!change) throw new Error(`storeOffices returned no row for villageId ${write.villageId}`);
-  const office = await loadOffice(tx, actor, change.after.id);
-  await auditSettingsChange(tx, actor, {
-    action: change.before ? 'update' : 'create',
-    entityType: 'office',
-    entityId: office.id,
-    entityName: `${office.villageName}, ${office.subdistrictName}`,
-    before: change.before && toAuditFields(change.before),
-    after: toAuditFields(office),
-  });
-  return office;
+  return loadOffice(tx, actor, change.after.id);
 }
 
 export async function createOffice(
@@ -43,7 +42,9 @@ export async function createOffice(
   if (village.office) throw new ApiError('office_exists');
 
   const today = getLocalDate(tx.now().getTime(), input.timezone ?? village.timezone);
-  const office = await storeAuditedOffice(tx, actor, { startsOn: today, ...input });
+  const office = await storeOffice(tx, actor, { startsOn: today, ...input });
+  await auditOffice(tx, actor, null, office);
+
   const openRange = getOpenRange(tx.now());
   const startDate = getEarlierDate(office.startsOn ?? today, openRange.startDate);
   await requestSettlement(tx, [village.id], { ...openRange, startDate });
@@ -59,7 +60,8 @@ export async function updateOffice(
   const stored = await loadOffice(tx, actor, officeId);
   assertFieldUnchanged('villageId', change, stored);
 
-  const office = await storeAuditedOffice(tx, actor, { ...change, villageId: stored.villageId });
+  const office = await storeOffice(tx, actor, { ...change, villageId: stored.villageId });
+  await auditOffice(tx, actor, stored, office);
   await requestSettlement(tx, [office.villageId]);
   return office;
 }

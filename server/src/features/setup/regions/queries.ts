@@ -27,6 +27,15 @@ const SELECT_REGIONS = `
 
 const sortKeySchema = z.tuple([z.enum(REGION_TYPES), regionNameSchema, idSchema]);
 
+/** Lets a label as the app shows it, such as "Desa Sukamaju, Tanjung", match the stored names. */
+function normalizeSearch(search: string, { terms }: Actor): string {
+  const text = search.toLowerCase().replaceAll(',', '');
+  const prefix = [terms.village, terms.subdistrict]
+    .map((term) => `${term.toLowerCase()} `)
+    .find((term) => text.startsWith(term));
+  return text.slice(prefix?.length ?? 0);
+}
+
 export async function listRegions(
   db: Queryable,
   actor: Actor,
@@ -38,8 +47,8 @@ export async function listRegions(
        AND ($2::region_type IS NULL OR r.type = $2) AND ($3::uuid IS NULL OR r.parent_id = $3)
        AND CASE $4 WHEN 'missing' THEN o.id IS NULL
          WHEN 'not_started' THEN o.id IS NOT NULL AND o.starts_on IS NULL ELSE true END
-       AND (concat_ws(' ', r.name, CASE r.type WHEN 'village' THEN parent.name END) ILIKE $5
-         OR r.code LIKE $5 OR replace(r.code, '.', '') LIKE $5)
+       AND (replace(concat_ws(' ', r.name, CASE r.type WHEN 'village' THEN parent.name END), ',', '')
+         ILIKE $5 OR r.code LIKE $5 OR replace(r.code, '.', '') LIKE $5)
        AND ($6::region_type IS NULL OR (r.type, lower(r.name), r.id) > ($6, lower($7), $8))
      ORDER BY r.type, lower(r.name), r.id LIMIT $9`,
     [
@@ -47,7 +56,7 @@ export async function listRegions(
       query.type,
       query.parentId,
       query.office,
-      toContainsPattern(query.search),
+      toContainsPattern(normalizeSearch(query.search, actor)),
       type,
       name,
       id,

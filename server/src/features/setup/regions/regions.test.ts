@@ -90,3 +90,15 @@ test('paging returns each of several villages with one name exactly once', async
   const ids = [...firstPage.items, ...lastPage.items].map((village) => village.id);
   expect([ids.length, new Set(ids).size, lastPage.next]).toEqual([5, 5, null]);
 });
+
+test.each(['sukamaju', 'Desa Sukamaju, Tanjung', '35.24.01.2001', '3524012001'])(
+  'the search %j finds the village',
+  async (search) => {
+    const { admin, villageId } = await createTestRegency(server);
+    await admin.patch(`/admin/regions/${villageId}`, { code: '3524012001' });
+
+    const response = await admin.get('/admin/regions').query({ search });
+
+    expect(response.body.items.map((region) => region.id)).toEqual([villageId]);
+  },
+);

@@ -6,7 +6,8 @@ import { createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { assertFieldUnchanged, auditSettingsChange } from '../settings-change';
+import { createAuditRecorder } from '../audit-recorder';
+import { assertFieldUnchanged } from '../settings-change';
 import { requestSettlement } from '../settlement';
 import { loadRegionDetail, updateRegionRow } from './queries';
 import { insertRegions } from './store-regions';
@@ -34,26 +35,12 @@ async function assertValidHierarchy(
   }
 }
 
-function toAuditFields(region: Region): object {
-  const { type, name, code, parentName, address, signerName, signerTitle, signerNip } = region;
-  return { type, name, code, parentName, address, signerName, signerTitle, signerNip };
-}
-
-function auditRegion(
-  tx: Transaction,
-  actor: Actor,
-  before: Region | null,
-  after: Region,
-): Promise<void> {
-  return auditSettingsChange(tx, actor, {
-    action: before ? 'update' : 'create',
-    entityType: 'region',
-    entityId: after.id,
-    entityName: after.name,
-    before: before && toAuditFields(before),
-    after: toAuditFields(after),
-  });
-}
+const auditRegion = createAuditRecorder<RegionDetail>({
+  entityType: 'region',
+  getName: (region) => region.name,
+  getFields: ({ id, parentId, timezone, villageCount, office, hasCountedDays, ...fields }) =>
+    fields,
+});
 
 export async function createRegion(
   tx: Transaction,

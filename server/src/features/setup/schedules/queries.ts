@@ -77,3 +77,18 @@ export async function loadSchedule(
   if (!row) throw new ApiError('not_found');
   return toSchedule(row, date);
 }
+
+/** The schedules by id, with the terms that are in force on `date`. */
+export async function loadSchedulesById(
+  db: Queryable,
+  actor: Actor,
+  scheduleIds: string[],
+  date: IsoDate,
+): Promise<Map<string, Schedule>> {
+  const rows = await db.query<ScheduleRow>(`${SELECT_SCHEDULES} WHERE s.id = ANY($3)`, [
+    actor.regencyId,
+    actor.serverTime,
+    scheduleIds,
+  ]);
+  return new Map(rows.map((row) => [row.id, toSchedule(row, date)]));
+}

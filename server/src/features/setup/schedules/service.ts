@@ -1,5 +1,6 @@
 import {
   scheduleTermsSchema,
+  scheduleVersionSchema,
   type NewSchedule,
   type Schedule,
   type ScheduleChange,
@@ -9,7 +10,8 @@ import { ApiError, createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireVillage } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { assertFieldUnchanged, auditSettingsChange } from '../settings-change';
+import { createAuditRecorder } from '../audit-recorder';
+import { assertFieldUnchanged } from '../settings-change';
 import { requestSettlement } from '../settlement';
 import { parseScheduleTerms, planScheduleWrite } from './plan-write';
 import { loadSchedule } from './queries';
@@ -25,26 +27,15 @@ async function loadTarget(
   return { ...target, scheduleId };
 }
 
-function toAuditFields(schedule: Schedule): object {
-  const { name, isDefault, effectiveFrom } = schedule;
-  return { name, isDefault, effectiveFrom, ...scheduleTermsSchema.parse(schedule) };
-}
-
-function auditSchedule(
-  tx: Transaction,
-  actor: Actor,
-  before: Schedule | null,
-  after: Schedule,
-): Promise<void> {
-  return auditSettingsChange(tx, actor, {
-    action: before ? 'update' : 'create',
-    entityType: 'schedule',
-    entityId: after.id,
-    entityName: `${after.name}, ${after.villageName}`,
-    before: before && toAuditFields(before),
-    after: toAuditFields(after),
-  });
-}
+const auditSchedule = createAuditRecorder<Schedule>({
+  entityType: 'schedule',
+  getName: (schedule) => `${schedule.name}, ${schedule.villageName}`,
+  getFields: ({ name, isDefault, ...schedule }) => ({
+    name,
+    isDefault,
+    ...scheduleVersionSchema.parse(schedule),
+  }),
+});
 
 export async function createSchedule(
   tx: Transaction,

@@ -8,31 +8,16 @@ import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { assertDateNotPast, auditSettingsChange, loadRegionToday } from '../settings-change';
+import { createAuditRecorder } from '../audit-recorder';
+import { assertDateNotPast, loadRegionToday } from '../settings-change';
 import { requestRegionSettlement } from '../settlement';
 import { insertSpecialHours, loadSpecialHours, setWithdrawalDate } from './queries';
 
-function toAuditFields(hours: SpecialHours): object {
-  const { id, regionId, regionType, regionParentName, ...fields } = hours;
-  return fields;
-}
-
-async function auditAndSettle(
-  tx: Transaction,
-  actor: Actor,
-  before: SpecialHours | null,
-  after: SpecialHours,
-): Promise<void> {
-  await auditSettingsChange(tx, actor, {
-    action: before ? 'withdraw' : 'create',
-    entityType: 'special_hours',
-    entityId: after.id,
-    entityName: after.name,
-    before: before && toAuditFields(before),
-    after: toAuditFields(after),
-  });
-  await requestRegionSettlement(tx, after.regionId);
-}
+const auditSpecialHours = createAuditRecorder<SpecialHours>({
+  entityType: 'special_hours',
+  getName: (hours) => hours.name,
+  getFields: ({ id, regionId, regionType, regionParentName, ...fields }) => fields,
+});
 
 export async function createSpecialHours(
   tx: Transaction,
@@ -43,7 +28,8 @@ export async function createSpecialHours(
   assertDateNotPast('startDate', input.startDate, await loadRegionToday(tx, input.regionId));
 
   const hours = await loadSpecialHours(tx, actor, await insertSpecialHours(tx, input));
-  await auditAndSettle(tx, actor, null, hours);
+  await auditSpecialHours(tx, actor, null, hours);
+  await requestRegionSettlement(tx, hours.regionId);
   return hours;
 }
 
@@ -63,6 +49,7 @@ export async function withdrawSpecialHours(
 
   await setWithdrawalDate(tx, id, withdrawnFrom);
   const after = { ...before, withdrawnFrom };
-  await auditAndSettle(tx, actor, before, after);
+  await auditSpecialHours(tx, actor, before, after);
+  await requestRegionSettlement(tx, after.regionId);
   return after;
 }

@@ -1,24 +1,49 @@
 import { computeDeductionPct, type DeductionRates } from '@tapak/core/rules/recap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Panel, Row } from '../../../../shared/components';
+import { StyleSheet } from 'react-native';
+import { AppText, Divider, Panel, Row } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { DeductionSum } from '../../../attendance/components/history/DeductionSum';
+import { NO_VALUE } from '../../../../shared/i18n/formatters';
+import { useRateFormatters } from '../../hooks/useRateFormatters';
 
 const EXAMPLE_COUNTS = { lateCount: 3, earlyCount: 2, absentDays: 1 };
+const EXAMPLE_LINES = [
+  { rateField: 'latePctPerEvent', eventCount: EXAMPLE_COUNTS.lateCount },
+  { rateField: 'earlyPctPerEvent', eventCount: EXAMPLE_COUNTS.earlyCount },
+  { rateField: 'absentPctPerDay', eventCount: EXAMPLE_COUNTS.absentDays },
+] as const;
 
-/** Shows the same arithmetic that officials see in History. `rates` is null while one is invalid. */
+function isExampleCapped(rates: DeductionRates): boolean {
+  const uncappedPct = computeDeductionPct(EXAMPLE_COUNTS, { ...rates, maxPctPerMonth: Infinity });
+  return uncappedPct > computeDeductionPct(EXAMPLE_COUNTS, rates);
+}
+
+/** `rates` is null while any of them is invalid. */
 export function WorkedExample({ rates }: { rates: DeductionRates | null }): ReactElement {
   const { t } = useTranslation('setup');
   const { formatPercent } = useFormatters();
+  const { formatRate } = useRateFormatters();
   return (
     <Panel title={t('rule.example.title')}>
       <AppText variant="small" color="secondary">
-        {rates ? t('rule.example.month', EXAMPLE_COUNTS) : t('rule.example.invalid')}
+        {t(rates ? 'rule.example.month' : 'rule.example.invalid')}
       </AppText>
-      {rates && <DeductionSum counts={EXAMPLE_COUNTS} rates={rates} />}
-      <Row justify="space-between" aria-live="polite">
-        <AppText weight="semibold">{t('rule.example.deduction')}</AppText>
+      {EXAMPLE_LINES.map(({ rateField, eventCount }) => (
+        <Row key={rateField}>
+          <AppText variant="small" style={styles.label}>
+            {t(`rule.shortLabel.${rateField}`)}
+          </AppText>
+          <AppText variant="small" weight="semibold">
+            {`${eventCount} × ${rates ? formatRate(rates[rateField]) : NO_VALUE}`}
+          </AppText>
+        </Row>
+      ))}
+      <Divider />
+      <Row aria-live="polite">
+        <AppText weight="semibold" style={styles.label}>
+          {t(rates && isExampleCapped(rates) ? 'rule.example.capped' : 'rule.example.deduction')}
+        </AppText>
         <AppText variant="title" color="primary">
           {formatPercent(rates && computeDeductionPct(EXAMPLE_COUNTS, rates))}
         </AppText>
@@ -26,3 +51,7 @@ export function WorkedExample({ rates }: { rates: DeductionRates | null }): Reac
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});

@@ -1,15 +1,13 @@
 import type { ScheduleTerms } from '@tapak/core/rules/shift';
 import type { IsoDate } from '@tapak/core/time';
 import type { ReactElement, ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip, FieldFrame, Notice, Panel, Row } from '../../../../shared/components';
+import { Notice, Panel } from '../../../../shared/components';
 import { FormDate, FormNumber, FormSwitch, FormText } from '../../../../shared/forms';
-import { useFormatters, useToday } from '../../../../shared/hooks';
-import { SPACE } from '../../../../shared/theme';
-import { WEEKDAYS } from '../../services/formatHours';
+import { useToday } from '../../../../shared/hooks';
 import { WeeklyHoursFields } from './WeeklyHoursFields';
+import { WorkDaysField } from './WorkDaysField';
 
 export interface ScheduleFormValues extends ScheduleTerms {
   name: string;
@@ -27,36 +25,6 @@ export const NEW_SCHEDULE_VALUES: ScheduleFormValues = {
   isDefault: false,
   effectiveFrom: null,
 };
-
-function WorkDaysField(): ReactElement {
-  const { t } = useTranslation('setup');
-  const { formatWeekday } = useFormatters();
-  const { control } = useFormContext<ScheduleFormValues>();
-  const { field, fieldState } = useController({ control, name: 'workDays' });
-  const dayHours = useController({ control, name: 'dayHours' }).field;
-
-  function toggleWeekday(weekday: number): void {
-    if (!field.value.includes(weekday)) return field.onChange([...field.value, weekday].sort());
-    const { [weekday]: removedHours, ...otherDayHours } = dayHours.value;
-    field.onChange(field.value.filter((workDay) => workDay !== weekday));
-    dayHours.onChange(otherDayHours);
-  }
-
-  return (
-    <FieldFrame label={t('schedule.workDays')} error={fieldState.error?.message}>
-      <Row wrap style={styles.weekdays} role="group" aria-label={t('schedule.workDays')}>
-        {WEEKDAYS.map((weekday) => (
-          <Chip
-            key={weekday}
-            label={formatWeekday(weekday, 'short')}
-            selected={field.value.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </Row>
-    </FieldFrame>
-  );
-}
 
 interface ScheduleFieldsProps {
   isNew: boolean;
@@ -118,7 +86,3 @@ export function ScheduleFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  weekdays: { columnGap: SPACE.sm, rowGap: 0 },
-});
