@@ -219,6 +219,17 @@ describe('who may review', () => {
     expect(response.body.error.code).toBe('own_review');
   });
 
+  test('an acting Head cannot restore the tap of the Head who named them', async () => {
+    const { head, official, admin, villageId, tapId } = await createFlaggedTap('head');
+    await sendReview(admin, tapId, 'disallowed').expect(200);
+    const dates = { startDate: '2027-02-01', endDate: '2027-02-05' };
+    await head
+      .post('/acting-approvers', { villageId, tier: 'head', userId: official.id, ...dates })
+      .expect(200);
+
+    await sendReview(official, tapId, 'restored').expect(403);
+  });
+
   test("another village's tap does not exist for a Head", async () => {
     const { subdistrictId, tapId } = await createFlaggedTap();
     const { head } = await createTestVillage(server, subdistrictId);

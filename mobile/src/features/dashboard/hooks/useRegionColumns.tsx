@@ -8,7 +8,7 @@ import { Column, Row, TwoLineCell, type TableColumn } from '../../../shared/comp
 import { useFormatters } from '../../../shared/hooks';
 import { useIsDesk } from '../../../shared/theme';
 import { AttendanceCell } from '../components/PercentCell';
-import { AttentionPill, ReportStatePill } from '../components/regions/RegionPills';
+import { AttentionPill, FinalisationPill } from '../components/regions/RegionPills';
 import { useEffectiveTextScale } from './useEffectiveTextScale';
 
 type RegionColumn = TableColumn<RegionSummary>;
@@ -37,7 +37,7 @@ export function useRegionColumns(month: IsoMonth): RegionColumn[] {
     return (
       <Row wrap gap="xs">
         <AttentionPill region={region} />
-        <ReportStatePill region={region} month={month} />
+        <FinalisationPill region={region} month={month} />
       </Row>
     );
   }

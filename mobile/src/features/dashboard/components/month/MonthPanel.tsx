@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Divider, MonthPicker, Panel, Row } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { SPACE, useIsDesk } from '../../../../shared/theme';
-import { ReportStatePill } from '../regions/RegionPills';
+import { FinalisationPill } from '../regions/RegionPills';
 import { MonthBars } from './MonthBars';
 
 const TOTAL_FIELDS = [
@@ -81,7 +81,7 @@ export function MonthPanel({
         <MonthBars points={overview.trend} selectedMonth={selectedMonth} onSelect={onChangeMonth} />
         <Divider />
         <MonthTotals region={region} />
-        <ReportStatePill region={region} month={month} />
+        <FinalisationPill region={region} month={month} />
       </Column>
     </Panel>
   );

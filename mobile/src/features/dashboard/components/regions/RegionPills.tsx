@@ -27,7 +27,7 @@ export function AttentionPill({ region }: { region: RegionSummary }): ReactEleme
 }
 
 /** How far an ended month is finalised. A running month cannot be final, so it gets no pill. */
-export function ReportStatePill({
+export function FinalisationPill({
   region,
   month,
 }: {
