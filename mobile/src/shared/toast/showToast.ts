@@ -2,7 +2,8 @@ import { AccessibilityInfo } from 'react-native';
 import type { Tone } from '../theme';
 import { Toast } from './toastify';
 
-const VISIBLE_MS = 3500;
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
 
 export interface ToastContent {
   title: string;
@@ -13,6 +14,10 @@ export interface ToastContent {
 }
 
 export function showToast(title: string, options: Omit<ToastContent, 'title'> = {}): void {
-  Toast.show({ type: 'default', visibilityTime: VISIBLE_MS, props: { title, ...options } });
+  const visibilityTime =
+    options.message || options.onPress || options.tone === 'danger'
+      ? LONG_DURATION_MS
+      : SHORT_DURATION_MS;
+  Toast.show({ type: 'default', visibilityTime, props: { title, ...options } });
   AccessibilityInfo.announceForAccessibility(title);
 }

@@ -1,7 +1,7 @@
 import type { LocationFix } from '../../../ports';
 
-export const MAX_FIX_AGE_MS = 10_000;
-export const FIX_TIMEOUT_MS = 15_000;
+const MAX_FIX_AGE_MS = 10_000;
+const FIX_TIMEOUT_MS = 15_000;
 
 export interface FixBuffer {
   addFix(fix: LocationFix): void;
