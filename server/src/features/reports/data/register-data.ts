@@ -1,6 +1,6 @@
+import { groupByKey } from '@tapak/core/grouping';
 import { compareByReportOrder } from '@tapak/core/rules/positions';
 import type { Queryable } from '../../../db/database';
-import { groupBy } from './group-by';
 import type { RegisterEntry, RegisterVillage, VillageIdentity } from './report-data';
 
 /** Everyone who holds or has held a post in each village. Form A.4 has no NIK, so none is read. */
@@ -29,7 +29,7 @@ export async function loadRegisterVillages(
      ORDER BY p.village_id, p.user_id, p.starts_at DESC, p.replaced_at DESC`,
     [regionId, now],
   );
-  const entriesByVillageId = groupBy(entries, (entry) => entry.villageId);
+  const entriesByVillageId = groupByKey(entries, (entry) => entry.villageId);
   return villages.flatMap((village) => {
     const villageEntries = entriesByVillageId.get(village.id);
     return villageEntries ? { ...village, entries: villageEntries.sort(compareByReportOrder) } : [];

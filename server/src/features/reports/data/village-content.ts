@@ -1,3 +1,4 @@
+import { groupByKey } from '@tapak/core/grouping';
 import { officialFiguresSchema } from '@tapak/core/api/reports';
 import { formatDayMark, type MatrixDay } from '@tapak/core/rules/day-mark';
 import { sumRegionTotals } from '@tapak/core/rules/region-totals';
@@ -17,7 +18,6 @@ import {
   type OfficialRecap,
   type VillageTotals,
 } from '../../../records/month-figures';
-import { groupBy } from './group-by';
 import type { ReportDispensation, ReportOfficial, VillageContent } from './report-data';
 
 type Identifiers = Pick<ReportOfficial, 'userId' | 'nip' | 'nipd'>;
@@ -67,8 +67,8 @@ async function loadLiveContents(
   );
 
   const identifiersByUserId = new Map(identifiers.map((row) => [row.userId, row]));
-  const recapsByVillageId = groupBy(recaps, (recap) => recap.villageId);
-  const dispensationsByVillageId = groupBy(dispensations, (row) => row.villageId);
+  const recapsByVillageId = groupByKey(recaps, (recap) => recap.villageId);
+  const dispensationsByVillageId = groupByKey(dispensations, (row) => row.villageId);
 
   const createOfficial = (recap: OfficialRecap, village: VillageTotals): ReportOfficial => ({
     ...officialFiguresSchema.parse(recap),

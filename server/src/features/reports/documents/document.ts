@@ -25,7 +25,7 @@ export interface ColumnHeader {
   /** A smaller second line, such as the word that `title` abbreviates. */
   caption?: string;
   type: ValueType;
-  /** In characters. The PDF scales all of a table's widths to the page. */
+  /** In characters. The PDF scales widths to the page, and a worksheet fits its text columns. */
   width: number;
 }
 

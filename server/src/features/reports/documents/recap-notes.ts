@@ -1,8 +1,8 @@
+import { groupByKey } from '@tapak/core/grouping';
 import type { ExcusePart } from '@tapak/core/rules/day';
 import type { DeductionRates } from '@tapak/core/rules/recap';
 import { isAwaitingFinalisation } from '@tapak/core/rules/report-state';
 import { getLastDate, getLocalDate } from '@tapak/core/time';
-import { groupBy } from '../data/group-by';
 import type { RecapData, VillageContent } from '../data/report-data';
 import type { Note } from './document';
 import { formatDate, formatDateRange, formatNumber } from './format';
@@ -20,7 +20,7 @@ const EXCUSE_PART_LABELS: Record<ExcusePart, string> = {
 export const LEGEND_NOTE: Note = {
   label: 'Keterangan',
   paragraphs: [
-    'H = hadir; I = izin; S = sakit; DL = dinas luar; TK = tanpa keterangan; L = libur; TL = terlambat; PC = pulang cepat atau tidak absen pulang.',
+    'H = hadir; I = izin; S = sakit; DL = dinas luar; TK = tanpa keterangan; L = libur atau belum mulai; TL = terlambat; PC = pulang cepat atau tidak absen pulang.',
     '* = hari dengan koreksi atau dispensasi, dihitung pada kolom Koreksi. Kotak kosong = hari belum berakhir atau di luar masa tugas.',
   ],
 };
@@ -38,7 +38,7 @@ function createNotes(label: string, paragraphs: string[]): Note[] {
 
 /** One entry for each sub-district, such as `Kecamatan Tanjung: Mekarsari; Sukamaju`. */
 function listVillageNames({ issuer }: RecapData, villages: VillageContent[]): string[] {
-  return [...groupBy(villages, (village) => village.subdistrictId).values()].map((group) => {
+  return [...groupByKey(villages, (village) => village.subdistrictId).values()].map((group) => {
     const subdistrict = getRegionTitle('subdistrict', group[0].subdistrictName, issuer.terms);
     return `${subdistrict}: ${group.map((village) => village.name).join('; ')}`;
   });
@@ -57,7 +57,7 @@ function describeRates(rates: DeductionRates | null): string {
 /** States the most common rates, then names the villages that have others. */
 export function createRateNotes(data: RecapData): Note[] {
   const staffedVillages = data.villages.filter((village) => village.officials.length > 0);
-  const groups = [...groupBy(staffedVillages, (village) => describeRates(village.rates))];
+  const groups = [...groupByKey(staffedVillages, (village) => describeRates(village.rates))];
   groups.sort(([, first], [, second]) => second.length - first.length);
   const paragraphs = groups.map(([description, villages], index) =>
     index === 0
@@ -104,7 +104,7 @@ export function createHolidayNotes({ holidays }: RecapData): Note[] {
 }
 
 export function createDispensationNotes({ issuer, villages }: RecapData): Note[] {
-  const dispensationsById = groupBy(
+  const dispensationsById = groupByKey(
     villages.flatMap((village) => village.dispensations),
     ({ id }) => id,
   );

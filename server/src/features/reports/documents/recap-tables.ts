@@ -1,7 +1,7 @@
+import { groupByKey } from '@tapak/core/grouping';
 import type { RegionTotals } from '@tapak/core/rules/region-totals';
 import type { OfficialChange } from '@tapak/core/rules/report-changes';
 import { countFinalVillages, type ReportState } from '@tapak/core/rules/report-state';
-import { groupBy } from '../data/group-by';
 import type { RecapData, VillageContent } from '../data/report-data';
 import { createTable, ORDINAL_COLUMN, type Column, type Table } from './document';
 import { formatCellValue, NO_VALUE } from './format';
@@ -59,11 +59,13 @@ export function createVillageSummaryTable({ issuer, villages }: RecapData): Tabl
 }
 
 export function createSubdistrictSummaryTable({ issuer, villages }: RecapData): Table {
-  const rows = [...groupBy(villages, (village) => village.subdistrictId).values()].map((group) => ({
-    name: group[0].subdistrictName,
-    ...countFinalVillages(group),
-    ...sumVillages(group),
-  }));
+  const rows = [...groupByKey(villages, (village) => village.subdistrictId).values()].map(
+    (group) => ({
+      name: group[0].subdistrictName,
+      ...countFinalVillages(group),
+      ...sumVillages(group),
+    }),
+  );
   const columns: Column<(typeof rows)[number]>[] = [
     ORDINAL_COLUMN,
     { title: issuer.terms.subdistrict, type: 'text', width: 36, getValue: (row) => row.name },

@@ -44,7 +44,7 @@ const getRemarks = (entry: RegisterEntry): string | null =>
 const PRINT_COLUMNS: Column<RegisterEntry>[] = [
   { ...ORDINAL_COLUMN, width: 4.5 },
   createColumn('Nama', 21, (entry) => entry.fullName),
-  createColumn('NIAP / NIPD', 17, (entry) => entry.nipd, 'identifier'),
+  createColumn('NIAP / NIPD', 17, (entry) => entry.nipd),
   createColumn('NIP', 20, (entry) => entry.nip, 'identifier'),
   createColumn('Jenis Kelamin', 14, getGender),
   createColumn('Tempat dan Tanggal Lahir', 19, (entry) =>

@@ -1,6 +1,6 @@
+import { groupByKey } from '@tapak/core/grouping';
 import type { TapFlag, TapKind } from '@tapak/core/rules/tap';
 import { TIME_ZONES } from '@tapak/core/time';
-import { groupBy } from '../data/group-by';
 import type { TapLogEntry } from '../data/report-data';
 import { createTable, type Column, type Table } from './document';
 
@@ -79,7 +79,7 @@ const TAP_COLUMNS: Column<TappedDay>[] = [
 
 /** One row for each person and day. In `taps`, a day's in-tap comes before its out-tap. */
 export function createTapLogTable(taps: TapLogEntry[]): Table {
-  const tapsByDay = groupBy(taps, (tap) => `${tap.date} ${tap.employeeId}`);
+  const tapsByDay = groupByKey(taps, (tap) => `${tap.date} ${tap.employeeId}`);
   const days = [...tapsByDay.values()].map(([inTap, outTap]) => ({ inTap, outTap }));
   return createTable(TAP_COLUMNS, days);
 }

@@ -1,3 +1,4 @@
+import { groupByKey } from '@tapak/core/grouping';
 import type { ReportProgress, ReportProgressQuery, ReportRegion } from '@tapak/core/api/reports';
 import { sumRegionTotals } from '@tapak/core/rules/region-totals';
 import { countFinalVillages, getReportState, isRegionFinal } from '@tapak/core/rules/report-state';
@@ -5,7 +6,6 @@ import type { Queryable } from '../../../db/database';
 import { listVillageTotals } from '../../../records/month-figures';
 import { getActorRegionId, requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { groupBy } from '../data/group-by';
 
 export async function getReportProgress(
   db: Queryable,
@@ -28,7 +28,7 @@ export async function getReportProgress(
     revision: village.revision,
     attendancePct: village.attendancePct,
   }));
-  const subdistricts = [...groupBy(villages, (village) => village.subdistrictId)].map(
+  const subdistricts = [...groupByKey(villages, (village) => village.subdistrictId)].map(
     ([subdistrictId, group]) => ({
       id: subdistrictId,
       name: group[0].subdistrictName,

@@ -60,6 +60,7 @@ function drawStamp(canvas: Canvas, text: string, middleY: number): void {
 export function createTitleBlock(canvas: Canvas, { title, subtitle, stamp }: PrintDocument): Block {
   return {
     height: 52,
+    keepWithPrevious: true,
     draw(y) {
       drawCenteredLine(canvas, title, y + 19, { size: 11.5, weight: 'bold' });
       drawCenteredLine(canvas, subtitle, y + 34, { size: 10 });

@@ -17,6 +17,8 @@ export interface PlacedBlock {
   y: number;
 }
 
+const KEPT_TAIL_LENGTHS = [4, 3, 2];
+
 function sumHeights(blocks: Block[]): number {
   return blocks.reduce((total, block) => total + block.height + (block.marginTop ?? 0), 0);
 }
@@ -31,15 +33,14 @@ function groupKeptBlocks(blocks: Block[]): Block[][] {
   return groups;
 }
 
-// Where a group is taller than a page, only its last blocks stay together.
-const KEPT_TAIL_LENGTH = 4;
-
+/** Of a group that is taller than a page, only the last few blocks stay together. */
 function splitOversizedGroup(group: Block[], pageHeight: number): Block[][] {
-  if (sumHeights(group[0]?.pageHeader ?? []) + sumHeights(group) <= pageHeight) return [group];
-  return [
-    ...group.slice(0, -KEPT_TAIL_LENGTH).map((block) => [block]),
-    group.slice(-KEPT_TAIL_LENGTH),
-  ];
+  const fitsPage = (blocks: Block[]): boolean =>
+    sumHeights(blocks[0]?.pageHeader ?? []) + sumHeights(blocks) <= pageHeight;
+  if (fitsPage(group)) return [group];
+
+  const tailLength = KEPT_TAIL_LENGTHS.find((length) => fitsPage(group.slice(-length))) ?? 1;
+  return [...group.slice(0, -tailLength).map((block) => [block]), group.slice(-tailLength)];
 }
 
 /** Assigns each block a page and a position, so that the page count is known before drawing. */

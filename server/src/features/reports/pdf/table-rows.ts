@@ -27,6 +27,7 @@ export interface TableLayout {
 }
 
 const CAPTION_STYLE: TextStyle = { size: 6, color: COLORS.secondary, align: 'center' };
+const HEADER_FONT_SCALE = 0.9;
 const CAPTION_HEIGHT = 8;
 const MIN_PADDING_X = 1.5;
 // Right-aligned percentages end this far past their column's center, in em, so they look centered.
@@ -147,7 +148,7 @@ export function createHeaderBlock(layout: TableLayout): Block {
   const { canvas, columnRules, lineHeight } = layout;
   const cells = layout.columns.map((column) => {
     const align = getAlignment(column.type) === 'left' ? 'left' : 'center';
-    const style: TextStyle = { size: layout.fontSize - 0.5, weight: 'bold', align };
+    const style: TextStyle = { size: layout.fontSize * HEADER_FONT_SCALE, weight: 'bold', align };
     const lines = wrapCell(layout, column, column.title, style);
     const captionHeight = column.caption ? CAPTION_HEIGHT : 0;
     return { column, style, lines, captionHeight, titleHeight: lines.length * lineHeight };

@@ -22,7 +22,15 @@ function fillLines(
   return [...lines, line];
 }
 
-/** Never truncates: a word that is wider than `maxWidth` is broken between its characters. */
+/** Breaks after a slash or a hyphen where there is one, and otherwise between characters. */
+function splitLongWord(word: string, fitsLine: (text: string) => boolean): string[] {
+  const segments = word
+    .split(/(?<=[/-])/)
+    .flatMap((segment) => (fitsLine(segment) ? segment : [...segment]));
+  return fillLines(segments, '', fitsLine);
+}
+
+/** Never truncates: a word that is wider than `maxWidth` is split. */
 export function wrapText(
   canvas: Canvas,
   text: string,
@@ -34,9 +42,7 @@ export function wrapText(
   const singleLine = words.join(' ');
   if (fitsLine(singleLine)) return [singleLine];
 
-  const parts = words.flatMap((word) =>
-    fitsLine(word) ? word : fillLines([...word], '', fitsLine),
-  );
+  const parts = words.flatMap((word) => (fitsLine(word) ? word : splitLongWord(word, fitsLine)));
   return fillLines(parts, ' ', fitsLine);
 }
 

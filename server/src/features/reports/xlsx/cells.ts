@@ -13,8 +13,8 @@ export const BOLD_FONT = { ...BASE_FONT, fontWeight: 'bold' } as const;
 // The `@` format keeps a cell text when someone edits it: a NIP keeps its 18 digits, and a name
 // that begins with "=" never becomes a formula.
 const CELL_STYLES: Record<ValueType, CellStyle | null> = {
-  text: { format: '@', indent: 1, wrap: true },
-  identifier: { format: '@', indent: 1 },
+  text: { format: '@', align: 'left', indent: 1, wrap: true },
+  identifier: { format: '@', align: 'left', indent: 1 },
   attendancePct: { format: '0.0' },
   deductionPct: { format: '0.00' },
   date: { format: 'dd/mm/yyyy', align: 'left' },

@@ -7,7 +7,6 @@ const PAPER_SIZE_CODES: Record<Paper, number> = { F4: 14, A4: 9 };
 
 function createPageSetupXml(paper: Paper): string {
   return [
-    '<printOptions gridLines="1"/>',
     '<pageMargins left="0.5" right="0.5" top="0.5" bottom="0.7" header="0.3" footer="0.3"/>',
     `<pageSetup paperSize="${PAPER_SIZE_CODES[paper]}" orientation="landscape" fitToWidth="1" fitToHeight="0"/>`,
     '<headerFooter><oddFooter>&amp;L&amp;A&amp;RHalaman &amp;P dari &amp;N</oddFooter></headerFooter>',

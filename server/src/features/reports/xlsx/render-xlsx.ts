@@ -7,6 +7,7 @@ import writeXlsxFile, {
 import { COLORS, MARK_STYLES } from '../documents/colors';
 import type { CellValue, ColumnHeader, Workbook, Worksheet } from '../documents/document';
 import { BASE_FONT, BOLD_FONT, createCell, createHeaderCell, createTotalCell } from './cells';
+import { listColumnWidths } from './column-widths';
 import { createPrintSetup } from './print-setup';
 
 /** The three title rows and the header row. */
@@ -57,7 +58,7 @@ function createTableSheet(workbook: Workbook, { name, table }: Worksheet): Sheet
   const bodyRows = table.sections.flatMap((section) => section.rows.map((row) => createRow(row)));
   return {
     sheet: name,
-    columns: columns.map(({ width }) => ({ width })),
+    columns: listColumnWidths(table).map((width) => ({ width })),
     stickyRowsCount: FROZEN_ROW_COUNT,
     stickyColumnsCount: FROZEN_COLUMN_COUNT,
     conditionalFormatting: createMarkShading(columns, bodyRows.length),
