@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Notification, NotificationEvent } from '@tapak/core/api/notifications';
+import { hasRole, VILLAGE_ROLES } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { AppText, Button, IconBadge, Row, Touchable } from '../../../shared/comp
 import { useFormatters } from '../../../shared/hooks';
 import type { StackParams } from '../../../shared/navigation/routeTypes';
 import { RADIUS, SPACE, usePalette } from '../../../shared/theme';
+import { useCurrentUser } from '../../../store/hooks';
 import { useNotificationActions } from '../hooks/useNotificationActions';
 import { KIND_BADGES } from './kindBadges';
 import { SwipeToRead } from './SwipeToRead';
@@ -26,53 +28,59 @@ export function InboxCard({ notification }: { notification: Notification }): Rea
   const navigation = useNavigation();
   const { formatZonedTime } = useFormatters();
   const { markRead, openNotification } = useNotificationActions();
+  const canApply = hasRole(useCurrentUser(), VILLAGE_ROLES);
   // A notification that was read may be outdated. Its day offers a correction if one is possible.
-  const correctionParams = read ? null : getCorrectionParams(event);
+  const correctionParams = canApply && !read ? getCorrectionParams(event) : null;
 
   return (
     <SwipeToRead enabled={!read} onRead={() => markRead(notification)}>
-      <View style={{ backgroundColor: palette.card }}>
-        <Touchable
-          accessibilityActions={read ? [] : [{ name: 'markRead', label: t('markRead') }]}
-          onAccessibilityAction={() => markRead(notification)}
-          onPress={() => openNotification(notification)}
-          style={styles.content}
-        >
-          <IconBadge {...KIND_BADGES[event.kind]} size={BADGE_SIZE} />
-          <View style={styles.text}>
-            <AppText weight={read ? 'medium' : 'bold'}>{title}</AppText>
-            <AppText variant="small" color={read ? 'secondary' : 'text'}>
-              {body}
-            </AppText>
-            <Row wrap gap="xs" justify="space-between" style={styles.footer}>
-              <AppText variant="caption" color="secondary">
-                {formatZonedTime(at)}
-              </AppText>
-              {!read && (
-                <Row gap="xs">
-                  <View style={[styles.unreadDot, { backgroundColor: palette.primary }]} />
-                  <AppText variant="caption" weight="semibold" color="primary">
-                    {t('unread')}
-                  </AppText>
-                </Row>
-              )}
-            </Row>
-          </View>
-        </Touchable>
-        {correctionParams && (
-          <Button
-            variant="tonal"
-            size="small"
-            icon="pencil-outline"
-            label={t('askForCorrection')}
-            style={styles.correctionButton}
+      {(isSwiping) => (
+        <View style={{ backgroundColor: palette.card }}>
+          <Touchable
+            accessibilityActions={read ? [] : [{ name: 'markRead', label: t('markRead') }]}
+            onAccessibilityAction={() => markRead(notification)}
             onPress={() => {
-              markRead(notification);
-              navigation.navigate('CorrectionForm', correctionParams);
+              // In the desk console, a drag with a mouse ends in a click.
+              if (!isSwiping) openNotification(notification);
             }}
-          />
-        )}
-      </View>
+            style={styles.content}
+          >
+            <IconBadge {...KIND_BADGES[event.kind]} size={BADGE_SIZE} />
+            <View style={styles.text}>
+              <AppText weight={read ? 'medium' : 'bold'}>{title}</AppText>
+              <AppText variant="small" color={read ? 'secondary' : 'text'}>
+                {body}
+              </AppText>
+              <Row wrap gap="xs" justify="space-between" style={styles.footer}>
+                <AppText variant="caption" color="secondary">
+                  {formatZonedTime(at)}
+                </AppText>
+                {!read && (
+                  <Row gap="xs">
+                    <View style={[styles.unreadDot, { backgroundColor: palette.primary }]} />
+                    <AppText variant="caption" weight="semibold" color="primary">
+                      {t('unread')}
+                    </AppText>
+                  </Row>
+                )}
+              </Row>
+            </View>
+          </Touchable>
+          {correctionParams && (
+            <Button
+              variant="tonal"
+              size="small"
+              icon="pencil-outline"
+              label={t('askForCorrection')}
+              style={styles.correctionButton}
+              onPress={() => {
+                markRead(notification);
+                navigation.navigate('CorrectionForm', correctionParams);
+              }}
+            />
+          )}
+        </View>
+      )}
     </SwipeToRead>
   );
 }

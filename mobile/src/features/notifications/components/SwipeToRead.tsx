@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -10,7 +10,7 @@ interface SwipeToReadProps {
   enabled: boolean;
   onRead(): void;
   /** Must be opaque, because the action lies beneath it. */
-  children: ReactNode;
+  children(isSwiping: boolean): ReactNode;
 }
 
 /** A card that calls `onRead` and closes again when it is swiped to the left. */
@@ -18,6 +18,7 @@ export function SwipeToRead({ enabled, onRead, children }: SwipeToReadProps): Re
   const { t } = useTranslation('notifications');
   const { playHaptic } = usePorts();
   const palette = usePalette();
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       enabled={enabled}
@@ -26,6 +27,8 @@ export function SwipeToRead({ enabled, onRead, children }: SwipeToReadProps): Re
         { backgroundColor: palette.card, boxShadow: palette.cardShadow },
       ]}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => playHaptic('success')}
       onSwipeableOpen={(_direction, swipeable) => {
         swipeable.close();
@@ -40,7 +43,7 @@ export function SwipeToRead({ enabled, onRead, children }: SwipeToReadProps): Re
         </View>
       )}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
