@@ -1,6 +1,7 @@
 export * from './useBottomInset';
 export * from './useDebouncedValue';
 export * from './useFailureFormatter';
+export * from './useFailureToast';
 export * from './useFormatters';
 export * from './useLanguage';
 export * from './useOnForeground';

@@ -3,8 +3,7 @@ import type { LocalFile } from '../../ports';
 import { parseErrorResponse, type ApiFailure } from '../../store/apiFailure';
 import { useStoreDispatch } from '../../store/hooks';
 import { signedOut } from '../../store/sessionSlice';
-import { showToast } from '../toast/showToast';
-import { useFailureFormatter } from './useFailureFormatter';
+import { useFailureToast } from './useFailureToast';
 import { usePorts } from './usePorts';
 import { useSessionHeaders } from './useSessionHeaders';
 
@@ -37,11 +36,9 @@ export function usePrivateFile(): PrivateFileActions {
   const { apiUrl, files, PdfPreview } = usePorts();
   const dispatch = useStoreDispatch();
   const headers = useSessionHeaders();
-  const formatFailure = useFailureFormatter();
+  const showFailure = useFailureToast();
   const [pendingUrl, setPendingUrl] = useState<string | null>(null);
   const [previewedFile, setPreviewedFile] = useState<LocalFile | null>(null);
-
-  const showFailure = (error: unknown): void => showToast(formatFailure(error), { tone: 'danger' });
 
   async function fetchFile({ url, name, mimeType }: RemoteFile): Promise<LocalFile> {
     setPendingUrl(url);

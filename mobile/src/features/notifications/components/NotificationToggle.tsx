@@ -5,7 +5,7 @@ import { useCurrentUser } from '../../../store/hooks';
 import { useUpdateAccountMutation } from '../../auth/services/accountEndpoints';
 import { ReminderAccessNotice } from '../../reminders/components/ReminderAccessNotice';
 import { useReminderScheduler } from '../../reminders/hooks/useReminderScheduler';
-import { useFailureToast } from '../hooks/useFailureToast';
+import { useFailureToast } from '../../../shared/hooks';
 
 /** In Profile. Off silences toasts, mail and reminders; the inbox and its badge stay. */
 export function NotificationToggle(): ReactElement {

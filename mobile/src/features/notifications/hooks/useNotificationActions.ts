@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Notification } from '@tapak/core/api/notifications';
-import { useLanguage } from '../../../shared/hooks';
+import { useLanguage, useFailureToast } from '../../../shared/hooks';
 import type { StackNavigation } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { useReadNotificationMutation } from '../services/inboxEndpoints';
 import { navigateToSubject } from '../services/navigateToSubject';
-import { useFailureToast } from './useFailureToast';
 
 interface NotificationActions {
   markRead(notification: Notification): void;

@@ -3,11 +3,10 @@ import { getLocalDate, type IsoDate, type TimeZone } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, PagedList, ScreenFrame } from '../../../shared/components';
-import { useLanguage } from '../../../shared/hooks';
+import { useLanguage, useFailureToast } from '../../../shared/hooks';
 import { useCurrentUser } from '../../../store/hooks';
 import { InboxCard } from '../components/InboxCard';
 import { InboxDateHeading } from '../components/InboxDateHeading';
-import { useFailureToast } from '../hooks/useFailureToast';
 import {
   useGetInboxSummaryQuery,
   useListNotificationsInfiniteQuery,

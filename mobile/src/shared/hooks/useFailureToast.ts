@@ -1,5 +1,5 @@
-import { showToast } from '../../../shared/components';
-import { useFailureFormatter } from '../../../shared/hooks';
+import { showToast } from '../toast/showToast';
+import { useFailureFormatter } from './useFailureFormatter';
 
 /** Returns a rejection handler for a request that has no form to show its failure in. */
 export function useFailureToast(): (error: unknown) => void {
