@@ -25,6 +25,7 @@ export async function createTestSmtpServer(): Promise<TestSmtpServer> {
     async start() {
       listener = new SMTPServer({
         authOptional: true,
+        disabledCommands: ['STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 1,
         onRcptTo({ address }, _session, reply) {
