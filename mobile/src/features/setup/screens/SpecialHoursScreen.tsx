@@ -10,10 +10,12 @@ import { SettingsList } from '../components/SettingsList';
 import { useRegionLabels } from '../hooks/useRegionLabels';
 import { useSearchText } from '../hooks/useSearchText';
 import { formatWeeklyHours } from '../services/formatHours';
+import { getAppliedRange } from '../services/getAppliedRange';
 import { useListSpecialHoursInfiniteQuery } from '../services/specialHoursEndpoints';
 
 function renderStatus(hours: SpecialHours): ReactElement {
-  return <PeriodPill range={hours} isWithdrawn={hours.withdrawnFrom !== null} />;
+  const appliedRange = getAppliedRange(hours);
+  return <PeriodPill range={appliedRange ?? hours} isWithdrawn={appliedRange === null} />;
 }
 
 export function SpecialHoursScreen({ navigation }: ScreenProps<'SpecialHours'>): ReactElement {
@@ -23,8 +25,12 @@ export function SpecialHoursScreen({ navigation }: ScreenProps<'SpecialHours'>):
   const search = useSearchText();
   const query = useListSpecialHoursInfiniteQuery({ search: search.debouncedText });
   const [selectedHours, setSelectedHours] = useState<SpecialHours | null>(null);
-  const formatDates = (hours: SpecialHours): string =>
-    formatters.formatDateRange(hours.startDate, hours.endDate);
+
+  function formatDates(hours: SpecialHours): string {
+    const { startDate, endDate } = getAppliedRange(hours) ?? hours;
+    return formatters.formatDateRange(startDate, endDate);
+  }
+
   return (
     <>
       <SettingsList<SpecialHours>

@@ -1,6 +1,6 @@
 import type { SpecialHours } from '@tapak/core/api/schedules';
 import { getDefaultEffectiveDate } from '@tapak/core/rules/effective-dates';
-import { addDays, getEarlierDate, getLaterDate } from '@tapak/core/time';
+import { getEarlierDate, getLaterDate } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +16,7 @@ import {
 import { useFormatters, useToday } from '../../../../shared/hooks';
 import { useRegionLabels } from '../../hooks/useRegionLabels';
 import { formatWeeklyHours } from '../../services/formatHours';
+import { getAppliedRange } from '../../services/getAppliedRange';
 import { useWithdrawSpecialHoursMutation } from '../../services/specialHoursEndpoints';
 
 interface SpecialHoursSheetProps {
@@ -29,11 +30,12 @@ export function SpecialHoursSheet({ hours, onClose }: SpecialHoursSheetProps): R
   const { formatRegionOf } = useRegionLabels();
   const today = useToday();
   const [withdrawSpecialHours] = useWithdrawSpecialHoursMutation();
-  const lastDate = hours.withdrawnFrom ? addDays(hours.withdrawnFrom, -1) : hours.endDate;
+  const appliedRange = getAppliedRange(hours);
+  const lastDate = (appliedRange ?? hours).endDate;
   const defaultDate = getLaterDate(hours.startDate, getDefaultEffectiveDate('change', today));
   const [effectiveFrom, setEffectiveFrom] = useState(getEarlierDate(defaultDate, lastDate));
   const [isConfirming, setIsConfirming] = useState(false);
-  const canWithdraw = lastDate >= getLaterDate(today, hours.startDate);
+  const canWithdraw = appliedRange !== null && lastDate >= today;
 
   async function withdrawHours(): Promise<void> {
     await withdrawSpecialHours({ id: hours.id, withdrawn: true, effectiveFrom }).unwrap();
