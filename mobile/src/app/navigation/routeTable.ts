@@ -1,5 +1,12 @@
-import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  type InitialState,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import type { CurrentUser } from '@tapak/core/api/auth';
+import { dateSchema, monthSchema } from '@tapak/core/api/fields';
+import { z } from 'zod';
 import { applicationRoutes } from '../../features/applications/routes';
 import { attendanceRoutes } from '../../features/attendance/routes';
 import {
@@ -37,6 +44,9 @@ const FEATURE_ROUTES = [
   ...setupRoutes,
 ];
 
+/** Screens compute with these parameters. An address with a malformed one opens the first tab. */
+const addressParamsSchema = z.object({ date: dateSchema, month: monthSchema }).partial().optional();
+
 /** The routes that exist for `user`. The first one is the root of the stack. */
 export function listRoutes(user: CurrentUser | null): RouteDefinition[] {
   if (!user) return SIGNED_OUT_ROUTES;
@@ -66,7 +76,8 @@ export function createLinking(basePath: string): LinkingOptions<StackParams> {
     // A screen that is opened by its address gets its root beneath it, so that Back leads there.
     getStateFromPath(path, options) {
       const route = getStateFromPath(path, options)?.routes[0];
-      if (!route) return undefined;
+      const params = route && findFocusedRoute({ routes: [route] })?.params;
+      if (!route || !addressParamsSchema.safeParse(params).success) return undefined;
       const rootRoute = findRootRoute(route.name);
       return { routes: route.name === rootRoute.name ? [route] : [rootRoute, route] };
     },
