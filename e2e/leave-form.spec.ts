@@ -31,7 +31,7 @@ test('a photographed attachment opens from the detail', async ({ page }) => {
   await page.getByRole('button', { name: 'Camera' }).click();
   await page.getByRole('button', { name: 'Take photo' }).click();
   await page.getByRole('button', { name: 'Submit' }).click();
-  await expect(page.getByText('Pending Secretary')).toBeVisible();
+  await expect(page.getByText('Waiting for the Secretary')).toBeVisible();
 
   await page.getByRole('button', { name: 'Photo.jpg' }).click();
 
@@ -71,7 +71,7 @@ test('a submit retried after a lost reply makes one application', async ({ page,
 
   await page.getByRole('button', { name: 'Submit' }).click();
 
-  await expect(page.getByText('Pending Secretary')).toBeVisible();
+  await expect(page.getByText('Waiting for the Secretary')).toBeVisible();
   expect(await fetchApplications(regency.official)).toHaveLength(1);
 });
 

@@ -4,7 +4,7 @@ import type { TestFile } from '@tapak/dev/testing/applications';
 export async function pickDate(page: Page, label: string, date: string): Promise<void> {
   await page.getByRole('button', { name: label }).click();
   await page.locator('input[type=date]').fill(date);
-  await page.locator('input[type=date]').press('Enter');
+  await page.getByRole('button', { name: 'Done' }).click();
 }
 
 export async function attachPdfs(page: Page, files: TestFile[]): Promise<void> {

@@ -3,18 +3,12 @@ import { newActingTermSchema, type VillageTerms } from '@tapak/core/api/acting-a
 import type { Tier } from '@tapak/core/rules/scope';
 import type { IsoDate } from '@tapak/core/time';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  DeskColumns,
-  Notice,
-  Panel,
-  QueryFallback,
-  ScreenFrame,
-  showToast,
-} from '../../../shared/components';
-import { FormDate, FormScreen, FormSelect, useSchemaForm } from '../../../shared/forms';
+import { Notice, Panel, QueryFallback, ScreenFrame, showToast } from '../../../shared/components';
+import { FormScreen, FormSelect, useSchemaForm } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { DateRangeFields } from '../../setup/components/DateRangeFields';
 import { useCreateActingTermMutation, useGetVillageTermsQuery } from '../services/actingEndpoints';
 
 function ActingTermForm({ village, tier }: { village: VillageTerms; tier: Tier }): ReactElement {
@@ -37,8 +31,6 @@ function ActingTermForm({ village, tier }: { village: VillageTerms; tier: Tier }
       navigation.goBack();
     },
   });
-  const { control } = form;
-  const startDate = useWatch({ control, name: 'startDate' });
   const candidates = staff
     .filter((member) => member.role !== tier)
     .map((member) => ({ value: member.id, label: member.fullName, description: member.position }));
@@ -51,25 +43,14 @@ function ActingTermForm({ village, tier }: { village: VillageTerms; tier: Tier }
     >
       <Panel>
         <FormSelect
-          control={control}
+          control={form.control}
           name="userId"
           label={t('acting.appointee')}
           options={candidates}
         />
-        <DeskColumns>
-          <FormDate
-            control={control}
-            name="startDate"
-            label={t('fields.startDate')}
-            minDate={today}
-          />
-          <FormDate
-            control={control}
-            name="endDate"
-            label={t('fields.endDate')}
-            minDate={startDate}
-          />
-        </DeskColumns>
+        <FormProvider {...form}>
+          <DateRangeFields minDate={today} />
+        </FormProvider>
       </Panel>
       <Notice message={t('acting.formHint')} />
     </FormScreen>

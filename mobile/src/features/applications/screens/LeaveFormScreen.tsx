@@ -1,14 +1,14 @@
 import { requiresAttachment } from '@tapak/core/api/applications';
 import { LEAVE_TYPES, type LeaveType } from '@tapak/core/rules/day';
-import { getLaterDate, type IsoDate } from '@tapak/core/time';
 import { useEffect, type ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { FormProvider, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../ports';
-import { DeskColumns, Notice, Panel } from '../../../shared/components';
-import { FormDate, FormScreen, FormSegments, useSchemaForm } from '../../../shared/forms';
+import { Notice, Panel } from '../../../shared/components';
+import { FormScreen, FormSegments, useSchemaForm } from '../../../shared/forms';
 import { useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { DateRangeFields } from '../../setup/components/DateRangeFields';
 import { AttachmentsField } from '../components/form/AttachmentsField';
 import { ReasonField } from '../components/form/ReasonField';
 import { UploadProgress } from '../components/form/UploadProgress';
@@ -42,10 +42,6 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
     if (!needsAttachment) clearErrors('attachments');
   }, [needsAttachment, clearErrors]);
 
-  function adjustEndDate(newStartDate: IsoDate): void {
-    form.setValue('endDate', getLaterDate(endDate, newStartDate), { shouldValidate: true });
-  }
-
   return (
     <FormScreen
       form={form}
@@ -66,20 +62,9 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
           label={t('fields.type')}
           options={LEAVE_TYPES.map((value) => ({ value, label: t(`common:leaveType.${value}`) }))}
         />
-        <DeskColumns>
-          <FormDate
-            control={control}
-            name="startDate"
-            label={t('fields.startDate')}
-            onValueChange={adjustEndDate}
-          />
-          <FormDate
-            control={control}
-            name="endDate"
-            label={t('fields.endDate')}
-            minDate={startDate}
-          />
-        </DeskColumns>
+        <FormProvider {...form}>
+          <DateRangeFields />
+        </FormProvider>
         <WorkDayNotice period={{ startDate, endDate }} />
         <ReasonField control={control} name="reason" />
       </Panel>

@@ -19,8 +19,6 @@ export const en = {
     type: 'Type',
     date: 'Date',
     dates: 'Dates',
-    startDate: 'Start date',
-    endDate: 'End date',
     duration: 'Length',
     part: 'What to correct',
     reason: 'Reason',

@@ -22,8 +22,6 @@ export const id: Translation<typeof en> = {
     type: 'Jenis',
     date: 'Tanggal',
     dates: 'Tanggal',
-    startDate: 'Tanggal mulai',
-    endDate: 'Tanggal selesai',
     duration: 'Lama',
     part: 'Yang dikoreksi',
     reason: 'Alasan',
