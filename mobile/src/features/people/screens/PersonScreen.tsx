@@ -32,11 +32,10 @@ export function PersonScreen({ route }: ScreenProps<'PersonDetail'>): ReactEleme
             <Column>
               <AccountPanel account={person} />
               <PersonActions person={person} />
-              {isDesk && <PostingsPanel person={person} />}
+              <PostingsPanel person={person} />
             </Column>
             <Column>
               <PersonnelPanels person={person} />
-              {!isDesk && <PostingsPanel person={person} />}
             </Column>
           </DeskColumns>
         )}

@@ -107,7 +107,7 @@ export const en = {
   },
   record: {
     title: 'Personnel record',
-    open: 'Full record and postings',
+    open: 'See the full record',
     edit: 'Edit personnel record',
     empty: 'No details have been entered yet.',
     readOnly: 'To correct a detail, ask your Village Secretary.',

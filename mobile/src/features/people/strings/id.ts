@@ -121,7 +121,7 @@ export const id: Translation<typeof en> = {
   },
   record: {
     title: 'Data kepegawaian',
-    open: 'Data lengkap dan penugasan',
+    open: 'Lihat data lengkap',
     edit: 'Ubah data kepegawaian',
     empty: 'Belum ada data yang diisi.',
     readOnly: 'Untuk memperbaiki data, hubungi Sekretaris Desa.',

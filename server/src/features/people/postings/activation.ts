@@ -8,7 +8,6 @@ import {
 } from '@tapak/core/rules/posting-periods';
 import { mergeTerms, type PostingChange } from '@tapak/core/rules/posting-terms';
 import {
-  addDays,
   getEarlierDate,
   getLaterDate,
   getLastDate,
