@@ -10,6 +10,9 @@ import {
   readPdfPages,
   sendReopen,
 } from '@tapak/dev/testing/reports';
+import { seedHoliday } from '@tapak/dev/sample/builders';
+import { seedLargeRegency } from '@tapak/dev/testing/large-regency';
+import { createTestUser } from '@tapak/dev/testing/test-user';
 import { fetchHistory } from '@tapak/dev/testing/taps';
 import { createTestRegency, createTestVillage } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
@@ -105,6 +108,25 @@ describe('reopening', () => {
     const response = await sendReopen(admin, { regionId: regencyId }).expect(200);
 
     expect(new Set(response.body.villageIds)).toEqual(new Set([villageId, neighbor.villageId]));
+  });
+
+  test('many villages applies a skipped holiday at the next close-out', async () => {
+    server.setTime('2027-01-31 12:00');
+    const { regencyId, villageIds } = await server.transact((tx) =>
+      seedLargeRegency(tx, { villageCount: 13, staffCount: 0 }),
+    );
+    const admin = await createTestUser(server, 'admin', regencyId);
+    const heads = [];
+    for (const villageId of villageIds) heads.push(await createTestUser(server, 'head', villageId));
+    await server.advanceTo(AFTER_REPORT_MONTH);
+    for (const [index, head] of heads.entries()) await finaliseReport(head, villageIds[index]);
+    await seedHoliday(server.db, regencyId, '2027-02-08', 'Pilkades');
+
+    await sendReopen(admin, { regionId: regencyId }).expect(200);
+    await server.runPendingWork();
+
+    // These villages work on all 28 days.
+    expect((await fetchHistory(heads[0])).recap.workDays).toBe(27);
   });
 });
 
