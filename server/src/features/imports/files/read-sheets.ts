@@ -1,3 +1,4 @@
+/* eslint-disable no-control-regex -- File signatures contain control characters. */
 import { decodeText } from './decode-text';
 import { UnreadableFileError } from './errors';
 import { readCsv } from './read-csv';
@@ -8,7 +9,6 @@ import type { Sheet } from './sheet';
 type FileFormat = 'xlsx' | 'legacy_excel' | 'document' | 'ics' | 'html' | 'csv';
 
 const SIGNATURES: [FileFormat, RegExp][] = [
-  // eslint-disable-next-line no-control-regex -- The ZIP signature has control characters.
   ['xlsx', /^PK\x03\x04/],
   // The container of Excel 97-2003 workbooks and of password-protected ones.
   ['legacy_excel', /^\xD0\xCF\x11\xE0/],

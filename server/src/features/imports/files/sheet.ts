@@ -16,6 +16,8 @@ export interface Sheet {
 /** The text of a cell that is merged with the cell above it. */
 export const DITTO_MARK = '〃';
 
+// A joiner between two emoji is part of them.
+const INVISIBLE_CHARACTER = /\p{Cf}(?!\p{Extended_Pictographic})/gu;
 const MAX_CELL_LENGTH = 2000;
 // Titles, headers and signatures do not count toward the row limit.
 const NON_DATA_ROW_ALLOWANCE = 1000;
@@ -34,7 +36,7 @@ export function assertDimensions(rowCount: number, columnCount: number): void {
 export function normalizeCell(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE_CHARACTER, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')

@@ -59,13 +59,17 @@ export function readCalendar(
   timezone: TimeZone,
   report: ImportReport,
 ): ListedHoliday[] {
-  const eventLines = text
+  // A space before a folded line belongs to the value. ical.js refuses any other trailing space.
+  const lines = text
     .split('\n')
-    .flatMap((line, index) => (/^BEGIN:VEVENT/i.test(line) ? [index + 1] : []));
+    .map((line, index, all) => (/^[ \t]/.test(all[index + 1] ?? '') ? line : line.trimEnd()));
+  const eventLines = lines.flatMap((line, index) =>
+    /^BEGIN:VEVENT/i.test(line) ? [index + 1] : [],
+  );
   assertDimensions(eventLines.length, 0);
   if (eventLines.length === 0) throw new UnreadableFileError('no_rows');
   try {
-    const events = ICAL.Component.fromString(text.trim()).getAllSubcomponents('vevent');
+    const events = ICAL.Component.fromString(lines.join('\n').trim()).getAllSubcomponents('vevent');
     if (events.length !== eventLines.length) throw new UnreadableFileError('damaged_calendar');
     return events.flatMap((event, index) => {
       const location = { sheet: null, row: eventLines[index] ?? 0 };

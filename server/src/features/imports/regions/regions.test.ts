@@ -98,6 +98,18 @@ describe('importing regions', () => {
     });
   });
 
+  test('reports a damaged first row of a file with no header', async () => {
+    const { problems } = await importRegions(['33:90:03,Hulu', '33.90.04,Hilir']);
+    expect(problems).toMatchObject([{ row: 1, message: expect.stringContaining('33:90:03') }]);
+  });
+
+  test('reports a data row that was sorted above the header', async () => {
+    const { problems } = await importRegions(['33.90.03,Hulu', 'kode,nama', '33.90.04,Hilir']);
+    expect(problems).toMatchObject([
+      { row: 1, message: expect.stringContaining('above the header') },
+    ]);
+  });
+
   test.each([
     ['a BPS code', '3390010001,Bukit', 'BPS'],
     ['a village with no sub-district', '33.90.07.2001,Bukit', '33.90.07'],

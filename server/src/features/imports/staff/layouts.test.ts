@@ -70,6 +70,12 @@ describe('the A.4 register', () => {
     expect(notices).toEqual([expect.stringContaining('7, 8, 9')]);
   });
 
+  test('reports a row that can be a person or a signature', async () => {
+    const lines = ['Nama;Jabatan', 'Agus;Staf', 'Mengetahui;', 'Budi;Citra'];
+    const { problems } = await importStaff(lines, '33.90.01.2001');
+    expect(problems).toMatchObject([{ row: 4, message: expect.stringContaining('signature') }]);
+  });
+
   test('asks once for the village', async () => {
     expect(await importStaff(REGISTER_LINES)).toMatchObject({
       needsVillage: true,

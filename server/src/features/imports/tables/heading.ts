@@ -1,5 +1,6 @@
 import type { RegionTerms } from '@tapak/core/api/auth';
 import type { RowLocation } from '@tapak/core/api/imports';
+import { parseDates } from '../values/dates';
 import { listSubdistrictWords, listVillageWords } from '../values/region-words';
 
 /** What the title rows above a data row say about it. */
@@ -40,7 +41,8 @@ export function createHeadingParser(terms: RegionTerms): HeadingParser {
     const text = titleText.replace(/sub[- ]district/i, 'subdistrict');
     const villageNames = findNames(text, villageWords);
     const villageCode = VILLAGE_CODE.exec(text)?.[0];
-    const years = text.match(YEAR) ?? [];
+    // The year of a full date, such as a decree's, is not the year of the list.
+    const years = parseDates(text) ? [] : (text.match(YEAR) ?? []);
     const amended: Heading = {
       ...heading,
       subdistrictName: findNames(text, subdistrictWords)[0] ?? heading.subdistrictName,

@@ -25,3 +25,11 @@ export function findMissingField<Field extends string>(
 ): Field | undefined {
   return layout.requiredGroups.find((fields) => !fields.some(isPresent))?.[0];
 }
+
+export function hasRequiredCells<Field extends string>(
+  layout: TableLayout<Field>,
+  indexes: ColumnIndexes<Field>,
+  cells: string[],
+): boolean {
+  return !findMissingField(layout, (field) => Boolean(cells[indexes.get(field) ?? -1]));
+}

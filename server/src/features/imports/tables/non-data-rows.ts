@@ -2,7 +2,8 @@ import { DITTO_MARK } from '../files/sheet';
 import { parseDate } from '../values/dates';
 
 const TOTAL = /^(jumlah|total|sub ?total|grand total)\b/i;
-const NOTE = /^([*#]\D|(catatan|keterangan|ket|sumber|notes?|source)( data)?\.? ?:)/i;
+const NOTE = /^(catatan|keterangan|ket|sumber|notes?|source)( data)?\.? ?:/i;
+const FOOTNOTE = /^[*#]/;
 const CLOSING =
   /^(mengetahui|menyetujui|ttd|dibuat|dicetak|diunduh|ditetapkan|printed|generated|exported|signed|approved|prepared)\b/i;
 const SIGNER =
@@ -21,8 +22,12 @@ export function isDecorationRow(filledCells: string[]): boolean {
   return isNumbering || filledCells.every((cell) => /^[-=_.…]+$/.test(cell));
 }
 
-export function isTotalRow(filledCells: string[]): boolean {
-  return TOTAL.test(filledCells[0] ?? '');
+/** A total, or a note that stands alone in its row. */
+export function isRemarkRow([firstCell = '', ...otherCells]: string[]): boolean {
+  return (
+    TOTAL.test(firstCell) ||
+    (otherCells.length === 0 && (NOTE.test(firstCell) || FOOTNOTE.test(firstCell)))
+  );
 }
 
 /** A data row has more cells than a signature block, or starts with a number, a code or a date. */

@@ -6,8 +6,8 @@ import type { ImportReport } from '../report';
 import type { DataRow } from './data-row';
 import { createHeaderParser } from './header';
 import { createHeadingParser, type Heading } from './heading';
-import type { TableLayout } from './layout';
-import { listFilledCells } from './non-data-rows';
+import { hasRequiredCells, type TableLayout } from './layout';
+import { isDecorationRow, listFilledCells } from './non-data-rows';
 import { readTable, type TableContext } from './read-table';
 import { splitTables, type SheetTables } from './split-tables';
 
@@ -19,11 +19,18 @@ function readSheetRows<Field extends string>(
   { titleRows, tables }: SheetTables<Field>,
   initialHeading: Heading,
 ): DataRow<Field>[] {
-  const { report, parseHeading } = context;
+  const { layout, report, parseHeading } = context;
   const { sheet } = initialHeading.location;
   let heading = initialHeading;
   for (const { number, cells } of titleRows) {
-    heading = parseHeading(heading, listFilledCells(cells).join(' '), { sheet, row: number });
+    const location = { sheet, row: number };
+    const filledCells = listFilledCells(cells);
+    heading = parseHeading(heading, filledCells.join(' '), location);
+    // Sorting a sheet together with its header moves the header below the data.
+    const isData = tables.some(({ header }) => hasRequiredCells(layout, header.indexes, cells));
+    if (isData && /^\d/.test(filledCells[0] ?? '') && !isDecorationRow(filledCells)) {
+      report.addProblem(location, 'data_above_header');
+    }
   }
   return tables.flatMap((table) => {
     const { duplicateTitle, ignoredTitles } = table.header;

@@ -7,7 +7,7 @@ import { findMissingField, type TableLayout } from './layout';
 import {
   canBeFooterRow,
   isDecorationRow,
-  isTotalRow,
+  isRemarkRow,
   listFilledCells,
   startsFooter,
 } from './non-data-rows';
@@ -22,6 +22,8 @@ export interface TableContext<Field extends string> {
 const EMPTY_CELL = /^([-–—_.,… ]*|n\/?a|null|none|nan|\\n|tidak ada|belum ada)$/i;
 const DITTO_CELL = new RegExp(`^(${DITTO_MARK}|-? ?["”] ?-?|s\\.?d\\.?a\\.?|idem)$`, 'i');
 const DAMAGED_CELL = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|##+)$|\uFFFD/;
+const YEAR_HEADING = /\b(tahun|year) 20\d\d$/i;
+const ORDINAL = /^([A-Z]|[IVX]+|\d+)\.?$/;
 const HEADING_LABEL = /^(nama |kode )?(desa|kecamatan|kabupaten) ?:/i;
 
 function readValues<Field extends string>(
@@ -59,6 +61,26 @@ function getExpectedWidth({ header, rows }: Table<string>): number {
   return Math.max(header.width, widths[Math.floor(widths.length / 10)] ?? 0);
 }
 
+/** The heading that a row between data rows sets, such as "II. Desa Sembung", or null. */
+function findHeading(
+  parseHeading: HeadingParser,
+  { location, heading, values }: DataRow<string>,
+  filledCells: string[],
+  isComplete: boolean,
+): Heading | null {
+  const text = filledCells.join(' ');
+  if (HEADING_LABEL.test(text)) return parseHeading(heading, text, location);
+  const textCount = filledCells.filter((cell) => !ORDINAL.test(cell)).length;
+  if (textCount !== 1 || isComplete || values.village) return null;
+  const amended = parseHeading(heading, text, location);
+  const namesVillage = amended.location === location;
+  const isAmended =
+    namesVillage ||
+    amended.subdistrictName !== heading.subdistrictName ||
+    (YEAR_HEADING.test(text) && amended.year !== heading.year);
+  return isAmended ? amended : null;
+}
+
 /** Returns the table's data rows, and the heading in force after its last row. */
 export function readTable<Field extends string>(
   context: TableContext<Field>,
@@ -68,6 +90,7 @@ export function readTable<Field extends string>(
   const { layout, report, parseHeading } = context;
   const expectedWidth = getExpectedWidth(table);
   const dataRows: DataRow<Field>[] = [];
+  const dataFillPatterns = new Set<string>();
   let heading = initialHeading;
   let isInFooter = false;
 
@@ -76,33 +99,29 @@ export function readTable<Field extends string>(
     if (isDecorationRow(filledCells)) continue;
     const location: RowLocation = { sheet: heading.location.sheet, row: number };
     const values = readValues(table, layout, cells, dataRows.at(-1));
-    const { name = '', village }: Partial<Record<string, string>> = values;
+    const row = { location, heading, values };
+    const { name = '' }: Partial<Record<string, string>> = values;
+    const fillPattern = cells.map((cell) => (cell === '' ? 0 : 1)).join('');
     const isComplete = !findMissingField(layout, (field) => values[field] !== undefined);
-    const isFooterStart = startsFooter(filledCells, name);
-    isInFooter = isFooterStart || (isInFooter && canBeFooterRow(filledCells));
+    const isEmpty = Object.values(values).every((value) => value === undefined);
 
-    const text = filledCells.join(' ');
-    const isSingleText =
-      filledCells.filter((cell) => !/^([A-Z]|[IVX]+|\d+)\.?$/.test(cell)).length === 1;
-    const canBeHeading = HEADING_LABEL.test(text) || (isSingleText && !village && !isComplete);
-    const nextHeading =
-      canBeHeading && !isFooterStart ? parseHeading(heading, text, location) : heading;
-    const isHeading =
-      HEADING_LABEL.test(text) ||
-      nextHeading.location === location ||
-      nextHeading.subdistrictName !== heading.subdistrictName;
-    heading = nextHeading;
+    const isFooterStart = dataRows.length > 0 && startsFooter(filledCells, name);
+    const newHeading = isFooterStart
+      ? null
+      : findHeading(parseHeading, row, filledCells, isComplete);
+    heading = newHeading ?? heading;
+    isInFooter = isFooterStart || (isInFooter && !newHeading && canBeFooterRow(filledCells));
 
-    const hasValue = Object.values(values).some((value) => value !== undefined);
-    if (isHeading || isInFooter || !hasValue || isTotalRow(filledCells)) {
+    if (isInFooter && !isFooterStart && dataFillPatterns.has(fillPattern)) {
+      report.addProblem(location, 'data_below_footer');
+    } else if (isInFooter || newHeading || isEmpty || isRemarkRow(filledCells)) {
       report.addNoticeItem('ignored_rows', formatLocation(location));
-      isInFooter &&= !isHeading;
     } else if (cells.length > expectedWidth || cells.slice(table.header.width).some(Boolean)) {
       report.addProblem(location, 'extra_cells');
     } else {
-      const dataRow = { location, heading, values };
-      reportDamagedCells(context, dataRow);
-      if (!report.hasProblem(location)) dataRows.push(dataRow);
+      reportDamagedCells(context, row);
+      dataFillPatterns.add(fillPattern);
+      if (!report.hasProblem(location)) dataRows.push(row);
     }
   }
   return { dataRows, heading };

@@ -1,6 +1,6 @@
 import type { Sheet, SheetRow } from '../files/sheet';
 import type { Header, HeaderParser } from './header';
-import { findMissingField, type TableLayout } from './layout';
+import { findMissingField, hasRequiredCells, type TableLayout } from './layout';
 
 export interface Table<Field extends string> {
   header: Header<Field>;
@@ -20,13 +20,15 @@ function inferTable<Field extends string>(
   { rows }: Sheet,
   layout: TableLayout<Field>,
 ): SheetTables<Field> | null {
-  for (const [rowIndex, { number, cells }] of rows.entries()) {
+  for (const { number, cells } of rows) {
     const indexes = new Map(layout.inferColumns?.(cells).filter(([, index]) => index !== -1));
     if (findMissingField(layout, (field) => indexes.has(field))) continue;
     const header = { indexes, rowCount: 0, width: cells.length, ignoredTitles: [] };
+    // An earlier row with an invalid value is data too, so that its problem is reported.
+    const startIndex = rows.findIndex((row) => hasRequiredCells(layout, indexes, row.cells));
     return {
-      titleRows: rows.slice(0, rowIndex),
-      tables: [{ header, headerRowNumber: number, rows: rows.slice(rowIndex) }],
+      titleRows: rows.slice(0, startIndex),
+      tables: [{ header, headerRowNumber: number, rows: rows.slice(startIndex) }],
     };
   }
   return null;

@@ -41,6 +41,14 @@ export const FILE_PROBLEMS = {
     en: 'Two columns are titled “{{column}}”. Rename or delete one.',
     id: 'Ada dua kolom berjudul “{{column}}”. Ganti judul atau hapus salah satunya.',
   },
+  data_above_header: {
+    en: 'This data row is above the header row. Move the header to the top.',
+    id: 'Baris data ini berada di atas judul kolom. Pindahkan judul kolom ke paling atas.',
+  },
+  data_below_footer: {
+    en: 'This row looks like data but follows a signature or a note. Delete the signature or the note.',
+    id: 'Baris ini mirip data tetapi berada di bawah tanda tangan atau catatan. Hapus tanda tangan atau catatannya.',
+  },
   no_rows: { en: 'The file has no data rows.', id: 'Berkas tidak berisi baris data.' },
   extra_cells: {
     en: 'This row has more cells than the header. Put quotation marks around a value that contains a comma, or save the file as .xlsx.',

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@tapak/core/rules/geofence';
 
-const NUMBER = String.raw`\d+(?:\.\d+)?`;
+const NUMBER = String.raw`\d+(?:\.\d+)?(?:e[+-]\d+)?`;
 // LU, LS, BT and BB are the Indonesian abbreviations of north, south, east and west.
 const HEMISPHERE = 'lu|ls|bt|bb|[nsew]';
 const DEGREES = new RegExp(
