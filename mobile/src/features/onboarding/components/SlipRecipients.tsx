@@ -1,15 +1,16 @@
 import { SLIP_STATES, type SlipRecipient, type SlipState } from '@tapak/core/api/onboarding';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   CheckboxRow,
   CountTile,
+  MenuRow,
   MessageView,
   Panel,
+  Row,
   SearchField,
-  TileRow,
 } from '../../../shared/components';
 import type { Tone } from '../../../shared/theme';
 import { toggleId } from '../services/toggleId';
@@ -27,6 +28,24 @@ const STATE_TONES: Record<SlipState, Tone> = {
   signed_in: 'success',
 };
 const MAX_VISIBLE_COUNT = 20;
+
+/** One row for each village, as the PDF has one page for each. */
+function DuePanel({ recipients }: { recipients: SlipRecipient[] }): ReactElement {
+  const villageNames = new Map(
+    recipients.map(({ villageId, villageName }) => [villageId, villageName]),
+  );
+  const listNames = (villageId: string): string[] =>
+    recipients
+      .filter((recipient) => recipient.villageId === villageId)
+      .map(({ fullName }) => fullName);
+  return (
+    <Panel divided>
+      {[...villageNames].map(([villageId, villageName]) => (
+        <MenuRow key={villageId} title={villageName} subtitle={listNames(villageId).join(' · ')} />
+      ))}
+    </Panel>
+  );
+}
 
 function ReprintPanel({
   recipients,
@@ -53,15 +72,17 @@ function ReprintPanel({
         <SearchField label={t('slips.search')} value={search} onChange={setSearch} />
       )}
       <View>
-        {[...visibleRecipients].map(({ id, fullName, position, villageName, state }) => (
-          <CheckboxRow
-            key={id}
-            label={fullName}
-            hint={[position, villageName, t(`slips.state.${state}`)].join(' · ')}
-            value={namedIds.includes(id)}
-            onChange={() => onChangeNamedIds(toggleId(namedIds, id))}
-          />
-        ))}
+        {[...visibleRecipients].map(
+          ({ id, employeeId, fullName, position, villageName, state }) => (
+            <CheckboxRow
+              key={id}
+              label={fullName}
+              hint={`${position} · ${villageName}\n${employeeId} · ${t(`slips.state.${state}`)}`}
+              value={namedIds.includes(id)}
+              onChange={() => onChangeNamedIds(toggleId(namedIds, id))}
+            />
+          ),
+        )}
       </View>
       {(hiddenCount > 0 || matches.length === 0) && (
         <AppText variant="small" color="secondary" align="center">
@@ -84,22 +105,27 @@ export function SlipRecipients(props: SlipRecipientsProps): ReactElement {
       />
     );
   }
+  const dueRecipients = recipients.filter(({ state }) => state === 'needs_slip');
   const skippedRecipients = recipients.filter(({ state }) => state !== 'needs_slip');
   return (
     <>
       <Panel>
-        <TileRow>
+        <Row gap="sm" align="stretch">
           {SLIP_STATES.map((state) => (
-            <CountTile
-              key={state}
-              value={recipients.filter((recipient) => recipient.state === state).length}
-              label={t(`slips.state.${state}`)}
-              tone={STATE_TONES[state]}
-            />
+            <View key={state} style={styles.tile}>
+              <CountTile
+                value={recipients.filter((recipient) => recipient.state === state).length}
+                label={t(`slips.state.${state}`)}
+                tone={STATE_TONES[state]}
+              />
+            </View>
           ))}
-        </TileRow>
+        </Row>
       </Panel>
+      {dueRecipients.length > 0 && <DuePanel recipients={dueRecipients} />}
       {skippedRecipients.length > 0 && <ReprintPanel {...props} recipients={skippedRecipients} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ tile: { flex: 1 } });

@@ -14,6 +14,7 @@ import {
   type ButtonAction,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { useCurrentUser } from '../../../store/hooks';
 import { StartDateSheet } from '../components/StartDateSheet';
 import { useListReadinessGapsInfiniteQuery } from '../services/onboardingEndpoints';
 
@@ -51,6 +52,7 @@ function describeParents({
 
 export function ReadinessGapsScreen({ route, navigation }: Props): ReactElement {
   const { t } = useTranslation('onboarding');
+  const { regencyName } = useCurrentUser();
   const check = READINESS_CHECKS.find((candidate) => candidate === route.params.check) ?? 'pin';
   const query = useListReadinessGapsInfiniteQuery(check);
   const [isStartSheetOpen, setIsStartSheetOpen] = useState(false);
@@ -97,6 +99,15 @@ export function ReadinessGapsScreen({ route, navigation }: Props): ReactElement 
             onPress={() => openFix(navigation, check, gap)}
           />
         )}
+        columns={[
+          { key: 'name', title: t('readiness.name'), renderCell: (gap) => gap.name },
+          {
+            key: 'region',
+            title: t('start.region'),
+            renderCell: (gap) => describeParents(gap) ?? regencyName,
+          },
+        ]}
+        onPressRow={(gap) => openFix(navigation, check, gap)}
         empty={{
           icon: 'check',
           tone: 'success',

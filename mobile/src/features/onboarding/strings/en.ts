@@ -7,6 +7,7 @@ export const en = {
     emptyMessage:
       'Import the list of sub-districts and villages. This screen then shows what is left to do.',
     section: { villages: 'Villages', people: 'People', calendar: 'Calendar' },
+    name: 'Name',
     complete: 'Complete',
     completeMessage: 'Nothing is left to do here.',
     staff: 'Staff accounts',

@@ -10,6 +10,7 @@ export const id: Translation<typeof en> = {
     emptyMessage:
       'Impor daftar kecamatan dan desa. Setelah itu, layar ini menunjukkan apa yang masih kurang.',
     section: { villages: 'Desa', people: 'Pengguna', calendar: 'Kalender' },
+    name: 'Nama',
     complete: 'Lengkap',
     completeMessage: 'Tidak ada lagi yang perlu dikerjakan di sini.',
     staff: 'Akun perangkat',

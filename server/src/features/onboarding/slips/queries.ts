@@ -1,12 +1,15 @@
 import type { SlipRecipient } from '@tapak/core/api/onboarding';
 import { compareByReportOrder } from '@tapak/core/rules/positions';
 import type { Role } from '@tapak/core/rules/scope';
+import type { IsoDate } from '@tapak/core/time';
 import type { Transaction } from '../../../context';
 import type { Queryable } from '../../../db/database';
 
 export interface SlipAccount extends SlipRecipient {
   role: Role;
   passwordHash: string | null;
+  birthDate: IsoDate | null;
+  phone: string | null;
 }
 
 /** The active staff of a village or sub-district, by village and then in report order. */
@@ -17,7 +20,7 @@ export async function listSlipAccounts(
 ): Promise<SlipAccount[]> {
   const accounts = await db.query<SlipAccount>(
     `SELECT u.id, u.employee_id, u.full_name, u.position, u.role, u.village_id, u.village_name,
-       u.subdistrict_name, a.password_hash,
+       u.subdistrict_name, a.password_hash, r.birth_date, r.phone,
        CASE
          WHEN a.first_sign_in_at IS NOT NULL THEN 'signed_in'
          WHEN a.password_hash IS NULL OR a.password_expires_at <= $2 THEN 'needs_slip'
@@ -26,6 +29,7 @@ export async function listSlipAccounts(
      FROM villages_in($1) v
      JOIN users_at($2) u ON u.village_id = v.id
      JOIN users a ON a.id = u.id
+     JOIN personnel_records r ON r.user_id = u.id
      WHERE u.active`,
     [regionId, now],
   );

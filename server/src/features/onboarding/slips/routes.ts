@@ -21,7 +21,7 @@ export const slipRoutes = [
       const region = await requireSlipRegion(db, actor, query.regionId);
       const accounts = await listSlipAccounts(db, region.id, now);
       return {
-        items: accounts.map(({ passwordHash, role, ...recipient }) => recipient),
+        items: accounts.map((account) => slipRecipientSchema.parse(account)),
         next: null,
       };
     },

@@ -1,6 +1,5 @@
 // Slips are always in Indonesian: their readers are the officials, not the Administrator.
 import type { RegionTerms } from '@tapak/core/api/auth';
-import type { SlipRecipient } from '@tapak/core/api/onboarding';
 import { splitIntoBatches } from '@tapak/core/batches';
 import type { TimeZone } from '@tapak/core/time';
 import type { TemporaryPassword } from '../../../records/passwords';
@@ -10,9 +9,10 @@ import { getRegionTitle } from '../../reports/documents/region-titles';
 import { Canvas, HAIRLINE, type TextStyle } from '../../reports/pdf/canvas';
 import { createPdf } from '../../reports/pdf/create-pdf';
 import { shrinkToFit } from '../../reports/pdf/wrap-text';
+import type { SlipAccount } from './queries';
 
 export interface Slip extends TemporaryPassword {
-  account: SlipRecipient;
+  account: SlipAccount;
 }
 
 interface SlipLocale {
@@ -56,13 +56,24 @@ function drawCredential(canvas: Canvas, label: string, value: string, x: number,
   drawFittedText(canvas, value, [x + 7, y + 22, BOX_WIDTH - 14], { size: 13.5, weight: 'bold' });
 }
 
+/** Namesakes also get their year of birth and the end of their phone number, so no slip is swapped. */
+function formatOwner({ fullName, birthDate, phone }: SlipAccount, villageSlips: Slip[]): string {
+  const hasNamesake =
+    villageSlips.filter(({ account }) => account.fullName === fullName).length > 1;
+  const details = [
+    birthDate && `lahir ${birthDate.slice(0, 4)}`,
+    phone && `HP …${phone.slice(-4)}`,
+  ].filter(Boolean);
+  return hasNamesake && details.length > 0 ? `${fullName} (${details.join(', ')})` : fullName;
+}
+
 function drawSlip(
   canvas: Canvas,
-  slip: Slip,
+  slip: Slip & { owner: string },
   index: number,
   { terms, timezone }: SlipLocale,
 ): void {
-  const { account, password, expiresAt } = slip;
+  const { account, owner, password, expiresAt } = slip;
   const left = MARGIN + (index % COLUMN_COUNT) * SLIP_WIDTH;
   const top = GRID_TOP + Math.floor(index / COLUMN_COUNT) * SLIP_HEIGHT;
   const x = left + PADDING;
@@ -72,7 +83,7 @@ function drawSlip(
     .stroke(HAIRLINE.color);
 
   const posting = `${account.position} · ${getRegionTitle('village', account.villageName, terms)}`;
-  drawFittedText(canvas, account.fullName, [x, top + 15, TEXT_WIDTH], { size: 11, weight: 'bold' });
+  drawFittedText(canvas, owner, [x, top + 15, TEXT_WIDTH], { size: 11, weight: 'bold' });
   drawFittedText(canvas, posting, [x, top + 28, TEXT_WIDTH], { ...CAPTION, size: 8 });
   drawCredential(canvas, 'ID pegawai', account.employeeId, x, top + 38);
   drawCredential(canvas, 'Kata sandi sementara', password, x + BOX_WIDTH + BOX_GAP, top + 38);
@@ -89,7 +100,7 @@ function drawSlip(
 
 function drawPageHeading(
   canvas: Canvas,
-  account: SlipRecipient,
+  account: SlipAccount,
   slipCount: number,
   terms: RegionTerms,
 ): void {
@@ -122,7 +133,7 @@ export function drawVillageSlips(canvas: Canvas, slips: Slip[], locale: SlipLoca
     canvas.addPage();
     pageSlips.forEach((slip, index) => {
       if (index === 0) drawPageHeading(canvas, slip.account, slips.length, locale.terms);
-      drawSlip(canvas, slip, index, locale);
+      drawSlip(canvas, { ...slip, owner: formatOwner(slip.account, slips) }, index, locale);
     });
   }
 }
