@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
+  Chip,
   FailureNotice,
-  FilterChips,
   Icon,
   MessageView,
   Panel,
@@ -46,12 +46,16 @@ export function ChooseFileStep({
 
   return (
     <ScreenFrame title={t('title')}>
-      <FilterChips
-        label={t('kindLabel')}
-        options={IMPORT_KINDS.map((value) => ({ value, label: t(`kind.${value}.name`) }))}
-        value={kind}
-        onChange={onChangeKind}
-      />
+      <Row wrap gap="sm" role="radiogroup" aria-label={t('kindLabel')}>
+        {IMPORT_KINDS.map((value) => (
+          <Chip
+            key={value}
+            label={t(`kind.${value}.name`)}
+            selected={value === kind}
+            onPress={() => onChangeKind(value)}
+          />
+        ))}
+      </Row>
       <FailureNotice error={download.error} onRetry={shareTemplate} />
       <Panel>
         <MessageView
