@@ -1,6 +1,6 @@
 import type { CurrentUser, Session } from '@tapak/core/api/auth';
 import type { Role } from '@tapak/core/rules/scope';
-import { browserTokenStorage } from '@tapak/web/src/storage';
+import { browserPreferenceStorage, browserTokenStorage } from '@tapak/web/src/storage';
 import { API_URL } from './addresses';
 import { createSessionClient } from './createSessionClient';
 
@@ -51,6 +51,8 @@ export function fetchMail(): Promise<{ items: SentMail[] }> {
 export async function signInAs({ employeeId, password }: SampleAccount): Promise<void> {
   const { data } = await devServerClient.post<Session>('/auth/login', { employeeId, password });
   await browserTokenStorage.writeToken(data.token);
+  // As the app's own sign-in does. The role decides which data a launch requests first.
+  browserPreferenceStorage.writeValue('lastRole', data.user.role);
 }
 
 export async function setClock(clock: DevClock): Promise<void> {

@@ -5,7 +5,7 @@ import {
   type StandInSettings,
 } from '../../dev/app/stand-ins/settings';
 import type { Reminder } from '../../mobile/src/ports';
-import { TOKEN_KEY } from '../../web/src/storage';
+import { PREFERENCE_KEY_PREFIX, TOKEN_KEY } from '../../web/src/storage';
 
 export interface StandInOptions extends Partial<StandInSettings> {
   /** A session token from `POST /auth/login`. Without one, the app opens on Sign In. */
@@ -37,15 +37,20 @@ export async function installStandIns(page: Page, options: StandInOptions = {}):
 
   // An init script runs at every load. The marker keeps a reload from undoing a sign-out.
   await page.addInitScript(
-    ({ markerKey, items }) => {
+    ({ markerKey, lastRoleKey, items }) => {
       if (window.origin === 'null' || sessionStorage.getItem(markerKey)) return;
       sessionStorage.setItem(markerKey, 'true');
+      localStorage.removeItem(lastRoleKey);
       for (const [key, value] of Object.entries(items)) {
         if (value === null) sessionStorage.removeItem(key);
         else sessionStorage.setItem(key, value);
       }
     },
-    { markerKey: `tapak.e2e.${crypto.randomUUID()}`, items },
+    {
+      markerKey: `tapak.e2e.${crypto.randomUUID()}`,
+      lastRoleKey: `${PREFERENCE_KEY_PREFIX}lastRole`,
+      items,
+    },
   );
 
   return {

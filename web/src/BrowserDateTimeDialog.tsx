@@ -5,7 +5,7 @@ import type { DateTimeDialogProps } from '@tapak/mobile/src/ports';
 import { FieldFrame, useInputBoxStyle } from '@tapak/mobile/src/shared/components';
 import { useFormatters, useLanguage } from '@tapak/mobile/src/shared/hooks';
 import { FONT_FAMILIES, SPACE, TEXT_VARIANTS, useAppearance } from '@tapak/mobile/src/shared/theme';
-import { type CSSProperties, type ReactElement, useState } from 'react';
+import { type CSSProperties, type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 /** Without these limits, the input accepts years of one to six digits. */
@@ -30,6 +30,13 @@ export function BrowserDateTimeDialog(props: DateTimeDialogProps): ReactElement 
   const [error, setError] = useState<string>();
   const boxStyle = useInputBoxStyle({ hasError: error !== undefined, isActive: true });
 
+  // `autoFocus` would run while a sheet below this dialog still traps the focus.
+  const inputRef = useRef<HTMLInputElement>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus());
+    return () => clearTimeout(timer);
+  }, []);
+
   function findError(): string | undefined {
     if (value === '') return formatFieldIssue({ code: `invalid_${mode}` }, language);
     if (mode === 'time') return undefined;
@@ -51,7 +58,7 @@ export function BrowserDateTimeDialog(props: DateTimeDialogProps): ReactElement 
       <FieldFrame hideLabel label={title} hint={hint} error={error}>
         <View style={boxStyle}>
           <input
-            autoFocus
+            ref={inputRef}
             required
             type={mode}
             aria-label={title}

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, useIsDesk, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+/** In a browser, a modal takes the keyboard only after its animation, so keys would land below it. */
+export const MODAL_ANIMATION = Platform.OS === 'web' ? 'none' : 'fade';
 
 interface SheetProps {
   title: string;
@@ -35,7 +38,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={MODAL_ANIMATION}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import {
-  CheckboxRow,
   DateTimeField,
   FieldFrame,
   SegmentedControl,
@@ -59,13 +58,6 @@ export function FormDate<Values extends FieldValues, Output>(
   return <DateTimeField {...props} {...binding} mode="date" />;
 }
 
-export function FormTime<Values extends FieldValues, Output>(
-  props: ChoiceFieldProps<Values, Output, DateTimeProps, string>,
-): ReactElement {
-  const binding = useChoiceBinding(props);
-  return <DateTimeField {...props} {...binding} mode="time" />;
-}
-
 export function FormSelect<Values extends FieldValues, Output>(
   props: ChoiceFieldProps<Values, Output, SelectFieldProps<string>, string>,
 ): ReactElement {
@@ -90,11 +82,4 @@ export function FormSwitch<Values extends FieldValues, Output>(
 ): ReactElement {
   const binding = useChoiceBinding(props);
   return <SwitchRow {...props} {...binding} />;
-}
-
-export function FormCheckbox<Values extends FieldValues, Output>(
-  props: ChoiceFieldProps<Values, Output, ToggleRowProps, boolean>,
-): ReactElement {
-  const binding = useChoiceBinding(props);
-  return <CheckboxRow {...props} {...binding} />;
 }

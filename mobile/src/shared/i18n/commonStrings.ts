@@ -1,14 +1,12 @@
 import type { Translation } from './translation';
 
 const en = {
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
   clear: 'Clear {{label}}',
   close: 'Close',
-  continue: 'Continue',
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
@@ -96,14 +94,12 @@ const en = {
 } as const;
 
 const id: Translation<typeof en> = {
-  add: 'Tambah',
   all: 'Semua',
   back: 'Kembali',
   cancel: 'Batal',
   choose: 'Pilih',
   clear: 'Kosongkan {{label}}',
   close: 'Tutup',
-  continue: 'Lanjutkan',
   done: 'Selesai',
   edit: 'Ubah',
   loading: 'Memuat',

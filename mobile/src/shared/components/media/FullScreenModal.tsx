@@ -7,6 +7,7 @@ import { AppearanceContext, DARK_PALETTE, SPACE, useAppearance } from '../../the
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { MODAL_ANIMATION } from '../Sheet';
 
 interface FullScreenModalProps {
   title: string;
@@ -29,7 +30,7 @@ export function FullScreenModal({
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={MODAL_ANIMATION}
       aria-label={title}
       onRequestClose={onClose}
     >
