@@ -10,7 +10,8 @@ CREATE TABLE offices (
   -- Days count from this date; null until the village starts.
   starts_on date,
   -- The date on which the office or its start date was entered. No absence falls on or before it.
-  entered_on date NOT NULL
+  entered_on date NOT NULL,
+  entered_at timestamptz NOT NULL DEFAULT 'epoch'
 );
 CALL forbid_deletion('offices');
 
@@ -31,6 +32,7 @@ CALL forbid_deletion('schedules');
 
 -- In each table of versions, the row in force on a date is the one with the latest effective date
 -- up to that date; among equals, the one with the highest sequence.
+-- entered_at tells whether a shift existed when it began. Its default means that it always did.
 CREATE TABLE schedule_versions (
   sequence bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   schedule_id uuid NOT NULL REFERENCES schedules,
@@ -39,7 +41,8 @@ CREATE TABLE schedule_versions (
   start_time text NOT NULL,
   end_time text NOT NULL CHECK (end_time <> start_time),
   grace_min integer NOT NULL CHECK (grace_min >= 0),
-  day_hours jsonb NOT NULL DEFAULT '{}'
+  day_hours jsonb NOT NULL DEFAULT '{}',
+  entered_at timestamptz NOT NULL DEFAULT 'epoch'
 );
 CREATE INDEX ON schedule_versions (schedule_id);
 CALL make_append_only('schedule_versions');
@@ -50,6 +53,7 @@ CREATE TABLE default_schedule_versions (
   village_id uuid NOT NULL,
   schedule_id uuid NOT NULL,
   effective_from date NOT NULL,
+  entered_at timestamptz NOT NULL DEFAULT 'epoch',
   FOREIGN KEY (village_id, schedule_id) REFERENCES schedules (village_id, id)
 );
 CREATE INDEX ON default_schedule_versions (village_id);

@@ -14,6 +14,7 @@ CREATE TABLE users (
   password_expires_at timestamptz,
   -- Absences begin on this date or, where it is null, on the day after the first sign-in.
   starts_on date,
+  starts_on_changed_at timestamptz,
   first_sign_in_at timestamptz,
   language text NOT NULL DEFAULT 'id' CHECK (language IN ('id', 'en')),
   notifications_enabled boolean NOT NULL DEFAULT true,

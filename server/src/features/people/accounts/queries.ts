@@ -5,6 +5,7 @@ import type { RegionPath, Role } from '@tapak/core/rules/scope';
 import type { StartFacts } from '@tapak/core/rules/start-date';
 import type { TimeZone } from '@tapak/core/time';
 import { z } from 'zod';
+import type { Transaction } from '../../../context';
 import { queryOne, toContainsPattern, type Queryable } from '../../../db/database';
 import { createPage, decodeCursor } from '../../../http/paging';
 
@@ -73,13 +74,16 @@ export async function listAccounts(
 }
 
 export async function updateIdentity(
-  db: Queryable,
+  tx: Transaction,
   userId: string,
   identity: Identity,
 ): Promise<void> {
-  await db.query(
-    'UPDATE users SET full_name = $2, employee_id = $3, email = $4, starts_on = $5 WHERE id = $1',
-    [userId, identity.fullName, identity.employeeId, identity.email, identity.startsOn],
+  await tx.query(
+    `UPDATE users SET full_name = $2, employee_id = $3, email = $4, starts_on = $5,
+       starts_on_changed_at =
+         CASE WHEN starts_on IS DISTINCT FROM $5 THEN $6 ELSE starts_on_changed_at END
+     WHERE id = $1`,
+    [userId, identity.fullName, identity.employeeId, identity.email, identity.startsOn, tx.now()],
   );
 }
 

@@ -80,14 +80,17 @@ export async function storeOffices(
   await assertStartDatesKeepPast(tx, changes);
 
   await tx.query(
-    `INSERT INTO offices AS stored (id, village_id, lat, lng, radius_m, timezone, starts_on, entered_on)
-     SELECT o.*, ($2::timestamptz AT TIME ZONE o.timezone)::date
+    `INSERT INTO offices AS stored (id, village_id, lat, lng, radius_m, timezone, starts_on,
+       entered_on, entered_at)
+     SELECT o.*, ($2::timestamptz AT TIME ZONE o.timezone)::date, $2
      FROM json_to_recordset($1) AS o(id uuid, "villageId" uuid, lat float8, lng float8,
        "radiusM" integer, timezone text, "startsOn" date)
      ON CONFLICT (id) DO UPDATE SET lat = excluded.lat, lng = excluded.lng,
        radius_m = excluded.radius_m, timezone = excluded.timezone, starts_on = excluded.starts_on,
        entered_on = CASE WHEN stored.starts_on IS DISTINCT FROM excluded.starts_on
-         THEN excluded.entered_on ELSE stored.entered_on END`,
+         THEN excluded.entered_on ELSE stored.entered_on END,
+       entered_at = CASE WHEN stored.starts_on IS DISTINCT FROM excluded.starts_on
+         THEN excluded.entered_at ELSE stored.entered_at END`,
     [JSON.stringify(changes.map(({ after }) => after)), tx.now()],
   );
   return changes;

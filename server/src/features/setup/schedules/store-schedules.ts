@@ -74,13 +74,14 @@ export async function storeSchedules(
        ON CONFLICT (id) DO UPDATE SET name = excluded.name
      ), versions AS (
        INSERT INTO schedule_versions (schedule_id, effective_from, work_days, start_time, end_time,
-         grace_min, day_hours)
-       SELECT id, "effectiveFrom", $3, $4, $5, $6, $7 FROM writes WHERE "effectiveFrom" IS NOT NULL
+         grace_min, day_hours, entered_at)
+       SELECT id, "effectiveFrom", $3, $4, $5, $6, $7, $8
+       FROM writes WHERE "effectiveFrom" IS NOT NULL
      )
      -- A new default also supersedes each default planned for a later date. Its own row is
      -- inserted last, so that LATEST_DEFAULTS returns it.
-     INSERT INTO default_schedule_versions (village_id, schedule_id, effective_from)
-     SELECT w."villageId", w.id, dates.effective_from
+     INSERT INTO default_schedule_versions (village_id, schedule_id, effective_from, entered_at)
+     SELECT w."villageId", w.id, dates.effective_from, $8
      FROM writes w, LATERAL (
        SELECT effective_from FROM default_schedule_versions
        WHERE village_id = w."villageId" AND effective_from > w."defaultFrom"
@@ -94,6 +95,7 @@ export async function storeSchedules(
       terms.endTime,
       terms.graceMin,
       terms.dayHours,
+      tx.now(),
     ],
   );
 }
