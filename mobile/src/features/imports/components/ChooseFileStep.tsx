@@ -50,6 +50,7 @@ export function ChooseFileStep({
         {IMPORT_KINDS.map((value) => (
           <Chip
             key={value}
+            role="radio"
             label={t(`kind.${value}.name`)}
             selected={value === kind}
             onPress={() => onChangeKind(value)}
