@@ -10,10 +10,16 @@ const EXTENSIONS = {
 } as const;
 type ContentType = keyof typeof EXTENSIONS;
 
+const PDF_HEADER_SEARCH_BYTES = 1024;
+
+/** Web applications often write a byte order mark or blank lines before the header. */
+function isCompletePdf(bytes: Buffer): boolean {
+  const prefix = bytes.toString('utf8', 0, PDF_HEADER_SEARCH_BYTES);
+  return prefix.trimStart().startsWith('%PDF-') && bytes.includes('%%EOF');
+}
+
 async function detectContentType({ name, bytes }: UploadedFile): Promise<ContentType> {
-  if (bytes.toString('latin1', 0, 5) === '%PDF-' && bytes.includes('%%EOF')) {
-    return 'application/pdf';
-  }
+  if (isCompletePdf(bytes)) return 'application/pdf';
   try {
     return await validateImage(bytes);
   } catch (error) {

@@ -53,6 +53,14 @@ describe('the fields of leave', () => {
 });
 
 describe('attachments', () => {
+  test('a PDF with a byte order mark and a blank line before its header is accepted', async () => {
+    const bytes = Buffer.concat([Buffer.from('\uFEFF\r\n'), TEST_PDF.bytes]);
+
+    const { attachments } = await createLeave(official, {}, [{ ...TEST_PDF, bytes }]);
+
+    expect(attachments).toMatchObject([{ contentType: 'application/pdf' }]);
+  });
+
   test.each([
     ['a fourth file', 'too_many_files', Array(4).fill(TEST_PDF)],
     ['5 MB plus one byte', 'file_too_large', [createPdfOfSize(FIVE_MB + 1)]],
