@@ -14,4 +14,5 @@ CREATE TABLE notifications (
   at timestamptz NOT NULL
 );
 CREATE INDEX ON notifications (user_id, sequence);
+CREATE INDEX ON notifications (application_id) WHERE application_id IS NOT NULL AND NOT read;
 CALL forbid_deletion('notifications');

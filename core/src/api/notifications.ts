@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { APPLICATION_KINDS } from '../rules/application-state';
 import { TIERS } from '../rules/scope';
 import { dateSchema, idSchema, monthSchema, timestampSchema } from './fields';
 import { createPageSchema } from './paging';
@@ -19,11 +20,13 @@ const applicationEventSchema = z.object({
     'leave_ended_early',
   ]),
   applicationId: idSchema,
-  applicationKind: z.enum(['leave', 'correction']),
+  applicationKind: z.enum(APPLICATION_KINDS),
   applicantName: z.string(),
   villageId: idSchema,
   startDate: dateSchema,
   endDate: dateSchema,
+  /** The first day back at work, once leave has been ended early. */
+  resumesOn: dateSchema.nullish(),
 });
 
 const actingTermEventSchema = z.object({

@@ -46,6 +46,19 @@ describe('two-tier approval', () => {
     expect(await listNotificationKinds(server, official)).toEqual([]);
   });
 
+  test("a decision marks the approver's notification as read", async () => {
+    await sendDecision(secretary, leave.id).expect(200);
+
+    expect((await secretary.get('/notifications')).body.items).toMatchObject([{ read: true }]);
+    expect((await head.get('/notifications')).body.items).toMatchObject([{ read: false }]);
+  });
+
+  test("a later decision leaves the applicant's notifications unread", async () => {
+    await approveAtBothTiers(regency, leave.id);
+
+    expect((await official.get('/notifications/summary')).body.unreadCount).toBe(2);
+  });
+
   test("the Secretary's approval moves it to the Head's queue", async () => {
     await sendDecision(secretary, leave.id).expect(200);
 
@@ -215,4 +228,13 @@ describe('comparison with the chained events', () => {
 
     expect(await findMismatch()).toMatchObject({ columns: [column] });
   });
+});
+
+test('the notification of an early end names the first day back at work', async () => {
+  await approveAtBothTiers(regency, leave.id);
+
+  await head.post(`/leave/${leave.id}/end`, { resumesOn: '2027-02-09' }).expect(200);
+
+  const inbox = await official.get('/notifications').set('Accept-Language', 'id');
+  expect(inbox.body.items[0].body).toContain('absen lagi mulai Selasa, 9 Februari 2027');
 });

@@ -23,6 +23,7 @@ function createEvent(kind, overrides = {}) {
     tier: 'head',
     startDate: '2027-02-08',
     endDate: '2027-02-09',
+    resumesOn: '2027-02-09',
     date: '2027-02-01',
     month: '2027-02',
     ...overrides,

@@ -33,7 +33,8 @@ function formatEventValues(
   event: NotificationEvent,
   { language, terms }: ReaderLocale,
 ): Record<string, string> {
-  const values: Record<string, string> = { ...terms, ...event };
+  const values: Record<string, string> = { ...terms };
+  if ('villageName' in event) values.villageName = event.villageName;
   if ('date' in event) values.date = DAY_FORMATS[language].format(new Date(event.date));
   if ('month' in event) values.month = MONTH_FORMATS[language].format(new Date(event.month));
   if ('startDate' in event) {
@@ -44,6 +45,8 @@ function formatEventValues(
   }
   if ('applicationKind' in event) {
     values.application = APPLICATION_NAMES[event.applicationKind][language];
+    values.applicantName = event.applicantName;
+    if (event.resumesOn) values.resumesOn = DAY_FORMATS[language].format(new Date(event.resumesOn));
   }
   if ('tier' in event) values.post = (language === 'id' ? terms : ENGLISH_POSTS)[event.tier];
   return values;

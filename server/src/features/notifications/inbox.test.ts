@@ -28,7 +28,7 @@ describe('the list', () => {
     expect(notificationPageSchema.parse(response.body).items).toMatchObject([
       {
         userId: secretary.id,
-        title: 'Waiting for your decision',
+        title: 'New application',
         body: expect.stringContaining(official.fullName),
         leaveId: leave.id,
         read: false,

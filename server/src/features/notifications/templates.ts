@@ -1,12 +1,13 @@
 import type { NotificationKind } from '@tapak/core/api/notifications';
 import type { Language, LocalizedText } from '@tapak/core/language';
+import type { ApplicationKind } from '@tapak/core/rules/application-state';
 
 export interface NotificationText {
   title: string;
   body: string;
 }
 
-export const APPLICATION_NAMES: Record<'leave' | 'correction', LocalizedText> = {
+export const APPLICATION_NAMES: Record<ApplicationKind, LocalizedText> = {
   leave: { en: 'leave application', id: 'izin' },
   correction: { en: 'correction', id: 'koreksi kehadiran' },
 };
@@ -17,11 +18,11 @@ export const NOTIFICATION_TEMPLATES: Record<
 > = {
   application_waiting: {
     en: {
-      title: 'Waiting for your decision',
+      title: 'New application',
       body: '{{applicantName}} sent a {{application}} for {{dates}}.',
     },
     id: {
-      title: 'Menunggu keputusan Anda',
+      title: 'Pengajuan baru',
       body: '{{applicantName}} mengajukan {{application}} untuk {{dates}}.',
     },
   },
@@ -85,11 +86,11 @@ export const NOTIFICATION_TEMPLATES: Record<
   leave_ended_early: {
     en: {
       title: 'Leave ended early',
-      body: 'Your leave for {{dates}} was shortened. Open it to see when to tap in again.',
+      body: 'Your leave for {{dates}} was shortened. Tap in again from {{resumesOn}}.',
     },
     id: {
       title: 'Izin diakhiri lebih awal',
-      body: 'Izin Anda untuk {{dates}} dipersingkat. Buka untuk melihat kapan Anda harus absen lagi.',
+      body: 'Izin Anda untuk {{dates}} dipersingkat. Anda wajib absen lagi mulai {{resumesOn}}.',
     },
   },
   acting_term_created: {

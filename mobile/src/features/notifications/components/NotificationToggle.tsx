@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../shared/components';
+import { useFailureToast } from '../../../shared/hooks';
 import { useCurrentUser } from '../../../store/hooks';
 import { useUpdateAccountMutation } from '../../auth/services/accountEndpoints';
 import { ReminderAccessNotice } from '../../reminders/components/ReminderAccessNotice';
 import { useReminderScheduler } from '../../reminders/hooks/useReminderScheduler';
-import { useFailureToast } from '../../../shared/hooks';
 
 /** In Profile. Off silences toasts, mail and reminders; the inbox and its badge stay. */
 export function NotificationToggle(): ReactElement {

@@ -51,7 +51,10 @@ export function NotificationWatcher(): null {
   const handleArrivals = useEffectEvent((latest: Notification, arrivalCount: number) => {
     const tags = arrivalCount === 1 ? getAffectedTags(latest.event) : ALL_AFFECTED_TAGS;
     dispatch(rootApi.util.invalidateTags([INBOX_LIST_TAG, ...tags]));
-    if (notificationsEnabled && !latest.read) announceArrivals(latest, arrivalCount);
+    // Only the applicant can cancel, and that action has already shown its own toast.
+    const isOwnAction = arrivalCount === 1 && latest.event.kind === 'application_cancelled';
+    if (notificationsEnabled && !latest.read && !isOwnAction)
+      announceArrivals(latest, arrivalCount);
   });
 
   // The first summary of a session is the baseline: what it counts is not new.

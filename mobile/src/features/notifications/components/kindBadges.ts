@@ -3,7 +3,7 @@ import type { IconName } from '../../../shared/components';
 import type { Tone } from '../../../shared/theme';
 
 export const KIND_BADGES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
-  application_waiting: { icon: 'timer-sand', tone: 'warning' },
+  application_waiting: { icon: 'file-document-edit-outline', tone: 'primary' },
   approver_needed: { icon: 'account-alert-outline', tone: 'warning' },
   application_first_approved: { icon: 'check', tone: 'primary' },
   application_rerouted: { icon: 'swap-horizontal', tone: 'primary' },
