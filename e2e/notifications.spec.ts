@@ -73,6 +73,7 @@ test('a user signs in after a reset with a mailed code', async ({
   await expect(page.getByText('Check your e-mail')).toBeVisible();
   await page.getByRole('textbox', { name: 'Code' }).fill(await receiveResetCode(server, email));
   await page.getByRole('textbox', { name: 'New password' }).fill(newPassword);
+  await page.getByRole('textbox', { name: 'Type it again' }).fill(newPassword);
   await page.getByRole('button', { name: 'Save password' }).click();
   await submitSignIn(page, email, newPassword);
 

@@ -1,19 +1,26 @@
-import { MIN_PASSWORD_LENGTH } from '@tapak/core/api/auth';
 import {
   passwordResetSchema,
   RESET_CODE_LENGTH,
   RESET_CODE_LIFETIME_MIN,
 } from '@tapak/core/api/password-reset';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { Button, FailureNotice, Notice, Panel, showToast } from '../../../shared/components';
-import { FormPassword, FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
+import { FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { NewPasswordFields, passwordMatchCheck } from '../../auth/components/NewPasswordFields';
 import { ResetContactsPanel } from '../components/ResetContactsPanel';
 import {
   useRequestResetCodeMutation,
   useResetPasswordWithCodeMutation,
 } from '../services/passwordResetEndpoints';
+
+const resetFormSchema = passwordResetSchema
+  .omit({ identifier: true })
+  .extend({ repeatedPassword: z.string() })
+  .check(passwordMatchCheck);
 
 export function ResetCodeScreen({ route, navigation }: ScreenProps<'ResetCode'>): ReactElement {
   const { identifier } = route.params;
@@ -21,10 +28,10 @@ export function ResetCodeScreen({ route, navigation }: ScreenProps<'ResetCode'>)
   const [resetPassword] = useResetPasswordWithCodeMutation();
   const [requestResetCode, codeRequest] = useRequestResetCodeMutation();
   const form = useSchemaForm({
-    schema: passwordResetSchema.omit({ identifier: true }),
-    defaultValues: { code: '', newPassword: '' },
-    onSubmit: async (values) => {
-      await resetPassword({ ...values, identifier }).unwrap();
+    schema: resetFormSchema,
+    defaultValues: { code: '', newPassword: '', repeatedPassword: '' },
+    onSubmit: async ({ code, newPassword }) => {
+      await resetPassword({ identifier, code, newPassword }).unwrap();
       showToast(t('auth:password.changed'), { message: t('code.changedMessage') });
       navigation.popTo('SignIn');
     },
@@ -58,15 +65,9 @@ export function ResetCodeScreen({ route, navigation }: ScreenProps<'ResetCode'>)
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
-        <FormPassword
-          control={form.control}
-          name="newPassword"
-          label={t('auth:password.new')}
-          hint={t('auth:password.hint', { minLength: MIN_PASSWORD_LENGTH })}
-          autoComplete="new-password"
-          enterKeyHint="done"
-          onSubmitEditing={form.submit}
-        />
+        <FormProvider {...form}>
+          <NewPasswordFields onSubmit={form.submit} />
+        </FormProvider>
       </Panel>
       <ResetContactsPanel title={t('contacts.titleWithoutCode')}>
         <Button
