@@ -6,7 +6,12 @@ import {
   sendDecision,
 } from '@tapak/dev/testing/applications';
 import { fetchDay, fetchHistory, sendTap } from '@tapak/dev/testing/taps';
-import { approveFromQueue, pickDate } from './support/applications';
+import {
+  approveFromQueue,
+  confirmApproval,
+  dropNextResponse,
+  pickDate,
+} from './support/applications';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 7: two-tier approval', async ({ page, regency, openApp }) => {
@@ -42,6 +47,54 @@ test('acceptance 8: rejection comment', async ({ page, regency, openApp }) => {
   expect((await fetchApplication(official, id)).status).toBe('rejected');
 });
 
+test('a decision leads to the next application in the queue', async ({
+  page,
+  regency,
+  openApp,
+}) => {
+  const { official, secretary } = regency;
+  await createLeave(official);
+  const second = await createLeave(official, { startDate: '2027-02-15', endDate: '2027-02-15' });
+  await openApp(secretary);
+  await approveFromQueue(page, official.fullName);
+
+  await page.getByRole('button', { name: 'Next application (1)' }).click();
+
+  await expect(page).toHaveURL(new RegExp(second.id));
+});
+
+test.describe('a decision that fails', () => {
+  let leave;
+  test.beforeEach(async ({ page, regency, openApp }) => {
+    leave = await createLeave(regency.official);
+    await openApp(regency.secretary, { path: `/applications/${leave.id}` });
+    await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  });
+
+  test('is reported as saved when a retry finds that only its response was lost', async ({
+    page,
+  }) => {
+    await dropNextResponse(page, '**/decision');
+    await page.route(`**/leave/${leave.id}`, (route) => route.abort());
+    await confirmApproval(page);
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText('No connection');
+    await page.unrouteAll();
+
+    await confirmApproval(page);
+
+    await expect(page.getByText('Application approved')).toBeVisible();
+  });
+
+  test('shows the cancellation that was stored first', async ({ page, regency }) => {
+    await regency.official.post(`/leave/${leave.id}/cancel`).expect(200);
+
+    await confirmApproval(page);
+
+    await expect(page.getByText('Your change was not saved')).toBeVisible();
+    await expect(page.getByText('Cancelled by the applicant')).toBeVisible();
+  });
+});
+
 test('a correction of a forgotten out-tap lowers the deduction and leaves the tap unchanged', async ({
   page,
   server,
@@ -58,7 +111,7 @@ test('a correction of a forgotten out-tap lowers the deduction and leaves the ta
   await openApp(official, { path: '/history' });
   await page.getByRole('button', { name: 'Mon, 1 Feb' }).click();
   await page.getByRole('button', { name: 'Ask for a correction' }).click();
-  await expect(page.getByRole('radio', { name: 'Departure' })).toBeChecked();
+  await expect(page.getByText('your departure counts as on time')).toBeVisible();
   await page.getByRole('textbox', { name: 'Reason' }).fill('I forgot to tap out');
   await page.getByRole('button', { name: 'Submit' }).click();
   await expect(page.getByText('Waiting for the Secretary')).toBeVisible();

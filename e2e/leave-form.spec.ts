@@ -1,5 +1,5 @@
 import { createPdfOfSize, RENAMED_EXECUTABLE, TEST_PDF } from '@tapak/dev/testing/applications';
-import { attachPdfs, pickDate } from './support/applications';
+import { attachPdfs, dropNextResponse, pickDate } from './support/applications';
 import { expect, test } from './support/fixtures';
 
 const REASON = 'Fever since last night';
@@ -61,11 +61,7 @@ test('a program renamed .pdf is refused, and the form keeps its text', async ({ 
 });
 
 test('a submit retried after a lost reply makes one application', async ({ page, regency }) => {
-  const dropReply = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route('**/leave', dropReply, { times: 1 });
+  await dropNextResponse(page, '**/leave');
   await page.getByRole('button', { name: 'Submit' }).click();
   await expect(page.getByRole('alert')).toContainText('No connection');
 

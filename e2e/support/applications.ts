@@ -16,11 +16,27 @@ export async function attachPdfs(page: Page, files: TestFile[]): Promise<void> {
   );
 }
 
-/** Opens the Approvals tab's only application and approves it. */
+/** Lets the next request to `urlPattern` reach the server, and discards its response. */
+export async function dropNextResponse(page: Page, urlPattern: string): Promise<void> {
+  await page.route(
+    urlPattern,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
+export async function confirmApproval(page: Page): Promise<void> {
+  await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+}
+
+/** Opens the Approvals tab's oldest application of `applicantName` and approves it. */
 export async function approveFromQueue(page: Page, applicantName: string): Promise<void> {
   await page.getByRole('tab', { name: 'Approvals' }).click();
-  await page.getByRole('button', { name: applicantName }).click();
+  await page.getByRole('button', { name: applicantName }).first().click();
   await page.getByRole('button', { name: 'Approve', exact: true }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+  await confirmApproval(page);
   await expect(page.getByText('Application approved')).toBeVisible();
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DayRecord } from '@tapak/core/api/attendance';
 import { getPendingTier } from '@tapak/core/rules/application-state';
+import { listCorrectableParts } from '@tapak/core/rules/correctable-parts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, Notice, Panel } from '../../../shared/components';
 import { useListApplicationsInfiniteQuery } from '../services/applicationEndpoints';
-import { suggestCorrectionPart } from '../services/suggestCorrectionPart';
 import { ApplicationCard } from './ApplicationCard';
 import { CORRECTION_ICON } from './applicationIcons';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
@@ -23,7 +23,7 @@ export function CorrectionAction({ day, isMonthFinal }: CorrectionActionProps): 
   const query = useListApplicationsInfiniteQuery({ fromDate: date, toDate: date });
   const applications = query.currentData?.pages[0]?.items ?? [];
 
-  const part = suggestCorrectionPart(day);
+  const [part] = listCorrectableParts(day);
   const isRequested = applications.some(
     (application) =>
       getPendingTier(application.status) !== null &&
@@ -50,7 +50,7 @@ export function CorrectionAction({ day, isMonthFinal }: CorrectionActionProps): 
             subtitle={t('corrections.prompt')}
             onPress={() => navigation.navigate('CorrectionForm', { date, part })}
           />
-          {!day.inTap && (
+          {(day.status === null || day.status === 'absent') && (
             <MenuRow
               icon="file-document-edit-outline"
               title={t('form.title')}

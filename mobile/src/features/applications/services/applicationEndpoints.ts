@@ -76,6 +76,7 @@ export const {
   useListApplicationsInfiniteQuery,
   useListApprovalQueueInfiniteQuery,
   useGetApplicationQuery,
+  useLazyGetApplicationQuery,
   useCountWorkDaysQuery,
   useSubmitApplicationMutation,
   useChangeApplicationMutation,

@@ -89,24 +89,31 @@ export const en = {
     title: 'Ask for a correction',
     prompt: 'No signal, or forgot to tap?',
     leavePrompt: 'Sick, on duty elsewhere or away with permission?',
-    explanation:
-      'Once approved, that part counts as on time. Your taps stay as they were recorded.',
+    notNeeded: 'Nothing on this day needs a correction.',
     monthFinal:
       'This month’s report is final. To correct this day, ask the administrator to reopen it.',
     part: { in: 'Arrival', out: 'Departure', day: 'All day' },
-    partHint: {
-      in: 'You arrived on time, but your tap in was late or missing.',
-      out: 'You stayed until the end, but your tap out was early or missing.',
-      day: 'You worked the whole day, but your taps do not show it.',
+    effect: {
+      in: 'Once approved, your arrival counts as on time.',
+      out: 'Once approved, your departure counts as on time.',
+      day: 'Once approved, you count as present and on time all day.',
     },
   },
   detail: {
     title: 'Application',
-    recordedDay: 'On record',
-    noTaps: 'No taps',
+    superseded: 'Your change was not saved',
+    supersededMessage: 'Someone else changed this application first. See the timeline.',
+    openNext: 'Next application ({{waitingCount}})',
+    returnToQueue: 'Done',
     redacted: 'The reason, comments and attachments are private to the village.',
     blockedMessage:
       'Nobody may decide this application now. The administrator has been asked to name someone.',
+  },
+  guidance: {
+    pending:
+      'Until it is approved, a work day without taps shows as absent. Approval changes those days to leave.',
+    earlyReturn: 'Back early? Ask {{post}} to end this leave, and you can tap in again.',
+    actingTitle: 'Who decides while you are away?',
   },
   timeline: {
     title: 'Timeline',

@@ -92,24 +92,32 @@ export const id: Translation<typeof en> = {
     title: 'Ajukan koreksi',
     prompt: 'Tidak ada sinyal atau lupa absen?',
     leavePrompt: 'Sakit, dinas luar, atau ada keperluan?',
-    explanation:
-      'Setelah disetujui, bagian itu dihitung tepat waktu. Catatan absen Anda tidak berubah.',
+    notNeeded: 'Tidak ada yang perlu dikoreksi pada tanggal ini.',
     monthFinal:
       'Laporan bulan ini sudah disahkan. Untuk mengoreksi tanggal ini, minta admin membukanya kembali.',
     part: { in: 'Masuk', out: 'Pulang', day: 'Seharian' },
-    partHint: {
-      in: 'Anda datang tepat waktu, tetapi absen masuk terlambat atau tidak tercatat.',
-      out: 'Anda bekerja sampai selesai, tetapi absen pulang terlalu cepat atau tidak tercatat.',
-      day: 'Anda bekerja sehari penuh, tetapi catatan absen tidak menunjukkannya.',
+    effect: {
+      in: 'Jika disetujui, Anda dihitung masuk tepat waktu.',
+      out: 'Jika disetujui, Anda dihitung pulang tepat waktu.',
+      day: 'Jika disetujui, Anda dihitung hadir penuh dan tepat waktu.',
     },
   },
   detail: {
     title: 'Pengajuan',
-    recordedDay: 'Tercatat',
-    noTaps: 'Tidak ada catatan absen',
+    superseded: 'Perubahan Anda tidak tersimpan',
+    supersededMessage: 'Pengajuan ini sudah lebih dulu diubah orang lain. Lihat riwayat proses.',
+    openNext: 'Berikutnya ({{waitingCount}} lagi)',
+    returnToQueue: 'Selesai',
     redacted: 'Alasan, catatan, dan lampiran hanya dapat dilihat pihak desa.',
     blockedMessage:
       'Belum ada yang berwenang memutuskan pengajuan ini. Admin sudah diminta menunjuk pengganti.',
+  },
+  guidance: {
+    pending:
+      'Selama belum disetujui, hari kerja tanpa absen tercatat tanpa keterangan. Setelah disetujui, hari itu menjadi izin.',
+    earlyReturn:
+      'Kembali lebih awal? Minta {{post}} mengakhiri izin ini agar Anda dapat absen lagi.',
+    actingTitle: 'Siapa pengganti Anda selama izin?',
   },
   timeline: {
     title: 'Riwayat proses',

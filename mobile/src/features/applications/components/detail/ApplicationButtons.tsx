@@ -2,7 +2,7 @@ import type { ApplicationDetail } from '@tapak/core/api/applications';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../../shared/components';
-import type { ApplicationAction } from './ApplicationDialog';
+import type { ApplicationAction } from '../../hooks/useApplicationChange';
 
 interface ApplicationButtonsProps {
   application: ApplicationDetail;

@@ -1,14 +1,9 @@
 import type { ApplicationDetail } from '@tapak/core/api/applications';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, showToast } from '../../../../shared/components';
-import {
-  useChangeApplicationMutation,
-  type ApplicationChange,
-} from '../../services/applicationEndpoints';
+import { ConfirmDialog } from '../../../../shared/components';
+import { useApplicationChange, type ApplicationAction } from '../../hooks/useApplicationChange';
 import { EarlyEndDialog } from './EarlyEndDialog';
-
-export type ApplicationAction = 'approve' | 'reject' | 'cancel' | 'end';
 
 interface ApplicationDialogProps {
   action: ApplicationAction;
@@ -22,12 +17,7 @@ export function ApplicationDialog({
   onClose,
 }: ApplicationDialogProps): ReactElement {
   const { t } = useTranslation('applications');
-  const [changeApplication] = useChangeApplicationMutation();
-
-  async function sendChange(change: ApplicationChange): Promise<void> {
-    await changeApplication({ ...change, id: application.id }).unwrap();
-    showToast(t(`${action}.done`));
-  }
+  const sendChange = useApplicationChange(application, action);
 
   switch (action) {
     case 'approve':
