@@ -18,7 +18,7 @@ export function VillagePickerSheet({
   onClose,
 }: VillagePickerSheetProps): ReactElement {
   const { t } = useTranslation('dashboard');
-  const { formatRegionName } = useRegionLabels();
+  const { formatRegionName, villageNoun } = useRegionLabels();
   const [search, setSearch] = useState('');
   const query = useSearchSupervisedVillagesQuery({ regionId, search: useDebouncedValue(search) });
   const options = (query.currentData?.items ?? []).map((village) => ({
@@ -28,7 +28,7 @@ export function VillagePickerSheet({
   }));
   return (
     <OptionSheet
-      title={t('chooseVillage')}
+      title={t('chooseVillage', { villageNoun })}
       value={null}
       options={options}
       query={query}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../shared/components';
 import type { StackNavigation } from '../../../shared/navigation/routeTypes';
 import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../../../shared/theme';
+import { useRegionLabels } from '../hooks/useRegionLabels';
 import { VillagePickerSheet } from './VillagePickerSheet';
 
 /** Sits in the hero, and opens the Dashboard of any village below `regionId`. */
@@ -18,6 +19,7 @@ export function VillageSearchButton({
 }): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation<StackNavigation>();
+  const { villageNoun } = useRegionLabels();
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -28,7 +30,7 @@ export function VillageSearchButton({
       >
         <Icon name="magnify" color="onHero" />
         <AppText color="onHero" weight="medium" style={styles.label}>
-          {t('chooseVillage')}
+          {t('chooseVillage', { villageNoun })}
         </AppText>
         <Icon name="menu-down" color="onHero" />
       </Touchable>

@@ -3,6 +3,8 @@ import type { RegionType } from '@tapak/core/rules/scope';
 import { useCurrentUser } from '../../../store/hooks';
 
 interface RegionLabels {
+  /** The regency's word for a village, in lower case for Indonesian sentences. */
+  villageNoun: string;
   /** `Desa Sukamaju`, with the regency's own word for the level. */
   formatRegionName(type: RegionType, name: string): string;
   /** The position, and the village too for a viewer who sees more than one. */
@@ -12,6 +14,7 @@ interface RegionLabels {
 export function useRegionLabels(): RegionLabels {
   const { terms, role, villageId } = useCurrentUser();
   return {
+    villageNoun: terms.village.toLowerCase(),
     formatRegionName: (type, name) => (type === 'regency' ? name : `${terms[type]} ${name}`),
     describePerson(person) {
       if (person.villageId === villageId) return person.position;

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const id: Translation<typeof en> = {
   export: 'Ekspor',
-  chooseVillage: 'Pilih desa',
+  chooseVillage: 'Pilih {{villageNoun}}',
   notStarted: 'Belum mulai',
   invalidMonth: 'Bulan pada alamat ini tidak ada, jadi yang ditampilkan {{month}}.',
   outOfScope: {
@@ -71,16 +71,16 @@ export const id: Translation<typeof en> = {
   },
   regions: {
     presentToday: '{{present}} dari {{scheduled}} hadir hari ini',
-    villageCount_one: '{{count}} desa',
-    villageCount_other: '{{count}} desa',
-    emptyTitle: 'Belum ada desa',
-    emptyMessage: 'Kehadiran tampil di sini setelah desa, kantor, dan akun disiapkan.',
+    villageCount_one: '{{count}} {{villageNoun}}',
+    villageCount_other: '{{count}} {{villageNoun}}',
+    emptyTitle: 'Belum ada {{villageNoun}}',
+    emptyMessage: 'Kehadiran tampil di sini setelah {{villageNoun}}, kantor, dan akun disiapkan.',
     setUp: 'Mulai menyiapkan',
   },
   attention: {
     title: 'Perlu perhatian',
-    villages_one: '{{count}} desa perlu dicek',
-    villages_other: '{{count}} desa perlu dicek',
+    villages_one: '{{count}} {{villageNoun}} perlu dicek',
+    villages_other: '{{count}} {{villageNoun}} perlu dicek',
     no_taps_today: 'Belum ada yang hadir',
     mock_attempts: 'Lokasi palsu',
     low_attendance: 'Di bawah {{limit}}%',

@@ -10,13 +10,13 @@ import { AttentionPill } from './RegionPills';
 export function PriorityVillagesPanel({ overview }: { overview: RegionOverview }): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation<StackNavigation>();
-  const { formatRegionName } = useRegionLabels();
+  const { formatRegionName, villageNoun } = useRegionLabels();
   const { region, month, priorityVillages } = overview;
   return (
     <Panel
       divided
       title={t('attention.title')}
-      trailing={t('regions.villageCount', { count: region.attentionVillageCount })}
+      trailing={t('regions.villageCount', { count: region.attentionVillageCount, villageNoun })}
     >
       {priorityVillages.map((village) => (
         <MenuRow

@@ -5,16 +5,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../../../shared/components';
 import { useToday } from '../../../../shared/hooks';
+import { useRegionLabels } from '../../hooks/useRegionLabels';
 
 export function AttentionPill({ region }: { region: RegionSummary }): ReactElement | null {
   const { t } = useTranslation('dashboard');
+  const { villageNoun } = useRegionLabels();
   const { attentionReason, attentionVillageCount } = region;
   if (!attentionReason) return null;
   if (region.type !== 'village') {
     return (
       <StatusPill
         tone="warning"
-        label={t('attention.villages', { count: attentionVillageCount })}
+        label={t('attention.villages', { count: attentionVillageCount, villageNoun })}
       />
     );
   }

@@ -7,12 +7,14 @@ import { useFormatters } from '../../../../shared/hooks';
 import type { StackNavigation } from '../../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../../store/hooks';
 import { useRegionColumns } from '../../hooks/useRegionColumns';
+import { useRegionLabels } from '../../hooks/useRegionLabels';
 
 /** A region's children in the server's order: those that need attention first. */
 export function RegionRankingPanel({ overview }: { overview: RegionOverview }): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation<StackNavigation>();
   const { terms, role } = useCurrentUser();
+  const { villageNoun } = useRegionLabels();
   const { formatMonth } = useFormatters();
   const { region, regions, month } = overview;
   const columns = useRegionColumns(month);
@@ -26,8 +28,8 @@ export function RegionRankingPanel({ overview }: { overview: RegionOverview }): 
       <Panel>
         <MessageView
           icon="home-group"
-          title={t('regions.emptyTitle')}
-          message={t('regions.emptyMessage')}
+          title={t('regions.emptyTitle', { villageNoun })}
+          message={t('regions.emptyMessage', { villageNoun })}
           action={role === 'admin' ? setUpAction : undefined}
         />
       </Panel>

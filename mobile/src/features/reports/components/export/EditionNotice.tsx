@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
+import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
 
 /** Says whether the file will be a draft or final, before it is made. */
 export function EditionNotice({ progress }: { progress: ReportProgress }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatDate, formatMonth } = useFormatters();
+  const { villageNoun } = useRegionLabels();
   const { month, throughDate } = progress;
   const isVillage = progress.region.type === 'village';
 
@@ -26,14 +28,16 @@ export function EditionNotice({ progress }: { progress: ReportProgress }): React
       <Notice
         tone="success"
         title={t('state.final')}
-        message={t(isVillage ? 'export.finalVillage' : 'export.finalRegion')}
+        message={isVillage ? t('export.finalVillage') : t('export.finalRegion', { villageNoun })}
       />
     );
   }
 
   const awaitedCount = isVillage ? 0 : progress.startedCount - progress.finalCount;
   const sentences: string[] = [
-    awaitedCount > 0 ? t('export.draftRegion', { count: awaitedCount }) : t('export.draftVillage'),
+    awaitedCount > 0
+      ? t('export.draftRegion', { count: awaitedCount, villageNoun })
+      : t('export.draftVillage'),
   ];
   if (throughDate && throughDate < getLastDate(month)) {
     sentences.push(t('export.throughDate', { date: formatDate(throughDate, 'long') }));

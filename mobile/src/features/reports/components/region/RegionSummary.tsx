@@ -13,6 +13,7 @@ import {
   Row,
 } from '../../../../shared/components';
 import { useCurrentUser } from '../../../../store/hooks';
+import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
 import { EmptyMonthPanel } from '../EmptyMonthPanel';
 import { ReopenDialog } from '../ReopenDialog';
 import { ReportStatePill } from '../ReportStatePill';
@@ -20,6 +21,7 @@ import { ReportStatePill } from '../ReportStatePill';
 function FinalCountPanel({ progress }: { progress: ReportProgress }): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
+  const { villageNoun } = useRegionLabels();
   const { region, month, finalCount, startedCount } = progress;
   return (
     <Panel>
@@ -28,12 +30,12 @@ function FinalCountPanel({ progress }: { progress: ReportProgress }): ReactEleme
           <AppText variant="display">{t('region.progress', { finalCount, startedCount })}</AppText>
           <ReportStatePill state={progress.isFinal ? 'final' : 'draft'} />
         </Row>
-        <AppText color="secondary">{t('region.progressLabel')}</AppText>
+        <AppText color="secondary">{t('region.progressLabel', { villageNoun })}</AppText>
       </View>
       <ProgressMeter
         fraction={finalCount / startedCount}
         tone="success"
-        label={t('region.progressLabel')}
+        label={t('region.progressLabel', { villageNoun })}
       />
       <Button
         icon="tray-arrow-down"
@@ -47,6 +49,7 @@ function FinalCountPanel({ progress }: { progress: ReportProgress }): ReactEleme
 export function RegionSummary({ progress }: { progress: ReportProgress }): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
+  const { villageNoun } = useRegionLabels();
   const [isReopening, setIsReopening] = useState(false);
   const { region, month, finalCount } = progress;
   const canReopen = useCurrentUser().role === 'admin' && finalCount > 0;
@@ -71,7 +74,7 @@ export function RegionSummary({ progress }: { progress: ReportProgress }): React
             icon="lock-open-variant-outline"
             tone="warning"
             title={t('reopen.regionAction')}
-            subtitle={t('reopen.regionHint', { count: finalCount })}
+            subtitle={t('reopen.regionHint', { count: finalCount, villageNoun })}
             onPress={() => setIsReopening(true)}
           />
         )}
