@@ -137,6 +137,8 @@ export const villageReportSchema = z.object({
   /** Every day of the month has closed. */
   isMonthClosed: z.boolean(),
   undecidedApplicationCount: z.int(),
+  /** Flagged taps and mock attempts that nobody has checked. They do not block finalising. */
+  uncheckedCount: z.int(),
   /** The absences and missing out-taps of the month's last three work days. */
   recentUnexcusedDays: z.array(unexcusedDaySchema),
   attendancePct: z.number().nullable(),

@@ -59,3 +59,10 @@ export function findTapReviewRefusal(
 export function listAllowedActions(reviewer: Reviewer, target: TapReviewTarget): ReviewAction[] {
   return REVIEW_ACTIONS.filter((action) => findTapReviewRefusal(reviewer, target, action) === null);
 }
+
+export function countUnchecked(summary: {
+  uncheckedTapCount: number;
+  uncheckedMockCount: number;
+}): number {
+  return summary.uncheckedTapCount + summary.uncheckedMockCount;
+}

@@ -12,9 +12,8 @@ import {
   Touchable,
   type IconName,
 } from '../../../shared/components';
-import { useRefetchOnScreenFocus } from '../../../shared/hooks/useRefetchOnScreenFocus';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../../shared/theme';
-import { useGetReviewSummaryQuery } from '../../review/services/reviewEndpoints';
+import { useUncheckedCount } from '../../review/hooks/useUncheckedCount';
 
 interface ShortcutProps {
   icon: IconName;
@@ -53,9 +52,7 @@ export function ShortcutsPanel({
 }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const navigation = useNavigation();
-  const summaryQuery = useGetReviewSummaryQuery({ regionId: region.id, month });
-  useRefetchOnScreenFocus(summaryQuery);
-  const summary = summaryQuery.currentData;
+  const uncheckedCount = useUncheckedCount(region.id, month);
   const villageId = region.type === 'village' ? region.id : undefined;
   return (
     <Panel style={styles.panel}>
@@ -84,7 +81,7 @@ export function ShortcutsPanel({
       <Shortcut
         icon="shield-check-outline"
         label={t('common:tabs.Review')}
-        uncheckedCount={summary && summary.uncheckedTapCount + summary.uncheckedMockCount}
+        uncheckedCount={uncheckedCount}
         onPress={() => navigation.navigate('RegionReview', { regionId: region.id, month })}
       />
       <Shortcut

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../shared/components';
 import { useFormatters, useRefetchOnScreenFocus } from '../../../shared/hooks';
+import { useUncheckedCount } from '../../review/hooks/useUncheckedCount';
 import { usePreviousMonth } from '../hooks/usePreviousMonth';
 import { useGetReportProgressQuery } from '../services/reportEndpoints';
 import { ReportStatePill } from './ReportStatePill';
@@ -15,13 +16,16 @@ export function MonthReportCard({ villageId }: { villageId: string }): ReactElem
   const month = usePreviousMonth();
   const query = useGetReportProgressQuery({ regionId: villageId, month });
   useRefetchOnScreenFocus(query);
+  const uncheckedCount = useUncheckedCount(villageId, month);
 
   const state = query.currentData?.villages[0]?.state;
   if (state === 'not_started' || query.isLoading) return null;
+  const needsReview = state !== 'final' && uncheckedCount > 0;
   return (
     <ListCard
       icon="file-sign"
       title={t('village.cardTitle', { month: formatMonth(month) })}
+      subtitle={needsReview ? t('village.unchecked', { count: uncheckedCount }) : undefined}
       trailing={state && <ReportStatePill state={state} />}
       onPress={() => navigation.navigate('VillageReport', { villageId, month })}
     />

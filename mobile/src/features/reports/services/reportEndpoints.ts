@@ -26,7 +26,7 @@ const reportEndpoints = rootApi.injectEndpoints({
     }),
     getVillageReport: build.query<VillageReport, VillageMonth>({
       query: (params) => ({ url: '/reports/village', params }),
-      providesTags: ['Report', 'Approval'],
+      providesTags: ['Report', 'Approval', 'Review'],
     }),
     getFinalReport: build.query<FinalReport, string>({
       query: (id) => ({ url: `/reports/final/${encodeURIComponent(id)}` }),

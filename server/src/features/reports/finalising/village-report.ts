@@ -5,6 +5,7 @@ import {
   type VillageMonth,
   type VillageReport,
 } from '@tapak/core/api/reports';
+import { countUnchecked } from '@tapak/core/rules/review';
 import { getFirstDate, getLastDate, type IsoMonth } from '@tapak/core/time';
 import { ApiError } from '../../../api-error';
 import type { ServerContext } from '../../../context';
@@ -13,6 +14,7 @@ import { computeSha256 } from '../../../records/digest';
 import { requireVillage } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { countUndecidedApplications } from '../../applications/undecided';
+import { loadReviewSummary } from '../../review/service';
 import { readSnapshot } from '../data/read-snapshot';
 import { loadRevisionDetails } from '../data/recap-data';
 import type { VillageContent } from '../data/report-data';
@@ -59,7 +61,8 @@ export async function getVillageReport(
   actor: Actor,
   { villageId, month }: VillageMonth,
 ): Promise<VillageReport> {
-  await requireVillage(db, actor, villageId, 'monitor');
+  const village = await requireVillage(db, actor, villageId, 'monitor');
+  const reviewSummary = await loadReviewSummary(db, village, month);
   return readSnapshot(db, async (connection) => {
     const content = await loadVillageContent(connection, villageId, month);
     const revisionDetails = await loadRevisionDetails(connection, content, month);
@@ -74,6 +77,7 @@ export async function getVillageReport(
       state: content.state,
       isMonthClosed: await isMonthClosed(connection, villageId, month),
       undecidedApplicationCount: await countUndecidedApplications(connection, villageId, month),
+      uncheckedCount: countUnchecked(reviewSummary),
       recentUnexcusedDays: await listRecentUnexcusedDays(connection, villageId, month),
       attendancePct: content.totals.attendancePct,
       officials: content.officials.map((official) => officialFiguresSchema.parse(official)),

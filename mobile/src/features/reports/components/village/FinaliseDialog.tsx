@@ -12,7 +12,7 @@ interface FinaliseDialogProps {
 
 export function FinaliseDialog({ report, onClose }: FinaliseDialogProps): ReactElement {
   const { t } = useTranslation('reports');
-  const { region, month, recentUnexcusedDays } = report;
+  const { region, month, uncheckedCount, recentUnexcusedDays } = report;
   const monthName = useFormatters().formatMonth(month);
   const [finaliseReport] = useFinaliseReportMutation();
   // A refresh behind the dialog must not replace the figures that the Head has reviewed.
@@ -32,6 +32,14 @@ export function FinaliseDialog({ report, onClose }: FinaliseDialogProps): ReactE
       onConfirm={submitConfirmation}
       onClose={onClose}
     >
+      {uncheckedCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="flag-outline"
+          title={t('village.unchecked', { count: uncheckedCount })}
+          message={t('village.uncheckedHint')}
+        />
+      )}
       {names.size > 0 && (
         <Notice
           tone="warning"

@@ -33,7 +33,7 @@ export function FinalisingChecks({ report }: { report: VillageReport }): ReactEl
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const isApprover = hasRole(useCurrentUser(), TIERS);
-  const { undecidedApplicationCount, recentUnexcusedDays } = report;
+  const { region, month, undecidedApplicationCount, uncheckedCount, recentUnexcusedDays } = report;
   const openApprovals = (): void =>
     navigation.navigate('Tabs', { screen: 'Approvals' }, { pop: true });
 
@@ -47,7 +47,7 @@ export function FinalisingChecks({ report }: { report: VillageReport }): ReactEl
           tone="warning"
           title={t('village.monthOpen')}
           subtitle={t('village.monthOpenHint', {
-            date: formatDate(getLastDate(report.month), 'long'),
+            date: formatDate(getLastDate(month), 'long'),
           })}
         />
       )}
@@ -60,6 +60,17 @@ export function FinalisingChecks({ report }: { report: VillageReport }): ReactEl
           title={t('village.applicationsWaiting', { count: undecidedApplicationCount })}
           subtitle={t('village.applicationsHint')}
           onPress={isApprover ? openApprovals : undefined}
+        />
+      )}
+      {uncheckedCount === 0 ? (
+        <PassedCheck title={t('village.allChecked')} />
+      ) : (
+        <MenuRow
+          icon="flag-outline"
+          tone="warning"
+          title={t('village.unchecked', { count: uncheckedCount })}
+          subtitle={t('village.uncheckedHint')}
+          onPress={() => navigation.navigate('RegionReview', { regionId: region.id, month })}
         />
       )}
       {recentUnexcusedDays.length === 0 ? (
