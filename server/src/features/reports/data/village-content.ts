@@ -130,7 +130,11 @@ export async function loadVillageContents(
     ...(await loadFinalContents(db, month, finalVillages)),
   ];
   const contentsById = new Map(contents.map((content) => [content.id, content]));
-  return villages.flatMap((village) => contentsById.get(village.id) ?? []);
+  // A sub-district that was renamed since must not appear under two names in one report.
+  return villages.flatMap(({ id, subdistrictName }) => {
+    const content = contentsById.get(id);
+    return content ? { ...content, subdistrictName } : [];
+  });
 }
 
 export async function loadVillageContent(

@@ -1,19 +1,27 @@
 import type { ExportFormat } from '@tapak/core/api/reports';
 import { countFinalVillages, isRegionFinal } from '@tapak/core/rules/report-state';
 import type { IsoMonth } from '@tapak/core/time';
-import type { Issuer, RecapData } from '../data/report-data';
+import type { Issuer, RecapData, VillageContent } from '../data/report-data';
 import type { PrintDocument } from './document';
 import { createFileName, formatMonth, formatTimestamp } from './format';
 import { getIssuerTitle, getRegionTitle } from './region-titles';
+
+type VillageEdition = Pick<VillageContent, 'state' | 'revision'>;
 
 /** `RDH/35.24.01.2001/02/2027`. A region with no code is identified by the start of its id. */
 export function getReportNumber({ id, code }: Issuer, month: IsoMonth): string {
   return ['RDH', code ?? id.slice(0, 8).toUpperCase(), month.slice(5), month.slice(0, 4)].join('/');
 }
 
+/** A region's revision is the sum of its villages', so it rises whenever a signed figure changes. */
+function sumRevisions(villages: VillageEdition[]): number {
+  return villages.reduce((total, village) => total + (village.revision ?? 0), 0);
+}
+
 /** `DRAF`, `REVISI 1`, or null for a first final report. */
-export function getStamp(isFinal: boolean, revision = 0): string | null {
-  if (!isFinal) return 'DRAF';
+export function getStamp(villages: VillageEdition[]): string | null {
+  if (!isRegionFinal(countFinalVillages(villages))) return 'DRAF';
+  const revision = sumRevisions(villages);
   return revision > 0 ? `REVISI ${revision}` : null;
 }
 
@@ -31,16 +39,14 @@ export function getRecapFileName(
 export function createRecapIdentity(
   data: RecapData,
 ): Pick<PrintDocument, 'title' | 'subject' | 'stamp' | 'footer'> {
-  const { issuer, month } = data;
-  const isFinal = isRegionFinal(countFinalVillages(data.villages));
-  const revision = data.revisionDetails?.revision ?? 0;
-  const number = `Nomor ${getReportNumber(issuer, month)}`;
-  const finalEdition = issuer.type === 'village' ? `${number} · Revisi ${revision}` : number;
+  const { issuer, month, villages } = data;
+  const isFinal = isRegionFinal(countFinalVillages(villages));
+  const finalEdition = `Nomor ${getReportNumber(issuer, month)} · Revisi ${sumRevisions(villages)}`;
   return {
     title:
       `Rekapitulasi Daftar Hadir ${issuer.terms.head} dan Perangkat ${issuer.terms.village}`.toUpperCase(),
     subject: `${getIssuerTitle(issuer)} · ${formatMonth(month)}`,
-    stamp: getStamp(isFinal, revision),
+    stamp: getStamp(villages),
     footer: {
       edition: isFinal ? finalEdition : 'DRAF · belum disahkan',
       timestamp: `Dibuat dengan Tapak pada ${formatTimestamp(data.createdAt, issuer.timezone)}`,

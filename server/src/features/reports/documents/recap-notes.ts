@@ -78,10 +78,17 @@ export function createPeriodNotes({ month, villages, createdAt, issuer }: RecapD
   ]);
 }
 
-export function createAwaitedVillageNotes(data: RecapData): Note[] {
+/** Above the village level, names the villages that are not final and those that were revised. */
+export function createVillageStateNotes(data: RecapData): Note[] {
   if (data.issuer.type === 'village') return [];
   const awaitedVillages = data.villages.filter((village) => isAwaitingFinalisation(village.state));
-  return createNotes('Belum disahkan', listVillageNames(data, awaitedVillages));
+  const revisedVillages = data.villages.filter(
+    ({ state, revision }) => state === 'final' && revision !== 0,
+  );
+  return [
+    ...createNotes('Belum disahkan', listVillageNames(data, awaitedVillages)),
+    ...createNotes('Direvisi', listVillageNames(data, revisedVillages)),
+  ];
 }
 
 export function createNotStartedNotes({ issuer, villages }: RecapData): Note[] {

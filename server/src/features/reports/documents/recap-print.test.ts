@@ -7,6 +7,7 @@ import {
   exportPdfText,
   finaliseReport,
   requestExport,
+  sendReopen,
 } from '@tapak/dev/testing/reports';
 import { createTestRegency, createTestVillage } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
@@ -227,6 +228,23 @@ describe("a sub-district's and a regency's report", () => {
     await finaliseReport(neighbor.head, neighbor.villageId);
 
     expect(await exportPdfText(monitor)).not.toContain('DRAF');
+  });
+
+  test("becomes a revision that names the village, after that village's revision", async () => {
+    const { admin, monitor, head, villageId } = await createReportedRegency(server);
+    await finaliseReport(head, villageId);
+    await sendReopen(admin, { villageId }).expect(200);
+    await finaliseReport(head, villageId);
+
+    expect(await exportPdfText(monitor)).toMatch(/REVISI 1.*Direvisi Kecamatan Tanjung: Sukamaju/);
+  });
+
+  test('prints only the current name of a renamed sub-district', async () => {
+    const { admin, head, villageId, subdistrictId } = await createTwoVillages();
+    await finaliseReport(head, villageId);
+    await admin.patch(`/admin/regions/${subdistrictId}`, { name: 'Karangrejo' }).expect(200);
+
+    expect(await exportPdfText(admin)).not.toContain('Tanjung');
   });
 
   test('prints a final village as it was signed', async () => {

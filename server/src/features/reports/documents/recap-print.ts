@@ -20,13 +20,13 @@ import {
 } from './recap-columns';
 import { createRecapIdentity } from './recap-identity';
 import {
-  createAwaitedVillageNotes,
   createDispensationNotes,
   createHolidayNotes,
   createNotStartedNotes,
   createPeriodNotes,
   createRateNotes,
   createRevisionNotes,
+  createVillageStateNotes,
   FORMULA_NOTE,
   LEGEND_NOTE,
 } from './recap-notes';
@@ -82,7 +82,7 @@ function createSummaryChapter(data: RecapData, table: Table): PrintChapter {
     FORMULA_NOTE,
     ...createRateNotes(data),
     ...createNotStartedNotes(data),
-    ...createAwaitedVillageNotes(data),
+    ...createVillageStateNotes(data),
   ];
   return { startsPage: false, density: 'regular', table, notes };
 }
@@ -118,7 +118,11 @@ function createVillageChapters(data: RecapData): PrintChapter[] {
     createChangesTable(changes),
     revisionNotes,
   );
-  return [summary, createMatrixChapter(data), { ...changeList, startsPage: false }];
+  return [
+    summary,
+    createMatrixChapter(data),
+    { ...changeList, startsPage: false, density: 'medium' },
+  ];
 }
 
 function createSubdistrictChapters(data: RecapData): PrintChapter[] {

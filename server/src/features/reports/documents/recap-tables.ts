@@ -83,10 +83,10 @@ export function createSubdistrictSummaryTable({ issuer, villages }: RecapData): 
 
 function describeFieldChanges({ kind, fields }: OfficialChange): string | null {
   if (kind !== 'changed') return MEMBERSHIP_LABELS[kind];
-  const descriptions = COMPARED_COLUMNS.flatMap(({ field, title, type }) => {
+  const descriptions = COMPARED_COLUMNS.flatMap(({ field, title, caption, type }) => {
     const change = fields.find((candidate) => candidate.field === field);
     if (!change) return [];
-    return `${title}: ${formatCellValue(change.before, type)} → ${formatCellValue(change.after, type)}`;
+    return `${caption ?? title}: ${formatCellValue(change.before, type)} → ${formatCellValue(change.after, type)}`;
   });
   return descriptions.join('; ') || null;
 }
@@ -105,7 +105,7 @@ export function createChangesTable(changes: OfficialChange[]): Table {
       ORDINAL_COLUMN,
       NAME_COLUMN,
       { title: 'Hari yang Berubah', type: 'text', width: 64, getValue: describeDayChanges },
-      { title: 'Angka yang Berubah', type: 'text', width: 110, getValue: describeFieldChanges },
+      { title: 'Data yang Berubah', type: 'text', width: 110, getValue: describeFieldChanges },
     ],
     changes,
   );

@@ -18,13 +18,13 @@ import {
 } from './recap-columns';
 import { createRecapIdentity } from './recap-identity';
 import {
-  createAwaitedVillageNotes,
   createDispensationNotes,
   createHolidayNotes,
   createNotStartedNotes,
   createPeriodNotes,
   createRateNotes,
   createRevisionNotes,
+  createVillageStateNotes,
   FORMULA_NOTE,
   LEGEND_NOTE,
 } from './recap-notes';
@@ -115,7 +115,7 @@ export function createRecapWorkbook(data: RecapData): Workbook {
       ...createHolidayNotes(data),
       ...createDispensationNotes(data),
       ...createNotStartedNotes(data),
-      ...createAwaitedVillageNotes(data),
+      ...createVillageStateNotes(data),
       ...createRevisionNotes(data),
       ...createCertificationNotes(data),
     ],

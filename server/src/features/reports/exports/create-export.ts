@@ -1,6 +1,6 @@
 import type { ExportStatus } from '@tapak/core/api/reports';
 import { sumRegionTotals } from '@tapak/core/rules/region-totals';
-import { countFinalVillages, getReportState, isRegionFinal } from '@tapak/core/rules/report-state';
+import { getReportState } from '@tapak/core/rules/report-state';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../../api-error';
 import { runTransaction, type ServerContext } from '../../../context';
@@ -52,10 +52,9 @@ async function summarizeExport(
   const villages = await listVillageTotals(db, issuer.id, options.month);
   const { officialCount } = sumRegionTotals(villages);
   if (officialCount === 0) throw new ApiError('report_empty');
-  const counts = countFinalVillages(
-    villages.map((village) => ({ state: getReportState(village) })),
+  const stamp = getStamp(
+    villages.map((village) => ({ state: getReportState(village), revision: village.revision })),
   );
-  const stamp = getStamp(isRegionFinal(counts));
   return {
     officialCount,
     fileName: getRecapFileName(issuer, options.month, stamp, options.format),

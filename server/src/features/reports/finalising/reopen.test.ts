@@ -157,7 +157,7 @@ describe('the next final report', () => {
 
   test('prints the changed day, the changed figures and the reason', async () => {
     expect(await exportPdfText(regency.head)).toContain(
-      'Siti Maesaroh Tgl. 8: TK → S S: 0 → 1; TK: 2 → 1; % Kehadiran: 90,0 → 95,0; % Potongan: 6,00 → 4,00 Alasan revisi Surat dokter terlambat diserahkan',
+      'Siti Maesaroh Tgl. 8: TK → S Sakit: 0 → 1; Tanpa ket.: 2 → 1; % Kehadiran: 90,0 → 95,0; % Potongan: 6,00 → 4,00 Alasan revisi Surat dokter terlambat diserahkan',
     );
   });
 

@@ -20,12 +20,11 @@ async function storeReportFile(
   data: RecapData,
   format: ExportFormat,
 ): Promise<StoredMedia> {
-  const stamp = getStamp(true, data.revisionDetails?.revision);
   return storeMedia(tx, {
     purpose: 'report',
     ownerId: actor.id,
     regionId: data.issuer.id,
-    fileName: getRecapFileName(data.issuer, data.month, stamp, format),
+    fileName: getRecapFileName(data.issuer, data.month, getStamp(data.villages), format),
     contentType: EXPORT_MIME_TYPES[format],
     bytes: await renderExport({ ...data, kind: 'recap' }, format),
   });
