@@ -100,3 +100,18 @@ test('a region out of scope says so', async ({ page, regency, openApp }) => {
 
   await expect(page.getByText('This region is not available to you')).toBeVisible();
 });
+
+test.describe('in Indonesian', () => {
+  test.use({ locale: 'id-ID' });
+
+  test("a village has the regency's own word", async ({ page, server, regency, openApp }) => {
+    await server.db.query(
+      `UPDATE regency_settings SET terms = terms || '{"village": "Gampong"}' WHERE regency_id = $1`,
+      [regency.regencyId],
+    );
+
+    await openApp(regency.monitor);
+
+    await expect(page.getByRole('button', { name: 'Pilih gampong' })).toBeVisible();
+  });
+});

@@ -1,5 +1,6 @@
 import { approveAtBothTiers, createLeave } from '@tapak/dev/testing/applications';
 import { createReportedRegency, finaliseReport, readPdfPages } from '@tapak/dev/testing/reports';
+import { sendTap } from '@tapak/dev/testing/taps';
 import { expect, test } from './support/fixtures';
 
 async function readSharedPdf(standIns) {
@@ -23,6 +24,25 @@ test('acceptance 10: PDF export', async ({ page, server, regency, openApp }) => 
       'Mengetahui, Kepala Desa Sukamaju Agus Supriyanto Sukamaju, 22 Februari 2027 Sekretaris Desa Dewi Anggraini',
     ),
   });
+});
+
+test("on the first of the month, Export leads the Head to last month's unchecked taps", async ({
+  page,
+  server,
+  regency,
+  openApp,
+}) => {
+  await server.advanceTo('2027-02-26 08:00');
+  await sendTap(server, regency.official, 'in', { fields: { mocked: true } });
+  await server.advanceTo('2027-03-01 09:00');
+  await openApp(regency.head, { path: '/dashboard' });
+  await expect(page.getByText('1 unusual tap is not checked')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Export', exact: true }).click();
+  await page.getByRole('button', { name: 'Check and finalise' }).click();
+  await page.getByRole('button', { name: '1 unusual tap is not checked' }).click();
+
+  await expect(page.getByRole('button', { name: /Siti Maesaroh.*1 attempt/ })).toBeVisible();
 });
 
 test('after reopening, revision 1 lists the change and supersedes the first report', async ({

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { RegionSummary } from '@tapak/core/api/dashboard';
+import type { RegionOverview, RegionSummary } from '@tapak/core/api/dashboard';
 import { MINUTE_MS, type IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +25,11 @@ interface DashboardFrameProps {
   regionId?: string;
   monthParam: string | undefined;
   onChangeMonth(month: IsoMonth): void;
+}
+
+/** Until a month's first work day has closed, this is the month before. */
+function findLatestCountedMonth({ trend }: RegionOverview): IsoMonth | undefined {
+  return trend.filter((point) => point.attendancePct !== null).at(-1)?.month;
 }
 
 export function DashboardFrame({
@@ -62,6 +67,7 @@ export function DashboardFrame({
   const region = query.data?.region;
   // The previous month stays on screen while the next one loads, so the layout does not jump.
   const overview = query.isFetching ? query.data : query.currentData;
+  const defaultExportMonth = (overview && findLatestCountedMonth(overview)) ?? month;
   return (
     <ScreenFrame
       title={region ? formatRegionName(region.type, region.name) : t('common:tabs.Dashboard')}
@@ -72,7 +78,9 @@ export function DashboardFrame({
           <VillageSearchButton regionId={region.id} month={month} />
         ),
       }}
-      actions={<DashboardActions regionId={regionId} month={month} />}
+      actions={
+        <DashboardActions regionId={regionId} month={monthParam ? month : defaultExportMonth} />
+      }
       onRefresh={query.refetch}
     >
       {monthParam !== undefined && monthParam !== month && (

@@ -73,9 +73,7 @@ export function ShortcutsPanel({
         <Shortcut
           icon="file-chart-outline"
           label={t('common:tabs.Reports')}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Reports', params: { month } }, { pop: true })
-          }
+          onPress={() => navigation.navigate('RegionReports', { regionId: region.id, month })}
         />
       )}
       <Shortcut

@@ -23,7 +23,8 @@ export const en = {
     ready: 'Your file is ready',
     view: 'View',
     share: 'Share or save',
-    draftVillage: 'The file is marked DRAF until the month is finalised.',
+    openFinalising: 'Check and finalise',
+    draft: 'The file is marked DRAF until the month is finalised.',
     draftRegion_one: 'The file is marked DRAF: {{count}} village has yet to finalise.',
     draftRegion_other: 'The file is marked DRAF: {{count}} villages have yet to finalise.',
     throughDate: 'Figures run up to {{date}}.',
@@ -68,7 +69,7 @@ export const en = {
     exportDraft: 'Export draft',
     title: 'Finalise {{month}}?',
     message:
-      'The days and figures are locked, and nobody can apply for leave or a correction in this month. Only the Administrator can reopen it.',
+      'Its days and figures will be locked, and it will take no more leave or corrections. Only the Administrator can reopen it.',
     recentWarning_one: '{{count}} unexcused day in the last three work days will count.',
     recentWarning_other: '{{count}} unexcused days in the last three work days will count.',
     done: '{{month}} is final',

@@ -1,3 +1,4 @@
+import type { ReviewSummary } from '@tapak/core/api/review';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,6 +18,12 @@ import { MockAttemptGroupList } from '../components/queue/MockAttemptGroupList';
 import { SelfiesLink } from '../components/queue/SelfiesLink';
 import { useGetReviewSummaryQuery } from '../services/reviewEndpoints';
 
+type ListName = 'taps' | 'mocks';
+
+function getDefaultListName(summary: ReviewSummary | undefined): ListName {
+  return summary?.uncheckedTapCount === 0 && summary.uncheckedMockCount > 0 ? 'mocks' : 'taps';
+}
+
 function appendCount(label: string, count: number | undefined): string {
   return count ? `${label} (${count})` : label;
 }
@@ -31,7 +38,7 @@ function ReviewQueue({
   const { t } = useTranslation(['review', 'common']);
   const { formatRegionName } = useRegionLabels();
   const [selectedMonth, setSelectedMonth] = useState(initialMonth);
-  const [listName, setListName] = useState<'taps' | 'mocks'>('taps');
+  const [selectedListName, setSelectedListName] = useState<ListName>();
   const [uncheckedOnly, setUncheckedOnly] = useState(true);
   const month = useMonthParam(selectedMonth);
   const summaryQuery = useGetReviewSummaryQuery({ regionId, month });
@@ -39,6 +46,7 @@ function ReviewQueue({
 
   const region = summaryQuery.data?.region;
   const summary = summaryQuery.currentData;
+  const listName = selectedListName ?? getDefaultListName(summary);
   const filter = { regionId, month, uncheckedOnly };
   const header = (
     <>
@@ -59,7 +67,7 @@ function ReviewQueue({
             { value: 'mocks', label: appendCount(t('mock.title'), summary?.uncheckedMockCount) },
           ]}
           value={listName}
-          onChange={setListName}
+          onChange={setSelectedListName}
         />
         <FilterChips
           label={t('queue.filter')}
