@@ -72,6 +72,12 @@ describe("a village's workbook", () => {
     ]);
   });
 
+  test('logs how a tapped day was counted', () => {
+    const [header, , lateDay] = workbook['Log Absen'];
+
+    expect(lateDay[header.indexOf('Dihitung')]).toBe('TL');
+  });
+
   test('freezes the header rows', () => {
     expect(recapXml).toMatch(/<pane [^>]*ySplit="4"[^>]*state="frozen"/);
   });

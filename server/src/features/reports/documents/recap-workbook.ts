@@ -75,7 +75,7 @@ function createMatrixSheet({ issuer, month }: RecapData, rows: OfficialRow[]): W
 // Sheet names are fixed, because a regency's own terms may hold characters that Excel refuses.
 function createLevelSheets(data: RecapData): Worksheet[] {
   if (data.issuer.type === 'village') {
-    const tapLog = { name: 'Log Absen', table: createTapLogTable(data.taps) };
+    const tapLog = { name: 'Log Absen', table: createTapLogTable(data) };
     const changes = data.revisionDetails?.changes ?? [];
     return changes.length > 0
       ? [tapLog, { name: 'Perubahan', table: createChangesTable(changes) }]

@@ -1,7 +1,7 @@
 import { groupByKey } from '@tapak/core/grouping';
 import type { TapFlag, TapKind } from '@tapak/core/rules/tap';
 import { TIME_ZONES } from '@tapak/core/time';
-import type { TapLogEntry } from '../data/report-data';
+import type { RecapData, TapLogEntry } from '../data/report-data';
 import { createTable, type Column, type Table } from './document';
 
 const KIND_LABELS: Record<TapKind, string> = { in: 'Masuk', out: 'Pulang' };
@@ -20,12 +20,14 @@ interface TappedDay {
   /** Every tapped day has one, because an out-tap needs an earlier in-tap. */
   inTap: TapLogEntry;
   outTap: TapLogEntry | undefined;
+  /** As in the day matrix, so that late minutes which an excuse or leave covers are explained. */
+  mark: string;
 }
 
 function describeReview(tap: TapLogEntry | undefined): string[] {
   if (!tap) return [];
   const labels = tap.flags.map((flag) => FLAG_LABELS[flag]);
-  if (tap.isDisallowed) labels.unshift('Dinyatakan tidak sah');
+  if (tap.isDisallowed) labels.unshift('Tidak diakui');
   return labels.length > 0 ? [`${KIND_LABELS[tap.kind]}: ${labels.join('; ')}.`] : [];
 }
 
@@ -69,6 +71,7 @@ const TAP_COLUMNS: Column<TappedDay>[] = [
     width: 14,
     getValue: ({ outTap }) => outTap?.distanceM ?? null,
   },
+  { title: 'Dihitung', type: 'identifier', width: 10, getValue: ({ mark }) => mark },
   {
     title: 'Catatan',
     type: 'text',
@@ -78,8 +81,17 @@ const TAP_COLUMNS: Column<TappedDay>[] = [
 ];
 
 /** One row for each person and day. In `taps`, a day's in-tap comes before its out-tap. */
-export function createTapLogTable(taps: TapLogEntry[]): Table {
+export function createTapLogTable({ taps, villages }: RecapData): Table {
+  const officials = villages.flatMap((village) => village.officials);
+  const marksByEmployeeId = new Map(officials.map(({ employeeId, marks }) => [employeeId, marks]));
+  const getMark = ({ employeeId, date }: TapLogEntry): string =>
+    marksByEmployeeId.get(employeeId)?.[Number(date.slice(8)) - 1] ?? '';
+
   const tapsByDay = groupByKey(taps, (tap) => `${tap.date} ${tap.employeeId}`);
-  const days = [...tapsByDay.values()].map(([inTap, outTap]) => ({ inTap, outTap }));
+  const days = [...tapsByDay.values()].map(([inTap, outTap]) => ({
+    inTap,
+    outTap,
+    mark: getMark(inTap),
+  }));
   return createTable(TAP_COLUMNS, days);
 }
