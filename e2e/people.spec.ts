@@ -48,7 +48,7 @@ test.describe('at a desk', () => {
     await page.getByRole('button', { name: 'Transferred' }).click();
 
     await expect(page.getByRole('dialog')).toContainText(
-      /Before\s*Sukamaju \(Tanjung\)\s*After\s*Mekarsari \(Tanjung\)\s*Effective from\s*1 Feb 2027/,
+      /Before\s*Sukamaju \(Tanjung\)\s*After\s*Mekarsari \(Tanjung\)\s*Effective from\s*31 Jan 2027/,
     );
   });
 

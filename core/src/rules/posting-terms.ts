@@ -77,20 +77,19 @@ export function hasSameTerms(first: PostingTerms, second: PostingTerms): boolean
 }
 
 /**
- * Dates a change for which no date was chosen. A role or position applies at once. Other hours
- * apply from tomorrow, and so does a transfer between villages, with the role that it brings:
- * the person may already have tapped in at today's office.
+ * Dates a change for which no date was chosen. Other hours apply from tomorrow, and all else at
+ * once, except that a person who `hasTappedIn` completes the day at the old office.
  */
 export function schedulePostingChange(
   current: PostingTerms,
   change: PostingChange,
-  today: IsoDate,
+  { today, hasTappedIn }: { today: IsoDate; hasTappedIn: boolean },
 ): DatedChange[] {
   const next = mergeTerms(current, change);
   if (!isVillageRole(current.role) || !isVillageRole(next.role)) return [{ date: today, change }];
 
   const tomorrow = addDays(today, 1);
-  if (!hasSameRegion(current, next)) return [{ date: tomorrow, change }];
+  if (!hasSameRegion(current, next)) return [{ date: hasTappedIn ? tomorrow : today, change }];
   return [
     { date: today, change: { role: change.role, position: change.position } },
     { date: tomorrow, change: { villageId: change.villageId, scheduleId: change.scheduleId } },

@@ -62,7 +62,7 @@ export const en = {
     planned: 'Planned',
     neverStarted: 'Ended before it began',
     effectiveFromHint:
-      'If empty, a role or position applies at once, and another village or schedule from tomorrow.',
+      'If empty, at once. Another schedule starts tomorrow, as does a transfer after today’s Tap In.',
     transferEffect: 'The whole month’s recap and any waiting application move to the new village.',
     sameDayEffect:
       'Today’s taps are judged by the new hours. After a transfer, Tap Out works only at the new office.',

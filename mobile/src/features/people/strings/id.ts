@@ -66,7 +66,7 @@ export const id: Translation<typeof en> = {
     planned: 'Terjadwal',
     neverStarted: 'Berakhir sebelum dimulai',
     effectiveFromHint:
-      'Jika kosong, peran dan jabatan langsung berlaku; desa atau jadwal lain berlaku mulai besok.',
+      'Jika kosong, langsung berlaku. Ganti jadwal, dan mutasi setelah absen masuk, berlaku mulai besok.',
     transferEffect:
       'Rekap satu bulan penuh dan pengajuan yang masih menunggu ikut pindah ke desa baru.',
     sameDayEffect:

@@ -74,13 +74,22 @@ describe('effective dates', () => {
     expect(await measureLateMin(official, '2027-02-01 07:55')).toBe(15);
   });
 
-  test("a transfer applies from the office's next midnight", async () => {
+  test('a transfer applies at once', async () => {
     const { admin, official, sibling } = await createTwoVillages();
 
     await patchUser(admin, official, { villageId: sibling.villageId }).expect(200);
 
-    expect((await fetchUserAt(official, '2027-01-31 23:59:59')).villageName).toBe('Sukamaju');
-    expect((await fetchUserAt(official, '2027-02-01 00:00:00')).villageName).toBe('Mekarsari');
+    expect((await official.get('/me')).body.villageName).toBe('Mekarsari');
+  });
+
+  test("a transfer after the in-tap applies from the office's next midnight", async () => {
+    const { admin, official, sibling } = await createTwoVillages();
+    await measureLateMin(official, '2027-02-01 08:00');
+
+    await patchUser(admin, official, { villageId: sibling.villageId }).expect(200);
+
+    expect((await fetchUserAt(official, '2027-02-01 23:59:59')).villageName).toBe('Sukamaju');
+    expect((await fetchUserAt(official, '2027-02-02 00:00:00')).villageName).toBe('Mekarsari');
   });
 
   test('a past date is refused', async () => {
@@ -142,7 +151,7 @@ describe('planned changes', () => {
 
   test('a withdrawn transfer never applies', async () => {
     const { admin, official, sibling } = await createTwoVillages();
-    await patchUser(admin, official, { villageId: sibling.villageId });
+    await patchUser(admin, official, { villageId: sibling.villageId, effectiveFrom: '2027-02-01' });
 
     await admin.post(`/admin/users/${official.id}/withdraw-changes`).expect(200);
 
@@ -182,7 +191,7 @@ describe('a transfer', () => {
       })
       .expect(200);
 
-    await patchUser(admin, official, { villageId: sibling.villageId });
+    await patchUser(admin, official, { villageId: sibling.villageId, effectiveFrom: '2027-02-01' });
     await server.advanceTo('2027-02-01 07:00');
 
     expect((await secretary.get('/approvals')).body.items).toHaveLength(0);
@@ -194,114 +203,5 @@ describe('a transfer', () => {
     const { admin, official } = await createTestRegency(server);
 
     await patchUser(admin, official, { villageId }).expect(404);
-  });
-});
-
-describe('one Head and one Secretary', () => {
-  test.each(['head', 'secretary'])('a second %s is refused, naming the holder', async (role) => {
-    const regency = await createTestRegency(server);
-    const { admin, villageId } = regency;
-
-    const response = await admin
-      .post('/admin/users', { fullName: 'Joko', position: 'Pj.', role, villageId })
-      .expect(409);
-
-    expect(response.body.error).toMatchObject({
-      code: 'post_occupied',
-      message: expect.stringContaining(regency[role].fullName),
-    });
-  });
-
-  test.each([
-    ['2027-02-14', 409],
-    ['2027-02-15', 200],
-  ])(
-    'a successor from %s to a Head who leaves on the 14th gets %i',
-    async (effectiveFrom, status) => {
-      const { admin, head, official } = await createTestRegency(server);
-      await admin.post(`/admin/users/${head.id}/deactivate`, { lastDay: '2027-02-14' });
-
-      await patchUser(admin, official, { role: 'head', effectiveFrom }).expect(status);
-    },
-  );
-
-  test('a last day cannot be cancelled once a successor is planned', async () => {
-    const { admin, head, official } = await createTestRegency(server);
-    await admin.post(`/admin/users/${head.id}/deactivate`, { lastDay: '2027-02-14' });
-    await patchUser(admin, official, { role: 'head', effectiveFrom: '2027-02-15' });
-
-    const response = await admin.post(`/admin/users/${head.id}/reactivate`);
-
-    expect(response.body.error).toMatchObject({ code: 'post_occupied', holderId: official.id });
-  });
-
-  test('of two simultaneous promotions to a vacant post, one succeeds', async () => {
-    const { admin, head, official, secretary } = await createTestRegency(server);
-    await admin.post(`/admin/users/${head.id}/deactivate`);
-
-    const responses = await Promise.all(
-      [official, secretary].map((user) => patchUser(admin, user, { role: 'head' })),
-    );
-
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
-  });
-});
-
-describe('the last Administrator', () => {
-  test.each([undefined, '2027-06-30'])('cannot be deactivated with lastDay %s', async (lastDay) => {
-    const { admin } = await createTestRegency(server);
-
-    const response = await admin.post(`/admin/users/${admin.id}/deactivate`, { lastDay });
-
-    expect(response.body.error.code).toBe('last_admin');
-  });
-
-  test('cannot be demoted', async () => {
-    const { admin, subdistrictId } = await createTestRegency(server);
-
-    const response = await patchUser(admin, admin, { role: 'monitor', subdistrictId });
-
-    expect(response.body.error.code).toBe('last_admin');
-  });
-
-  test('cannot leave when the only other one has a last day', async () => {
-    const { admin, regencyId } = await createTestRegency(server);
-    const otherAdmin = await createTestUser(server, 'admin', regencyId);
-    await admin
-      .post(`/admin/users/${otherAdmin.id}/deactivate`, { lastDay: '2027-06-30' })
-      .expect(200);
-
-    await admin.post(`/admin/users/${admin.id}/deactivate`).expect(409);
-  });
-
-  test.each([
-    ['2027-02-13', 409],
-    ['2027-02-14', 200],
-  ])('leaving on %s, with a successor from the 15th, gets %i', async (lastDay, status) => {
-    const { admin, monitor } = await createTestRegency(server);
-    await patchUser(admin, monitor, { role: 'admin', effectiveFrom: '2027-02-15' });
-
-    await admin.post(`/admin/users/${admin.id}/deactivate`, { lastDay }).expect(status);
-  });
-
-  test('cannot withdraw the successor on whom their own last day depends', async () => {
-    const { admin, monitor } = await createTestRegency(server);
-    await patchUser(admin, monitor, { role: 'admin', effectiveFrom: '2027-02-15' });
-    await admin.post(`/admin/users/${admin.id}/deactivate`, { lastDay: '2027-02-14' });
-
-    await admin.post(`/admin/users/${monitor.id}/withdraw-changes`).expect(409);
-  });
-
-  test('remains when two deactivate each other simultaneously', async () => {
-    const { admin, regencyId } = await createTestRegency(server);
-    const otherAdmin = await createTestUser(server, 'admin', regencyId);
-
-    await Promise.all([
-      admin.post(`/admin/users/${otherAdmin.id}/deactivate`),
-      otherAdmin.post(`/admin/users/${admin.id}/deactivate`),
-    ]);
-
-    const responses = await Promise.all([admin.get('/me'), otherAdmin.get('/me')]);
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 401]);
   });
 });

@@ -9,10 +9,15 @@ import {
   type DatedChange,
   type PostingChange,
 } from '@tapak/core/rules/posting-terms';
+import { resolveTapDays } from '@tapak/core/rules/resolve-facts';
+import { selectCurrentDay } from '@tapak/core/rules/tap';
 import { getLaterDate, type IsoDate } from '@tapak/core/time';
 import { ApiError, createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { lockUserVillages } from '../../../records/locks';
 import type { Actor } from '../../../records/sessions';
+import { loadFacts } from '../../../records/settlement/load-facts';
+import { getOpenRange } from '../../../records/settlement/settle';
 import { auditUserChange, listStagesAfter } from '../audit/user-changes';
 import { assertPostingRegion } from './guards';
 import { loadPostingHistory } from './queries';
@@ -46,6 +51,14 @@ async function applyDatedChange(
   });
 }
 
+/** Locks the user's villages, so that no tap can be stored between this check and the change. */
+async function hasTappedInCurrentDay(tx: Transaction, userId: string): Promise<boolean> {
+  await lockUserVillages(tx, [userId]);
+  const [person] = await loadFacts(tx, [userId], getOpenRange(tx.now()));
+  const now = tx.now().getTime();
+  return person !== undefined && selectCurrentDay(resolveTapDays(person, now), now).inTap !== null;
+}
+
 /** Without `effectiveFrom`, `schedulePostingChange` dates each part of `change`. */
 export async function changePosting(
   tx: Transaction,
@@ -58,9 +71,10 @@ export async function changePosting(
   if (effectiveFrom && effectiveFrom < today) {
     throw createFieldError('effectiveFrom', 'date_in_past');
   }
+  const hasTappedIn = await hasTappedInCurrentDay(tx, user.id);
   const datedChanges = effectiveFrom
     ? [{ date: effectiveFrom, change }]
-    : schedulePostingChange(current.terms, change, today);
+    : schedulePostingChange(current.terms, change, { today, hasTappedIn });
   for (const datedChange of datedChanges) await applyDatedChange(tx, actor, user, datedChange);
 }
 
