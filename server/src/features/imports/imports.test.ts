@@ -42,7 +42,9 @@ describe('the import call', () => {
       `SELECT action, after FROM audit_entries WHERE regency_id = $1 AND entity_type = 'holiday'`,
       [regency.regencyId],
     );
-    expect(entries).toMatchObject([{ action: 'import', after: { created: 1 } }]);
+    expect(entries).toMatchObject([
+      { action: 'import', after: { createdNames: ['Proklamasi · Tuesday, 17 August 2027'] } },
+    ]);
   });
 
   test('words problems in the language of the request', async () => {

@@ -25,6 +25,8 @@ export interface PlanInput<Stored = unknown> {
 export interface Plan<Change> {
   result: ImportResult;
   changes: Change[];
+  /** Every created record, for the audit trail. `result.entries` lists only the first ones. */
+  createdNames: string[];
 }
 
 export type PlanTask<Stored, Change> = (
@@ -39,12 +41,12 @@ export function createPlanTask<Stored, Change>(
     const report = new ImportReport(input.language);
     try {
       const changes = await planChanges(input, report);
-      return { result: report.toResult(), changes };
+      return { result: report.toResult(), changes, createdNames: report.createdNames };
     } catch (error) {
       if (error instanceof LimitExceededError) return { code: error.code, limit: error.limit };
       if (!(error instanceof UnreadableFileError)) throw error;
       report.addProblem(error.location, error.code);
-      return { result: report.toResult(), changes: [] };
+      return { result: report.toResult(), changes: [], createdNames: [] };
     }
   };
 }

@@ -45,6 +45,7 @@ export function formatNotice(code: NoteCode, items: string[], language: Language
 /** Collects the outcomes and problems of one file, in the language of the request. */
 export class ImportReport {
   needsVillage = false;
+  readonly createdNames: string[] = [];
   private readonly counts = { created: 0, updated: 0, unchanged: 0, skipped: 0 };
   private readonly entries: ImportEntry[] = [];
   private readonly problems: ImportProblem[] = [];
@@ -98,8 +99,9 @@ export class ImportReport {
 
   addEntry(outcome: ImportOutcome, summary: RowSummary, details: string[] = []): void {
     this.counts[outcome] += 1;
-    if (this.counts[outcome] > MAX_LISTED_ROW_COUNT) return;
     const { location, title, subtitle } = summary;
+    if (outcome === 'created') this.createdNames.push(`${title} · ${subtitle}`);
+    if (this.counts[outcome] > MAX_LISTED_ROW_COUNT) return;
     this.entries.push({ ...location, outcome, title, subtitle, details });
   }
 

@@ -77,7 +77,7 @@ async function commitImport(
 ): Promise<ImportResult> {
   const { actor, language, kind, file } = upload;
   await lockRegency(tx, actor.regencyId);
-  const { result, changes, target } = await planImport(context, tx, upload);
+  const { result, changes, createdNames, target } = await planImport(context, tx, upload);
   if (result.problemCount > 0) return { ...result, created: 0, updated: 0, entries: [] };
   if (changes.length === 0) return { ...result, committed: true };
 
@@ -91,6 +91,7 @@ async function commitImport(
     before: { records: updates.map((update) => update.before) },
     after: {
       created: result.created,
+      createdNames,
       updated: result.updated,
       records: updates.map((update) => update.after),
     },
