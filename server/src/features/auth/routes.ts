@@ -20,7 +20,8 @@ export const authRoutes: Route[] = [
     summary: 'Sign in with an employee ID or an e-mail address',
     body: loginRequestSchema,
     result: sessionSchema,
-    handle: ({ context, body, request }) => signIn(context, body, request.ip),
+    handle: ({ context, body, request }) =>
+      signIn(context, body, { address: request.ip, token: getBearerToken(request) }),
   }),
   defineRoute({
     method: 'post',

@@ -4,7 +4,7 @@ import { runTransaction, type ServerContext } from '../../context';
 import { consumeRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit';
 import { computeSha256 } from '../../records/digest';
 import { hashChosenPassword, replacePassword, verifyPassword } from '../../records/passwords';
-import { findSessionActor, startSession } from '../../records/sessions';
+import { endSession, findSessionActor, startSession } from '../../records/sessions';
 import { settleUsers } from '../../records/settlement/settle';
 import {
   findCredentials,
@@ -29,10 +29,11 @@ async function attemptPassword(
   return isCorrect;
 }
 
+/** Starts a session, and ends that of `client.token` if the request came with one. */
 export async function signIn(
   context: ServerContext,
   request: LoginRequest,
-  address: string | undefined,
+  client: { address: string | undefined; token: string },
 ): Promise<Session> {
   const identifier = request.employeeId ?? request.email ?? '';
   const installHash = request.installId ? computeSha256(request.installId) : null;
@@ -46,7 +47,7 @@ export async function signIn(
   // A colleague shares the address but not the owner's installation, so cannot lock the owner out.
   const source = credentials?.isKnownInstall
     ? `install ${request.installId}`
-    : `address ${address}`;
+    : `address ${client.address}`;
   const limitKey = `${source} account ${credentials?.userId ?? identifier.toLowerCase()}`;
   const isCorrect = await attemptPassword(
     context,
@@ -66,6 +67,7 @@ export async function signIn(
     // Absences can begin on the day after the first sign-in, so that sign-in is a fact.
     if (await markFirstSignIn(tx, userId)) await settleUsers(tx, [userId]);
 
+    if (client.token) await endSession(tx, client.token);
     const token = await startSession(tx, userId);
     const user = await findSessionActor(tx, token, tx.now());
     if (!user) throw new ApiError('account_disabled');
