@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server}/**/*.test.ts', 'dev/{database,sample,server}/**/*.test.ts'],
+    include: ['{core,server}/**/*.test.ts', 'dev/{database,openapi,sample,server}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'server/test/faults/**'],
     // No test replaces a module, so the files of one worker can share their imports.
     isolate: false,

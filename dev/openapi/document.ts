@@ -2,8 +2,7 @@ import { ERRORS } from '@tapak/core/errors/catalog';
 import { ROUTES } from '@tapak/server/features/index';
 import type { Route } from '@tapak/server/http/route';
 import { z } from 'zod';
-
-type JsonSchema = z.core.JSONSchema.JSONSchema;
+import { convertRequestSchema, createResponseConverter, type ResponseConverter } from './schemas';
 
 export const OPENAPI_FILE = new URL('../../docs/openapi.json', import.meta.url);
 
@@ -11,27 +10,8 @@ const errorBodySchema = z.object({
   error: z.looseObject({ code: z.enum(Object.keys(ERRORS)), message: z.string() }),
 });
 
-/** Drops what zod adds but a reader does not need: a format's regex, and the safe integer range. */
-function simplifySchema({ jsonSchema }: { jsonSchema: JsonSchema }): void {
-  if (jsonSchema.format) {
-    delete jsonSchema.pattern;
-    delete jsonSchema.allOf;
-  }
-  if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER) delete jsonSchema.minimum;
-  if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) delete jsonSchema.maximum;
-}
-
-function toJsonSchema(schema: z.ZodType, io: 'input' | 'output'): JsonSchema {
-  const { $schema, ...jsonSchema } = z.toJSONSchema(schema, {
-    io,
-    unrepresentable: 'any',
-    override: simplifySchema,
-  });
-  return jsonSchema;
-}
-
 function describeParameters(schema: z.ZodType | undefined, location: 'path' | 'query'): object[] {
-  const { properties = {}, required = [] } = schema ? toJsonSchema(schema, 'input') : {};
+  const { properties = {}, required = [] } = schema ? convertRequestSchema(schema) : {};
   return Object.entries(properties).map(([name, property]) => ({
     name,
     in: location,
@@ -41,7 +21,7 @@ function describeParameters(schema: z.ZodType | undefined, location: 'path' | 'q
 }
 
 function describeRequestBody({ body, upload }: Route): object | undefined {
-  const schema = body && toJsonSchema(body, 'input');
+  const schema = body && convertRequestSchema(body);
   if (!upload) return schema && { content: { 'application/json': { schema } } };
 
   const file = { type: 'string', format: 'binary', description: `At most ${upload.maxMb} MB` };
@@ -53,12 +33,12 @@ function describeRequestBody({ body, upload }: Route): object | undefined {
   };
 }
 
-function describeSuccess({ result, produces }: Route): object {
+function describeSuccess({ result, produces }: Route, converter: ResponseConverter): object {
   if (result) {
     return {
       200: {
         description: 'Success',
-        content: { 'application/json': { schema: toJsonSchema(result, 'output') } },
+        content: { 'application/json': { schema: converter.convertSchema(result) } },
       },
     };
   }
@@ -73,29 +53,34 @@ function describeSuccess({ result, produces }: Route): object {
   return { 204: { description: 'Success' } };
 }
 
-function describeOperation(route: Route): object {
+function describeOperation(route: Route, converter: ResponseConverter): object {
   const access =
     route.roles === 'public'
       ? { security: [] }
       : { description: `Roles: ${route.roles.join(', ')}.` };
+  const parameters = [
+    ...describeParameters(route.params, 'path'),
+    ...describeParameters(route.query, 'query'),
+  ];
   return {
     summary: route.summary,
     ...access,
-    parameters: [
-      ...describeParameters(route.params, 'path'),
-      ...describeParameters(route.query, 'query'),
-    ],
+    parameters: parameters.length > 0 ? parameters : undefined,
     requestBody: describeRequestBody(route),
-    responses: { ...describeSuccess(route), default: { $ref: '#/components/responses/Failure' } },
+    responses: {
+      ...describeSuccess(route, converter),
+      default: { $ref: '#/components/responses/Failure' },
+    },
   };
 }
 
 /** The OpenAPI document of every route, from the schemas that validate its calls. */
-export function createOpenApiDocument(): object {
+export async function createOpenApiDocument(): Promise<object> {
+  const converter = await createResponseConverter();
   const paths: Record<string, object> = {};
   for (const route of ROUTES) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
-    paths[path] = { ...paths[path], [route.method]: describeOperation(route) };
+    paths[path] = { ...paths[path], [route.method]: describeOperation(route, converter) };
   }
   return {
     openapi: '3.1.0',
@@ -103,11 +88,12 @@ export function createOpenApiDocument(): object {
     security: [{ session: [] }],
     paths,
     components: {
+      schemas: converter.listComponents(),
       securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
       responses: {
         Failure: {
           description: 'A refusal or a server error',
-          content: { 'application/json': { schema: toJsonSchema(errorBodySchema, 'output') } },
+          content: { 'application/json': { schema: converter.convertSchema(errorBodySchema) } },
         },
       },
     },
