@@ -1,17 +1,27 @@
-import { queryOne, type Queryable } from '@tapak/server/db/database';
+import type { Queryable } from '@tapak/server/db/database';
 
-/** A digest of each table's rows, for asserting that two states of a database are equal. */
-export async function computeTableDigests(
-  db: Queryable,
-  ignoredTables: string[] = [],
-): Promise<Record<string, string | null>> {
+export type TableDigests = Record<string, string | null>;
+
+/** Returns a function that reads a digest of each table's rows, by table name. */
+export async function prepareTableDigests(db: Queryable): Promise<() => Promise<TableDigests>> {
   const tables = await db.query<{ name: string }>(
-    `SELECT quote_ident(tablename) AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL($1)`,
-    [ignoredTables],
+    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' ORDER BY tablename`,
   );
-  const columns = tables.map(
+  const selects = tables.map(
     ({ name }) =>
-      `(SELECT md5(string_agg(md5(t::text), '' ORDER BY md5(t::text))) FROM ${name} t) AS ${name}`,
+      `SELECT '${name}' AS name, md5(string_agg(t::text, '' ORDER BY t::text COLLATE "C")) AS digest
+       FROM ${name} t`,
   );
-  return queryOne(db, `SELECT ${columns.join(', ')}`);
+  const statement = { name: 'table-digests', text: selects.join(' UNION ALL ') };
+
+  return async () => {
+    const rows = await db.query<{ name: string; digest: string | null }>(statement);
+    return Object.fromEntries(rows.map(({ name, digest }) => [name, digest]));
+  };
+}
+
+/** For asserting that two states of a database are equal. */
+export async function computeTableDigests(db: Queryable): Promise<TableDigests> {
+  const readDigests = await prepareTableDigests(db);
+  return readDigests();
 }
