@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { inspect } from 'node:util';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { getActorToken } from '@tapak/dev/testing/routes/actors';
-import { listRouteCases } from '@tapak/dev/testing/routes/cases';
+import { listRouteCases } from '@tapak/dev/testing/routes/cases/index';
 import { takeSnapshot } from '@tapak/dev/testing/routes/database-snapshot';
 import { listMutationGroups } from '@tapak/dev/testing/routes/mutations';
 import { createFixture } from '@tapak/dev/testing/routes/fixture';

@@ -3,7 +3,6 @@ import { FUTURE_RANGE, HOURS, type Fixture } from '../fixture';
 import type { RouteCase } from '../requests';
 
 const NOBODY: ActorName[] = [];
-const INVALID_FOR_ADMIN = { admin: 400 };
 
 /** Writes to a record in the sender's scope that name a second record, or a field, outside it. */
 export function listCrossScopeCases(fixture: Fixture): RouteCase[] {
@@ -27,7 +26,7 @@ export function listCrossScopeCases(fixture: Fixture): RouteCase[] {
     ['PATCH /admin/users/:id', NOBODY, { ...owner, ...foreignVillage }],
     ['PATCH /admin/users/:id', NOBODY, { ...foreignUser, body: { scheduleId: ids.schedule } }],
     ['POST /admin/slips', NOBODY, { body: slips }],
-    ['POST /acting-approvers', NOBODY, { body: term }, { head: 400, admin: 400 }],
+    ['POST /acting-approvers', NOBODY, { body: term }],
     ['POST /admin/schedules/apply', NOBODY, { body: { ...schedule, regionIds } }],
     ['PATCH /admin/holidays/:id', NOBODY, { params: { id: ids.holiday }, ...foreignRegion }],
     [
@@ -35,30 +34,10 @@ export function listCrossScopeCases(fixture: Fixture): RouteCase[] {
       NOBODY,
       { params: { id: ids.dispensation }, ...foreignRegion },
     ],
-    [
-      'PATCH /admin/offices/:id',
-      NOBODY,
-      { params: { id: ids.office }, ...foreignVillage },
-      INVALID_FOR_ADMIN,
-    ],
-    [
-      'PATCH /admin/schedules/:id',
-      NOBODY,
-      { params: { id: ids.schedule }, ...foreignVillage },
-      INVALID_FOR_ADMIN,
-    ],
-    [
-      'PATCH /admin/deduction-rules/:id',
-      NOBODY,
-      { params: { id: ids.rule }, ...foreignRegion },
-      INVALID_FOR_ADMIN,
-    ],
-    [
-      'PATCH /admin/settings',
-      NOBODY,
-      { body: { logoKey: ids.selfie } },
-      { admin: 400, foreignAdmin: 400 },
-    ],
+    ['PATCH /admin/offices/:id', NOBODY, { params: { id: ids.office }, ...foreignVillage }],
+    ['PATCH /admin/schedules/:id', NOBODY, { params: { id: ids.schedule }, ...foreignVillage }],
+    ['PATCH /admin/deduction-rules/:id', NOBODY, { params: { id: ids.rule }, ...foreignRegion }],
+    ['PATCH /admin/settings', NOBODY, { body: { logoKey: ids.selfie } }],
     ...accountChanges.map((body): RouteCase => ['PATCH /people/:id', NOBODY, { ...owner, body }]),
   ];
 }
