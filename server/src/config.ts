@@ -73,7 +73,8 @@ const databaseSchema = z.object({
   DATABASE_URL: z
     .url({
       protocol: /^postgres(ql)?$/,
-      error: 'must be set to postgres://USER:PASSWORD@HOST/DATABASE',
+      error:
+        "must be set to postgres://USER:PASSWORD@HOST/DATABASE, with the password's symbols percent-encoded (# as %23)",
     })
     .transform(secureDatabaseUrl),
 });

@@ -1,5 +1,6 @@
 import { createTemporaryDatabase, dropDatabase } from '@tapak/dev/database/connection';
 import { runPostgresProgram } from '@tapak/dev/testing/postgres-cluster';
+import { computeTableDigests } from '@tapak/dev/testing/table-digests';
 import { seedAttendance } from '@tapak/dev/testing/taps';
 import { createTestRegency } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
@@ -9,7 +10,6 @@ import { afterAll, expect, test } from 'vitest';
 import { openDatabase } from '../../src/db/database';
 import { migrateDatabase } from '../../src/db/migrate';
 import { verifyChains } from '../../src/features/verify/service';
-import { computeTableDigests } from '@tapak/dev/testing/table-digests';
 
 const original = await startTestServer();
 const { official, admin, regencyId } = await createTestRegency(original);
@@ -23,7 +23,7 @@ const backupDirectory = mkdtempSync(`${tmpdir()}/tapak-backup-`);
 const restoredUrl = await createTemporaryDatabase();
 await runPostgresProgram('pg_dump', [
   '--format=directory',
-  '--compress=0',
+  '--compress=1',
   `--file=${backupDirectory}`,
   original.databaseUrl,
 ]);
