@@ -96,6 +96,14 @@ describe('guessing', () => {
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 
+  test('the addresses of one IPv6 network share the limit', async () => {
+    const sendGuess = (index) =>
+      signIn(official, { password: 'wrong' }).set('X-Forwarded-For', `2001:db8::${index}`);
+    for (let index = 1; index <= 8; index += 1) await sendGuess(index).expect(401);
+
+    await sendGuess(9).expect(429);
+  });
+
   test('a colleague at the same address can still sign in', async () => {
     await exhaustAttempts();
 

@@ -8,6 +8,7 @@ import {
 import { ROLES } from '@tapak/core/rules/scope';
 import { runTransaction } from '../../context';
 import { getBearerToken } from '../../http/authenticate';
+import { getClientAddress } from '../../http/client-address';
 import { definePublicRoute, defineRoute, type Route } from '../../http/route';
 import { endSession } from '../../records/sessions';
 import { updateAccount } from './queries';
@@ -21,7 +22,7 @@ export const authRoutes: Route[] = [
     body: loginRequestSchema,
     result: sessionSchema,
     handle: ({ context, body, request }) =>
-      signIn(context, body, { address: request.ip, token: getBearerToken(request) }),
+      signIn(context, body, { address: getClientAddress(request), token: getBearerToken(request) }),
   }),
   defineRoute({
     method: 'post',
