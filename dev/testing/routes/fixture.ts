@@ -81,7 +81,8 @@ async function createOwnerRecords(
   const correctionAwaitingHead = await fetchId(
     owner.post('/corrections').field({ date: TODAY, part: 'out', reason: OWNER_REASON }),
   );
-  await sendDecision(secretary, correctionAwaitingHead).expect(200);
+  // A comment can repeat the reason, so it is as private.
+  await sendDecision(secretary, correctionAwaitingHead, 'approved', OWNER_REASON).expect(200);
 
   await sendTap(server, owner, 'in', { fields: { mocked: true } });
   const { body: tap } = await sendTap(server, owner, 'in', {
