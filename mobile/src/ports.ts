@@ -109,6 +109,12 @@ export interface FileAccess {
   clearTemporaryFiles(): Promise<void>;
 }
 
+export interface TextSharing {
+  /** `share` opens the share sheet, and `copy` writes to the clipboard. */
+  method: 'share' | 'copy';
+  shareText(text: string): Promise<void>;
+}
+
 export interface OfficeMapProps {
   office: Geofence;
   position: Coordinates | null;
@@ -183,6 +189,7 @@ export interface Ports {
   integrity: IntegritySource | null;
   camera: CameraSource | null;
   files: FileAccess;
+  textSharing: TextSharing;
   /** Fills its parent. Null where there is no map; the app then draws a plan. */
   OfficeMap: ComponentType<OfficeMapProps> | null;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;

@@ -20,6 +20,7 @@ export function createBrowserPorts(addresses: { apiUrl: string; basePath: string
     integrity: null,
     camera: null,
     files: browserFiles,
+    textSharing: { method: 'copy', shareText: (text) => navigator.clipboard.writeText(text) },
     OfficeMap: null,
     DateTimeDialog: BrowserDateTimeDialog,
     PdfPreview: null,

@@ -152,6 +152,7 @@ export function createMemoryPlatform(initialState: Partial<MemoryDevice> = {}): 
       Viewfinder: MemoryViewfinder,
     },
     files: createMemoryFiles(device),
+    textSharing: { method: 'share', shareText: async () => undefined },
     OfficeMap: null,
     DateTimeDialog: MemoryDateTimeDialog,
     PdfPreview: null,

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { Ports } from '../ports';
 import { AndroidDateTimeDialog } from './AndroidDateTimeDialog';
 import { deviceCamera } from './camera';
@@ -42,6 +42,12 @@ export function createDevicePorts({ apiUrl, hasMaps, hasCrashReports }: DeviceSe
     integrity: deviceIntegrity,
     camera: deviceCamera,
     files: deviceFiles,
+    textSharing: {
+      method: 'share',
+      async shareText(message) {
+        await Share.share({ message });
+      },
+    },
     // Google's map view crashes when it is mounted without an API key.
     OfficeMap: hasMaps ? GoogleOfficeMap : null,
     DateTimeDialog: Platform.OS === 'ios' ? IosDateTimeDialog : AndroidDateTimeDialog,

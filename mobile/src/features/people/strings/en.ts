@@ -63,7 +63,8 @@ export const en = {
     neverStarted: 'Ended before it began',
     effectiveFromHint:
       'If empty, at once. Another schedule starts tomorrow, as does a transfer after today’s Tap In.',
-    transferEffect: 'The whole month’s recap and any waiting application move to the new village.',
+    transferEffect:
+      'Tell them first: they can then tap only at the new office. The whole month’s recap and any waiting application move to the new village.',
     sameDayEffect:
       'Today’s taps are judged by the new hours. After a transfer, Tap Out works only at the new office.',
     roleMismatch: 'This position usually decides leave, which the Official role cannot do.',
@@ -103,7 +104,13 @@ export const en = {
     handOver: 'Give these to {{name}}, who then chooses a password of their own.',
     temporary: 'Temporary password',
     shownOnce: 'Shown only once',
-    expiry: 'Write it down before you close this. It works until {{time}}.',
+    expiry: 'Send it or write it down before you close this. It works until {{time}}.',
+    share: 'Share',
+    copy: 'Copy',
+    copied: 'Copied',
+    shareFailed: 'That did not work. Write the details down instead.',
+    message:
+      'Tapak sign-in for {{name}}\nEmployee ID: {{employeeId}}\nTemporary password: {{password}}\nIt works until {{time}}. Do not pass it on.',
   },
   record: {
     title: 'Personnel record',
@@ -129,6 +136,7 @@ export const en = {
     title: 'Audit trail',
     search: 'Search by name',
     record: 'Record',
+    recordType: 'Kind of record',
     action: 'Action',
     changes: 'Changes',
     actor: 'By',

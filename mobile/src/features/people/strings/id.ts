@@ -68,7 +68,7 @@ export const id: Translation<typeof en> = {
     effectiveFromHint:
       'Jika kosong, langsung berlaku. Ganti jadwal, dan mutasi setelah absen masuk, berlaku mulai besok.',
     transferEffect:
-      'Rekap satu bulan penuh dan pengajuan yang masih menunggu ikut pindah ke desa baru.',
+      'Beri tahu orangnya dahulu: absen hanya bisa di kantor baru. Rekap satu bulan penuh dan pengajuan yang masih menunggu ikut pindah ke desa baru.',
     sameDayEffect:
       'Absen hari ini dinilai dengan jam yang baru. Setelah mutasi, absen pulang harus di kantor yang baru.',
     roleMismatch:
@@ -117,7 +117,13 @@ export const id: Translation<typeof en> = {
     handOver: 'Berikan kepada {{name}}. Saat masuk, ia akan membuat kata sandinya sendiri.',
     temporary: 'Kata sandi sementara',
     shownOnce: 'Hanya ditampilkan sekali',
-    expiry: 'Catat sebelum menutup. Berlaku sampai {{time}}.',
+    expiry: 'Kirim atau catat sebelum menutup. Berlaku sampai {{time}}.',
+    share: 'Bagikan',
+    copy: 'Salin',
+    copied: 'Tersalin',
+    shareFailed: 'Tidak berhasil. Silakan catat datanya.',
+    message:
+      'Akun Tapak untuk {{name}}\nID pegawai: {{employeeId}}\nKata sandi sementara: {{password}}\nBerlaku sampai {{time}}. Jangan berikan kepada orang lain.',
   },
   record: {
     title: 'Data kepegawaian',
@@ -143,6 +149,7 @@ export const id: Translation<typeof en> = {
     title: 'Jejak audit',
     search: 'Cari nama',
     record: 'Data',
+    recordType: 'Jenis data',
     action: 'Tindakan',
     changes: 'Perubahan',
     actor: 'Oleh',

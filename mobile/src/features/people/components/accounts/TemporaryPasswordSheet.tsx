@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Notice, Sheet } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { RADIUS, SPACE, usePalette } from '../../../../shared/theme';
+import { ShareCredentialsButton } from './ShareCredentialsButton';
 
 interface CredentialProps {
   label: string;
@@ -57,6 +58,7 @@ export function TemporaryPasswordSheet({
           testID="temporary-password"
         />
       </View>
+      <ShareCredentialsButton account={account} />
       <Notice
         tone="warning"
         icon="eye-outline"
