@@ -17,7 +17,7 @@ export interface RecordChange {
 }
 
 const KNOWN_FIELDS = Object.keys(AUDIT_FORMATTERS);
-const UNLISTED_FIELDS = ['id', 'userId', 'records'];
+const UNLISTED_FIELDS = ['id', 'userId', 'records', 'createdNames'];
 const TITLE_FIELDS: AuditField[] = ['fullName', 'name', 'villageId'];
 
 function isAuditField(field: string): field is AuditField {
@@ -61,6 +61,11 @@ export function listFieldChanges(entry: AuditEntry, context: AuditTextContext): 
 /** An import lists the records that it changed, in the same order in `before` and `after`. */
 export function getImportedRecords(snapshot: Snapshot): Snapshot[] {
   return Array.isArray(snapshot?.records) ? snapshot.records : [];
+}
+
+/** The names of the records that an import added. */
+export function getCreatedNames({ after }: AuditEntry): string[] {
+  return Array.isArray(after?.createdNames) ? after.createdNames : [];
 }
 
 /** The changes to the first `maxCount` records of an import. */

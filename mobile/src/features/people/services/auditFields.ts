@@ -13,7 +13,7 @@ export interface AuditTextContext extends Formatters {
   names: Record<string, string>;
 }
 
-export type AuditField = keyof typeof peopleStrings.en.fields;
+export type AuditField = Exclude<keyof typeof peopleStrings.en.fields, 'status' | 'createdNames'>;
 
 /** The audit trail stores a field's value with the type that the field has in the API. */
 type ValueFormatter<Value> = (value: Value, context: AuditTextContext) => string;
@@ -66,7 +66,7 @@ function formatPlannedPosting(
 }
 
 /** Every field that a feature audits, in display order. Add a new one here and to `strings`. */
-export const AUDIT_FORMATTERS: Partial<Record<AuditField, ValueFormatter<never>>> = {
+export const AUDIT_FORMATTERS: Record<AuditField, ValueFormatter<never>> = {
   name: formatText,
   fullName: formatText,
   type: (type: RegionType, { t }) => t(`common:regionType.${type}`),

@@ -62,7 +62,8 @@ export async function listAuditEntries(
        AND ($6::uuid IS NULL OR e.actor_id = $6)
        AND ($7::timestamptz IS NULL OR e.at >= $7)
        AND ($8::timestamptz IS NULL OR e.at < $8)
-       AND ($9::text IS NULL OR e.entity_name ILIKE $9 OR actor.full_name ILIKE $9)
+       AND ($9::text IS NULL OR e.entity_name ILIKE $9 OR actor.full_name ILIKE $9
+         OR (e.action = 'import' AND e.after->>'createdNames' ILIKE $9))
      ORDER BY e.sequence DESC LIMIT $10`,
     [
       actor.regencyId,

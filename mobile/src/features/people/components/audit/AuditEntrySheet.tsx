@@ -12,6 +12,7 @@ import {
 } from '../../../../shared/components';
 import { useAuditTextContext } from '../../hooks/useAuditTextContext';
 import {
+  getCreatedNames,
   getImportedRecords,
   listFieldChanges,
   listRecordChanges,
@@ -31,7 +32,10 @@ export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): React
   const context = useAuditTextContext(entry);
   const { t, formatDateTime, formatNumber } = context;
   const [recordCount, setRecordCount] = useState(RECORDS_PER_PAGE);
-  const hiddenCount = getImportedRecords(entry.after).length - recordCount;
+  const changedCount = getImportedRecords(entry.after).length;
+  const createdNames = getCreatedNames(entry);
+  const visibleNames = createdNames.slice(0, Math.max(0, recordCount - changedCount));
+  const hiddenCount = changedCount + createdNames.length - recordCount;
   return (
     <Sheet title={entry.entityName} onClose={onClose}>
       <Row wrap gap="sm">
@@ -59,6 +63,16 @@ export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): React
           <FieldChangeList changes={changes} />
         </Column>
       ))}
+      {visibleNames.length > 0 && (
+        <Column gap="sm">
+          <SectionTitle title={t('fields.createdNames')} />
+          {visibleNames.map((name, index) => (
+            <AppText key={index} variant="small">
+              {name}
+            </AppText>
+          ))}
+        </Column>
+      )}
       {hiddenCount > 0 && (
         <Button
           variant="tonal"
