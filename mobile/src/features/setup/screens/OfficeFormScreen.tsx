@@ -43,16 +43,19 @@ function OfficeForm({ village, defaultRadiusM }: OfficeFormProps): ReactElement 
   const [updateOffice] = useUpdateOfficeMutation();
   const [isLocating, setIsLocating] = useState(false);
   const { office } = village;
+  const savedPinText = office ? formatCoordinateText(roundCoordinates(office)) : '';
   const form = useSchemaForm({
     schema: officeFormSchema,
     defaultValues: {
-      pin: office ? formatCoordinateText(office) : '',
+      pin: savedPinText,
       radiusM: office?.radiusM ?? defaultRadiusM,
       timezone: village.timezone,
       startsOn: office ? office.startsOn : today,
     },
     async onSubmit({ pin, ...values }) {
-      if (office) await updateOffice({ ...values, ...pin, id: office.id }).unwrap();
+      // The field shows a rounded pin, which must not replace the stored one unless it was edited.
+      const movedPin = formatCoordinateText(pin) === savedPinText ? undefined : pin;
+      if (office) await updateOffice({ ...values, ...movedPin, id: office.id }).unwrap();
       else await createOffice({ ...values, ...pin, villageId: village.id }).unwrap();
       closeSavedForm();
     },
