@@ -2,8 +2,8 @@ import { AUDIT_ACTIONS, AUDIT_ENTITY_TYPES, type AuditEntry } from '@tapak/core/
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, PagedList, ScreenFrame, SelectField } from '../../../shared/components';
-import { useDebouncedValue } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { useRouteSearch } from '../../setup/hooks/useRouteSearch';
 import { AuditEntrySheet } from '../components/audit/AuditEntrySheet';
 import { AuditEntryCard, useAuditColumns } from '../components/audit/AuditEntryViews';
 import { FilterBar } from '../components/FilterBar';
@@ -12,11 +12,11 @@ import { useListAuditEntriesInfiniteQuery } from '../services/peopleEndpoints';
 export function AuditTrailScreen({ route, navigation }: ScreenProps<'AuditTrail'>): ReactElement {
   const { entityId, entityType, action, startDate, endDate } = route.params ?? {};
   const { t } = useTranslation(['people', 'common']);
-  const [search, setSearch] = useState('');
+  const search = useRouteSearch();
   const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
   const query = useListAuditEntriesInfiniteQuery({
     ...route.params,
-    search: useDebouncedValue(search),
+    search: search.debouncedText,
   });
   const columns = useAuditColumns();
   const activeFilterCount = [entityType, action, startDate, endDate].filter(Boolean).length;
@@ -24,13 +24,13 @@ export function AuditTrailScreen({ route, navigation }: ScreenProps<'AuditTrail'
   const filterBar = (
     <FilterBar
       searchLabel={t('audit.search')}
-      search={search}
-      onSearch={setSearch}
+      search={search.text}
+      onSearch={search.setText}
       activeFilterCount={activeFilterCount}
       onClearFilters={() => navigation.replaceParams({ entityId })}
     >
       <SelectField
-        label={t('audit.record')}
+        label={t('audit.recordType')}
         placeholder={t('common:all')}
         options={AUDIT_ENTITY_TYPES.map((value) => ({
           value,
@@ -84,7 +84,7 @@ export function AuditTrailScreen({ route, navigation }: ScreenProps<'AuditTrail'
         columns={columns}
         onPressRow={(entry) => setSelectedEntry(entry)}
         empty={
-          search || activeFilterCount > 0
+          search.debouncedText || activeFilterCount > 0
             ? {
                 icon: 'text-search',
                 title: t('common:noMatches'),

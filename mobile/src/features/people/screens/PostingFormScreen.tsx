@@ -49,7 +49,7 @@ function PostingForm({ person }: { person: Person }): ReactElement {
     <FormProvider {...form}>
       <FormScreen
         form={form}
-        title={t(isReactivation ? 'reactivation.action' : 'posting.change')}
+        title={t(isReactivation ? 'reactivation.action' : 'posting.title')}
         subtitle={person.fullName}
         submitLabel={t(isReactivation ? 'reactivation.action' : 'common:save')}
       >

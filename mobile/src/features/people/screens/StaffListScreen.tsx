@@ -1,11 +1,11 @@
-import { ACCOUNT_STATUSES, type AccountStatus, type DirectoryEntry } from '@tapak/core/api/people';
+import { ACCOUNT_STATUSES, type DirectoryEntry } from '@tapak/core/api/people';
 import { hasRole, SUPERVISOR_ROLES } from '@tapak/core/rules/scope';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, PagedList, ScreenFrame, SearchField } from '../../../shared/components';
-import { useDebouncedValue } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
+import { useRouteSearch } from '../../setup/hooks/useRouteSearch';
 import { PersonCard } from '../components/PersonCard';
 import { PersonCell } from '../components/PersonCell';
 import { useListDirectoryInfiniteQuery } from '../services/peopleEndpoints';
@@ -15,10 +15,10 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
   const { t } = useTranslation(['people', 'common']);
   const viewer = useCurrentUser();
   const isSupervisor = hasRole(viewer, SUPERVISOR_ROLES);
-  const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<AccountStatus>('active');
+  const search = useRouteSearch();
+  const status = route.params?.status ?? 'active';
   const query = useListDirectoryInfiniteQuery({
-    search: useDebouncedValue(search),
+    search: search.debouncedText,
     regionId: route.params?.villageId,
     status,
   });
@@ -42,7 +42,11 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
         getKey={(entry) => entry.id}
         header={
           <>
-            <SearchField label={t('directory.search')} value={search} onChange={setSearch} />
+            <SearchField
+              label={t('directory.search')}
+              value={search.text}
+              onChange={search.setText}
+            />
             {isSupervisor && (
               <FilterChips
                 label={t('fields.status')}
@@ -51,7 +55,7 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
                   label: t(`directory.${value}.label`),
                 }))}
                 value={status}
-                onChange={setStatus}
+                onChange={(value) => navigation.setParams({ status: value })}
               />
             )}
           </>
@@ -85,7 +89,7 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
         ]}
         onPressRow={openEntry}
         empty={
-          search
+          search.debouncedText
             ? {
                 icon: 'account-search-outline',
                 title: t('common:noMatches'),

@@ -1,6 +1,6 @@
 import { ACCOUNT_STATUSES, type Account } from '@tapak/core/api/people';
 import { ROLES } from '@tapak/core/rules/scope';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   PagedList,
@@ -9,15 +9,16 @@ import {
   TwoLineCell,
   type TableColumn,
 } from '../../../shared/components';
-import { useDebouncedValue } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { useCurrentUser } from '../../../store/hooks';
+import { ImportButton } from '../../setup/components/ImportButton';
 import { RegionField } from '../../setup/components/RegionField';
+import { useRouteSearch } from '../../setup/hooks/useRouteSearch';
 import { AccountStatusPill } from '../components/accounts/AccountStatusPill';
 import { FilterBar } from '../components/FilterBar';
 import { PersonCard } from '../components/PersonCard';
 import { PersonCell } from '../components/PersonCell';
 import { useListUsersInfiniteQuery } from '../services/peopleEndpoints';
-import { useCurrentUser } from '../../../store/hooks';
 
 function useAccountColumns(): TableColumn<Account>[] {
   const { t } = useTranslation(['people', 'common']);
@@ -63,9 +64,9 @@ function useAccountColumns(): TableColumn<Account>[] {
 export function UserListScreen({ route, navigation }: ScreenProps<'Users'>): ReactElement {
   const { villageId, role, status } = route.params ?? {};
   const { t } = useTranslation(['people', 'common']);
-  const [search, setSearch] = useState('');
+  const search = useRouteSearch();
   const query = useListUsersInfiniteQuery({
-    search: useDebouncedValue(search),
+    search: search.debouncedText,
     regionId: villageId,
     role,
     status,
@@ -77,8 +78,8 @@ export function UserListScreen({ route, navigation }: ScreenProps<'Users'>): Rea
   const filterBar = (
     <FilterBar
       searchLabel={t('users.search')}
-      search={search}
-      onSearch={setSearch}
+      search={search.text}
+      onSearch={search.setText}
       activeFilterCount={[villageId, role, status].filter(Boolean).length}
       onClearFilters={() => navigation.replaceParams({})}
     >
@@ -112,6 +113,7 @@ export function UserListScreen({ route, navigation }: ScreenProps<'Users'>): Rea
   return (
     <ScreenFrame
       title={t('users.title')}
+      actions={<ImportButton kind="staff" />}
       scroll={false}
       width="wide"
       floatingAction={{

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ImportKind } from '@tapak/core/api/imports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, type ButtonAction } from '../../../shared/components';
 import { useIsDesk } from '../../../shared/theme';
 
-export function ImportButton({ kind }: { kind: 'regions' | 'offices' | 'holidays' }): ReactElement {
+export function ImportButton({ kind }: { kind: ImportKind }): ReactElement {
   const { t } = useTranslation('setup');
   const navigation = useNavigation();
   const action = {

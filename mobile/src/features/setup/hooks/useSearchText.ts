@@ -8,7 +8,7 @@ export interface SearchText {
   setText(text: string): void;
 }
 
-export function useSearchText(): SearchText {
-  const [text, setText] = useState('');
+export function useSearchText(initialText = ''): SearchText {
+  const [text, setText] = useState(initialText);
   return { text, debouncedText: useDebouncedValue(text.trim()), setText };
 }

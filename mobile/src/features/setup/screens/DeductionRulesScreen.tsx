@@ -9,7 +9,7 @@ import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
 import { RATE_FIELDS, useRateFormatters } from '../hooks/useRateFormatters';
 import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useSearchText } from '../hooks/useSearchText';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListDeductionRulesInfiniteQuery } from '../services/deductionRuleEndpoints';
 
 function RuleStatusPill({ rule }: { rule: DeductionRule }): ReactElement {
@@ -33,7 +33,7 @@ export function DeductionRulesScreen({ navigation }: ScreenProps<'DeductionRules
   const { t } = useTranslation('setup');
   const { formatRate, formatRates } = useRateFormatters();
   const { formatRegionOf } = useRegionLabels();
-  const search = useSearchText();
+  const search = useRouteSearch();
   const query = useListDeductionRulesInfiniteQuery({ search: search.debouncedText });
   const rateColumns = RATE_FIELDS.map((field): TableColumn<DeductionRule> => ({
     key: field,

@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { DispensationSheet } from '../components/dispensations/DispensationSheet';
 import { SettingsList } from '../components/SettingsList';
 import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useSearchText } from '../hooks/useSearchText';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListDispensationsInfiniteQuery } from '../services/dispensationEndpoints';
 
 function renderReason({ reason }: Dispensation): ReactElement {
@@ -22,7 +22,7 @@ export function DispensationsScreen({ navigation }: ScreenProps<'Dispensations'>
   const { t } = useTranslation(['setup', 'common']);
   const { formatDateRange } = useFormatters();
   const { formatRegionOf } = useRegionLabels();
-  const search = useSearchText();
+  const search = useRouteSearch();
   const query = useListDispensationsInfiniteQuery({ search: search.debouncedText });
   const [selectedDispensation, setSelectedDispensation] = useState<Dispensation | null>(null);
 

@@ -1,5 +1,5 @@
 import type { Holiday } from '@tapak/core/api/holidays';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../../shared/components';
 import { useFormatters, useToday } from '../../../shared/hooks';
@@ -9,7 +9,7 @@ import { PeriodPill } from '../components/PeriodPill';
 import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
 import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useSearchText } from '../hooks/useSearchText';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListHolidaysInfiniteQuery } from '../services/holidayEndpoints';
 
 function renderStatus({ date, withdrawnAt }: Holiday): ReactElement {
@@ -18,15 +18,15 @@ function renderStatus({ date, withdrawnAt }: Holiday): ReactElement {
   );
 }
 
-export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>): ReactElement {
+export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { formatDate } = useFormatters();
   const { formatRegionOf } = useRegionLabels();
   const today = useToday();
   const year = today.slice(0, 4);
   const startDates = { fromThisYear: `${year}-01-01`, upcoming: today, all: undefined };
-  const [filter, setFilter] = useState<keyof typeof startDates>('fromThisYear');
-  const search = useSearchText();
+  const filter = route.params?.filter ?? 'fromThisYear';
+  const search = useRouteSearch();
   const query = useListHolidaysInfiniteQuery({
     startDate: startDates[filter],
     search: search.debouncedText,
@@ -42,7 +42,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>): ReactEl
         <FilterChips
           label={t('field.dates')}
           value={filter}
-          onChange={setFilter}
+          onChange={(value) => navigation.setParams({ filter: value })}
           options={[
             { value: 'fromThisYear', label: t('holiday.since', { year }) },
             { value: 'upcoming', label: t('period.upcoming') },

@@ -1,7 +1,7 @@
 import type { Office } from '@tapak/core/api/attendance';
 import { formatCoordinateText, roundCoordinates } from '@tapak/core/coordinate-text';
 import { TIME_ZONES } from '@tapak/core/time';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
@@ -12,16 +12,16 @@ import { OfficeStatusPill } from '../components/offices/OfficeStatusPill';
 import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
 import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useSearchText } from '../hooks/useSearchText';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 
 /** Lists villages rather than offices, so that a village with no office can be given one. */
-export function OfficesScreen({ navigation }: ScreenProps<'Offices'>): ReactElement {
+export function OfficesScreen({ route, navigation }: ScreenProps<'Offices'>): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { formatDistance } = useFormatters();
   const { formatSubdistrict } = useRegionLabels();
-  const search = useSearchText();
-  const [filter, setFilter] = useState<'all' | 'missing' | 'not_started'>('all');
+  const search = useRouteSearch();
+  const filter = route.params?.filter ?? 'all';
   const query = useListRegionsInfiniteQuery({
     type: 'village',
     office: filter === 'all' ? undefined : filter,
@@ -42,7 +42,7 @@ export function OfficesScreen({ navigation }: ScreenProps<'Offices'>): ReactElem
         <FilterChips
           label={t('field.status')}
           value={filter}
-          onChange={setFilter}
+          onChange={(value) => navigation.setParams({ filter: value })}
           options={[
             { value: 'all', label: t('common:all') },
             { value: 'missing', label: t('office.status.missing') },

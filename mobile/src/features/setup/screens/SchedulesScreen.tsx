@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { SchedulePills } from '../components/schedules/SchedulePills';
 import { SettingsList } from '../components/SettingsList';
 import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useSearchText } from '../hooks/useSearchText';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { formatScheduleTerms } from '../services/formatHours';
 import { useGetRegionQuery } from '../services/regionEndpoints';
 import { useListSchedulesInfiniteQuery } from '../services/scheduleEndpoints';
@@ -18,7 +18,7 @@ export function SchedulesScreen({ route, navigation }: ScreenProps<'Schedules'>)
   const { formatRegion, formatSubdistrict } = useRegionLabels();
   const villageId = route.params?.villageId;
   const village = useGetRegionQuery(villageId ?? skipToken).currentData;
-  const search = useSearchText();
+  const search = useRouteSearch();
   const query = useListSchedulesInfiniteQuery({ villageId, search: search.debouncedText });
   return (
     <SettingsList

@@ -8,7 +8,7 @@ import { PeriodPill } from '../components/PeriodPill';
 import { SpecialHoursSheet } from '../components/schedules/SpecialHoursSheet';
 import { SettingsList } from '../components/SettingsList';
 import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useSearchText } from '../hooks/useSearchText';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { formatWeeklyHours } from '../services/formatHours';
 import { getAppliedRange } from '../services/getAppliedRange';
 import { useListSpecialHoursInfiniteQuery } from '../services/specialHoursEndpoints';
@@ -22,7 +22,7 @@ export function SpecialHoursScreen({ navigation }: ScreenProps<'SpecialHours'>):
   const { t } = useTranslation('setup');
   const formatters = useFormatters();
   const { formatRegionOf } = useRegionLabels();
-  const search = useSearchText();
+  const search = useRouteSearch();
   const query = useListSpecialHoursInfiniteQuery({ search: search.debouncedText });
   const [selectedHours, setSelectedHours] = useState<SpecialHours | null>(null);
 

@@ -5,12 +5,12 @@ import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { ImportButton } from '../components/ImportButton';
 import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
-import { useSearchText } from '../hooks/useSearchText';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 
 export function SubdistrictsScreen({ navigation }: ScreenProps<'Subdistricts'>): ReactElement {
   const { t } = useTranslation('setup');
-  const search = useSearchText();
+  const search = useRouteSearch();
   const query = useListRegionsInfiniteQuery({ type: 'subdistrict', search: search.debouncedText });
   return (
     <SettingsList

@@ -8,14 +8,14 @@ import { RegionField } from '../components/RegionField';
 import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
 import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useSearchText } from '../hooks/useSearchText';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 
 export function VillagesScreen({ route, navigation }: ScreenProps<'Villages'>): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { formatSubdistrict } = useRegionLabels();
   const parentId = route.params?.subdistrictId;
-  const search = useSearchText();
+  const search = useRouteSearch();
   const query = useListRegionsInfiniteQuery({
     type: 'village',
     parentId,

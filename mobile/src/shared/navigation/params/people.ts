@@ -1,23 +1,22 @@
 import type { AuditAction, AuditEntityType } from '@tapak/core/api/audit';
 import type { AccountStatus } from '@tapak/core/api/people';
 import type { Role } from '@tapak/core/rules/scope';
+import type { ListParams } from './setup';
 
 export type PeopleParams = {
-  Users: { villageId?: string; role?: Role; status?: AccountStatus } | undefined;
+  Users: ListParams<{ villageId?: string; role?: Role; status?: AccountStatus }>;
   UserForm:
     { userId?: string; villageId?: string; subdistrictId?: string; role?: Role } | undefined;
-  Directory: { villageId?: string } | undefined;
+  Directory: ListParams<{ villageId?: string; status?: AccountStatus }>;
   PersonDetail: { userId: string };
   PersonnelForm: { userId: string };
   /** Changes the posting or, for a deactivated account, reactivates it. */
   PostingForm: { userId: string };
-  AuditTrail:
-    | {
-        entityId?: string;
-        entityType?: AuditEntityType;
-        action?: AuditAction;
-        startDate?: string;
-        endDate?: string;
-      }
-    | undefined;
+  AuditTrail: ListParams<{
+    entityId?: string;
+    entityType?: AuditEntityType;
+    action?: AuditAction;
+    startDate?: string;
+    endDate?: string;
+  }>;
 };

@@ -1,21 +1,24 @@
+/** The params of a searchable list. */
+export type ListParams<Filters = unknown> = (Filters & { search?: string }) | undefined;
+
 export type SetupParams = {
-  Subdistricts: undefined;
-  Villages: { subdistrictId?: string } | undefined;
+  Subdistricts: ListParams;
+  Villages: ListParams<{ subdistrictId?: string }>;
   /** Without `regionId`, adds a region of `type`. */
   RegionForm:
     { regionId?: string; type?: 'subdistrict' | 'village'; parentId?: string } | undefined;
-  Offices: undefined;
+  Offices: ListParams<{ filter?: 'all' | 'missing' | 'not_started' }>;
   OfficeForm: { villageId: string };
-  Schedules: { villageId?: string } | undefined;
+  Schedules: ListParams<{ villageId?: string }>;
   /** With neither id, applies a schedule to many villages. */
   ScheduleForm: { villageId?: string; scheduleId?: string } | undefined;
-  SpecialHours: undefined;
+  SpecialHours: ListParams;
   SpecialHoursForm: undefined;
-  Holidays: undefined;
+  Holidays: ListParams<{ filter?: 'fromThisYear' | 'upcoming' | 'all' }>;
   HolidayForm: { holidayId?: string } | undefined;
-  DeductionRules: undefined;
+  DeductionRules: ListParams;
   DeductionRuleForm: { ruleId?: string } | undefined;
-  Dispensations: undefined;
+  Dispensations: ListParams;
   DispensationForm: undefined;
   RegencySettings: undefined;
   SystemStatus: undefined;
