@@ -227,3 +227,22 @@ describe('after a timeout', () => {
     expect(screen.getByText('Attendance not confirmed')).toBeVisible();
   });
 });
+
+describe('after the connection drops during the request', () => {
+  beforeEach(async () => {
+    await openConfirmation(delayReply(replyWithNetworkError(), 1000), tapReply);
+    await pressButton('Submit');
+    act(() => platform.setOnline(false));
+    await advanceTime(1000);
+  });
+
+  test('the tap is shown as not confirmed', () => {
+    expect(screen.getByText('Attendance not confirmed')).toBeVisible();
+  });
+
+  test('a retry while offline leaves it not confirmed', async () => {
+    await pressButton('Retry');
+
+    expect(screen.getByText('Attendance not confirmed')).toBeVisible();
+  });
+});

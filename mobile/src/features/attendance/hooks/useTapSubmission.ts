@@ -2,10 +2,11 @@ import type { ScheduleOverview } from '@tapak/core/api/attendance';
 import type { Tap } from '@tapak/core/api/taps';
 import { ERRORS } from '@tapak/core/errors/catalog';
 import type { TapKind } from '@tapak/core/rules/tap';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { LocalFile } from '../../../ports';
 import { usePorts } from '../../../shared/hooks';
 import { toApiFailure, type ApiFailure } from '../../../store/apiFailure';
+import { useIsOnline } from '../../../store/hooks';
 import { attendanceEndpoints } from '../services/attendanceEndpoints';
 import { useSubmitTapMutation } from '../services/tapEndpoints';
 import type { LocationReader } from './useLocationReading';
@@ -13,7 +14,7 @@ import type { LocationReader } from './useLocationReading';
 export type TapFailure =
   | ApiFailure
   | { kind: 'no_fix' }
-  /** The request timed out, and the server could not be asked whether it stored the tap. */
+  /** A request got no reply, and the server could not be asked whether it stored the tap. */
   | { kind: 'unconfirmed' };
 
 export type TapOutcome =
@@ -34,8 +35,18 @@ export function useTapSubmission(
 ): (selfie: LocalFile) => Promise<TapOutcome> {
   const ports = usePorts();
   const [clientId] = useState(() => ports.createId());
+  const isOnline = useIsOnline();
+  const isUnconfirmedRef = useRef(false);
   const [submitTap] = useSubmitTapMutation();
   const [loadOverview] = attendanceEndpoints.useLazyGetScheduleOverviewQuery();
+
+  /** While an earlier attempt may be stored, no failure is reported as "not recorded". */
+  function toFailedOutcome(failure: TapFailure): TapOutcome {
+    return {
+      status: 'failed',
+      failure: isUnconfirmedRef.current ? { kind: 'unconfirmed' } : failure,
+    };
+  }
 
   /** Without a refusal, the tap may be stored although its reply was lost. */
   async function resolveFailure(failure: ApiFailure): Promise<TapOutcome> {
@@ -45,13 +56,14 @@ export function useTapSubmission(
       .catch(() => null);
     const tap = findTap(overview, clientId);
     if (tap) return { status: 'recorded', tap };
-    const isUnconfirmed = overview === null && failure.kind === 'timeout';
-    return { status: 'failed', failure: isUnconfirmed ? { kind: 'unconfirmed' } : failure };
+    isUnconfirmedRef.current = overview === null;
+    return toFailedOutcome(failure);
   }
 
   return async (selfie) => {
+    if (!isOnline) return toFailedOutcome({ kind: 'offline' });
     const fix = reading.status === 'located' && (await readFreshFix());
-    if (!fix) return { status: 'failed', failure: { kind: 'no_fix' } };
+    if (!fix) return toFailedOutcome({ kind: 'no_fix' });
     const { data: tap, error } = await submitTap({
       kind,
       fix,
