@@ -116,6 +116,7 @@ export const en = {
   history: {
     empty: 'No attendance yet',
     emptyHint: 'Taps and leave in this month will appear here.',
+    lateOrEarly: 'Late or early',
     excusedLegend: '* Excused by a correction or a dispensation',
   },
   figures: {

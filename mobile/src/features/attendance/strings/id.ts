@@ -117,6 +117,7 @@ export const id: Translation<typeof en> = {
   history: {
     empty: 'Belum ada riwayat kehadiran',
     emptyHint: 'Absen dan izin pada bulan ini akan tampil di sini.',
+    lateOrEarly: 'Terlambat / pulang cepat',
     excusedLegend: '* Mendapat koreksi atau dispensasi',
   },
   figures: {

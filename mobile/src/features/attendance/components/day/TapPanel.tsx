@@ -52,7 +52,9 @@ export function TapPanel({ tap }: { tap: Tap }): ReactElement {
           tone="danger"
           icon="cancel"
           title={t('disallowed')}
-          message={[tap.disallowedReason, t('day.disallowedHint')].filter(Boolean).join('\n')}
+          message={[tap.disallowedReason && `“${tap.disallowedReason}”`, t('day.disallowedHint')]
+            .filter(Boolean)
+            .join('\n')}
         />
       )}
       <TapReviewActions tap={tap} />

@@ -40,12 +40,18 @@ function DayThumbnail({ day: { inTap, status } }: { day: DayRecord }): ReactElem
 
 export function DayCard({ day, onPress }: { day: DayRecord; onPress?(): void }): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDate, formatDuration, formatTime } = useFormatters();
   const formatTap = (tap: Tap | null): string =>
     tap ? formatTime(tap.serverTime, tap.timezone) : '…';
   const subtitle = day.inTap
     ? `${formatTap(day.inTap)} – ${formatTap(day.outTap)}`
     : (day.holidayName ?? (day.leaveType && t(`common:leaveType.${day.leaveType}`)));
+  const deviations = [
+    day.lateMin > 0 && t('deviation.in', { duration: formatDuration(day.lateMin) }),
+    day.missingOut
+      ? t('missingOut')
+      : day.earlyMin > 0 && t('deviation.out', { duration: formatDuration(day.earlyMin) }),
+  ].filter(Boolean);
   return (
     <ListCard
       leading={<DayThumbnail day={day} />}
@@ -55,9 +61,9 @@ export function DayCard({ day, onPress }: { day: DayRecord; onPress?(): void }):
       onPress={onPress}
       style={styles.card}
     >
-      {day.missingOut && (
+      {deviations.length > 0 && (
         <AppText variant="caption" weight="semibold" color="warning">
-          {t('missingOut')}
+          {deviations.join('\n')}
         </AppText>
       )}
       {(day.inTap?.disallowed || day.outTap?.disallowed) && (

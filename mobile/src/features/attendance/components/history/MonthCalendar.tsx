@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Row, Touchable } from '../../../../shared/components';
 import { useFormatters, useToday } from '../../../../shared/hooks';
-import { DAY_STATUS_TONES, SPACE, usePalette } from '../../../../shared/theme';
+import { DAY_STATUS_TONES, SPACE, TOUCH_TARGET, usePalette } from '../../../../shared/theme';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const LEGEND_STATUSES = ['present', 'late', 'absent', 'leave'] as const;
@@ -60,13 +60,13 @@ function CalendarDay({ date, record, isToday, onOpenDay }: CalendarDayProps): Re
 }
 
 function LegendEntry({ status }: { status: DayStatus }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'attendance']);
   const palette = usePalette();
   return (
     <Row gap="xs">
       <View style={[styles.legendDot, { backgroundColor: palette[DAY_STATUS_TONES[status]] }]} />
       <AppText variant="caption" color="secondary">
-        {t(`dayStatus.${status}`)}
+        {status === 'late' ? t('attendance:history.lateOrEarly') : t(`dayStatus.${status}`)}
       </AppText>
     </Row>
   );
@@ -112,7 +112,7 @@ export function MonthCalendar({ month, days, onOpenDay }: MonthCalendarProps): R
           />
         ))}
       </View>
-      <Row aria-hidden wrap gap="xs" justify="space-around">
+      <Row aria-hidden wrap justify="center" style={styles.legend}>
         {LEGEND_STATUSES.map((status) => (
           <LegendEntry key={status} status={status} />
         ))}
@@ -129,9 +129,10 @@ export function MonthCalendar({ month, days, onOpenDay }: MonthCalendarProps): R
 const CELL_WIDTH = '14.28%';
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
   weekday: { width: CELL_WIDTH, paddingBottom: SPACE.xs },
-  cell: { width: CELL_WIDTH, height: 44, padding: 2 },
+  cell: { width: CELL_WIDTH, height: TOUCH_TARGET, padding: 3 },
   day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+  legend: { rowGap: SPACE.xs },
   legendDot: { width: 8, height: 8, borderRadius: 4 },
 });

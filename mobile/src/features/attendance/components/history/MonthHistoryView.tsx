@@ -3,6 +3,7 @@ import type { DayRecord, MonthHistory } from '@tapak/core/api/attendance';
 import type { IsoDate, IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Column,
   DeskColumns,
@@ -12,6 +13,7 @@ import {
   QueryView,
   type QueryResult,
 } from '../../../../shared/components';
+import { SPACE, useIsCompact } from '../../../../shared/theme';
 import { DayCard } from './DayCard';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthFiguresPanel } from './MonthFiguresPanel';
@@ -37,6 +39,7 @@ export function MonthHistoryView({
 }: MonthHistoryViewProps): ReactElement {
   const { t } = useTranslation('attendance');
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const history = query.currentData;
   const hasRecords = history?.days.some(hasAttendance) ?? false;
   const openDay = history?.summaryOnly
@@ -46,7 +49,7 @@ export function MonthHistoryView({
   return (
     <DeskColumns>
       <Column>
-        <Panel>
+        <Panel style={isCompact && styles.edgeToEdge}>
           <MonthPicker month={month} onChange={onChangeMonth} />
           {(hasRecords || (!history && query.isFetching)) && (
             <MonthCalendar month={month} days={history?.days ?? []} onOpenDay={openDay} />
@@ -81,3 +84,13 @@ export function MonthHistoryView({
     </DeskColumns>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a 320 dp screen, seven days of 44 dp need the whole width.
+  edgeToEdge: {
+    marginTop: -SPACE.lg,
+    marginHorizontal: -SPACE.lg,
+    paddingHorizontal: SPACE.md,
+    borderRadius: 0,
+  },
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Recap } from '@tapak/core/api/attendance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Panel } from '../../../../shared/components';
+import { AppText, Panel } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { MonthTiles } from '../MonthTiles';
 
@@ -10,9 +10,16 @@ export function MonthGlance({ recap }: { recap: Recap }): ReactElement {
   const { t } = useTranslation('attendance');
   const { formatDate, formatPercent } = useFormatters();
   const navigation = useNavigation();
-  const summary =
-    recap.throughDate &&
-    `${t('figures.through', { date: formatDate(recap.throughDate, 'short') })} · ${formatPercent(recap.attendancePct)}`;
+  if (recap.throughDate === null) {
+    return (
+      <Panel title={t('today.thisMonth')}>
+        <AppText variant="small" color="secondary">
+          {t('figures.pending')}
+        </AppText>
+      </Panel>
+    );
+  }
+  const summary = `${t('figures.through', { date: formatDate(recap.throughDate, 'short') })} · ${formatPercent(recap.attendancePct)}`;
   return (
     <Panel title={t('today.thisMonth')} trailing={summary}>
       <MonthTiles
