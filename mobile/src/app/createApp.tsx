@@ -25,7 +25,7 @@ const ZERO_METRICS = {
 export function createApp(ports: Ports): ComponentType {
   const appStore = createAppStore(ports);
   const getLanguage = (): Language => selectLanguage(appStore.getState(), ports.deviceLanguage);
-  const translator = createTranslator(getLanguage());
+  const translator = createTranslator(getLanguage(), ports.reportError);
   ports.setDocumentLanguage?.(getLanguage());
   appStore.subscribe(() => {
     const language = getLanguage();

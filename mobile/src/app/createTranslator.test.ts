@@ -11,9 +11,17 @@ function listPlaceholders(strings) {
 }
 
 test('every Indonesian text has the placeholders of its English text', () => {
-  const translator = createTranslator('en');
+  const translator = createTranslator('en', jest.fn());
 
   expect(listPlaceholders(translator.getDataByLanguage('id'))).toEqual(
     listPlaceholders(translator.getDataByLanguage('en')),
   );
+});
+
+test('reports a missing translation', () => {
+  const reportError = jest.fn();
+
+  createTranslator('id', reportError).t('auth:unknown');
+
+  expect(reportError).toHaveBeenCalledWith(new Error('Missing translation for key "auth:unknown"'));
 });

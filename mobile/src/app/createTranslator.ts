@@ -14,6 +14,7 @@ import { reminderStrings } from '../features/reminders/strings';
 import { reportStrings } from '../features/reports/strings';
 import { reviewStrings } from '../features/review/strings';
 import { setupStrings } from '../features/setup/strings';
+import type { Ports } from '../ports';
 import { commonStrings } from '../shared/i18n/commonStrings';
 
 const NAMESPACES = {
@@ -47,7 +48,10 @@ function collectResources(language: Language): ResourceLanguage {
   );
 }
 
-export function createTranslator(language: Language): Translator {
+export function createTranslator(
+  language: Language,
+  reportError: Ports['reportError'],
+): Translator {
   const translator = createInstance();
   void translator.init({
     lng: language,
@@ -55,6 +59,10 @@ export function createTranslator(language: Language): Translator {
     defaultNS: 'common',
     resources: { en: collectResources('en'), id: collectResources('id') },
     initAsync: false,
+    // i18next calls `missingKeyHandler` only with `saveMissing`.
+    saveMissing: true,
+    missingKeyHandler: (_languages, namespace, key) =>
+      reportError(new Error(`Missing translation for key "${namespace}:${key}"`)),
     // React renders every value as text.
     interpolation: { escapeValue: false },
   });

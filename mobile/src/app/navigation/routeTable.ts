@@ -55,11 +55,13 @@ export function listRoutes(user: CurrentUser | null): RouteDefinition[] {
   return [{ name: 'Tabs', path: '', component: RoleTabs }, ...filterByRole(FEATURE_ROUTES, user)];
 }
 
-/** Sign In, or the tabs with the tab selected that the route's path begins with. */
+/** Sign In, or the tabs with the tab selected that owns the route's first path segment. */
 function findRootRoute(routeName: string): InitialState['routes'][number] {
   if (SIGNED_OUT_ROUTES.some(({ name }) => name === routeName)) return { name: 'SignIn' };
-  const path = FEATURE_ROUTES.find(({ name }) => name === routeName)?.path;
-  const tab = TABS.find(({ name }) => path?.startsWith(`${name.toLowerCase()}/`));
+  const segment = FEATURE_ROUTES.find(({ name }) => name === routeName)?.path.split('/')[0] ?? '';
+  const tab = TABS.find(
+    ({ name, pathSegments }) => name.toLowerCase() === segment || pathSegments?.includes(segment),
+  );
   return { name: 'Tabs', state: tab && { routes: [{ name: tab.name }] } };
 }
 

@@ -26,6 +26,8 @@ export type TabDefinition = {
     icon: IconName;
     selectedIcon: IconName;
     roles?: readonly Role[];
+    /** First path segments, besides the tab's own, of the screens that a browser opens over it. */
+    pathSegments?: string[];
   };
 }[TabName];
 
@@ -81,6 +83,7 @@ export const TABS: TabDefinition[] = [
     icon: 'file-chart-outline',
     selectedIcon: 'file-chart',
     roles: DESK_ROLES,
+    pathSegments: ['export', 'final-reports', 'region-reports', 'village-reports'],
   },
   {
     name: 'Manage',
@@ -88,6 +91,7 @@ export const TABS: TabDefinition[] = [
     icon: 'cog-outline',
     selectedIcon: 'cog',
     roles: ['admin'],
+    pathSegments: ['acting-approvers', 'directory', 'people'],
   },
   {
     name: 'Profile',
