@@ -28,7 +28,7 @@ test('signing out ends the session on the server', async ({ page, regency, openA
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await regency.official.get('/me').expect(401);
+  await expect.poll(async () => (await regency.official.get('/me')).status).toBe(401);
 });
 
 test('a form asks before it discards typed text', async ({ page, regency, openApp }) => {
@@ -56,4 +56,16 @@ test('a saved password change returns to Profile without asking', async ({
   await page.keyboard.press('Enter');
 
   await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
+});
+
+test('a form asks before a reload discards typed text', async ({ page, regency, openApp }) => {
+  await openApp(regency.official, { path: '/profile/password' });
+  const passwordInput = page.getByRole('textbox', { name: 'New password' });
+  await passwordInput.pressSequentially('half');
+  const dialogPromise = page.waitForEvent('dialog');
+
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await dialogPromise).dismiss();
+
+  await expect(passwordInput).toHaveValue('half');
 });

@@ -181,7 +181,11 @@ export interface Ports {
   deviceLanguage: Language;
   /** Tells a browser the language in use, for screen readers and its offer to translate. */
   setDocumentLanguage?(language: Language): void;
+  /** Makes a browser ask before it reloads or closes the page. */
+  preventUnload?(): Unsubscribe;
   tokenStorage: TokenStorage;
+  /** Holds the token of a sign-out that the server has not confirmed. It opens no session. */
+  pendingSignOutStorage: TokenStorage;
   preferenceStorage: PreferenceStorage;
   connectivity: Connectivity;
   location: LocationSource;

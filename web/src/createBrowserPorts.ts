@@ -4,7 +4,11 @@ import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { browserConnectivity } from './connectivity';
 import { browserFiles } from './files';
 import { browserLocation } from './location';
-import { browserPreferenceStorage, browserTokenStorage } from './storage';
+import {
+  browserPendingSignOutStorage,
+  browserPreferenceStorage,
+  browserTokenStorage,
+} from './storage';
 
 export function createBrowserPorts(addresses: { apiUrl: string; basePath: string }): Ports {
   return {
@@ -12,7 +16,13 @@ export function createBrowserPorts(addresses: { apiUrl: string; basePath: string
     appVersion: null,
     deviceLanguage: toSupportedLanguage(navigator.language),
     setDocumentLanguage: (language) => document.documentElement.setAttribute('lang', language),
+    preventUnload() {
+      const handleUnload = (event: Event): void => event.preventDefault();
+      window.addEventListener('beforeunload', handleUnload);
+      return () => window.removeEventListener('beforeunload', handleUnload);
+    },
     tokenStorage: browserTokenStorage,
+    pendingSignOutStorage: browserPendingSignOutStorage,
     preferenceStorage: browserPreferenceStorage,
     connectivity: browserConnectivity,
     location: browserLocation,

@@ -4,11 +4,16 @@ export const TOKEN_KEY = 'tapak.token';
 export const PREFERENCE_KEY_PREFIX = 'tapak.preference.';
 
 /** Office computers are shared, so the token survives a reload but ends with the tab. */
-export const browserTokenStorage: TokenStorage = {
-  readToken: async () => sessionStorage.getItem(TOKEN_KEY),
-  writeToken: async (token) => sessionStorage.setItem(TOKEN_KEY, token),
-  clearToken: async () => sessionStorage.removeItem(TOKEN_KEY),
-};
+function createTabTokenStorage(key: string): TokenStorage {
+  return {
+    readToken: async () => sessionStorage.getItem(key),
+    writeToken: async (token) => sessionStorage.setItem(key, token),
+    clearToken: async () => sessionStorage.removeItem(key),
+  };
+}
+
+export const browserTokenStorage = createTabTokenStorage(TOKEN_KEY);
+export const browserPendingSignOutStorage = createTabTokenStorage('tapak.pendingSignOut');
 
 export const browserPreferenceStorage: PreferenceStorage = {
   readValue: (key) => localStorage.getItem(PREFERENCE_KEY_PREFIX + key),

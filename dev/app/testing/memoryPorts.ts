@@ -17,6 +17,7 @@ import { createFakeApi, type FakeApi } from './fakeApi';
 /** What the ports read and write. A test assigns the inputs and asserts on the outputs. */
 export interface MemoryDevice {
   token: string | null;
+  pendingSignOutToken: string | null;
   locationAccess: LocationAccess;
   /** The first fix of each watch. Null while there is no signal. */
   fix: LocationFix | null;
@@ -47,6 +48,7 @@ function createMemoryFile(name: string, mimeType: string, byteCount = 40_000): L
 function createMemoryDevice(): MemoryDevice {
   return {
     token: null,
+    pendingSignOutToken: null,
     locationAccess: 'granted',
     fix: null,
     signals: {
@@ -124,6 +126,11 @@ export function createMemoryPlatform(initialState: Partial<MemoryDevice> = {}): 
       readToken: async () => device.token,
       writeToken: async (token) => updateDevice({ token }),
       clearToken: async () => updateDevice({ token: null }),
+    },
+    pendingSignOutStorage: {
+      readToken: async () => device.pendingSignOutToken,
+      writeToken: async (token) => updateDevice({ pendingSignOutToken: token }),
+      clearToken: async () => updateDevice({ pendingSignOutToken: null }),
     },
     preferenceStorage: {
       readValue: (key) => preferences.get(key) ?? null,

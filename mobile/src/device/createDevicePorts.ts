@@ -18,7 +18,7 @@ import { NativePdfPreview } from './NativePdfPreview';
 import { createReminderScheduler } from './reminders';
 import { toSupportedLanguage } from './toSupportedLanguage';
 import type { DeviceSettings } from './embeddedSettings';
-import { createPreferenceStorage, secureTokenStorage } from './storage';
+import { createPreferenceStorage, createSecureTokenStorage } from './storage';
 
 const HAPTIC_TYPES = {
   success: Haptics.NotificationFeedbackType.Success,
@@ -35,7 +35,8 @@ export function createDevicePorts({ apiUrl, hasMaps, hasCrashReports }: DeviceSe
     appVersion: nativeApplicationVersion,
     basePath: null,
     deviceLanguage,
-    tokenStorage: secureTokenStorage,
+    tokenStorage: createSecureTokenStorage('tapak.token'),
+    pendingSignOutStorage: createSecureTokenStorage('tapak.pendingSignOut'),
     preferenceStorage: createPreferenceStorage(),
     connectivity: createConnectivity(),
     location: deviceLocation,

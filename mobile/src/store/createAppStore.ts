@@ -8,14 +8,27 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type { CurrentUser } from '@tapak/core/api/auth';
 import type { Ports } from '../ports';
-import { environmentSlice, serverTimeReceived } from './environmentSlice';
+import {
+  connectionChanged,
+  environmentSlice,
+  selectIsOnline,
+  serverTimeReceived,
+} from './environmentSlice';
 import { createHttpClient } from './httpClient';
 import { preferencesChanged, preferencesSlice, readPreferences } from './preferencesSlice';
+import { revokePendingToken } from './revokePendingToken';
 import { rootApi } from './rootApi';
 import type { ThunkServices } from './sendRequest';
-import { sessionSlice, signedIn, signedOut, userReceived } from './sessionSlice';
-import type { CurrentUser } from '@tapak/core/api/auth';
+import {
+  selectToken,
+  sessionSlice,
+  signedIn,
+  signedOut,
+  tokenRestored,
+  userReceived,
+} from './sessionSlice';
 
 const rootReducer = combineSlices(rootApi, sessionSlice, preferencesSlice, environmentSlice);
 
@@ -28,8 +41,9 @@ function applyUser(user: CurrentUser, dispatch: (action: UnknownAction) => unkno
   dispatch(preferencesChanged({ lastRole: user.role }));
 }
 
-function createSideEffects(ports: Ports): Middleware {
-  const { middleware, startListening } = createListenerMiddleware({
+function createSideEffects(services: ThunkServices): Middleware {
+  const { ports } = services;
+  const { middleware, startListening } = createListenerMiddleware<StoreState>({
     onError: (cause) => ports.reportError(new Error('A store listener failed', { cause })),
   });
   // No cached response outlives its user.
@@ -61,6 +75,22 @@ function createSideEffects(ports: Ports): Middleware {
     },
   });
   startListening({
+    actionCreator: signedOut,
+    effect: async ({ payload: reason }, { getOriginalState }) => {
+      const state = getOriginalState();
+      const token = selectToken(state);
+      if (reason !== 'requested' || token === null) return;
+      await ports.pendingSignOutStorage.writeToken(token);
+      if (selectIsOnline(state)) await revokePendingToken(services);
+    },
+  });
+  startListening({
+    matcher: isAnyOf(tokenRestored, signedIn, connectionChanged),
+    effect: async (_action, { getState }) => {
+      if (selectIsOnline(getState())) await revokePendingToken(services);
+    },
+  });
+  startListening({
     actionCreator: preferencesChanged,
     effect: ({ payload }) => {
       for (const [key, value] of Object.entries(payload)) {
@@ -82,7 +112,7 @@ export function createAppStore(ports: Ports): AppStore {
     // Keep `prepend` first: on Hermes, `concat` returns a plain array that has no `prepend`.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: services } })
-        .prepend(createSideEffects(ports))
+        .prepend(createSideEffects(services))
         .concat(rootApi.middleware),
   });
   return appStore;

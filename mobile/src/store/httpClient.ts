@@ -27,7 +27,8 @@ export function createHttpClient(
   });
   http.interceptors.request.use((config) => {
     const state = getState();
-    config.headers.set(createSessionHeaders(selectToken(state), ports.appVersion));
+    const overwrite = false;
+    config.headers.set(createSessionHeaders(selectToken(state), ports.appVersion), overwrite);
     config.headers.set('Accept-Language', selectLanguage(state, ports.deviceLanguage));
     return config;
   });

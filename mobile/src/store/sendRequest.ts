@@ -20,6 +20,8 @@ export interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH';
   /** Null and undefined values are omitted. */
   params?: object;
+  /** These override the current session's headers. */
+  headers?: Record<string, string>;
   body?: object;
   multipart?: MultipartBody;
   /** Receives the uploaded fraction, from 0 to 1. */
@@ -59,7 +61,7 @@ export async function sendRequest(
   request: ApiRequest,
   { http, ports }: ThunkServices,
 ): Promise<ApiResult> {
-  const { url, method, params, body, multipart, onProgress, saveAs } = request;
+  const { url, method, params, headers, body, multipart, onProgress, saveAs } = request;
   const { signal, restartTimer, clearTimer } = startIdleTimeout();
 
   try {
@@ -68,6 +70,7 @@ export async function sendRequest(
       url,
       method,
       params,
+      headers,
       data,
       signal,
       ...(saveAs && { responseType: 'arraybuffer', onDownloadProgress: restartTimer }),

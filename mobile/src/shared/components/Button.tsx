@@ -75,8 +75,11 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={loading}
-      disabled={disabled || loading}
-      onPress={onPress}
+      // A loading button stays enabled, because a disabled one would lose the focus.
+      disabled={disabled}
+      onPress={() => {
+        if (!loading) onPress();
+      }}
       style={[
         styles.button,
         sizeStyle,

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../components';
+import { usePorts } from '../hooks';
 
 /** Asks before the screen is left while `hasUnsavedInput` is true. */
 export function DiscardGuard({
@@ -11,8 +12,13 @@ export function DiscardGuard({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const ports = usePorts();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
+  useEffect(
+    () => (hasUnsavedInput ? ports.preventUnload?.() : undefined),
+    [hasUnsavedInput, ports],
+  );
 
   if (!blockedAction) return null;
   return (

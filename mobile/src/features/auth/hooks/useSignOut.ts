@@ -1,13 +1,8 @@
 import { useStoreDispatch } from '../../../store/hooks';
 import { signedOut } from '../../../store/sessionSlice';
-import { useSignOutMutation } from '../services/accountEndpoints';
 
-/** The returned function clears the local session even if the server cannot be reached. */
-export function useSignOut(): () => Promise<void> {
+/** The returned function signs out at once. The store ends the server session when it can. */
+export function useSignOut(): () => void {
   const dispatch = useStoreDispatch();
-  const [endServerSession] = useSignOutMutation();
-  return async () => {
-    await endServerSession();
-    dispatch(signedOut('requested'));
-  };
+  return () => void dispatch(signedOut('requested'));
 }

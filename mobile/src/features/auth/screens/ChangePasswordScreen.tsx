@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@tapak/core/api/auth';
-import { toIssueMessage } from '@tapak/core/errors/field-issues';
+import { passwordChangeSchema } from '@tapak/core/api/auth';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { IconButton, Notice, Panel, showToast } from '../../../shared/components';
 import { FormPassword, FormScreen, useSchemaForm } from '../../../shared/forms';
 import { useCurrentUser } from '../../../store/hooks';
+import { NewPasswordFields, passwordMatchCheck } from '../components/NewPasswordFields';
 import { useSignOut } from '../hooks/useSignOut';
 import { useChangePasswordMutation } from '../services/accountEndpoints';
 
 const passwordFormSchema = passwordChangeSchema
   .safeExtend({ repeatedPassword: z.string() })
-  .refine((form) => form.repeatedPassword === form.newPassword, {
-    path: ['repeatedPassword'],
-    message: toIssueMessage('password_mismatch'),
-  });
+  .check(passwordMatchCheck);
 
 /** Also the only screen of a user who has a temporary password. */
 export function ChangePasswordScreen(): ReactElement {
@@ -55,24 +53,9 @@ export function ChangePasswordScreen(): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
-        <FormPassword
-          control={form.control}
-          name="newPassword"
-          label={t('password.new')}
-          hint={t('password.hint', { minLength: MIN_PASSWORD_LENGTH })}
-          autoComplete="new-password"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('repeatedPassword')}
-        />
-        <FormPassword
-          control={form.control}
-          name="repeatedPassword"
-          label={t('password.repeat')}
-          autoComplete="new-password"
-          enterKeyHint="done"
-          onSubmitEditing={form.submit}
-        />
+        <FormProvider {...form}>
+          <NewPasswordFields onSubmit={form.submit} />
+        </FormProvider>
       </Panel>
     </FormScreen>
   );

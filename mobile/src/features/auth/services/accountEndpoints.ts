@@ -14,9 +14,6 @@ const accountEndpoints = rootApi.injectEndpoints({
     signIn: build.mutation<Session, LoginRequest>({
       query: (body) => ({ url: '/auth/login', method: 'POST', body }),
     }),
-    signOut: build.mutation<unknown, void>({
-      query: () => ({ url: '/auth/logout', method: 'POST' }),
-    }),
     getCurrentUser: build.query<CurrentUser, void>({
       query: () => ({ url: '/me' }),
       providesTags: ['CurrentUser'],
@@ -35,7 +32,6 @@ const accountEndpoints = rootApi.injectEndpoints({
 
 export const {
   useSignInMutation,
-  useSignOutMutation,
   useGetCurrentUserQuery,
   useUpdateAccountMutation,
   useChangePasswordMutation,

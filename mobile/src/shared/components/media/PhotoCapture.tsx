@@ -91,6 +91,7 @@ export function PhotoCapture({
         icon="camera"
         label={shutterLabel ?? t('camera.takePhoto')}
         loading={status !== 'ready'}
+        disabled={status === 'starting'}
         onPress={capturePhoto}
       />
     </View>
