@@ -1,9 +1,12 @@
 import { createTranslator } from './createTranslator';
 
-/** Replaces each text with the sorted names of its placeholders, except `count`. */
+/**
+ * Replaces each text with the sorted names of its placeholders. It omits `count`, and
+ * `villageNoun`, a regency's own word that only Indonesian texts use.
+ */
 function listPlaceholders(strings) {
   if (typeof strings === 'string') {
-    return [...new Set(strings.match(/\{\{(?!count\b)\w+/g))].sort();
+    return [...new Set(strings.match(/\{\{(?!count\b|villageNoun\b)\w+/g))].sort();
   }
   return Object.fromEntries(
     Object.entries(strings).map(([key, value]) => [key, listPlaceholders(value)]),
