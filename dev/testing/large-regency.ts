@@ -1,5 +1,6 @@
 import type { Role } from '@tapak/core/rules/scope';
-import { addDays, getLocalDate, getMonth } from '@tapak/core/time';
+import type { ScheduleTerms } from '@tapak/core/rules/shift';
+import { addDays, getLocalDate, getMonth, type TimeZone } from '@tapak/core/time';
 import type { Transaction } from '@tapak/server/context';
 import { insertAccounts, type NewAccount } from '@tapak/server/records/accounts';
 import { hashPassword } from '@tapak/server/records/passwords';
@@ -20,6 +21,9 @@ export interface LargeRegencyOptions {
   villageCount: number;
   staffCount: number;
   seed?: string;
+  timezone?: TimeZone;
+  /** By default every day is a work day, so that a test can run on any real date. */
+  schedule?: ScheduleTerms;
 }
 
 export interface SignedInAccount extends NewAccount {
@@ -36,8 +40,8 @@ export interface LargeRegency {
   staff: SignedInAccount[];
 }
 
-const VILLAGES_PER_SUBDISTRICT = 32;
-const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+export const VILLAGES_PER_SUBDISTRICT = 32;
+const DAILY_SCHEDULE = { ...STANDARD_SCHEDULE, workDays: [1, 2, 3, 4, 5, 6, 7] };
 
 /** The sessions are valid by the real clock, which the built server uses. */
 async function seedSessions(tx: Transaction, accounts: SignedInAccount[]): Promise<void> {
@@ -52,13 +56,14 @@ async function seedSessions(tx: Transaction, accounts: SignedInAccount[]): Promi
   );
 }
 
-/** A regency whose villages start tomorrow and work every day, so any real date is a work day. */
+/** A regency whose villages start on the day after `tx.now()`. */
 export async function seedLargeRegency(
   tx: Transaction,
   options: LargeRegencyOptions,
 ): Promise<LargeRegency> {
   const random = createSeededRandom(options.seed ?? '1');
-  const startsOn = addDays(getLocalDate(tx.now().getTime(), 'Asia/Jakarta'), 1);
+  const { timezone = 'Asia/Jakarta', schedule = DAILY_SCHEDULE } = options;
+  const startsOn = addDays(getLocalDate(tx.now().getTime(), timezone), 1);
   const passwordHash = await hashPassword(SAMPLE_PASSWORD);
   const createAccount = (regionId: string, role: Role, position: string): SignedInAccount => {
     const id = randomUUID();
@@ -87,8 +92,8 @@ export async function seedLargeRegency(
     const villageId = await seedVillage(tx, {
       name: `Sukamaju ${index + 1}`,
       parentId: subdistrictIds.at(-1),
-      office: { ...TEST_OFFICE_PIN, radiusM: 100, timezone: 'Asia/Jakarta' },
-      schedule: { ...STANDARD_SCHEDULE, workDays: EVERY_DAY },
+      office: { ...TEST_OFFICE_PIN, radiusM: 100, timezone },
+      schedule,
       startsOn,
     });
     villageIds.push(villageId);
