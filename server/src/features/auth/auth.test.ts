@@ -104,6 +104,14 @@ describe('guessing', () => {
     await sendGuess(9).expect(429);
   });
 
+  test('the owner can sign in at once after a password reset', async () => {
+    await exhaustAttempts();
+
+    const reset = await secretary.post(`/people/${official.id}/reset-password`);
+
+    await signIn(official, { password: reset.body.temporaryPassword }).expect(200);
+  });
+
   test('a colleague at the same address can still sign in', async () => {
     await exhaustAttempts();
 

@@ -23,9 +23,11 @@ async function attemptPassword(
   passwordHash: string | null,
   password: string,
 ): Promise<boolean> {
-  await consumeRateLimit(db, PASSWORD_ATTEMPTS, limitKey);
+  // A reset replaces the hash, so guesses at the old password do not delay the new one.
+  const key = `${limitKey} hash ${passwordHash}`;
+  await consumeRateLimit(db, PASSWORD_ATTEMPTS, key);
   const isCorrect = await verifyPassword(passwordHash, password);
-  if (isCorrect) await resetRateLimit(db, PASSWORD_ATTEMPTS, limitKey);
+  if (isCorrect) await resetRateLimit(db, PASSWORD_ATTEMPTS, key);
   return isCorrect;
 }
 
