@@ -3,11 +3,12 @@ import { resetCodeRequestSchema } from '@tapak/core/api/password-reset';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Column, Panel } from '../../../shared/components';
-import { FormFailure, FormText, useSchemaForm } from '../../../shared/forms';
+import { FormFailure, useSchemaForm } from '../../../shared/forms';
+import { IdentifierField } from '../../auth/components/IdentifierField';
 import { useRequestResetCodeMutation } from '../services/passwordResetEndpoints';
 
 export function CodeRequestPanel(): ReactElement {
-  const { t } = useTranslation(['passwordReset', 'auth']);
+  const { t } = useTranslation('passwordReset');
   const navigation = useNavigation();
   const [requestResetCode] = useRequestResetCodeMutation();
   const form = useSchemaForm({
@@ -26,15 +27,9 @@ export function CodeRequestPanel(): ReactElement {
       <AppText variant="small" color="secondary">
         {t('request.message')}
       </AppText>
-      <FormText
+      <IdentifierField
         control={form.control}
         name="identifier"
-        label={t('auth:signIn.identifier')}
-        icon="badge-account-outline"
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
