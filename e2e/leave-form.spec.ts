@@ -27,6 +27,18 @@ test('acceptance 6: sick leave without attachment', async ({ page, regency }) =>
   expect(await fetchApplications(regency.official)).toEqual([]);
 });
 
+test('attaching a file clears the error about the missing certificate', async ({ page }) => {
+  const error = page.getByText('Sick leave longer than 1 day requires an attachment');
+  await page.getByRole('radio', { name: 'Sick' }).click();
+  await pickDate(page, 'End date', '2027-02-02');
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await expect(error).toBeVisible();
+
+  await attachPdfs(page, [TEST_PDF]);
+
+  await expect(error).toBeHidden();
+});
+
 test('a photographed attachment opens from the detail', async ({ page }) => {
   await page.getByRole('button', { name: 'Camera' }).click();
   await page.getByRole('button', { name: 'Take photo' }).click();

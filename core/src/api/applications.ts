@@ -73,7 +73,7 @@ export const earlyEndSchema = z.object({ resumesOn: dateSchema, comment: comment
 export type EarlyEnd = z.input<typeof earlyEndSchema>;
 
 /** Leave, which has a `type`, or a correction, which has a `part` and a `date`. */
-export const applicationSchema = z.object({
+const applicationSchema = z.object({
   id: idSchema,
   kind: z.enum(APPLICATION_KINDS),
   userId: idSchema,

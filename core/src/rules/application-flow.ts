@@ -25,7 +25,7 @@ interface EndCommand {
 }
 
 export type UserCommand = DecideCommand | EndCommand | { type: 'cancel'; actorId: string };
-export type ApplicationCommand = UserCommand | { type: 'submit' } | { type: 'reroute' };
+type ApplicationCommand = UserCommand | { type: 'submit' } | { type: 'reroute' };
 
 /** The village that is responsible for the application, at the time of the command. */
 export interface DecidingVillage {
@@ -35,7 +35,7 @@ export interface DecidingVillage {
 }
 
 /** A refused command has no events. */
-export interface FlowResult {
+interface FlowResult {
   events: ApplicationEvent[];
   refusal: ErrorCode | null;
 }

@@ -18,7 +18,7 @@ export const ROUTE_NOTES = [
 ] as const;
 export type RouteNote = (typeof ROUTE_NOTES)[number];
 
-export interface ApprovalRoute {
+interface ApprovalRoute {
   tier: Tier;
   note: RouteNote | null;
 }

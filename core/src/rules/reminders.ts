@@ -2,9 +2,9 @@ import { MINUTE_MS, type Instant } from '../time';
 import { judgeDay, PRESENT_STATUSES, type DayFacts } from './day';
 import type { TapKind } from './tap';
 
-export const IN_REMINDER_LEAD_MIN = 15;
+const IN_REMINDER_LEAD_MIN = 15;
 
-export interface PlannedReminder {
+interface PlannedReminder {
   kind: TapKind;
   at: Instant;
   /** The start of the shift for `in`, and its end for `out`. */

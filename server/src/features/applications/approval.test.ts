@@ -236,5 +236,5 @@ test('the notification of an early end names the first day back at work', async 
   await head.post(`/leave/${leave.id}/end`, { resumesOn: '2027-02-09' }).expect(200);
 
   const inbox = await official.get('/notifications').set('Accept-Language', 'id');
-  expect(inbox.body.items[0].body).toContain('absen lagi mulai Selasa, 9 Februari 2027');
+  expect(inbox.body.items[0].body).toContain('Mulai Selasa, 9 Februari 2027');
 });

@@ -40,7 +40,7 @@ export const APPLICATION_EVENTS = defineChainedTable({
   ],
 });
 
-export interface InconsistentApplication {
+interface InconsistentApplication {
   id: string;
   villageId: string;
   /** The columns of `applications` that differ from the latest event. */

@@ -86,11 +86,11 @@ export const NOTIFICATION_TEMPLATES: Record<
   leave_ended_early: {
     en: {
       title: 'Leave ended early',
-      body: 'Your leave for {{dates}} was shortened. Tap in again from {{resumesOn}}.',
+      body: 'Your leave for {{dates}} was shortened. From {{resumesOn}}, tap in on work days again.',
     },
     id: {
       title: 'Izin diakhiri lebih awal',
-      body: 'Izin Anda untuk {{dates}} dipersingkat. Anda wajib absen lagi mulai {{resumesOn}}.',
+      body: 'Izin Anda untuk {{dates}} dipersingkat. Mulai {{resumesOn}}, Anda wajib absen lagi pada hari kerja.',
     },
   },
   acting_term_created: {

@@ -9,7 +9,7 @@ interface IdentifierMatch {
   userId: string | null;
 }
 
-export interface ResettableAccount {
+interface ResettableAccount {
   id: string;
   regencyId: string;
   fullName: string;

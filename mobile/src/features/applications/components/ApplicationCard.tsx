@@ -25,7 +25,12 @@ export function ApplicationCard({
   const { t } = useTranslation('applications');
   const { formatTitle, formatPeriod } = useApplicationLabels();
   const title = formatTitle(application);
-  const dates = useFormatters().formatDateRange(application.startDate, application.endDate);
+  const { formatDateRange } = useFormatters();
+  // Non-breaking spaces keep each date on one line.
+  const dates = formatDateRange(application.startDate, application.endDate).replace(
+    /\b \b/g,
+    '\u00A0',
+  );
   return (
     <Touchable onPress={onPress} style={styles.target}>
       <Panel>

@@ -1,10 +1,10 @@
 import { requiresAttachment } from '@tapak/core/api/applications';
 import { LEAVE_TYPES, type LeaveType } from '@tapak/core/rules/day';
 import { useEffect, type ReactElement } from 'react';
-import { FormProvider, useFormState, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../ports';
-import { Notice, Panel } from '../../../shared/components';
+import { Panel } from '../../../shared/components';
 import { FormScreen, FormSegments, useSchemaForm } from '../../../shared/forms';
 import { useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
@@ -33,27 +33,26 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
     onSubmit: submitDraft,
   });
   const { control, clearErrors } = form;
-  const [type, startDate, endDate] = useWatch({ control, name: ['type', 'startDate', 'endDate'] });
-
+  const [type, startDate, endDate, attachments] = useWatch({
+    control,
+    name: ['type', 'startDate', 'endDate', 'attachments'],
+  });
   const needsAttachment = requiresAttachment({ type, startDate, endDate });
-  const attachmentError = useFormState({ control }).errors.attachments?.message;
+  const isAttachmentMissing = needsAttachment && attachments.length === 0;
 
+  // react-hook-form revalidates only the field that changed.
   useEffect(() => {
-    if (!needsAttachment) clearErrors('attachments');
-  }, [needsAttachment, clearErrors]);
+    if (isAttachmentMissing) return;
+    clearErrors('attachments');
+    clearErrors('form');
+  }, [isAttachmentMissing, clearErrors]);
 
   return (
     <FormScreen
       form={form}
       title={t('form.title')}
       submitLabel={t('form.submit')}
-      footer={
-        <>
-          {/* On a small phone, the attachments are below the visible area. */}
-          {attachmentError !== undefined && <Notice tone="danger" message={attachmentError} />}
-          <UploadProgress fraction={uploadedFraction} />
-        </>
-      }
+      footer={<UploadProgress fraction={uploadedFraction} />}
     >
       <Panel>
         <FormSegments

@@ -4,7 +4,7 @@ import { addDays, getEarlierDate, getLaterDate } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, DateTimeField } from '../../../../shared/components';
-import { useToday } from '../../../../shared/hooks';
+import { useFormatters, useToday } from '../../../../shared/hooks';
 
 interface EarlyEndDialogProps {
   application: ApplicationDetail;
@@ -18,6 +18,7 @@ export function EarlyEndDialog({
   onClose,
 }: EarlyEndDialogProps): ReactElement {
   const { t } = useTranslation('applications');
+  const { formatDate } = useFormatters();
   const today = useToday();
   const { startDate, endDate } = getResumableRange(application, today) ?? application;
   // Tomorrow by default: resuming today can make the applicant late or absent with no warning.
@@ -36,7 +37,7 @@ export function EarlyEndDialog({
       <DateTimeField
         mode="date"
         label={t('fields.resumesOn')}
-        hint={resumesOn === today ? t('end.todayHint') : undefined}
+        hint={resumesOn === today ? t('end.todayHint') : formatDate(resumesOn, 'full')}
         value={resumesOn}
         minDate={startDate}
         maxDate={endDate}
