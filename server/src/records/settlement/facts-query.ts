@@ -4,22 +4,25 @@ import { toInstantSql } from '../../db/sql-fragments';
 
 const REGION_IDS = 'ARRAY[v.id, v.parent_id, v.regency_id]';
 
+const ENTERED_AT = `'enteredAt', ${toInstantSql('entered_at')}`;
+
 const VILLAGE_JSON = `json_build_object(
   'id', v.id,
   'timezone', v.timezone,
   'allowedMockApps', (SELECT allowed_mock_apps FROM regency_settings WHERE regency_id = v.regency_id),
   'office', (
     SELECT json_build_object('id', id, 'lat', lat, 'lng', lng, 'radiusM', radius_m,
-      'startsOn', starts_on, 'enteredOn', entered_on)
+      'startsOn', starts_on, 'enteredOn', entered_on, ${ENTERED_AT})
     FROM offices WHERE village_id = v.id),
   'defaultSchedules', ARRAY(
-    SELECT json_build_object('scheduleId', schedule_id, 'effectiveFrom', effective_from)
+    SELECT json_build_object('scheduleId', schedule_id, 'effectiveFrom', effective_from,
+      ${ENTERED_AT})
     FROM default_schedule_versions WHERE village_id = v.id
     ORDER BY effective_from DESC, sequence DESC),
   'scheduleVersions', ARRAY(
     SELECT json_build_object('scheduleId', schedule_id, 'effectiveFrom', effective_from,
       'workDays', work_days, 'startTime', start_time, 'endTime', end_time,
-      'graceMin', grace_min, 'dayHours', day_hours)
+      'graceMin', grace_min, 'dayHours', day_hours, ${ENTERED_AT})
     FROM schedules s JOIN schedule_versions ON schedule_id = s.id WHERE s.village_id = v.id
     ORDER BY effective_from DESC, sequence DESC),
   'specialHours', ARRAY(
@@ -48,10 +51,12 @@ const VILLAGE_JSON = `json_build_object(
 const PERSON_JSON = `json_build_object(
   'userId', u.id,
   'startsOn', u.starts_on,
+  'startsOnChangedAt', ${toInstantSql('u.starts_on_changed_at')},
   'firstSignInAt', ${toInstantSql('u.first_sign_in_at')},
   'postings', ARRAY(
     SELECT json_build_object('villageId', village_id, 'scheduleId', schedule_id,
       'startDate', start_date, 'endDate', end_date, 'enteredOn', entered_on,
+      'startsAt', ${toInstantSql('starts_at')}, 'replacedAt', ${toInstantSql('replaced_at')},
       'accessEndsAt', ${toInstantSql('access_ends_at')})
     FROM postings WHERE user_id = u.id AND village_id IS NOT NULL
     ORDER BY start_date DESC, replaced_at DESC),
