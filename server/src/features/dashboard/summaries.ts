@@ -1,6 +1,7 @@
 import type { RegionSummary } from '@tapak/core/api/dashboard';
 import { ATTENTION_REASONS, type AttentionReason } from '@tapak/core/rules/attention';
 import { sumRegionTotals } from '@tapak/core/rules/region-totals';
+import { countFinalVillages, getReportState } from '@tapak/core/rules/report-state';
 import { sumTodayCounts, type LiveStatusGroup } from '@tapak/core/rules/today-counts';
 import type { VillageTotals } from '../../records/month-figures';
 
@@ -19,6 +20,9 @@ export function summarizeRegion(
 ): RegionSummary {
   const totals = villages.map((village) => village.totals);
   const reasons = villages.flatMap((village) => village.attentionReason ?? []);
+  const { startedCount, finalCount } = countFinalVillages(
+    totals.map((village) => ({ state: getReportState(village) })),
+  );
   return {
     id,
     type,
@@ -26,8 +30,8 @@ export function summarizeRegion(
     parentName,
     today: sumTodayCounts(villages.flatMap((village) => village.liveStatuses)),
     villageCount: villages.length,
-    startedVillageCount: totals.filter((village) => village.hasStarted).length,
-    finalVillageCount: totals.filter((village) => village.isFinal).length,
+    startedVillageCount: startedCount,
+    finalVillageCount: finalCount,
     attentionVillageCount: reasons.length,
     attentionReason: ATTENTION_REASONS.find((reason) => reasons.includes(reason)) ?? null,
     ...sumRegionTotals(totals),

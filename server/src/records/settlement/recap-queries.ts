@@ -64,6 +64,19 @@ export function loadMonthDays(
   );
 }
 
+/** Those of `villageIds` whose `month` is final. */
+export async function listFinalVillageIds(
+  tx: Transaction,
+  villageIds: string[],
+  month: IsoMonth,
+): Promise<string[]> {
+  const rows = await tx.query<{ villageId: string }>(
+    'SELECT village_id FROM village_months WHERE village_id = ANY($1) AND month = $2 AND is_final',
+    [villageIds, month],
+  );
+  return rows.map((row) => row.villageId);
+}
+
 /** Writes the recaps that differ. Each change to a complete month is also kept as a version. */
 export async function upsertRecaps(
   tx: Transaction,

@@ -87,18 +87,27 @@ export async function settleUsers(
   }
 }
 
-/** Settles everyone who has a posting in these villages in a month that `range` touches. */
+/**
+ * Settles everyone who has a posting or a recap in these villages in a month that `range` touches.
+ * A recap outlasts its posting where a last day was backdated while the month was final.
+ */
 export async function settleVillages(
   tx: Transaction,
   villageIds: string[],
   range: DateRange = getOpenRange(tx.now()),
 ): Promise<void> {
   await lockVillages(tx, villageIds);
+  const firstMonth = getMonth(range.startDate);
+  const lastMonth = getMonth(range.endDate);
   const staff = await tx.query<{ userId: string }>(
-    `SELECT user_id FROM postings
-     WHERE village_id = ANY($1) AND (end_date IS NULL OR end_date >= $2) AND start_date <= $3
+    `SELECT user_id FROM (
+       SELECT user_id, village_id FROM postings
+       WHERE village_id = ANY($1) AND (end_date IS NULL OR end_date >= $2) AND start_date <= $3
+       UNION ALL
+       SELECT user_id, village_id FROM recaps WHERE village_id = ANY($1) AND month BETWEEN $4 AND $5
+     ) staff
      GROUP BY user_id ORDER BY min(village_id::text)`,
-    [villageIds, getFirstDate(getMonth(range.startDate)), getLastDate(getMonth(range.endDate))],
+    [villageIds, getFirstDate(firstMonth), getLastDate(lastMonth), firstMonth, lastMonth],
   );
   await settleUsers(
     tx,

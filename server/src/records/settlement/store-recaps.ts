@@ -9,6 +9,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../context';
 import type { LoadedPerson, RecapState } from './load-facts';
 import {
+  listFinalVillageIds,
   loadMonthDays,
   refreshVillageTotals,
   upsertRecaps,
@@ -50,6 +51,28 @@ function isOutdated({ stored, villageId, rates, hasMonthEnded }: RecapPlan): boo
   );
 }
 
+/**
+ * A backdated last day can assign an ended month to a village that has finalised it. Such a recap
+ * keeps its stored village and rates until that month is reopened.
+ */
+async function excludeFinalVillages(
+  tx: Transaction,
+  plans: RecapPlan[],
+  month: IsoMonth,
+): Promise<RecapPlan[]> {
+  const newVillageIds = plans
+    .filter((plan) => plan.hasMonthEnded && plan.villageId !== plan.stored?.villageId)
+    .flatMap((plan) => plan.villageId ?? []);
+  if (newVillageIds.length === 0) return plans;
+
+  const finalVillageIds = await listFinalVillageIds(tx, newVillageIds, month);
+  return plans.map((plan) =>
+    plan.villageId && finalVillageIds.includes(plan.villageId)
+      ? { ...plan, villageId: plan.stored?.villageId ?? null, rates: plan.stored?.rates ?? null }
+      : plan,
+  );
+}
+
 function createRecapRow(plan: RecapPlan, days: MonthDays): RecapRow {
   return {
     userId: plan.userId,
@@ -72,11 +95,12 @@ export async function storeRecaps(
   const changedUserIds = new Set(
     changes.filter((change) => getMonth(change.date) === month).map((change) => change.userId),
   );
-  const plans = people
+  const outdatedPlans = people
     .flatMap((person) => planRecap(person, month, now) ?? [])
     .filter((plan) => changedUserIds.has(plan.userId) || isOutdated(plan));
-  if (plans.length === 0) return;
+  if (outdatedPlans.length === 0) return;
 
+  const plans = await excludeFinalVillages(tx, outdatedPlans, month);
   const plansByUserId = new Map(plans.map((plan) => [plan.userId, plan]));
   const monthDays = await loadMonthDays(tx, [...plansByUserId.keys()], month);
   const rows = monthDays.flatMap((days) => {
