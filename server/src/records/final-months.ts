@@ -27,7 +27,10 @@ export async function assertMonthsOpen(
   if (finalMonth) throw new ApiError('month_final', finalMonth);
 }
 
-/** The final months that a change to a region over `range` leaves as they are. */
+/**
+ * The final months that a change to a region over `range` leaves as they are. They include that of
+ * a village elsewhere to which one of the region's officials was transferred during the month.
+ */
 export function listFinalMonths(
   db: Queryable,
   regionId: string,
@@ -35,8 +38,14 @@ export function listFinalMonths(
 ): Promise<FinalMonth[]> {
   return db.query<FinalMonth>(
     `SELECT m.village_id, v.name AS village_name, m.month
-     FROM villages_in($1) v JOIN village_months m ON m.village_id = v.id
-     WHERE m.month BETWEEN $2 AND $3 AND m.is_final ORDER BY m.month, v.name`,
-    [regionId, getMonth(range.startDate), getMonth(range.endDate)],
+     FROM village_months m JOIN regions v ON v.id = m.village_id
+     WHERE m.month BETWEEN $2 AND $3 AND m.is_final AND (
+       m.village_id IN (SELECT id FROM villages_in($1)) OR (m.village_id, m.month) IN (
+         SELECT r.village_id, r.month
+         FROM villages_in($1) posted
+         JOIN postings p ON p.village_id = posted.id AND p.end_date >= $4 AND p.start_date <= $5
+         JOIN recaps r ON r.user_id = p.user_id AND r.month = to_char(p.end_date, 'YYYY-MM')))
+     ORDER BY m.month, v.name`,
+    [regionId, getMonth(range.startDate), getMonth(range.endDate), range.startDate, range.endDate],
   );
 }
