@@ -47,6 +47,7 @@ export function createTotalCell(value: CellValue, type: ValueType): Cell {
     ...BOLD_FONT,
     backgroundColor: COLORS.sectionFill,
     topBorderStyle: 'thin',
+    height: 18,
   } as CellObject;
 }
 

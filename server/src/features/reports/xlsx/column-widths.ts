@@ -1,9 +1,11 @@
-import type { Table, ValueType } from '../documents/document';
+import type { CellValue, Table, ValueType } from '../documents/document';
 
 // All in characters.
 const PADDING = 3;
 const MAX_TITLE_WIDTH = 16;
-const MAX_TEXT_WIDTH = 70;
+const MAX_UNWRAPPED_WIDTH = 70;
+// Cells of type `text` wrap, so one long name need not shrink the whole printed sheet.
+const MAX_WRAPPED_WIDTH = 32;
 // Capital letters, in which names are often typed, are wider than the unit character.
 const CAPITALS_FACTOR = 1.15;
 
@@ -19,6 +21,12 @@ export function listColumnWidths({ columns, sections }: Table): number[] {
       (width, row) => Math.max(width, String(row[index] ?? '').length),
       titleWidth,
     );
-    return Math.min(Math.ceil(textWidth * CAPITALS_FACTOR), MAX_TEXT_WIDTH) + PADDING;
+    const maxWidth = column.type === 'text' ? MAX_WRAPPED_WIDTH : MAX_UNWRAPPED_WIDTH;
+    return Math.min(Math.ceil(textWidth * CAPITALS_FACTOR), maxWidth) + PADDING;
   });
+}
+
+/** The number of lines that `value` wraps to in a column of `columnWidth`. */
+export function estimateLineCount(value: CellValue, columnWidth: number): number {
+  return Math.ceil((String(value ?? '').length * CAPITALS_FACTOR) / (columnWidth - PADDING));
 }

@@ -1,5 +1,6 @@
 import writeXlsxFile, {
   type Cell,
+  type CellObject,
   type FileContent,
   type Row,
   type Sheet,
@@ -7,13 +8,14 @@ import writeXlsxFile, {
 import { COLORS, MARK_STYLES } from '../documents/colors';
 import type { CellValue, ColumnHeader, Workbook, Worksheet } from '../documents/document';
 import { BASE_FONT, BOLD_FONT, createCell, createHeaderCell, createTotalCell } from './cells';
-import { listColumnWidths } from './column-widths';
+import { estimateLineCount, listColumnWidths } from './column-widths';
 import { createPrintSetup } from './print-setup';
 
 /** The three title rows and the header row. */
 const FROZEN_ROW_COUNT = 4;
 /** Every sheet has its names in the second column. */
 const FROZEN_COLUMN_COUNT = 2;
+const LINE_HEIGHT_PT = 15;
 
 function createTitleRows({ title, subject, footer }: Workbook): Row[] {
   return [
@@ -53,12 +55,19 @@ function createMarkShading(
 
 function createTableSheet(workbook: Workbook, { name, table }: Worksheet): Sheet<FileContent> {
   const { columns, totalRow } = table;
+  const widths = listColumnWidths(table);
   const createRow = (values: CellValue[], toCell = createCell): Cell[] =>
-    columns.map((column, index) => toCell(values[index] ?? null, column.type));
+    columns.map(({ type, width }, index) => {
+      const value = values[index] ?? null;
+      const cell = toCell(value, type);
+      const lineCount = type === 'text' ? estimateLineCount(value, widths[index] ?? width) : 1;
+      // LibreOffice does not fit these rows to their wrapped text.
+      return lineCount > 1 ? { ...(cell as CellObject), height: lineCount * LINE_HEIGHT_PT } : cell;
+    });
   const bodyRows = table.sections.flatMap((section) => section.rows.map((row) => createRow(row)));
   return {
     sheet: name,
-    columns: listColumnWidths(table).map((width) => ({ width })),
+    columns: widths.map((width) => ({ width })),
     stickyRowsCount: FROZEN_ROW_COUNT,
     stickyColumnsCount: FROZEN_COLUMN_COUNT,
     conditionalFormatting: createMarkShading(columns, bodyRows.length),
