@@ -14,8 +14,8 @@ interface MediaDescription {
   regions: RegionPath[];
 }
 
-// After a transfer, a selfie is also in the scope of the village that has its month, and an
-// attachment in the scope of the village that has its application.
+// After a transfer, a selfie is also in the scope of the village that has its month.
+// An attachment is only in the scope of the village that has its application.
 const FIND_MEDIA = {
   name: 'find-media',
   text: `
@@ -23,7 +23,7 @@ const FIND_MEDIA = {
       SELECT json_agg(json_build_object(
         'regencyId', r.regency_id, 'subdistrictId', r.subdistrict_id, 'villageId', r.village_id))
       FROM regions r WHERE r.id = ANY(ARRAY[
-        m.region_id,
+        CASE WHEN m.purpose <> 'attachment' THEN m.region_id END,
         (SELECT recap.village_id FROM taps t
          JOIN recaps recap ON recap.user_id = t.user_id AND recap.month = to_char(t.date, 'YYYY-MM')
          WHERE t.user_id = m.owner_id AND t.selfie_key = m.key
