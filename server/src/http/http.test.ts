@@ -1,5 +1,6 @@
 import { createTestRegency } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
+import { createApiClient } from '@tapak/dev/testing/test-user';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createLogger } from '../log';
 
@@ -79,7 +80,7 @@ test('every response has the security headers', async () => {
 describe('the log', () => {
   test('has the request id and no credentials or query values', async () => {
     const { employeeId, password, token } = official;
-    await official.post('/auth/login', { employeeId, password });
+    await createApiClient(server).post('/auth/login', { employeeId, password });
     const { headers } = await official.get(`/history?month=2027-02&userId=${head.id}`);
 
     await expect.poll(() => logLines.join('')).toContain(headers['x-request-id']);

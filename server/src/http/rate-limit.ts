@@ -4,6 +4,7 @@ import { ApiError } from '../api-error';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { computeSha256 } from '../records/digest';
+import { getClientAddress } from './client-address';
 
 /** At most `maxCount` uses of one key in `windowSeconds`, counted across all servers. */
 export interface RateLimit {
@@ -55,7 +56,7 @@ export function limitUserRequest(context: ServerContext, userId: string): Promis
 }
 
 export function limitAnonymousRequest(context: ServerContext, request: Request): Promise<void> {
-  return limitRequest(context, `address ${request.ip}`);
+  return limitRequest(context, `address ${getClientAddress(request)}`);
 }
 
 export async function deleteExpiredRateLimits({ db }: ServerContext): Promise<void> {
