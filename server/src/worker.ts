@@ -1,12 +1,10 @@
 // The entry of worker threads.
 import * as importTasks from './features/imports/worker-tasks';
-import * as onboardingTasks from './features/onboarding/worker-tasks';
 import * as reportTasks from './features/reports/worker-tasks';
 import type { WorkerRequest } from './worker-pool';
 
 const TASKS: Record<string, (input: never) => unknown> = {
   ...importTasks,
-  ...onboardingTasks,
   ...reportTasks,
 };
 
