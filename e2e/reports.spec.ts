@@ -76,6 +76,7 @@ test('after reopening, revision 1 lists the change and supersedes the first repo
   const leave = await createLeave(regency.official, { type: 'sick', endDate: '2027-02-08' });
   await approveAtBothTiers(regency, leave.id);
   const revisedReport = await finaliseAsHead();
+  await expect(page.getByText('Absent → Sick')).toBeVisible();
   await expect(page.getByText('6.0% → 4.0%')).toBeVisible();
   expect(revisedReport.text).toMatch(/Revisi 1.*Siti Maesaroh Tgl\. 8: TK → S/);
 

@@ -124,6 +124,7 @@ export const officialFiguresSchema = dayCountsSchema.extend({
   userId: idSchema,
   fullName: z.string(),
   position: z.string(),
+  hasStarted: z.boolean(),
   attendancePct: z.number().nullable(),
   deductionPct: z.number(),
 });

@@ -2,7 +2,8 @@ import type { IsoDate } from '../time';
 import type { DayStatus, ExcusePart, LeaveType } from './day';
 
 /** The letters of the official attendance list. They are the same in every language. */
-export type DayMark = 'H' | 'TL' | 'PC' | 'TL/PC' | 'I' | 'S' | 'DL' | 'TK' | 'L';
+const DAY_MARKS = ['H', 'TL', 'PC', 'TL/PC', 'I', 'S', 'DL', 'TK', 'L'] as const;
+export type DayMark = (typeof DAY_MARKS)[number];
 
 export const EXCUSED_SUFFIX = '*';
 
@@ -36,4 +37,10 @@ export function getDayMark({ status, leaveType }: MatrixDay): DayMark | null {
 export function formatDayMark(day: MatrixDay | undefined): string {
   if (!day?.closed) return '';
   return `${getDayMark(day) ?? ''}${day.excused ? EXCUSED_SUFFIX : ''}`;
+}
+
+/** The inverse of `formatDayMark`. Null for an empty cell. */
+export function parseDayMark(cell: string): { mark: DayMark; isExcused: boolean } | null {
+  const mark = DAY_MARKS.find((candidate) => candidate === cell.replace(EXCUSED_SUFFIX, ''));
+  return mark ? { mark, isExcused: cell.endsWith(EXCUSED_SUFFIX) } : null;
 }

@@ -3,7 +3,7 @@ import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Row } from '../../../shared/components';
-import { useIsDesk } from '../../../shared/theme';
+import { useIsDesk, useIsCompact } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
 import { InboxButton } from '../../notifications/components/InboxButton';
 
@@ -18,11 +18,12 @@ export function DashboardActions({ regionId, month }: DashboardActionsProps): Re
   const navigation = useNavigation();
   const user = useCurrentUser();
   const isDesk = useIsDesk();
+  const isCompact = useIsCompact();
   const isTab = regionId === undefined;
   // Village staff have the inbox on Home.
   const hasInbox = isTab && user.villageId === null;
   // Beside a Back or inbox button, a phone has no room for the label.
-  const hasExportLabel = isDesk || (isTab && !hasInbox);
+  const hasExportLabel = isDesk || (isTab && !hasInbox && !isCompact);
   const exportProps = {
     variant: 'hero',
     icon: 'tray-arrow-down',

@@ -12,7 +12,8 @@ import {
   Touchable,
   type IconName,
 } from '../../../shared/components';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../../shared/theme';
+import { RADIUS, SPACE, TOUCH_TARGET, useIsCompact } from '../../../shared/theme';
+import { usePreviousMonth } from '../../reports/hooks/usePreviousMonth';
 import { useUncheckedCount } from '../../review/hooks/useUncheckedCount';
 
 interface ShortcutProps {
@@ -24,13 +25,14 @@ interface ShortcutProps {
 
 function Shortcut({ icon, label, uncheckedCount = 0, onPress }: ShortcutProps): ReactElement {
   const { t } = useTranslation('dashboard');
+  const isCompact = useIsCompact();
   return (
     <Touchable
       aria-label={
         uncheckedCount > 0 ? t('shortcut.unchecked', { label, number: uncheckedCount }) : label
       }
       onPress={onPress}
-      style={styles.shortcut}
+      style={[styles.shortcut, isCompact && styles.halfWidth]}
     >
       <View>
         <IconBadge icon={icon} size={44} />
@@ -53,6 +55,9 @@ export function ShortcutsPanel({
   const { t } = useTranslation(['dashboard', 'common']);
   const navigation = useNavigation();
   const uncheckedCount = useUncheckedCount(region.id, month);
+  const previousMonth = usePreviousMonth();
+  // A running month cannot be finalised, so its progress would always be zero.
+  const reportMonth = month > previousMonth ? previousMonth : month;
   const villageId = region.type === 'village' ? region.id : undefined;
   return (
     <Panel style={styles.panel}>
@@ -73,7 +78,9 @@ export function ShortcutsPanel({
         <Shortcut
           icon="file-chart-outline"
           label={t('common:tabs.Reports')}
-          onPress={() => navigation.navigate('RegionReports', { regionId: region.id, month })}
+          onPress={() =>
+            navigation.navigate('RegionReports', { regionId: region.id, month: reportMonth })
+          }
         />
       )}
       <Shortcut
@@ -108,5 +115,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.field,
   },
+  halfWidth: { flexBasis: '50%' },
   badge: { position: 'absolute', top: -4, right: -8 },
 });

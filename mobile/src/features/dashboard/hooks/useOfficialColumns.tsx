@@ -1,4 +1,4 @@
-import type { OfficialFigures } from '@tapak/core/api/dashboard';
+import type { OfficialFigures } from '@tapak/core/api/reports';
 import type { Language } from '@tapak/core/language';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -27,7 +27,7 @@ const PERCENT_COLUMN_WIDTHS: Record<Language, { attendance: number; deduction: n
 };
 
 /** As many columns as fit. On the narrowest screens, the deduction moves below the name. */
-export function useOfficialColumns(): OfficialColumn[] {
+export function useOfficialColumns({ includesCounts = true } = {}): OfficialColumn[] {
   const { t } = useTranslation('dashboard');
   const textScale = useEffectiveTextScale();
   const scaledWindowWidth = useWindowDimensions().width / textScale;
@@ -78,7 +78,7 @@ export function useOfficialColumns(): OfficialColumn[] {
   }));
 
   if (!hasDeductionColumn) return [nameColumn, attendanceColumn];
-  if (scaledWindowWidth < MIN_WINDOW_WIDTHS.allColumns)
+  if (!includesCounts || scaledWindowWidth < MIN_WINDOW_WIDTHS.allColumns)
     return [nameColumn, attendanceColumn, deductionColumn];
   return [nameColumn, ...countColumns, attendanceColumn, deductionColumn];
 }

@@ -1,3 +1,4 @@
+import { parseDayMark } from '@tapak/core/rules/day-mark';
 import type {
   ComparedField,
   ComparedValue,
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Column, Panel, Row } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { NO_VALUE } from '../../../shared/i18n/formatters';
+import { useMarkLabels } from '../../dashboard/hooks/useMarkLabels';
 
 interface ChangeLineProps {
   label: string;
@@ -40,6 +42,14 @@ export function ChangeList({
 }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatDate, formatPercent } = useFormatters();
+  const markLabels = useMarkLabels();
+
+  function describeDay(cell: string): string {
+    const day = parseDayMark(cell);
+    if (!day) return '';
+    const status = markLabels[day.mark];
+    return day.isExcused ? t('change.excusedDay', { status }) : status;
+  }
 
   function formatValue(field: ComparedField, value: ComparedValue): string {
     const isPercentage = field === 'attendancePct' || field === 'deductionPct';
@@ -61,8 +71,8 @@ export function ChangeList({
             <ChangeLine
               key={date}
               label={formatDate(date, 'weekdayAndDate')}
-              before={before}
-              after={after}
+              before={describeDay(before)}
+              after={describeDay(after)}
             />
           ))}
           {fields.map(({ field, before, after }) => (

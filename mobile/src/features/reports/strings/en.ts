@@ -59,7 +59,6 @@ export const en = {
     recentDaysHint: 'These people may not have had time to ask for a correction.',
     unexcused: { absent: 'Absent', missing_out: 'No out-tap' },
     figures: 'Figures',
-    official: 'Official',
     pendingChanges: 'Changed since the last report',
     noChanges: 'No day or figure has changed.',
     earlierReports: 'Earlier reports',
@@ -96,7 +95,11 @@ export const en = {
     superseded: 'A later revision replaces this report.',
     openLatest: 'See the latest',
   },
-  change: { added: 'Added to the report', removed: 'Removed from the report' },
+  change: {
+    added: 'Added to the report',
+    removed: 'Removed from the report',
+    excusedDay: '{{status}} (excused)',
+  },
   field: {
     fullName: 'Name',
     position: 'Position',

@@ -67,7 +67,6 @@ export const id: Translation<typeof en> = {
     recentDaysHint: 'Mereka mungkin belum sempat mengajukan koreksi.',
     unexcused: { absent: 'Tanpa keterangan', missing_out: 'Tidak absen pulang' },
     figures: 'Rincian',
-    official: 'Perangkat',
     pendingChanges: 'Berubah sejak laporan terakhir',
     noChanges: 'Tidak ada hari atau angka yang berubah.',
     earlierReports: 'Laporan sebelumnya',
@@ -104,7 +103,11 @@ export const id: Translation<typeof en> = {
     superseded: 'Laporan ini sudah digantikan revisi yang lebih baru.',
     openLatest: 'Lihat yang terbaru',
   },
-  change: { added: 'Ditambahkan ke laporan', removed: 'Dikeluarkan dari laporan' },
+  change: {
+    added: 'Ditambahkan ke laporan',
+    removed: 'Dikeluarkan dari laporan',
+    excusedDay: '{{status}} (dikoreksi)',
+  },
   field: {
     fullName: 'Nama',
     position: 'Jabatan',

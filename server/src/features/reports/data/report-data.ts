@@ -58,7 +58,6 @@ export interface ReportOfficial extends OfficialFigures {
   employeeId: string;
   nip: string | null;
   nipd: string | null;
-  hasStarted: boolean;
   /** One result of `formatDayMark` for each date of the month. */
   marks: string[];
 }

@@ -1,38 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { OfficialFigures, VillageReport } from '@tapak/core/api/reports';
+import type { VillageReport } from '@tapak/core/api/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataTable, Panel, TwoLineCell, type TableColumn } from '../../../../shared/components';
+import { DataTable, Panel } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { AttendanceCell, DeductionCell } from '../../../dashboard/components/PercentCell';
+import { useOfficialColumns } from '../../../dashboard/hooks/useOfficialColumns';
 
 export function ReportFigures({ report }: { report: VillageReport }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatPercent } = useFormatters();
   const navigation = useNavigation();
-
-  const columns: TableColumn<OfficialFigures>[] = [
-    {
-      key: 'official',
-      title: t('village.official'),
-      flex: 1.5,
-      renderCell: (official) => (
-        <TwoLineCell title={official.fullName} subtitle={official.position} />
-      ),
-    },
-    {
-      key: 'attendance',
-      title: t('field.attendancePct'),
-      align: 'right',
-      renderCell: (official) => <AttendanceCell attendancePct={official.attendancePct} />,
-    },
-    {
-      key: 'deduction',
-      title: t('field.deductionPct'),
-      align: 'right',
-      renderCell: ({ deductionPct }) => <DeductionCell deductionPct={deductionPct} />,
-    },
-  ];
+  const columns = useOfficialColumns({ includesCounts: false });
 
   return (
     <Panel
