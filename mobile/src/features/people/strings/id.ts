@@ -114,7 +114,7 @@ export const id: Translation<typeof en> = {
       '{{name}} akan keluar dari semua HP, dan tidak dapat absen sampai Anda memberikan kata sandi sementaranya.',
     resetConfirm: 'Atur ulang',
     sheetTitle: 'Data untuk masuk',
-    handOver: 'Berikan kepada {{name}}. Saat masuk, ia akan membuat kata sandinya sendiri.',
+    handOver: 'Berikan kepada {{name}} agar ia dapat masuk dan membuat kata sandinya sendiri.',
     temporary: 'Kata sandi sementara',
     shownOnce: 'Hanya ditampilkan sekali',
     expiry: 'Kirim atau catat sebelum menutup. Berlaku sampai {{time}}.',

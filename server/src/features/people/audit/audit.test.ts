@@ -1,3 +1,4 @@
+import { importFile } from '@tapak/dev/testing/imports';
 import { createTestRegency, createTestVillage } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
@@ -71,6 +72,13 @@ test('a transfer names both villages', async () => {
     'Sukamaju (Tanjung)',
     'Mekarsari (Tanjung)',
   ]);
+});
+
+test('a search finds the import that added a person', async () => {
+  const { admin, villageId } = await createTestRegency(server);
+  await importFile(admin, 'staff', ['nama,jabatan', 'Rina Lestari,Staf Desa'], { villageId });
+
+  expect(await fetchEntries(admin, 'search=lestari')).toMatchObject([{ action: 'import' }]);
 });
 
 test("another regency's entries are not listed", async () => {
