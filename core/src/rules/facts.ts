@@ -15,6 +15,14 @@ export interface OfficeFact extends Geofence {
   id: string;
   startsOn: IsoDate | null;
   enteredOn: IsoDate;
+  /** When the office or its start date was entered. */
+  enteredAt: Instant;
+}
+
+export interface ScheduleVersionFact {
+  scheduleId: string;
+  effectiveFrom: IsoDate;
+  enteredAt: Instant;
 }
 
 /**
@@ -26,8 +34,8 @@ export interface VillageFacts {
   timezone: TimeZone;
   office: OfficeFact | null;
   allowedMockApps: string[];
-  defaultSchedules: { scheduleId: string; effectiveFrom: IsoDate }[];
-  scheduleVersions: (ScheduleTerms & { scheduleId: string; effectiveFrom: IsoDate })[];
+  defaultSchedules: ScheduleVersionFact[];
+  scheduleVersions: (ScheduleTerms & ScheduleVersionFact)[];
   specialHours: (WeeklyHours & DateRange)[];
   holidays: { date: IsoDate; name: string }[];
   dispensations: (DateRange & { part: ExcusePart })[];
@@ -40,6 +48,8 @@ export interface PostingFact {
   startDate: IsoDate;
   endDate: IsoDate | null;
   enteredOn: IsoDate;
+  startsAt: Instant;
+  replacedAt: Instant | null;
   accessEndsAt: Instant | null;
 }
 
@@ -53,6 +63,7 @@ export interface ApprovedApplicationFact extends DateRange {
 export interface PersonFacts {
   userId: string;
   startsOn: IsoDate | null;
+  startsOnChangedAt: Instant | null;
   firstSignInAt: Instant | null;
   /** The person's village postings, latest first. */
   postings: [PostingFact, ...PostingFact[]];

@@ -8,17 +8,13 @@ import {
   type Instant,
   type IsoDate,
   type IsoMonth,
-  type TimeZone,
 } from '../time';
 import type { DayFacts } from './day';
-import type { DateRange, PersonFacts, PostingFact, VillageFacts } from './facts';
+import type { PersonFacts, PostingFact, VillageFacts } from './facts';
 import type { DeductionRates } from './recap';
-import { computeCloseInstant, planShift, type Shift } from './shift';
+import { containsDate, NO_SHIFT, resolveShiftFacts } from './resolve-shift';
+import { computeCloseInstant } from './shift';
 import type { TapDays } from './tap';
-
-function containsDate(range: DateRange | PostingFact, date: IsoDate): boolean {
-  return range.startDate <= date && (range.endDate === null || date <= range.endDate);
-}
 
 export function findPosting(person: PersonFacts, date: IsoDate): PostingFact | undefined {
   return person.postings.find((posting) => containsDate(posting, date));
@@ -39,32 +35,6 @@ export function getPersonToday(person: PersonFacts, now: Instant): IsoDate {
   return getLocalDate(now, getVillage(person, approximateDate).timezone);
 }
 
-function resolveShift(posting: PostingFact, date: IsoDate, timezone: TimeZone): Shift | null {
-  const { office, defaultSchedules, scheduleVersions, specialHours } = posting.village;
-  if (!office?.startsOn || date < office.startsOn) return null;
-
-  const scheduleId =
-    posting.scheduleId ??
-    defaultSchedules.find((version) => version.effectiveFrom <= date)?.scheduleId;
-  const schedule = scheduleVersions.find(
-    (version) => version.scheduleId === scheduleId && version.effectiveFrom <= date,
-  );
-  if (!schedule) return null;
-  return planShift(
-    date,
-    timezone,
-    schedule,
-    specialHours.find((hours) => containsDate(hours, date)) ?? null,
-  );
-}
-
-function canBeAbsent(person: PersonFacts, posting: PostingFact, date: IsoDate): boolean {
-  const { office, timezone } = posting.village;
-  if (!office || date <= office.enteredOn || date <= posting.enteredOn) return false;
-  if (person.startsOn) return date >= person.startsOn;
-  return person.firstSignInAt !== null && date > getLocalDate(person.firstSignInAt, timezone);
-}
-
 /** Picks, from a person's dated facts, the ones that are in force on `date`. */
 export function resolveDayFacts(person: PersonFacts, date: IsoDate): DayFacts {
   const posting = findPosting(person, date);
@@ -75,7 +45,9 @@ export function resolveDayFacts(person: PersonFacts, date: IsoDate): DayFacts {
   const dispensations = village.dispensations.filter((range) => containsDate(range, date));
   // A tapped day keeps its zone, so that a later change of the office's zone cannot alter it.
   const timezone = inTap?.timezone ?? village.timezone;
-  const shift = posting ? resolveShift(posting, date, timezone) : null;
+  const { shift, absenceApplies, accessEndsAt } = posting
+    ? resolveShiftFacts(person, posting, { date, timezone, inTap })
+    : NO_SHIFT;
 
   return {
     date,
@@ -88,8 +60,8 @@ export function resolveDayFacts(person: PersonFacts, date: IsoDate): DayFacts {
     inTap,
     outTap,
     excuses: [...applications, ...dispensations].flatMap((excuse) => excuse.part ?? []),
-    absenceApplies: posting !== undefined && canBeAbsent(person, posting, date),
-    accessEndsAt: posting?.accessEndsAt ?? null,
+    absenceApplies,
+    accessEndsAt,
   };
 }
 
