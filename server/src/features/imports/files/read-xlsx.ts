@@ -29,15 +29,16 @@ function markMergedCells(grid: string[][], { start, end }: MergedRange): void {
 
 async function parseWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   const entries = unzipXmlEntries(bytes);
-  const rangesBySheet = scanWorkbook(entries);
+  const propertiesBySheet = scanWorkbook(entries);
   // The library gets the checked entries, uncompressed, and so never inflates the upload itself.
   const worksheets = await readExcelFile(Buffer.from(zipSync(entries, { level: 0 })));
   return worksheets.map(({ sheet: name, data }) => {
+    const { isHidden, mergedRanges = [] } = propertiesBySheet.get(name) ?? {};
     const grid = data.map((values) => values.map(formatCell));
-    for (const range of rangesBySheet.get(name) ?? []) markMergedCells(grid, range);
+    for (const range of mergedRanges) markMergedCells(grid, range);
     const rows: SheetRow[] = [];
     grid.forEach((cells, index) => appendRow(rows, index + 1, cells));
-    return { name, rows };
+    return { name, isHidden, rows };
   });
 }
 

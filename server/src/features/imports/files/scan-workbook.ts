@@ -13,6 +13,11 @@ export interface MergedRange {
   end: CellAddress;
 }
 
+export interface SheetProperties {
+  isHidden: boolean;
+  mergedRanges: MergedRange[];
+}
+
 type Attributes = Record<string, string | undefined>;
 
 function visitElements(
@@ -31,20 +36,20 @@ function parseAddress(address = ''): CellAddress {
 }
 
 /**
- * Returns the merged ranges of each sheet, by name, which read-excel-file does not report. Also
+ * Returns the properties of each sheet, by name, which read-excel-file does not report. Also
  * enforces the limits first, because that library allocates every cell up to the last value.
  */
-export function scanWorkbook(entries: Record<string, Buffer>): Map<string, MergedRange[]> {
+export function scanWorkbook(entries: Record<string, Buffer>): Map<string, SheetProperties> {
   const sheetPaths = new Map<string | undefined, string>();
   visitElements(entries['xl/_rels/workbook.xml.rels'], (_name, { Id, Target = '' }) => {
     sheetPaths.set(Id, posix.resolve('/xl', Target).slice(1));
   });
 
-  const rangesBySheet = new Map<string, MergedRange[]>();
+  const propertiesBySheet = new Map<string, SheetProperties>();
   let previousRowCount = 0;
   visitElements(entries['xl/workbook.xml'], (workbookElement, sheet) => {
     if (workbookElement !== 'sheet') return;
-    const ranges: MergedRange[] = [];
+    const mergedRanges: MergedRange[] = [];
     let cellAddress: string | undefined;
     let rowCount = 0;
     visitElements(entries[sheetPaths.get(sheet['r:id']) ?? ''], (name, attributes) => {
@@ -58,11 +63,12 @@ export function scanWorkbook(entries: Record<string, Buffer>): Map<string, Merge
       }
       if (name === 'mergeCell') {
         const [start, end] = (attributes.ref ?? '').split(':');
-        ranges.push({ start: parseAddress(start), end: parseAddress(end) });
+        mergedRanges.push({ start: parseAddress(start), end: parseAddress(end) });
       }
     });
     previousRowCount += rowCount;
-    rangesBySheet.set(sheet.name ?? '', ranges);
+    const isHidden = sheet.state === 'hidden' || sheet.state === 'veryHidden';
+    propertiesBySheet.set(sheet.name ?? '', { isHidden, mergedRanges });
   });
-  return rangesBySheet;
+  return propertiesBySheet;
 }

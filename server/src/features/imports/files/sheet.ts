@@ -9,6 +9,7 @@ export interface SheetRow {
 
 export interface Sheet {
   name: string | null;
+  isHidden?: boolean;
   /** Only the rows that are not empty. */
   rows: SheetRow[];
 }

@@ -44,6 +44,13 @@ export const HOLIDAY_COLUMNS = {
     isRepeatable: true,
   },
   weekday: { id: 'Hari', en: 'Day', aliases: ['Weekday'] },
+  month: { id: 'Bulan', en: 'Month', aliases: [], isRepeatable: true },
+  year: { id: 'Tahun', en: 'Year', aliases: [], isRepeatable: true },
+  category: {
+    id: 'Jenis',
+    en: 'Type',
+    aliases: ['Is national holiday', 'Is holiday', 'Jenis Libur', 'Kategori', 'Category', 'Status'],
+  },
 } satisfies Record<string, Column>;
 export type HolidayField = keyof typeof HOLIDAY_COLUMNS;
 

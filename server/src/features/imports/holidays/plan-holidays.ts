@@ -10,7 +10,7 @@ import { localizeDateWithWeekday } from '../values/format-date';
 import { isSameText } from '../values/text';
 import { HOLIDAY_COLUMNS, HOLIDAY_LAYOUT } from './columns';
 import { readCalendar } from './read-calendar';
-import { readHolidayRow, type ListedHoliday } from './read-holiday-row';
+import { isSectionRow, readHolidayRow, type ListedHoliday } from './read-holiday-row';
 
 /** One for each date: the holiday in force, or else a withdrawn one. */
 export interface StoredHoliday {
@@ -28,7 +28,13 @@ async function readHolidays(input: PlanInput, report: ImportReport): Promise<Lis
   if (detectFormat(input.bytes) === 'ics')
     return readCalendar(decodeText(input.bytes), input.timezone, report);
   const rows = await readDataRows(input, HOLIDAY_LAYOUT, report);
-  return rows.flatMap((row) => report.attemptRow(row.location, () => readHolidayRow(row)) ?? []);
+  return rows.flatMap((row) => {
+    if (isSectionRow(row.values)) {
+      report.addNoticeItem('ignored_rows', formatLocation(row.location));
+      return [];
+    }
+    return report.attemptRow(row.location, () => readHolidayRow(row)) ?? [];
+  });
 }
 
 export async function planHolidays(

@@ -19,10 +19,25 @@ export const OFFICE_COLUMNS = {
     en: 'Latitude',
     aliases: ['Lat', 'Garis Lintang', 'Koordinat Lintang', 'Y'],
   },
+  southLat: {
+    id: 'Lintang Selatan',
+    en: 'South latitude',
+    aliases: ['Lintang (LS)', 'Latitude (LS)', 'Latitude (S)', 'LS'],
+  },
   lng: {
     id: 'Bujur',
     en: 'Longitude',
-    aliases: ['Lng', 'Lon', 'Long', 'Longtitude', 'Garis Bujur', 'Koordinat Bujur', 'X'],
+    aliases: [
+      'Lng',
+      'Lon',
+      'Long',
+      'Longtitude',
+      'Garis Bujur',
+      'Koordinat Bujur',
+      'Bujur Timur',
+      'BT',
+      'X',
+    ],
   },
   coordinates: {
     id: 'Koordinat',
@@ -37,9 +52,10 @@ export type OfficeField = keyof typeof OFFICE_COLUMNS;
 export const OFFICE_LAYOUT: TableLayout<OfficeField> = {
   columns: OFFICE_COLUMNS,
   requiredGroups: [
-    ['lat', 'coordinates'],
+    ['lat', 'southLat', 'coordinates'],
     ['lng', 'coordinates'],
   ],
+  groupingFields: [['subdistrict']],
   // In Indonesia no latitude is also a longitude.
   inferColumns: (cells) => [
     ['villageCode', findCodeIndex(cells)],

@@ -1,5 +1,5 @@
 import type { Office } from '@tapak/core/api/attendance';
-import { computeDistanceM, type Coordinates } from '@tapak/core/rules/geofence';
+import { computeDistanceM } from '@tapak/core/rules/geofence';
 import { TIME_ZONES } from '@tapak/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { OfficeWrite } from '../../setup/offices/store-offices';
@@ -9,31 +9,17 @@ import { createVillageResolver } from '../regions/village-resolver';
 import { formatLocation, type ImportReport, type RowSummary } from '../report';
 import { readDataRows } from '../tables/read-data-rows';
 import { OFFICE_COLUMNS, OFFICE_LAYOUT } from './columns';
+import { findMedianPin, isAcrossEquator, reportUnlikelyPins } from './pin-checks';
 import { readOffice, type ListedOffice } from './read-offices';
 
 interface OfficeRow extends RowSummary {
   villageId: string;
+  villageName: string;
   office: ListedOffice;
 }
 
 // A spreadsheet rounds coordinates, which moves a pin by less than this.
 const MIN_MOVE_M = 1;
-// Beyond this distance from the other offices, a pin whose mirror image is near them has lost its sign.
-const OUTLIER_DISTANCE_M = 200_000;
-
-function findMedianPin(pins: Coordinates[]): Coordinates | undefined {
-  return pins.toSorted((first, second) => first.lat - second.lat)[
-    Math.floor((pins.length - 1) / 2)
-  ];
-}
-
-function isAcrossEquator(pin: Coordinates, medianPin: Coordinates): boolean {
-  const mirroredDistanceM = computeDistanceM({ lat: -pin.lat, lng: pin.lng }, medianPin);
-  return (
-    computeDistanceM(pin, medianPin) > OUTLIER_DISTANCE_M &&
-    mirroredDistanceM < OUTLIER_DISTANCE_M / 3
-  );
-}
 
 function listChanges(
   report: ImportReport,
@@ -82,6 +68,7 @@ async function readOfficeRows(input: PlanInput, report: ImportReport): Promise<O
       title: index.describeRegion(village),
       subtitle,
       villageId: village.id,
+      villageName: village.name,
       office,
     };
     const firstRow = rowsByVillage.get(village.id);
@@ -107,17 +94,18 @@ export async function planOffices(
 ): Promise<OfficeWrite[]> {
   const rows = await readOfficeRows(input, report);
   const storedOffices = new Map(input.stored.map((office) => [office.villageId, office]));
-  const medianPin = findMedianPin([
-    ...input.stored,
-    ...rows.flatMap(({ office }) => office.pin ?? []),
-  ]);
+  const pinnedOffices = rows.flatMap(({ villageName, office: { pin } }) =>
+    pin ? [{ villageName, pin }] : [],
+  );
+  const medianPin = findMedianPin([...input.stored, ...pinnedOffices.map(({ pin }) => pin)]);
+  reportUnlikelyPins(pinnedOffices, medianPin, report);
 
   const writes: OfficeWrite[] = [];
   for (const row of rows) {
     const { pin, ...settings } = row.office;
     const stored = storedOffices.get(row.villageId);
     const changes = stored ? listChanges(report, stored, row.office) : [];
-    if (pin && medianPin && isAcrossEquator(pin, medianPin)) {
+    if (pin && isAcrossEquator(pin, medianPin)) {
       report.addProblem(row.location, 'wrong_hemisphere', { value: pin.lat });
     } else if (!stored && !pin) {
       report.addSkip(row, 'no_coordinates');

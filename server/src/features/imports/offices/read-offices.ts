@@ -21,7 +21,9 @@ function requireDegrees(column: Column, text: string | undefined): number {
   return degrees;
 }
 
-function readPin({ lat, lng, coordinates }: OfficeValues): Coordinates | null {
+function readPin(values: OfficeValues): Coordinates | null {
+  const { southLat, lng, coordinates } = values;
+  const lat = values.lat ?? southLat?.replace(/^(?=\d)/, '-');
   if (!lat && !lng && !coordinates) return null;
   const pair = lat || lng ? [lat, lng] : splitCoordinatePair(coordinates ?? '');
   if (!pair) {

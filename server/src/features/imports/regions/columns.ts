@@ -54,6 +54,10 @@ export const REGION_COLUMNS = {
     isRepeatable: true,
   },
   ...VILLAGE_COLUMNS,
+  urbanWard: { id: 'Kelurahan', en: 'Urban ward', aliases: ['Nama Kelurahan'] },
+  villageType: { id: 'Status', en: 'Type', aliases: ['Status Pemerintahan', 'Jenis', 'Tipe'] },
+  // Read only to recognize a staff list, whose "Nama" holds people.
+  position: { id: 'Jabatan', en: 'Position', aliases: ['NIK', 'NIPD', 'Tanggal Lahir'] },
 } satisfies Record<string, Column>;
 export type RegionField = keyof typeof REGION_COLUMNS;
 
@@ -71,6 +75,7 @@ export const REGION_LAYOUT: TableLayout<RegionField> = {
     ['name', 'village', 'subdistrictCode'],
     ['name', 'village', 'subdistrict'],
   ],
+  groupingFields: [['subdistrict', 'subdistrictCode']],
   inferColumns(cells) {
     const nameIndexes = cells.flatMap((cell, index) => (/\p{L}/u.test(cell) ? [index] : []));
     const [nameIndex = -1] = nameIndexes.length === 1 ? nameIndexes : [];

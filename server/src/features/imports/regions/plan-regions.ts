@@ -1,15 +1,12 @@
-import { regionNameSchema } from '@tapak/core/api/regions';
 import { randomUUID } from 'node:crypto';
 import type { PlanInput, StoredRegion } from '../plan';
 import { formatLocation, RowError, type ImportReport } from '../report';
-import { validateCell } from '../tables/data-row';
 import { readDataRows } from '../tables/read-data-rows';
-import { toTitleCase } from '../values/text';
 import { REGION_COLUMNS, REGION_LAYOUT } from './columns';
 import { readRegionRow, type ListedRegion } from './read-regions';
 import { RegionIndex } from './region-index';
+import { readRegionName, removeNamePrefixes } from './region-names';
 import { selectOwnRegions, summarizeRegion } from './select-own-regions';
-import { URBAN_WARD_NAME } from './village-resolver';
 
 export interface RegionChange {
   before: StoredRegion | null;
@@ -24,8 +21,6 @@ interface Planning {
   /** The first listing of each region, by the region's id. */
   firstListings: Map<string, ListedRegion>;
 }
-
-const TYPE_PREFIX = /^(kecamatan |kec\. ?)/i;
 
 function findParent({ regency, index }: Planning, listed: ListedRegion): StoredRegion {
   if (listed.type === 'subdistrict') return regency;
@@ -57,18 +52,13 @@ function findStored(
 
 function planRegion(planning: Planning, listed: ListedRegion): RegionChange | undefined {
   const { index, report, firstListings } = planning;
-  const isUrbanWard = listed.code?.isUrbanWard ?? URBAN_WARD_NAME.test(listed.name);
-  if (isUrbanWard && !index.findByCode(listed.code?.code)) {
+  if (listed.isUrbanWard && !index.findByCode(listed.code?.code)) {
     report.addSkip(summarizeRegion(listed), 'urban_ward');
     return undefined;
   }
 
   const parent = findParent(planning, listed);
-  const name = validateCell(
-    REGION_COLUMNS.name,
-    regionNameSchema,
-    toTitleCase(listed.name.replace(TYPE_PREFIX, '')),
-  );
+  const name = readRegionName(listed);
   const type = listed.type === 'subdistrict' ? 'subdistrict' : 'village';
   const region: StoredRegion = {
     id: randomUUID(),
@@ -121,7 +111,11 @@ export async function planRegions(input: PlanInput, report: ImportReport): Promi
   const listedRegions = rows.flatMap(
     (row) => report.attemptRow(row.location, () => readRegionRow(row)) ?? [],
   );
-  const { regencyCode, ownRegions } = selectOwnRegions(regency, listedRegions, report);
+  const { regencyCode, ownRegions } = selectOwnRegions(
+    regency,
+    removeNamePrefixes(listedRegions, input.terms),
+    report,
+  );
   const planning: Planning = {
     regency,
     report,

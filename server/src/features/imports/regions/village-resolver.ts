@@ -3,6 +3,7 @@ import type { PlanInput, StoredRegion } from '../plan';
 import { RowError, type ImportReport } from '../report';
 import type { DataRow } from '../tables/data-row';
 import type { Heading } from '../tables/heading';
+import { URBAN_WARD_NAME } from '../values/region-words';
 import { VILLAGE_COLUMNS, type VillageField } from './columns';
 import type { RegionIndex } from './region-index';
 import { requireRegionCode } from './require-code';
@@ -12,8 +13,6 @@ type VillageMatch = StoredRegion | 'urban_ward';
 
 /** Returns undefined after it has reported a problem. */
 export type VillageResolver = (row: DataRow<VillageField>) => VillageMatch | undefined;
-
-export const URBAN_WARD_NAME = /^(kelurahan |kel\.)/i;
 
 function matchByCode(index: RegionIndex, value: string, name: string | undefined): VillageMatch {
   const { code, isUrbanWard } = requireRegionCode(value);
@@ -57,9 +56,18 @@ function findHeadingValues(index: RegionIndex, heading: Heading): VillageValues 
   const code = parseRegionCode(heading.villageCode ?? heading.sheetName ?? '');
   return {
     villageCode: code?.type === 'village' ? code.code : undefined,
-    village: names.find((name) => index.findByName('village', name).length > 0),
+    village: names.find(
+      (name) => URBAN_WARD_NAME.test(name) || index.findByName('village', name).length > 0,
+    ),
     subdistrict: heading.subdistrictName,
   };
+}
+
+function assertAgreesWithHeading(index: RegionIndex, heading: Heading, match: VillageMatch): void {
+  const titleVillages = heading.villageNames.flatMap((name) => index.findByName('village', name));
+  const [titleVillage] = titleVillages;
+  if (!titleVillage || match === 'urban_ward' || titleVillages.includes(match)) return;
+  throw new RowError('title_village_differs', { titleName: titleVillage.name, name: match.name });
 }
 
 export function createVillageResolver(
@@ -89,9 +97,15 @@ export function createVillageResolver(
   }
 
   function resolveHeading(heading: Heading): VillageMatch {
-    const match = resolveValues(findHeadingValues(index, heading));
-    if (match) return match;
+    const values = findHeadingValues(index, heading);
     const value = heading.villageNames.at(-1);
+    // The chosen village cannot stand for an unknown name that follows another village's.
+    const followsOtherName = [...matchesByHeading.keys()].some(
+      ({ villageNames }) => value && villageNames.length > 0 && !villageNames.includes(value),
+    );
+    const isUnknown = !values.village && !values.villageCode;
+    const match = isUnknown && followsOtherName ? undefined : resolveValues(values);
+    if (match) return match;
     throw value ? new RowError('unknown_village', { value }) : new RowError('village_not_named');
   }
 
@@ -101,6 +115,7 @@ export function createVillageResolver(
         const subdistrict = values.subdistrict ?? heading.subdistrictName;
         const match = resolveValues({ ...values, subdistrict });
         if (!match) throw new RowError('missing_value', { column: VILLAGE_COLUMNS.village });
+        assertAgreesWithHeading(index, heading, match);
         return match;
       });
     }

@@ -1,4 +1,5 @@
 import { VILLAGE_COLUMNS } from '../regions/columns';
+import type { DataRow } from '../tables/data-row';
 import type { Column, TableLayout } from '../tables/layout';
 
 export const STAFF_COLUMNS = {
@@ -11,17 +12,17 @@ export const STAFF_COLUMNS = {
       'Full name',
       'Nama Perangkat',
       'Nama Perangkat Desa',
-      'Nama Pegawai',
-      'Nama Aparat',
-      'Nama Aparatur',
-      'Nama dan Gelar',
       'Employee name',
     ],
+    keyPattern:
+      /^nama(lengkap|(dan|dengan)?gelar|sesuai|(dan)?nip|(kepaladesa|kades)?(dan)?(perangkat|aparat|pegawai|pejabat|pamong|staf))/,
+    keepsDash: true,
   },
   position: {
     id: 'Jabatan',
     en: 'Position',
     aliases: ['Nama Jabatan', 'Jenis Jabatan', 'Posisi', 'Job title'],
+    keyPattern: /^jabatan(saatini|sekarang|terakhir|didesa|perangkat)/,
     isRepeatable: true,
   },
   employeeId: {
@@ -33,14 +34,8 @@ export const STAFF_COLUMNS = {
   nik: {
     id: 'NIK',
     en: 'NIK',
-    aliases: [
-      'Nomor Induk Kependudukan',
-      'No NIK',
-      'No KTP',
-      'Nomor KTP',
-      'NIK/No KTP',
-      'National ID',
-    ],
+    aliases: ['Nomor Induk Kependudukan', 'National ID'],
+    keyPattern: /^((no|nomor)?(nik|e?ktp)){1,2}$/,
   },
   nip: { id: 'NIP', en: 'NIP', aliases: ['Nomor Induk Pegawai'] },
   nipd: {
@@ -139,6 +134,8 @@ export const STAFF_COLUMNS = {
       'Mobile',
       'WhatsApp',
     ],
+    keyPattern:
+      /^((no|nomor|nomer)?(hp|handphone|ponsel|telepon|telp|tlp|wa|whatsapp|kontak)){1,3}(aktif)?$/,
   },
   address: {
     id: 'Alamat',
@@ -154,9 +151,11 @@ export const STAFF_COLUMNS = {
   notes: { id: 'Keterangan', en: 'Notes', aliases: ['Ket', 'Catatan', 'Remarks'] },
 } satisfies Record<string, Column>;
 export type StaffField = keyof typeof STAFF_COLUMNS;
+export type StaffValues = DataRow<StaffField>['values'];
 
 export const STAFF_LAYOUT: TableLayout<StaffField> = {
   columns: STAFF_COLUMNS,
   // A list that only updates people needs no position.
   requiredGroups: [['name'], ['position', 'employeeId', 'nik', 'phone', 'email']],
+  groupingFields: [['subdistrict'], ['village', 'villageCode']],
 };

@@ -5,8 +5,10 @@ import { createVillageResolver } from '../regions/village-resolver';
 import { formatLocation, type ImportReport } from '../report';
 import { readDataRows } from '../tables/read-data-rows';
 import { STAFF_COLUMNS, STAFF_LAYOUT } from './columns';
+import { splitCombinedCells } from './combined-cells';
 import type { ListedPerson } from './person';
-import { findSkipReason, readPersonValues, splitCombinedCells } from './read-person';
+import { readPersonValues } from './read-person';
+import { findSkipReason } from './skip-reason';
 
 const UNIQUE_FIELDS = ['employeeId', 'nik', 'email'] as const;
 

@@ -3,7 +3,7 @@ import { formatFieldIssue, validateInput } from '@tapak/core/errors/field-issues
 import type { IsoDate } from '@tapak/core/time';
 import type { z } from 'zod';
 import { RowError } from '../report';
-import { parseDate } from '../values/dates';
+import { isMonthFirstDate, parseDate } from '../values/dates';
 import type { Heading } from './heading';
 import type { Column } from './layout';
 
@@ -33,8 +33,15 @@ export function validateCell<Value>(
   throw new RowError('invalid_value', { column, value: String(input), reason });
 }
 
+export function createDateError(column: Column, value: string): RowError {
+  return new RowError(isMonthFirstDate(value) ? 'month_first_date' : 'invalid_date', {
+    column,
+    value,
+  });
+}
+
 export function requireDate(column: Column, value: string, defaultYear?: string): IsoDate {
   const date = parseDate(value, defaultYear);
-  if (!date) throw new RowError('invalid_date', { column, value });
+  if (!date) throw createDateError(column, value);
   return date;
 }

@@ -2,7 +2,7 @@ import type { RegionTerms } from '@tapak/core/api/auth';
 import { DITTO_MARK } from '../files/sheet';
 import { listSubdistrictWords, listVillageWords } from '../values/region-words';
 import { toMatchKey } from '../values/text';
-import type { Column, ColumnIndexes, TableLayout } from './layout';
+import { findMissingField, type Column, type ColumnIndexes, type TableLayout } from './layout';
 
 export interface Header<Field extends string> {
   indexes: ColumnIndexes<Field>;
@@ -23,14 +23,19 @@ interface TitleMatch<Field> {
   rank: number;
 }
 
+const PATTERN_RANK = Number.MAX_SAFE_INTEGER;
 const SEQUENCE_TITLE = /^((no|nomor)(urut)?|number|)$/;
+// Under this title, "Desa" is where a person lives, not where they serve.
+const HOME_ADDRESS_TITLE = /^(alamat(?! kantor)|domisili|tempat tinggal|address)/i;
 
 export function createHeaderParser<Field extends string>(
   layout: TableLayout<Field>,
   terms: RegionTerms,
 ): HeaderParser<Field> {
   const matchesByKey = new Map<string, TitleMatch<Field>>();
-  for (const [field, column] of Object.entries(layout.columns) as [Field, Column][]) {
+  const columns = Object.entries(layout.columns) as [Field, Column][];
+  const patternColumns = columns.filter(([, column]) => column.keyPattern);
+  for (const [field, column] of columns) {
     [column.id, column.en, ...column.aliases].map(toMatchKey).forEach((key, rank) => {
       const localKeys = [
         ...listVillageWords(terms).map((word) => key.replace('desa', word)),
@@ -44,7 +49,12 @@ export function createHeaderParser<Field extends string>(
 
   function matchTitle(title: string): TitleMatch<Field> | undefined {
     const bareTitle = title.replace(/[([][^([]*[)\]]/g, '');
-    return matchesByKey.get(toMatchKey(bareTitle));
+    const key = toMatchKey(title);
+    const match = matchesByKey.get(key);
+    if (match) return match;
+    if (bareTitle !== title) return matchTitle(bareTitle);
+    const [field] = patternColumns.find(([, column]) => column.keyPattern?.test(key)) ?? [];
+    return field && { field, rank: PATTERN_RANK };
   }
 
   function matchTitles(titles: string[], rowCount: number): Header<Field> {
@@ -76,6 +86,7 @@ export function createHeaderParser<Field extends string>(
       if (subtitle === '' || subtitle === DITTO_MARK) return cells[index] ?? '';
       const groupTitle = cells.slice(0, index + 1).findLast((cell) => cell !== '') ?? '';
       const fullTitle = `${groupTitle} ${subtitle}`;
+      if (HOME_ADDRESS_TITLE.test(groupTitle)) return fullTitle;
       return [`${subtitle} ${groupTitle}`, fullTitle, subtitle].find(matchTitle) ?? fullTitle;
     });
   }
@@ -88,7 +99,10 @@ export function createHeaderParser<Field extends string>(
     const hasUndividedTitle = cells.some(
       (cell, index) => matchTitle(cell) && ['', DITTO_MARK].includes(nextCells[index] ?? ''),
     );
-    const isTwoRows = hasUndividedTitle && twoRowHeader.indexes.size > header.indexes.size;
-    return isTwoRows ? twoRowHeader : header;
+    const addsField = twoRowHeader.indexes.size > header.indexes.size;
+    const dividesOptionalTitle =
+      nextCells.some((subtitle, index) => /\p{L}/u.test(subtitle) && !cells[index]) &&
+      !findMissingField(layout, (field) => twoRowHeader.indexes.has(field));
+    return hasUndividedTitle && (addsField || dividesOptionalTitle) ? twoRowHeader : header;
   };
 }

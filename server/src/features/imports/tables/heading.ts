@@ -1,7 +1,6 @@
 import type { RegionTerms } from '@tapak/core/api/auth';
 import type { RowLocation } from '@tapak/core/api/imports';
-import { parseDates } from '../values/dates';
-import { listSubdistrictWords, listVillageWords } from '../values/region-words';
+import { listSubdistrictWords, listVillageWords, URBAN_WARD_NAME } from '../values/region-words';
 
 /** What the title rows above a data row say about it. */
 export interface Heading {
@@ -19,14 +18,27 @@ export type HeadingParser = (heading: Heading, text: string, location: RowLocati
 
 const VILLAGE_CODE = /\b(\d\d\.\d\d\.\d\d\.\d{4}|[1-9]\d{5}[1-3]\d{3})\b/;
 const YEAR = /(?<![\d./-])20\d\d(?![\d./-])/g;
-const OTHER_KEYWORDS = 'kabupaten|kab|provinsi|regency|tahun|bulan|periode|per|kode|code|se|di';
+// The year of a decree's number or of a full date is not the year of the list.
+const DECREE_REFERENCE = /\b\d+ tahun 20\d\d|\b\d{1,2} \p{L}+ 20\d\d/giu;
+const STREET_ADDRESS = /^(jl|jln|jalan|alamat|sekretariat)\b/i;
+const OTHER_KEYWORDS =
+  'kabupaten|kab|provinsi|regency|tahun|bulan|periode|per|kode|code|se|di|yang|aktif|lainnya';
+
+/** In a letterhead, a later line such as "Buku Aparat Desa Terbaru" does not replace the village. */
+export function mergeTitles(earlier: Heading, later: Heading): Heading {
+  return {
+    ...later,
+    villageNames: [...new Set([...earlier.villageNames, ...later.villageNames])],
+    villageCode: later.villageCode ?? earlier.villageCode,
+  };
+}
 
 /** Returns a function that gives `heading` as amended by one more title row. */
 export function createHeadingParser(terms: RegionTerms): HeadingParser {
   const villageWords = listVillageWords(terms).join('|');
   const subdistrictWords = listSubdistrictWords(terms).join('|');
   const nameEnd = new RegExp(
-    `\\b(${subdistrictWords}|${OTHER_KEYWORDS})\\b|[(|]| [-–] |\\d{4}|\\d\\d\\.\\d\\d`,
+    `\\b(${subdistrictWords}|${OTHER_KEYWORDS})\\b|^,|[(|]| [-–] |\\d{4}|\\d\\d\\.\\d\\d`,
     'i',
   );
 
@@ -38,11 +50,11 @@ export function createHeadingParser(terms: RegionTerms): HeadingParser {
   }
 
   return (heading, titleText, location) => {
+    if (STREET_ADDRESS.test(titleText)) return heading;
     const text = titleText.replace(/sub[- ]district/i, 'subdistrict');
-    const villageNames = findNames(text, villageWords);
+    const villageNames = URBAN_WARD_NAME.test(text) ? [text] : findNames(text, villageWords);
     const villageCode = VILLAGE_CODE.exec(text)?.[0];
-    // The year of a full date, such as a decree's, is not the year of the list.
-    const years = parseDates(text) ? [] : (text.match(YEAR) ?? []);
+    const years = text.replace(DECREE_REFERENCE, '').match(YEAR) ?? [];
     const amended: Heading = {
       ...heading,
       subdistrictName: findNames(text, subdistrictWords)[0] ?? heading.subdistrictName,

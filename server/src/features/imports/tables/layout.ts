@@ -4,8 +4,12 @@ import type { LocalizedText } from '@tapak/core/language';
 export interface Column extends LocalizedText {
   /** Other titles, the most specific first: of two columns for a field, the earlier title wins. */
   aliases: string[];
+  /** Matches further titles by their `toMatchKey`, and ranks after every alias. */
+  keyPattern?: RegExp;
   /** A merged cell or a ditto mark repeats the value above. In other columns it is empty. */
   isRepeatable?: true;
+  /** A dash is kept as the value. In other columns it is empty. */
+  keepsDash?: true;
 }
 
 export type ColumnIndexes<Field extends string> = Map<Field, number>;
@@ -14,6 +18,8 @@ export interface TableLayout<Field extends string> {
   columns: Record<Field, Column>;
   /** A header needs at least one field of each group. Messages name a group by its first field. */
   requiredGroups: [Field, ...Field[]][];
+  /** Sets of fields that a list may fill only on the first row of each group, outermost first. */
+  groupingFields?: Field[][];
   /** Finds the columns from a data row, for a sheet with no header. */
   inferColumns?(cells: string[]): [Field, number][];
 }

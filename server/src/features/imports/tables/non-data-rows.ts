@@ -1,5 +1,4 @@
 import { DITTO_MARK } from '../files/sheet';
-import { parseDate } from '../values/dates';
 
 const TOTAL = /^(jumlah|total|sub ?total|grand total)\b/i;
 const NOTE = /^(catatan|keterangan|ket|sumber|notes?|source)( data)?\.? ?:/i;
@@ -8,6 +7,8 @@ const CLOSING =
   /^(mengetahui|menyetujui|ttd|dibuat|dicetak|diunduh|ditetapkan|printed|generated|exported|signed|approved|prepared)\b/i;
 const SIGNER =
   /^((pjs?|plt|plh|a\.? ?n)\.? )?(kepala (desa|dinas)|sekretaris desa|keuchik|wali nagari|camat|bupati)\b/i;
+// The day and the month are often left open, to be written by hand.
+const PLACE_AND_DATE = /^[^\d,]+,[^,]*\b20\d\d(-\d\d-\d\d)?$/;
 const MAX_SIGNATURE_COLUMN_COUNT = 3;
 
 export function listFilledCells(cells: string[]): string[] {
@@ -36,15 +37,11 @@ export function canBeFooterRow(filledCells: string[]): boolean {
   return filledCells.length <= MAX_SIGNATURE_COLUMN_COUNT && !startsWithDigit;
 }
 
-function isPlaceAndDate(cell: string): boolean {
-  return parseDate(/^\D+, ?(.+)$/.exec(cell)?.[1] ?? '') !== null;
-}
-
 /** Whether the row opens a signature block or the notes under a table. */
 export function startsFooter(filledCells: string[], nameCell: string): boolean {
   if (!canBeFooterRow(filledCells)) return false;
   if (NOTE.test(filledCells[0] ?? '') || filledCells.some((cell) => CLOSING.test(cell)))
     return true;
   if (filledCells.length > 1) return SIGNER.test(nameCell);
-  return filledCells.some((cell) => SIGNER.test(cell) || isPlaceAndDate(cell));
+  return filledCells.some((cell) => SIGNER.test(cell) || PLACE_AND_DATE.test(cell));
 }

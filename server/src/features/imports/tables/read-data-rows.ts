@@ -1,11 +1,13 @@
 import { MAX_IMPORT_ROW_COUNT } from '@tapak/core/api/imports';
 import { LimitExceededError, WHOLE_FILE } from '../files/errors';
 import { readSheets } from '../files/read-sheets';
+import type { Sheet } from '../files/sheet';
 import type { PlanInput } from '../plan';
+import { RegionIndex } from '../regions/region-index';
 import type { ImportReport } from '../report';
 import type { DataRow } from './data-row';
 import { createHeaderParser } from './header';
-import { createHeadingParser, type Heading } from './heading';
+import { createHeadingParser, mergeTitles, type Heading } from './heading';
 import { hasRequiredCells, type TableLayout } from './layout';
 import { isDecorationRow, listFilledCells } from './non-data-rows';
 import { readTable, type TableContext } from './read-table';
@@ -25,7 +27,7 @@ function readSheetRows<Field extends string>(
   for (const { number, cells } of titleRows) {
     const location = { sheet, row: number };
     const filledCells = listFilledCells(cells);
-    heading = parseHeading(heading, filledCells.join(' '), location);
+    heading = mergeTitles(heading, parseHeading(heading, filledCells.join(' '), location));
     // Sorting a sheet together with its header moves the header below the data.
     const isData = tables.some(({ header }) => hasRequiredCells(layout, header.indexes, cells));
     if (isData && /^\d/.test(filledCells[0] ?? '') && !isDecorationRow(filledCells)) {
@@ -45,17 +47,33 @@ function readSheetRows<Field extends string>(
   });
 }
 
+/** A hidden sheet is typically an outdated list, which the user who sends the file does not see. */
+async function readVisibleSheets(bytes: Uint8Array, report: ImportReport): Promise<Sheet[]> {
+  const sheets = (await readSheets(bytes)).filter((sheet) => sheet.rows.length > 0);
+  for (const { name, isHidden } of sheets) {
+    if (isHidden && name) report.addNoticeItem('hidden_sheets', name);
+  }
+  return sheets.filter((sheet) => !sheet.isHidden);
+}
+
 /** The data rows of every sheet. Reports each sheet, column and row that it leaves out. */
 export async function readDataRows<Field extends string>(
-  { bytes, terms }: PlanInput,
+  { bytes, terms, regions }: PlanInput,
   layout: TableLayout<Field>,
   report: ImportReport,
 ): Promise<DataRow<Field>[]> {
-  const context = { layout, report, parseHeading: createHeadingParser(terms) };
+  const index = new RegionIndex(regions, terms);
+  const context: TableContext<Field> = {
+    layout,
+    report,
+    parseHeading: createHeadingParser(terms),
+    isVillageName: (text) => index.findByName('village', text).length > 0,
+  };
   const parseHeader = createHeaderParser(layout, terms);
-  const sheets = (await readSheets(bytes))
-    .filter((sheet) => sheet.rows.length > 0)
-    .map((sheet) => ({ name: sheet.name, ...splitTables(sheet, layout, parseHeader) }));
+  const sheets = (await readVisibleSheets(bytes, report)).map((sheet) => ({
+    name: sheet.name,
+    ...splitTables(sheet, layout, parseHeader),
+  }));
   const hasTable = sheets.some(({ tables }) => tables.length > 0);
 
   const dataRows = sheets.flatMap((sheetTables) => {

@@ -1,7 +1,9 @@
 import type { RowLocation } from '@tapak/core/api/imports';
 import { DITTO_MARK } from '../files/sheet';
 import { formatLocation, type ImportReport } from '../report';
+import { removeListNumber } from '../values/text';
 import type { DataRow } from './data-row';
+import { fillGroupedColumns } from './grouped-columns';
 import type { Heading, HeadingParser } from './heading';
 import { findMissingField, type TableLayout } from './layout';
 import {
@@ -17,9 +19,11 @@ export interface TableContext<Field extends string> {
   layout: TableLayout<Field>;
   report: ImportReport;
   parseHeading: HeadingParser;
+  isVillageName(text: string): boolean;
 }
 
 const EMPTY_CELL = /^([-–—_.,… ]*|n\/?a|null|none|nan|\\n|tidak ada|belum ada)$/i;
+const DASH_CELL = /^[-–—]{1,3}$/;
 const DITTO_CELL = new RegExp(`^(${DITTO_MARK}|-? ?["”] ?-?|s\\.?d\\.?a\\.?|idem)$`, 'i');
 const DAMAGED_CELL = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|##+)$|\uFFFD/;
 const YEAR_HEADING = /\b(tahun|year) 20\d\d$/i;
@@ -37,6 +41,8 @@ function readValues<Field extends string>(
     const cell = cells[index] ?? '';
     if (DITTO_CELL.test(cell)) {
       values[field] = columns[field].isRepeatable && previousRow?.values[field];
+    } else if (columns[field].keepsDash && DASH_CELL.test(cell)) {
+      values[field] = '-';
     } else {
       values[field] = EMPTY_CELL.test(cell) ? undefined : cell;
     }
@@ -63,16 +69,19 @@ function getExpectedWidth({ header, rows }: Table<string>): number {
 
 /** The heading that a row between data rows sets, such as "II. Desa Sembung", or null. */
 function findHeading(
-  parseHeading: HeadingParser,
+  { parseHeading, isVillageName }: TableContext<string>,
   { location, heading, values }: DataRow<string>,
   filledCells: string[],
   isComplete: boolean,
 ): Heading | null {
   const text = filledCells.join(' ');
   if (HEADING_LABEL.test(text)) return parseHeading(heading, text, location);
-  const textCount = filledCells.filter((cell) => !ORDINAL.test(cell)).length;
-  if (textCount !== 1 || isComplete || values.village) return null;
-  const amended = parseHeading(heading, text, location);
+  const [cell, ...otherCells] = filledCells.filter((filledCell) => !ORDINAL.test(filledCell));
+  if (!cell || otherCells.length > 0 || isComplete || values.village) return null;
+  const label = removeListNumber(cell);
+  // Under a known column, a village's name can also be a person's or a sub-district's.
+  const isBareVillageName = !Object.values(values).some(Boolean) && isVillageName(label);
+  const amended = parseHeading(heading, isBareVillageName ? `Desa ${label}` : label, location);
   const namesVillage = amended.location === location;
   const isAmended =
     namesVillage ||
@@ -106,9 +115,7 @@ export function readTable<Field extends string>(
     const isEmpty = Object.values(values).every((value) => value === undefined);
 
     const isFooterStart = dataRows.length > 0 && startsFooter(filledCells, name);
-    const newHeading = isFooterStart
-      ? null
-      : findHeading(parseHeading, row, filledCells, isComplete);
+    const newHeading = isFooterStart ? null : findHeading(context, row, filledCells, isComplete);
     heading = newHeading ?? heading;
     isInFooter = isFooterStart || (isInFooter && !newHeading && canBeFooterRow(filledCells));
 
@@ -124,5 +131,6 @@ export function readTable<Field extends string>(
       if (!report.hasProblem(location)) dataRows.push(row);
     }
   }
+  fillGroupedColumns(dataRows, layout);
   return { dataRows, heading };
 }

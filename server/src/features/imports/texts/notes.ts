@@ -14,13 +14,21 @@ export const NOTES = {
   },
   no_coordinates: { en: 'No coordinates yet.', id: 'Koordinat belum diisi.' },
   pin_moved: { en: 'The pin moves {{distanceM}} m.', id: 'Titik bergeser {{distanceM}} m.' },
+  distant_pins: {
+    en: 'Pins over 200 km from the other offices, to check on the map: {{list}}',
+    id: 'Titik yang lebih dari 200 km dari kantor lain, perlu diperiksa di peta: {{list}}',
+  },
+  shared_pins: {
+    en: 'Pins that repeat another village’s, to check on the map: {{list}}',
+    id: 'Titik yang sama dengan desa lain, perlu diperiksa di peta: {{list}}',
+  },
   withdrawn_holiday: {
     en: 'This holiday was withdrawn. Add it in Holidays to bring it back.',
     id: 'Hari libur ini pernah ditarik. Tambahkan di menu Hari libur untuk memulihkannya.',
   },
   not_a_day_off: {
-    en: 'The calendar marks this as cancelled or as not a day off.',
-    id: 'Kalender menandainya sebagai batal atau bukan hari libur.',
+    en: 'The file marks this as cancelled or as not a day off.',
+    id: 'Berkas menandainya sebagai batal atau bukan hari libur.',
   },
   vacant_post: { en: 'The post is vacant.', id: 'Jabatan ini kosong.' },
   dismissed: {
@@ -44,6 +52,10 @@ export const NOTES = {
     id: 'Jabatan yang hanya dapat diubah di menu Pengguna: {{list}}',
   },
   ignored_sheets: { en: 'Sheets not read: {{list}}', id: 'Lembar yang tidak dibaca: {{list}}' },
+  hidden_sheets: {
+    en: 'Hidden sheets not read: {{list}}',
+    id: 'Lembar tersembunyi yang tidak dibaca: {{list}}',
+  },
   ignored_columns: { en: 'Columns not read: {{list}}', id: 'Kolom yang tidak dibaca: {{list}}' },
   ignored_rows: {
     en: 'Rows taken as headings, totals or signatures: {{list}}',

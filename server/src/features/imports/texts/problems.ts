@@ -20,6 +20,10 @@ export const PROBLEMS = {
     en: '{{column}} “{{value}}” is not a date. Write the day first and the year in full, such as 17/08/2027.',
     id: '{{column}} “{{value}}” tidak terbaca. Tulis tanggal, bulan, lalu tahun lengkap, misalnya 17/08/2027.',
   },
+  month_first_date: {
+    en: '{{column}} “{{value}}” has the month first, so the other dates may too. Write the day first in the whole column, or save the file as .xlsx.',
+    id: '{{column}} “{{value}}” ditulis dengan bulan di depan, dan tanggal lainnya mungkin juga. Tulis tanggal di depan pada seluruh kolom, atau simpan berkas sebagai .xlsx.',
+  },
   repeated_value: {
     en: '{{column}} “{{value}}” is also in row {{otherRow}}, with other details.',
     id: '{{column}} “{{value}}” juga ada di baris {{otherRow}} dengan isian berbeda.',
@@ -40,6 +44,14 @@ export const PROBLEMS = {
   other_regency_file: {
     en: 'No code in the file belongs to your regency ({{code}}).',
     id: 'Tidak ada kode di berkas ini yang termasuk kabupaten Anda ({{code}}).',
+  },
+  staff_file_as_regions: {
+    en: 'This file lists people, not places. Import it as Staff.',
+    id: 'Berkas ini memuat daftar orang, bukan wilayah. Impor sebagai Perangkat.',
+  },
+  not_a_name: {
+    en: '“{{value}}” is not a name. Check that the names are under the title {{column}}.',
+    id: '“{{value}}” bukan nama. Pastikan kolom yang memuat nama berjudul {{column}}.',
   },
   code_differs: {
     en: '{{name}} already exists with the code {{code}}. Correct the code in the file or in Villages.',
@@ -64,6 +76,10 @@ export const PROBLEMS = {
   village_not_named: {
     en: 'No village is named in a column or in the title. Choose the village, or add a column for it.',
     id: 'Nama desa tidak ada di kolom maupun judul. Pilih desanya, atau tambahkan kolom Desa.',
+  },
+  title_village_differs: {
+    en: 'The title says {{titleName}}, but this row says {{name}}. If the column is a home address, rename it; otherwise correct the title.',
+    id: 'Di judul tertulis {{titleName}}, tetapi di baris ini {{name}}. Jika kolom itu alamat rumah, ganti nama kolomnya; jika bukan, perbaiki judulnya.',
   },
   other_village_chosen: {
     en: 'The file says {{name}}, but you chose {{chosenName}}.',

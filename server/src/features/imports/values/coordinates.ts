@@ -23,8 +23,9 @@ export function parseDegrees(text: string): number | null {
 
 /** Splits a pair such as `-7.33, 112.08` or `-7,33 112,08`, as copied from a map. */
 export function splitCoordinatePair(text: string): [lat: string, lng: string] | null {
+  const bareText = text.replace(/^[([](.*)[)\]]$/, '$1');
   for (const separator of [/ ?[;/] ?/, /, /, /(?<=[ns]|lu) /i, / /, /,/]) {
-    const [lat, lng, ...rest] = text.split(separator);
+    const [lat, lng, ...rest] = bareText.split(separator);
     if (lat && lng && rest.length === 0) return [lat, lng];
   }
   return null;

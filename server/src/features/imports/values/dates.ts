@@ -1,6 +1,12 @@
 import { dateSchema } from '@tapak/core/api/fields';
 import { addDays, countDays, listDates, type IsoDate } from '@tapak/core/time';
 
+/** The plausible years of a kind of date. It spans at most 100 years. */
+export interface YearWindow {
+  firstYear: number;
+  lastYear: number;
+}
+
 // Indonesian, English and older Indonesian spellings. A prefix of three or more letters matches.
 const MONTH_NAMES = [
   ['januari', 'january'],
@@ -30,6 +36,7 @@ const LEADING_WEEKDAYS = new RegExp(`^((${WEEKDAY_PATTERNS.join('|')})\\b[ ,./�
 const TRAILING_TIME =
   /[ t](\d{1,2}[:.]\d\d([:.]\d\d(\.\d+)?)?( ?[ap]m|\+0[789]:?00)?|00:00:00(\.0+)?(z|\+00:00))$/;
 const RANGE_SEPARATOR = / ?(?:s[./]d\.?|sampai(?: dengan)?|hingga|–|—) ?| (?:-|to|sd) /;
+const SHORT_YEAR = /(?<=^\D*\d\d?[ ./-](?:\d\d?|[a-z]{3,9})[ ./-])\d\d$/i;
 const EXCEL_EPOCH = '1899-12-30';
 export const MAX_RANGE_DAYS = 31;
 
@@ -37,6 +44,10 @@ function parseMonth(text: string): number {
   if (/^\d{1,2}$/.test(text)) return Number(text);
   if (text.length < 3) return 0;
   return MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(text))) + 1;
+}
+
+export function isMonthName(text: string): boolean {
+  return MONTH_NAMES.flat().includes(text.toLowerCase());
 }
 
 function createDate(year: string, month: string, day: string): IsoDate | null {
@@ -64,6 +75,20 @@ export function parseDate(text: string, defaultYear = ''): IsoDate | null {
   if (/^\d{4}$/.test(first)) return createDate(first, second, third ?? '');
   if (/^[a-z]/.test(first)) return createDate(third ?? defaultYear, first, second);
   return createDate(third ?? (/^[a-z]/.test(second) ? defaultYear : ''), second, first);
+}
+
+/** Writes a two-digit year in full, as in `17-Aug-27`, unless it lies outside the window. */
+export function expandShortYear(text: string, { firstYear, lastYear }: YearWindow): string {
+  return text.replace(SHORT_YEAR, (digits) => {
+    const years = [1900 + Number(digits), 2000 + Number(digits)];
+    return String(years.find((year) => year >= firstYear && year <= lastYear) ?? digits);
+  });
+}
+
+/** Whether `text` is a date only with the month first, as `8/17/2027` is. */
+export function isMonthFirstDate(text: string): boolean {
+  const swappedText = text.replace(/^(\d\d?)([./-])(\d\d?)\b/, '$3$2$1');
+  return parseDate(text) === null && parseDate(swappedText) !== null;
 }
 
 /** Null if the range is reversed or longer than `MAX_RANGE_DAYS`. */

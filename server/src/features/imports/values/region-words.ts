@@ -1,5 +1,7 @@
 import type { RegionTerms } from '@tapak/core/api/auth';
 
+export const URBAN_WARD_NAME = /^(kelurahan (?!\/)|kel\.(?! ?\/))/i;
+
 // Words hold only letters and spaces, so they are safe inside a regular expression.
 function toWords(term: string, commonWords: string[]): string[] {
   const word = term

@@ -18,6 +18,11 @@ export function toTitleCase(text: string): string {
     );
 }
 
+/** `2. Sembung` gives `Sembung`. */
+export function removeListNumber(text: string): string {
+  return text.replace(/^\d{1,3}[.)] ?(?=\p{L})/u, '');
+}
+
 function foldText(text: string): string {
   return text.toLowerCase().replace(/[‘’`]/g, "'");
 }
