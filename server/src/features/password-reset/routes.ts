@@ -4,6 +4,7 @@ import {
   resetCodeRequestSchema,
 } from '@tapak/core/api/password-reset';
 import { getRequestLanguage } from '../../http/language';
+import { getClientAddress } from '../../http/client-address';
 import { definePublicRoute, type Route } from '../../http/route';
 import { requestResetCode, resetPassword } from './service';
 
@@ -22,7 +23,7 @@ export const passwordResetRoutes: Route[] = [
     body: resetCodeRequestSchema,
     handle: ({ context, body, request }) =>
       requestResetCode(context, body.identifier, {
-        address: request.ip ?? '',
+        address: getClientAddress(request),
         language: getRequestLanguage(request) ?? null,
       }),
   }),
@@ -31,6 +32,6 @@ export const passwordResetRoutes: Route[] = [
     path: '/auth/password-reset',
     summary: 'Set a new password with a mailed code, and end all sessions',
     body: passwordResetSchema,
-    handle: ({ context, body, request }) => resetPassword(context, body, request.ip ?? ''),
+    handle: ({ context, body, request }) => resetPassword(context, body, getClientAddress(request)),
   }),
 ];
