@@ -20,6 +20,18 @@ async function openInbox(platform, event) {
   await pressButton('Notifications');
 }
 
+test("Home counts an approver's queue", async () => {
+  const platform = createSignedInPlatform({ role: 'head' });
+  platform.api.setReplies(
+    'GET /approvals',
+    replyWithJson({ items: [], next: null, totalCount: 2 }),
+  );
+
+  await renderApp(platform);
+
+  expect(screen.getByRole('button', { name: '2 applications need your decision' })).toBeVisible();
+});
+
 describe('the correction form', () => {
   async function openCorrectionForm(status, final = false) {
     const platform = createSignedInPlatform();

@@ -1,14 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { getPendingTier } from '@tapak/core/rules/application-state';
+import { hasRole, TIERS } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../shared/components';
 import { useRefetchOnScreenFocus } from '../../../shared/hooks';
+import { useCurrentUser } from '../../../store/hooks';
 import { useApplicationLabels } from '../hooks/useApplicationLabels';
+import { useApprovalCount } from '../hooks/useApprovalCount';
 import { useListApplicationsInfiniteQuery } from '../services/applicationEndpoints';
 
-/** On Home: the count of the user's pending applications. */
-export function PendingApplicationsCard(): ReactElement | null {
+function ApprovalQueueCard(): ReactElement | null {
+  const { t } = useTranslation('applications');
+  const navigation = useNavigation();
+  const count = useApprovalCount();
+  if (count === 0) return null;
+  return (
+    <ListCard
+      icon="check-decagram-outline"
+      tone="warning"
+      title={t('home.awaitingDecision', { count })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Approvals' })}
+    />
+  );
+}
+
+function OwnApplicationsCard(): ReactElement | null {
   const { t } = useTranslation('applications');
   const { formatTitle } = useApplicationLabels();
   const navigation = useNavigation();
@@ -23,8 +40,8 @@ export function PendingApplicationsCard(): ReactElement | null {
     return (
       <ListCard
         icon="file-document-edit-outline"
-        title={t('home.none')}
-        subtitle={t('home.apply')}
+        title={t('form.title')}
+        subtitle={t('home.none')}
         onPress={() => navigation.navigate('LeaveForm')}
       />
     );
@@ -47,5 +64,16 @@ export function PendingApplicationsCard(): ReactElement | null {
       subtitle={[...new Set(page.items.map(formatTitle))].join(' · ')}
       onPress={() => navigation.navigate('Tabs', { screen: 'Leave' })}
     />
+  );
+}
+
+/** On Home: the count of an approver's queue, and of the user's own pending applications. */
+export function PendingApplicationsCard(): ReactElement {
+  const isApprover = hasRole(useCurrentUser(), TIERS);
+  return (
+    <>
+      {isApprover && <ApprovalQueueCard />}
+      <OwnApplicationsCard />
+    </>
   );
 }

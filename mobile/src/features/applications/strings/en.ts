@@ -31,8 +31,9 @@ export const en = {
   home: {
     pending_one: '{{count}} application pending',
     pending_other: '{{count}} applications pending',
-    none: 'No applications pending',
-    apply: 'Apply for leave',
+    none: 'You have no applications pending',
+    awaitingDecision_one: '{{count}} application needs your decision',
+    awaitingDecision_other: '{{count}} applications need your decision',
     withPost: '{{title}} · with {{post}}',
   },
   list: {

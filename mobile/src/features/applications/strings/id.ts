@@ -34,8 +34,9 @@ export const id: Translation<typeof en> = {
   home: {
     pending_one: '{{count}} pengajuan menunggu',
     pending_other: '{{count}} pengajuan menunggu',
-    none: 'Tidak ada pengajuan menunggu',
-    apply: 'Ajukan izin',
+    none: 'Tidak ada pengajuan Anda yang menunggu',
+    awaitingDecision_one: '{{count}} pengajuan menunggu keputusan Anda',
+    awaitingDecision_other: '{{count}} pengajuan menunggu keputusan Anda',
     withPost: '{{title}} · di {{post}}',
   },
   list: {
