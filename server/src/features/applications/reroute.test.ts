@@ -164,6 +164,14 @@ describe("the applicant's transfer", () => {
     expect(response.status).toBe(200);
   });
 
+  test('hides the attachment from the old Secretary', async () => {
+    await updateUser(official, { villageId: newVillage.villageId, effectiveFrom: '2027-02-01' });
+
+    const response = await regency.secretary.get(`/media/${leave.attachmentKeys[0]}`);
+
+    expect(response.status).toBe(404);
+  });
+
   test('lets the new Head end approved leave early', async () => {
     await approveAtBothTiers(regency, leave.id);
 
