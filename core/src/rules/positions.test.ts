@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
 import { compareByReportOrder, inferRoleFromPosition } from './positions';
 
-const TITLES = { head: 'Perbekel', secretary: 'Sekretaris Desa' };
+const TITLES = { head: 'Sangadi', secretary: 'Sekretaris Desa' };
 
 test.each([
   ['KEPALA DESA', 'head'],
   ['Pj. Kades Sukamaju', 'head'],
-  ['Perbekel', 'head'],
+  ['Sangadi', 'head'],
+  ['Ka. Desa', 'head'],
+  ['Kuwu', 'head'],
+  ['Sek. Desa', 'secretary'],
   ['Sekertaris Desa', 'secretary'],
   ['Sekretaris', 'secretary'],
   ['Plt. Sekretaris Desa', 'official'],
@@ -19,7 +22,7 @@ test.each([
 
 test('report order recognizes other spellings and numbered hamlets', () => {
   const positions = [
-    'Perbekel',
+    'Sangadi',
     'Sekdes',
     'Kepala Seksi Pemerintahan',
     'Kasi Kesra',

@@ -25,7 +25,28 @@ const STAFF_POSITIONS = [
 ];
 
 const ROLE_ORDER: readonly Role[] = ['head', 'secretary', 'official', 'monitor', 'admin'];
-const HEAD_TITLES = ['kepala desa', 'kades', 'keuchik', 'geuchik', 'wali nagari', 'kepala kampung'];
+const HEAD_TITLES = [
+  'kepala desa',
+  'kades',
+  'keuchik',
+  'geuchik',
+  'wali nagari',
+  'kepala kampung',
+  'ka desa',
+  'kep desa',
+  'kuwu',
+  'petinggi',
+  'perbekel',
+  'pembakal',
+  'hukum tua',
+  'keuchiek',
+  'reje',
+  'datok penghulu',
+  'kepala pekon',
+  'kepala tiyuh',
+  'kepala lembang',
+  'village head',
+];
 const SECRETARY_TITLES = [
   'sekretaris desa',
   'sekdes',
@@ -33,6 +54,12 @@ const SECRETARY_TITLES = [
   'sekretaris gampong',
   'sekretaris nagari',
   'sekretaris kampung',
+  'sek desa',
+  'sekr desa',
+  'sek des',
+  'keurani gampong',
+  'sekretaris pekon',
+  'village secretary',
 ];
 
 const collator = new Intl.Collator('id', { numeric: true });
