@@ -36,6 +36,8 @@ CREATE UNIQUE INDEX applications_correction_unique ON applications (user_id, sta
 CREATE INDEX ON applications (user_id, sequence);
 CREATE INDEX ON applications (village_id, status);
 CREATE INDEX ON applications (status, end_date);
+-- Settling reads only the approved applications that reach the settled dates.
+CREATE INDEX ON applications (user_id, end_date) WHERE status = 'approved';
 CALL forbid_deletion('applications');
 
 -- One row for each change of an application, decisions included. status, village_id and resumes_on
