@@ -23,7 +23,7 @@ export type LocationRefusal =
 
 export const MIN_RADIUS_M = 20;
 export const MAX_RADIUS_M = 500;
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 const MAX_ACCURACY_ALLOWANCE_M = 30;
 const MEAN_EARTH_RADIUS_M = 6_371_000;
 
