@@ -38,7 +38,6 @@ for (const display of DISPLAYS) {
           expect
             .soft([...(await findScreenFaults(page)), ...pageErrors.splice(0)], name)
             .toEqual([]);
-          // The app replaces an address that matches none of the viewer's routes.
           expect.soft(page.url(), name).toBe(url);
         });
       }

@@ -16,6 +16,10 @@ export async function navigateInApp(page: Page, url: string): Promise<void> {
     dispatchEvent(new PopStateEvent('popstate'));
     return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
   }, url);
+  // React Navigation writes its own state to the history entry once it has opened the route.
+  await expect
+    .poll(() => page.evaluate(() => history.state), `No route opened ${url}`)
+    .not.toBeNull();
 }
 
 export async function waitForScreen(page: Page): Promise<void> {
@@ -51,8 +55,8 @@ function findOverflowingTexts(): string[] {
     return crossesEdge && !isInHorizontalScroller(element);
   }
 
-  // react-native-web renders each outermost <Text> as a div with this attribute.
-  return [...document.querySelectorAll('div[dir="auto"]')]
+  // react-native-web gives this attribute to each outermost <Text>.
+  return [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')]
     .filter((element) => element.checkVisibility() && isOverflowing(element))
     .map((element) => `overflow: ${element.textContent}`);
 }
