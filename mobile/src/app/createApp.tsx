@@ -1,8 +1,10 @@
 import type { Language } from '@tapak/core/language';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Provider } from 'react-redux';
 import type { Ports } from '../ports';
 import { PortsContext } from '../shared/hooks';
@@ -23,6 +25,8 @@ const ZERO_METRICS = {
 
 /** Builds the root component. `ports` holds everything that touches the outside. */
 export function createApp(ports: Ports): ComponentType {
+  // Off by default in a browser, where the controls of inactive tabs would stay in the Tab order.
+  if (Platform.OS === 'web') enableScreens();
   const appStore = createAppStore(ports);
   const getLanguage = (): Language => selectLanguage(appStore.getState(), ports.deviceLanguage);
   const translator = createTranslator(getLanguage(), ports.reportError);

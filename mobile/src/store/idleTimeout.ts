@@ -1,14 +1,14 @@
 const IDLE_TIMEOUT_MS = 15_000;
 
 export interface IdleTimeout {
-  /** Aborts once 15 s pass without a call to `restartTimer`. */
+  /** Aborts once `timeoutMs` passes without a call to `restartTimer`. */
   signal: AbortSignal;
   restartTimer(): void;
   clearTimer(): void;
 }
 
 /** Limits the pauses of a transfer, not its total time, so that a slow connection can finish. */
-export function startIdleTimeout(): IdleTimeout {
+export function startIdleTimeout(timeoutMs = IDLE_TIMEOUT_MS): IdleTimeout {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -18,7 +18,7 @@ export function startIdleTimeout(): IdleTimeout {
 
   function restartTimer(): void {
     clearTimer();
-    timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+    timer = setTimeout(() => controller.abort(), timeoutMs);
   }
 
   restartTimer();

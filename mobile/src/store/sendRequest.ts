@@ -24,6 +24,8 @@ export interface ApiRequest {
   headers?: Record<string, string>;
   body?: object;
   multipart?: MultipartBody;
+  /** Replaces the default of 15 s, for a request that the server needs longer to process. */
+  idleTimeoutMs?: number;
   /** Receives the uploaded fraction, from 0 to 1. */
   onProgress?(fraction: number): void;
   /** Saves a binary response and returns its `LocalFile`. A JSON response is returned parsed. */
@@ -62,7 +64,7 @@ export async function sendRequest(
   { http, ports }: ThunkServices,
 ): Promise<ApiResult> {
   const { url, method, params, headers, body, multipart, onProgress, saveAs } = request;
-  const { signal, restartTimer, clearTimer } = startIdleTimeout();
+  const { signal, restartTimer, clearTimer } = startIdleTimeout(request.idleTimeoutMs);
 
   try {
     const data = multipart ? await createFormData(multipart, ports.files) : body;

@@ -4,12 +4,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AppText, Button, Column, FailureNotice, Notice } from '../../../shared/components';
-import { FormPassword, FormText, useSchemaForm } from '../../../shared/forms';
+import { FormPassword, useSchemaForm } from '../../../shared/forms';
 import { useLanguage, usePorts } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { getErrorCode } from '../../../store/apiFailure';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
 import { selectSession, signedIn } from '../../../store/sessionSlice';
+import { IdentifierField } from '../components/IdentifierField';
 import { SignInFrame } from '../components/SignInFrame';
 import { useSignInMutation } from '../services/accountEndpoints';
 import { getInstallId } from '../services/installId';
@@ -60,15 +61,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <AppText role="heading" variant="heading">
         {t('signIn.title')}
       </AppText>
-      <FormText
+      <IdentifierField
         control={form.control}
         name="identifier"
-        label={t('signIn.identifier')}
-        icon="badge-account-outline"
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
+
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
