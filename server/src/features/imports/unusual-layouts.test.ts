@@ -144,6 +144,20 @@ describe('a staff list', () => {
     expect(await importPerson(title, cell)).toBeUndefined();
   });
 
+  test('reports every NIK that ends in 0 once one is known to be truncated', async () => {
+    const lines = [
+      'Desa Karang Anyar',
+      'Nama;Jabatan;NIK',
+      'Agus;Staf;3390010101800000',
+      'Budi;Staf;3390010201800010',
+      'Citra;Staf;3390014301800003',
+    ];
+    expect((await importFile(regency.admin, 'staff', lines)).problems).toMatchObject([
+      { row: 3 },
+      { row: 4 },
+    ]);
+  });
+
   test('changes nothing when it is Tapak’s own register', async () => {
     await importFile(regency.admin, 'staff', [
       'Kode Desa;Nama;Jabatan;JK;TTL;No SK;Tgl SK',

@@ -12,6 +12,11 @@ import { toMatchKey } from '../values/text';
 import { STAFF_COLUMNS, type StaffField } from './columns';
 import type { ListedValues, PersonField } from './person';
 
+interface FileDamage {
+  /** Whether any row of the file matches `TRUNCATED_NIK`. */
+  hasTruncatedNiks: boolean;
+}
+
 const SCHEMAS: Record<PersonField, z.ZodType<string | null>> = {
   name: fullNameSchema,
   position: positionSchema,
@@ -22,6 +27,8 @@ const SCHEMAS: Record<PersonField, z.ZodType<string | null>> = {
 export const PERSON_FIELDS = Object.keys(SCHEMAS) as PersonField[];
 export const DATE_FIELDS: PersonField[] = ['birthDate', 'appointmentDate', 'dismissalDate'];
 
+/** A NIK ends in a serial number from 0001, so 0000 shows that Excel zeroed its last digit. */
+export const TRUNCATED_NIK = /^\d{12}0000$|^\d{16}[.,]0+$/;
 const NUMBER_FIELDS: PersonField[] = ['nik', 'nip', 'nipd', 'phone'];
 const ABSENT_NUMBER = /^(0+|(non|bukan)[ -]?(pns|asn)|tidak punya)$/i;
 const SECOND_PHONE_NUMBER = /(?<=^.{10,}) ?([/,;]| atau ) ?[+\d].{8,}$/;
@@ -34,13 +41,15 @@ function parseGender(value: string): string {
   throw new RowError('invalid_gender', { value });
 }
 
-function normalizeValue(field: PersonField, value: string): string {
+function normalizeValue(
+  field: PersonField,
+  value: string,
+  { hasTruncatedNiks }: FileDamage,
+): string {
   const column = STAFF_COLUMNS[field];
-  // A NIK ends in a serial number from 0001, so 0000 shows that Excel zeroed its last digit.
-  if (
-    EXPONENT_NUMBER.test(value) ||
-    (field === 'nik' && /^\d{12}0000$|^\d{16}[.,]0+$/.test(value))
-  ) {
+  // Truncation also turns the serial number 0011 into the plausible 0010.
+  const isTruncatedNik = field === 'nik' && hasTruncatedNiks && value.endsWith('0');
+  if (isTruncatedNik || EXPONENT_NUMBER.test(value)) {
     throw new RowError('damaged_number', { column, value });
   }
   if (field === 'name' && /\d{6}/.test(value)) throw new RowError('not_a_name', { column, value });
@@ -56,6 +65,7 @@ function normalizeValue(field: PersonField, value: string): string {
 export function readPersonValues(
   { location, values }: DataRow<StaffField>,
   report: ImportReport,
+  damage: FileDamage,
 ): ListedValues {
   const listedValues: Partial<Record<PersonField, unknown>> = {};
   for (const field of PERSON_FIELDS) {
@@ -63,7 +73,7 @@ export function readPersonValues(
     if (text === undefined) continue;
     if (NUMBER_FIELDS.includes(field) && ABSENT_NUMBER.test(text)) continue;
     listedValues[field] = report.attemptRow(location, () =>
-      validateCell(STAFF_COLUMNS[field], SCHEMAS[field], normalizeValue(field, text)),
+      validateCell(STAFF_COLUMNS[field], SCHEMAS[field], normalizeValue(field, text, damage)),
     );
   }
   return listedValues as ListedValues;

@@ -7,7 +7,7 @@ import { readDataRows } from '../tables/read-data-rows';
 import { STAFF_COLUMNS, STAFF_LAYOUT } from './columns';
 import { splitCombinedCells } from './combined-cells';
 import type { ListedPerson } from './person';
-import { readPersonValues } from './read-person';
+import { readPersonValues, TRUNCATED_NIK } from './read-person';
 import { findSkipReason } from './skip-reason';
 
 const UNIQUE_FIELDS = ['employeeId', 'nik', 'email'] as const;
@@ -45,8 +45,10 @@ export async function readStaff(input: PlanInput, report: ImportReport): Promise
   const index = new RegionIndex(input.regions, input.terms);
   const resolveVillage = createVillageResolver(input, index, report);
   const people: ListedPerson[] = [];
+  const dataRows = await readDataRows(input, STAFF_LAYOUT, report);
+  const hasTruncatedNiks = dataRows.some(({ values }) => TRUNCATED_NIK.test(values.nik ?? ''));
 
-  for (const dataRow of await readDataRows(input, STAFF_LAYOUT, report)) {
+  for (const dataRow of dataRows) {
     const row = { ...dataRow, values: splitCombinedCells(dataRow.values) };
     const { location } = row;
     const summary = { location, title: row.values.name ?? '', subtitle: row.values.position ?? '' };
@@ -63,7 +65,7 @@ export async function readStaff(input: PlanInput, report: ImportReport): Promise
 
     if (!row.values.name)
       report.addProblem(location, 'missing_value', { column: STAFF_COLUMNS.name });
-    const { name, ...values } = readPersonValues(row, report);
+    const { name, ...values } = readPersonValues(row, report, { hasTruncatedNiks });
     if (!village || !name || report.hasProblem(location)) continue;
     people.push({
       ...summary,
