@@ -93,6 +93,8 @@ export const en = {
     nothingToPrint: 'No slip is due',
     reprintTitle: 'Lost a slip or a password?',
     reprintHint: 'Choose who gets a new slip. Their current password stops working.',
+    allHolders: 'Everyone with an unused slip ({{count}})',
+    allHoldersHint: 'If the file was lost or its download failed.',
     search: 'Search by name or village',
     moreMatches: 'Search to find the other {{count}}.',
     printedTitle: 'The slips are ready',

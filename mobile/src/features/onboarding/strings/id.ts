@@ -96,6 +96,8 @@ export const id: Translation<typeof en> = {
     nothingToPrint: 'Tidak ada slip untuk dicetak',
     reprintTitle: 'Slip hilang atau lupa sandi?',
     reprintHint: 'Pilih siapa yang mendapat slip baru. Kata sandi lamanya tidak berlaku lagi.',
+    allHolders: 'Semua yang slipnya belum dipakai ({{count}})',
+    allHoldersHint: 'Jika berkasnya hilang atau gagal diunduh.',
     search: 'Cari nama atau desa',
     moreMatches: 'Gunakan pencarian untuk {{count}} orang lainnya.',
     printedTitle: 'Slip sudah siap',
