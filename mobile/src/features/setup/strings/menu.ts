@@ -45,7 +45,7 @@ const id: Translation<typeof en> = {
     Offices: { title: 'Kantor', hint: 'Titik, radius, tanggal mulai' },
     PinProposals: { title: 'Usulan titik kantor', hint: 'Dikirim dari desa' },
     Users: { title: 'Pengguna', hint: 'Akun dan data perangkat' },
-    SignInSlips: { title: 'Slip akun', hint: 'Cetak ID dan sandi awal' },
+    SignInSlips: { title: 'Slip masuk', hint: 'Cetak ID dan sandi awal' },
     ActingApprovers: { title: 'Plh. dan Plt.', hint: 'Pengganti Kades atau Sekdes' },
     Schedules: { title: 'Jadwal kerja', hint: 'Hari, jam, toleransi' },
     SpecialHours: { title: 'Jam khusus', hint: 'Ramadan dan periode lain' },
