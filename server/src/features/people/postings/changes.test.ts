@@ -1,7 +1,6 @@
 import { fetchDay, seedAttendance, sendTap } from '@tapak/dev/testing/taps';
 import { createTestRegency, createTestVillage } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
-import { createTestUser } from '@tapak/dev/testing/test-user';
 import { afterAll, describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
