@@ -87,12 +87,12 @@ async function sendAsEveryone(route, allowedActors, input) {
   const deniedActors = EVERYONE.filter((name) => !allowedActors.includes(name));
   const replies = await Promise.all(deniedActors.map(sendAsActor));
   const tablesChangedByRefusals = await snapshot.restore();
-  for (const actorName of allowedActors) {
-    replies.push(await sendAsActor(actorName));
-    if (route.method !== 'get') await snapshot.restore();
+  // Reads do not affect each other, so they run at once.
+  const batches = route.method === 'get' ? [allowedActors] : allowedActors.map((name) => [name]);
+  for (const batch of batches) {
+    replies.push(...(await Promise.all(batch.map(sendAsActor))));
+    await snapshot.restore();
   }
-  // A read can fill a cache, such as that of thumbnails.
-  await snapshot.restore();
   const successes = replies.filter((reply) => reply.status === 200);
   return { replies, successes, tablesChangedByRefusals };
 }
