@@ -10,12 +10,15 @@ interface FormScreenProps<Values extends FieldValues, Output> extends ScreenFram
   form: SchemaForm<Values, Output>;
   /** Defaults to "Save". */
   submitLabel?: string;
+  /** Blocks the submit button while a field's value is still being prepared. */
+  busy?: boolean;
 }
 
 /** A screen with a form's submit button, failure notice and guard against losing input. */
 export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel,
+  busy = false,
   footer,
   children,
   ...frameProps
@@ -29,7 +32,12 @@ export function FormScreen<Values extends FieldValues, Output>({
         <>
           {footer}
           <FormFailure control={form.control} />
-          <Button label={submitLabel ?? t('save')} loading={isSubmitting} onPress={form.submit} />
+          <Button
+            label={submitLabel ?? t('save')}
+            loading={isSubmitting}
+            disabled={busy}
+            onPress={form.submit}
+          />
         </>
       }
     >
