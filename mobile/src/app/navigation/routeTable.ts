@@ -47,6 +47,14 @@ const FEATURE_ROUTES = [
 /** Screens compute with these parameters. An address with a malformed one opens the first tab. */
 const addressParamsSchema = z.object({ date: dateSchema, month: monthSchema }).partial().optional();
 
+/** These screens report a malformed month themselves. */
+const SELF_VALIDATING_ROUTES = ['Dashboard', 'RegionDashboard'];
+
+function hasUsableParams(route: InitialState['routes'][number]): boolean {
+  const { name, params } = findFocusedRoute({ routes: [route] }) ?? route;
+  return SELF_VALIDATING_ROUTES.includes(name) || addressParamsSchema.safeParse(params).success;
+}
+
 /** The routes that exist for `user`. The first one is the root of the stack. */
 export function listRoutes(user: CurrentUser | null): RouteDefinition[] {
   if (!user) return SIGNED_OUT_ROUTES;
@@ -78,8 +86,7 @@ export function createLinking(basePath: string): LinkingOptions<StackParams> {
     // A screen that is opened by its address gets its root beneath it, so that Back leads there.
     getStateFromPath(path, options) {
       const route = getStateFromPath(path, options)?.routes[0];
-      const params = route && findFocusedRoute({ routes: [route] })?.params;
-      if (!route || !addressParamsSchema.safeParse(params).success) return undefined;
+      if (!route || !hasUsableParams(route)) return undefined;
       const rootRoute = findRootRoute(route.name);
       return { routes: route.name === rootRoute.name ? [route] : [rootRoute, route] };
     },
