@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { replyWithJson } from '../../../../dev/app/testing/fakeApi';
 import {
   createSignedInPlatform,
@@ -30,6 +30,20 @@ test("Home counts an approver's queue", async () => {
   await renderApp(platform);
 
   expect(screen.getByRole('button', { name: '2 applications need your decision' })).toBeVisible();
+});
+
+test('the leave form cannot be submitted while a picked photo is being shrunk', async () => {
+  const platform = createSignedInPlatform();
+  platform.api.setReplies('GET /leave', replyWithJson({ items: [], next: null, totalCount: 0 }));
+  platform.ports.files.pickFiles = async () => [{ uri: 'file:///a.jpg', mimeType: 'image/jpeg' }];
+  platform.ports.files.shrinkImage = () => new Promise(() => undefined);
+  await renderApp(platform);
+  await userEvent.press(screen.getByRole('tab', { name: 'Leave' }));
+  await pressButton(/^New/);
+
+  await pressButton('Files');
+
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
 });
 
 describe('the correction form', () => {

@@ -2,7 +2,7 @@ import type { DayRecord } from '@tapak/core/api/attendance';
 import { listCorrectableParts } from '@tapak/core/rules/correctable-parts';
 import { EXCUSE_PARTS, type ExcusePart } from '@tapak/core/rules/day';
 import { getMonth } from '@tapak/core/time';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../ports';
@@ -27,6 +27,7 @@ interface CorrectionFormProps {
 function CorrectionForm({ day, parts, defaultPart }: CorrectionFormProps): ReactElement {
   const { t } = useTranslation('applications');
   const { submitDraft, uploadedFraction } = useApplicationSubmission('correction');
+  const [isAttaching, setIsAttaching] = useState(false);
   const form = useSchemaForm({
     schema: correctionFormSchema,
     defaultValues: {
@@ -47,6 +48,7 @@ function CorrectionForm({ day, parts, defaultPart }: CorrectionFormProps): React
   return (
     <FormScreen
       form={form}
+      busy={isAttaching}
       title={t('corrections.title')}
       submitLabel={t('form.submit')}
       footer={<UploadProgress fraction={uploadedFraction} />}
@@ -59,7 +61,7 @@ function CorrectionForm({ day, parts, defaultPart }: CorrectionFormProps): React
         <Notice icon={CORRECTION_ICON} message={t(`corrections.effect.${part}`)} />
         <ReasonField control={control} name="reason" />
       </Panel>
-      <AttachmentsField control={control} name="attachments" />
+      <AttachmentsField control={control} name="attachments" onBusyChange={setIsAttaching} />
     </FormScreen>
   );
 }

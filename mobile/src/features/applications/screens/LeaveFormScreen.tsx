@@ -1,6 +1,6 @@
 import { requiresAttachment } from '@tapak/core/api/applications';
 import { LEAVE_TYPES, type LeaveType } from '@tapak/core/rules/day';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../ports';
@@ -21,6 +21,7 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
   const today = useToday();
   const initialDate = route.params?.date ?? today;
   const { submitDraft, uploadedFraction } = useApplicationSubmission('leave');
+  const [isAttaching, setIsAttaching] = useState(false);
   const form = useSchemaForm({
     schema: leaveFormSchema,
     defaultValues: {
@@ -50,6 +51,7 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
   return (
     <FormScreen
       form={form}
+      busy={isAttaching}
       title={t('form.title')}
       submitLabel={t('form.submit')}
       footer={<UploadProgress fraction={uploadedFraction} />}
@@ -67,7 +69,12 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactEleme
         <WorkDayNotice period={{ startDate, endDate }} />
         <ReasonField control={control} name="reason" />
       </Panel>
-      <AttachmentsField control={control} name="attachments" required={needsAttachment} />
+      <AttachmentsField
+        control={control}
+        name="attachments"
+        onBusyChange={setIsAttaching}
+        required={needsAttachment}
+      />
     </FormScreen>
   );
 }

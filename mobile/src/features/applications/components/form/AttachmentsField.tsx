@@ -16,11 +16,18 @@ import { addAttachments, TOO_MANY_FILES } from '../../services/addAttachments';
 import { DocumentCamera } from './DocumentCamera';
 import { DraftAttachmentRow } from './DraftAttachmentRow';
 
+interface AttachmentsOptions {
+  required?: boolean;
+  /** Reports whether files are being shrunk. They join the field's value only afterwards. */
+  onBusyChange(isBusy: boolean): void;
+}
+
 export function AttachmentsField<Values extends FieldValues, Output>({
   control,
   name,
   required = false,
-}: FormFieldProps<Values, Output, { required?: boolean }>): ReactElement {
+  onBusyChange,
+}: FormFieldProps<Values, Output, AttachmentsOptions>): ReactElement {
   const { t } = useTranslation('applications');
   const { camera, files } = usePorts();
   const { field, fieldState } = useController({ control, name });
@@ -29,8 +36,10 @@ export function AttachmentsField<Values extends FieldValues, Output>({
   const [failure, setFailure] = useState<ApiFailure | null>(null);
 
   async function addFiles(newFiles: LocalFile[]): Promise<void> {
+    onBusyChange(true);
     const result = await addAttachments(attachments, newFiles, files);
     field.onChange(result.attachments);
+    onBusyChange(false);
     setFailure(result.refusal);
     setActiveSource(null);
   }
