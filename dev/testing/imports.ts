@@ -49,6 +49,23 @@ export async function importFile(...request: Parameters<typeof sendImport>): Pro
   return (await sendImport(...request).expect(200)).body;
 }
 
+/** The problems of a file or, if it has none, the records that it would create. */
+export async function describePreview(
+  client: ApiClient,
+  kind: ImportKind,
+  content: FileContent,
+  options: ImportOptions = {},
+): Promise<string[]> {
+  const { entries, problems } = await importFile(client, kind, content, {
+    ...options,
+    commit: false,
+  });
+  if (problems.length > 0) return problems.map(({ message }) => message);
+  return entries
+    .filter(({ outcome }) => outcome === 'created')
+    .map(({ title, subtitle }) => `${title}: ${subtitle}`);
+}
+
 /** A regency with the regions of `REGION_LINES`, its Administrator, and nothing else. */
 export async function createImportedRegency(server: TestServer): Promise<ImportedRegency> {
   const { regencyId, admin } = await createEmptyRegency(server, '33.90');

@@ -50,6 +50,10 @@ export class RegionIndex {
     return matches.find((match) => match.length > 0) ?? [];
   }
 
+  isVillageName(name: string): boolean {
+    return this.findByName('village', name).length > 0;
+  }
+
   /** Throws if several regions match. */
   findOneByName(type: RegionType, name: string, parentId?: string): StoredRegion | undefined {
     const regions = this.findByName(type, name, parentId);

@@ -5,11 +5,15 @@ import type { DataRow } from '../tables/data-row';
 import type { Heading } from '../tables/heading';
 import { URBAN_WARD_NAME } from '../values/region-words';
 import { VILLAGE_COLUMNS, type VillageField } from './columns';
+import {
+  assertAgreesWithHeading,
+  assertSingleTitleVillage,
+  findHeadingValues,
+  type VillageMatch,
+  type VillageValues,
+} from './heading-village';
 import type { RegionIndex } from './region-index';
 import { requireRegionCode } from './require-code';
-
-type VillageValues = DataRow<VillageField>['values'];
-type VillageMatch = StoredRegion | 'urban_ward';
 
 /** Returns undefined after it has reported a problem. */
 export type VillageResolver = (row: DataRow<VillageField>) => VillageMatch | undefined;
@@ -50,26 +54,6 @@ function matchVillage(index: RegionIndex, values: VillageValues): VillageMatch |
   return village ? matchByName(index, village, subdistrict) : null;
 }
 
-/** The heading's village, if it is one of the regency's. A title is free text, so it may be none. */
-function findHeadingValues(index: RegionIndex, heading: Heading): VillageValues {
-  const names = heading.villageNames.length > 0 ? heading.villageNames : [heading.sheetName ?? ''];
-  const code = parseRegionCode(heading.villageCode ?? heading.sheetName ?? '');
-  return {
-    villageCode: code?.type === 'village' ? code.code : undefined,
-    village: names.find(
-      (name) => URBAN_WARD_NAME.test(name) || index.findByName('village', name).length > 0,
-    ),
-    subdistrict: heading.subdistrictName,
-  };
-}
-
-function assertAgreesWithHeading(index: RegionIndex, heading: Heading, match: VillageMatch): void {
-  const titleVillages = heading.villageNames.flatMap((name) => index.findByName('village', name));
-  const [titleVillage] = titleVillages;
-  if (!titleVillage || match === 'urban_ward' || titleVillages.includes(match)) return;
-  throw new RowError('title_village_differs', { titleName: titleVillage.name, name: match.name });
-}
-
 export function createVillageResolver(
   { chosenVillageId }: PlanInput,
   index: RegionIndex,
@@ -97,6 +81,7 @@ export function createVillageResolver(
   }
 
   function resolveHeading(heading: Heading): VillageMatch {
+    assertSingleTitleVillage(index, heading);
     const values = findHeadingValues(index, heading);
     const value = heading.villageNames.at(-1);
     // The chosen village cannot stand for an unknown name that follows another village's.

@@ -28,6 +28,13 @@ const SEQUENCE_TITLE = /^((no|nomor)(urut)?|number|)$/;
 // Under this title, "Desa" is where a person lives, not where they serve.
 const HOME_ADDRESS_TITLE = /^(alamat(?! kantor)|domisili|tempat tinggal|address)/i;
 
+/** Whether a title spans two columns that each have a cell below. */
+function hasSpanningTitle(cells: string[], nextCells: string[]): boolean {
+  return cells.some(
+    (title, index) => title && !cells[index + 1] && nextCells[index] && nextCells[index + 1],
+  );
+}
+
 export function createHeaderParser<Field extends string>(
   layout: TableLayout<Field>,
   terms: RegionTerms,
@@ -101,7 +108,7 @@ export function createHeaderParser<Field extends string>(
     );
     const addsField = twoRowHeader.indexes.size > header.indexes.size;
     const dividesOptionalTitle =
-      nextCells.some((subtitle, index) => /\p{L}/u.test(subtitle) && !cells[index]) &&
+      hasSpanningTitle(cells, nextCells) &&
       !findMissingField(layout, (field) => twoRowHeader.indexes.has(field));
     return hasUndividedTitle && (addsField || dividesOptionalTitle) ? twoRowHeader : header;
   };

@@ -67,7 +67,7 @@ export async function readDataRows<Field extends string>(
     layout,
     report,
     parseHeading: createHeadingParser(terms),
-    isVillageName: (text) => index.findByName('village', text).length > 0,
+    isVillageName: (text) => index.isVillageName(text),
   };
   const parseHeader = createHeaderParser(layout, terms);
   const sheets = (await readVisibleSheets(bytes, report)).map((sheet) => ({

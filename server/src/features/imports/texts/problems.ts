@@ -77,6 +77,10 @@ export const PROBLEMS = {
     en: 'No village is named in a column or in the title. Choose the village, or add a column for it.',
     id: 'Nama desa tidak ada di kolom maupun judul. Pilih desanya, atau tambahkan kolom Desa.',
   },
+  several_title_villages: {
+    en: 'The title names two villages, {{name}} and {{otherName}}. Keep only one.',
+    id: 'Judul menyebut dua desa, {{name}} dan {{otherName}}. Sisakan satu saja.',
+  },
   title_village_differs: {
     en: 'The title says {{titleName}}, but this row says {{name}}. If the column is a home address, rename it; otherwise correct the title.',
     id: 'Di judul tertulis {{titleName}}, tetapi di baris ini {{name}}. Jika kolom itu alamat rumah, ganti nama kolomnya; jika bukan, perbaiki judulnya.',

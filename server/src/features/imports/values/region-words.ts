@@ -1,6 +1,6 @@
 import type { RegionTerms } from '@tapak/core/api/auth';
 
-export const URBAN_WARD_NAME = /^(kelurahan (?!\/)|kel\.(?! ?\/))/i;
+export const URBAN_WARD_NAME = /^(kelurahan (?!\/|dan )|kel\.(?! ?\/))/i;
 
 // Words hold only letters and spaces, so they are safe inside a regular expression.
 function toWords(term: string, commonWords: string[]): string[] {
