@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { replyWithError, replyWithJson } from '../../../../dev/app/testing/fakeApi';
+import { delayReply, replyWithError, replyWithJson } from '../../../../dev/app/testing/fakeApi';
 import {
   advanceTime,
   createSignedInPlatform,
@@ -40,6 +40,24 @@ test('a file with a problem cannot be confirmed', async () => {
 
   expect(screen.getByText('Name is empty.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Import 2 records' })).toBeNull();
+});
+
+test('rows with the same problem share one message', async () => {
+  const problems = [2, 3, 4, 5, 9].map((row) => ({ sheet: null, row, message: 'Name is empty.' }));
+  await chooseFile([replyWithJson({ ...PREVIEW, problemCount: 5, problems })]);
+
+  expect(screen.getByText('Also in rows 3–5, 9')).toBeOnTheScreen();
+});
+
+test('a commit that takes 30 seconds does not time out', async () => {
+  await chooseFile([
+    replyWithJson(PREVIEW),
+    delayReply(replyWithJson({ ...PREVIEW, committed: true }), 30_000),
+  ]);
+  await pressButton('Import 2 records');
+  await advanceTime(31_000);
+
+  expect(screen.getByText('Import finished')).toBeOnTheScreen();
 });
 
 test('a failed commit can be repeated without choosing the file again', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Notice } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
+import { formatRowRanges, groupProblems } from '../services/groupProblems';
 import { RowList } from './RowList';
 
 export function ProblemList({ result }: { result: ImportResult }): ReactElement {
@@ -20,10 +21,20 @@ export function ProblemList({ result }: { result: ImportResult }): ReactElement 
         message={t('problemsHint')}
       />
       <RowList
-        items={result.problems}
+        items={groupProblems(result.problems)}
+        listedCount={result.problems.length}
         totalCount={count}
         tone="danger"
-        renderItem={({ message }) => <AppText variant="small">{message}</AppText>}
+        renderItem={({ message, otherRows }) => (
+          <>
+            <AppText variant="small">{message}</AppText>
+            {otherRows.length > 0 && (
+              <AppText variant="small" weight="bold" color="danger">
+                {t('otherRows', { count: otherRows.length, rows: formatRowRanges(otherRows) })}
+              </AppText>
+            )}
+          </>
+        )}
       />
     </>
   );

@@ -8,7 +8,9 @@ import { RADIUS, SPACE, usePalette, type Tone } from '../../../shared/theme';
 
 interface RowListProps<Item> {
   items: readonly Item[];
-  /** Can exceed the length of `items`, which the server limits. */
+  /** The number of rows that `items` cover. Defaults to one row an item. */
+  listedCount?: number;
+  /** Can exceed `listedCount`, which the server limits. */
   totalCount: number;
   tone: Tone;
   renderItem(item: Item): ReactNode;
@@ -19,6 +21,7 @@ const PAGE_SIZE = 50;
 /** Items of a file, each beside the row number at which a spreadsheet shows it. */
 export function RowList<Item extends RowLocation>({
   items,
+  listedCount = items.length,
   totalCount,
   tone,
   renderItem,
@@ -65,9 +68,9 @@ export function RowList<Item extends RowLocation>({
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {!hasHiddenItems && totalCount > items.length && (
+      {!hasHiddenItems && totalCount > listedCount && (
         <AppText variant="small" color="secondary" align="center">
-          {t('truncated', { listed: formatNumber(items.length), total: formatNumber(totalCount) })}
+          {t('truncated', { listed: formatNumber(listedCount), total: formatNumber(totalCount) })}
         </AppText>
       )}
     </>

@@ -22,11 +22,15 @@ const IMPORTED_TAGS = [
   'User',
 ] as const;
 
+// After the upload, the server sends nothing until it has processed the whole file.
+const IMPORT_TIMEOUT_MS = 120_000;
+
 function createImportRequest({ kind, file, villageId }: ImportUpload, commit: boolean): ApiRequest {
   return {
     url: `/admin/imports/${kind}`,
     method: 'POST',
     multipart: { fields: { commit, villageId }, files: { file: [file] } },
+    idleTimeoutMs: IMPORT_TIMEOUT_MS,
   };
 }
 

@@ -18,6 +18,7 @@ import { SlipRecipients } from '../components/SlipRecipients';
 import { useListSlipRecipientsQuery, usePrintSlipsMutation } from '../services/onboardingEndpoints';
 
 const REGION_TYPES = ['subdistrict', 'village'] as const;
+const LARGE_ORDER_SLIP_COUNT = 50;
 
 export function SignInSlipsScreen({ route, navigation }: ScreenProps<'SignInSlips'>): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
@@ -57,6 +58,9 @@ export function SignInSlipsScreen({ route, navigation }: ScreenProps<'SignInSlip
   const footer = recipients.length > 0 && (
     <>
       <FailureNotice error={printing.error} />
+      {printing.isLoading && count > LARGE_ORDER_SLIP_COUNT && (
+        <Notice message={t('slips.printing')} />
+      )}
       <Button
         icon="printer-outline"
         label={count > 0 ? t('slips.print', { count }) : t('slips.nothingToPrint')}

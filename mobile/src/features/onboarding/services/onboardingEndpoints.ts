@@ -29,6 +29,9 @@ const READINESS_TAGS = [
 ] as const;
 const OFFICE_CHANGE_TAGS = [...ATTENDANCE_TAGS, 'Office', 'Region', 'AuditTrail'] as const;
 
+// A timeout while the server stores the passwords would lose slips that are already valid.
+const SLIP_TIMEOUT_MS = 60_000;
+
 const onboardingEndpoints = rootApi.injectEndpoints({
   endpoints: (build) => ({
     getReadiness: build.query<Readiness, void>({
@@ -57,6 +60,7 @@ const onboardingEndpoints = rootApi.injectEndpoints({
         method: 'POST',
         body,
         saveAs: { name: fileName, mimeType: 'application/pdf' },
+        idleTimeoutMs: SLIP_TIMEOUT_MS,
       }),
       invalidatesTags: ['User', 'AuditTrail'],
     }),

@@ -97,6 +97,7 @@ export const en = {
     allHoldersHint: 'If the file was lost or its download failed.',
     search: 'Search by name or village',
     moreMatches: 'Search to find the other {{count}}.',
+    printing: 'Making the passwords can take a minute. Keep this screen open.',
     printedTitle: 'The slips are ready',
     printedMessage: 'Print or save the file now. Tapak keeps no copy of these passwords.',
     openAgain: 'Open the file again',

@@ -100,6 +100,7 @@ export const id: Translation<typeof en> = {
     allHoldersHint: 'Jika berkasnya hilang atau gagal diunduh.',
     search: 'Cari nama atau desa',
     moreMatches: 'Gunakan pencarian untuk {{count}} orang lainnya.',
+    printing: 'Pembuatan kata sandi bisa sampai satu menit. Biarkan layar ini terbuka.',
     printedTitle: 'Slip sudah siap',
     printedMessage:
       'Cetak atau simpan berkasnya sekarang. Tapak tidak menyimpan salinan kata sandi ini.',
