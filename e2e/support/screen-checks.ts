@@ -28,7 +28,10 @@ export async function waitForScreen(page: Page): Promise<void> {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // By default, every scan sends and compiles axe's 1 MB of source again.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = isAxeLoaded ? '/* Already loaded. */' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The app has no frames, so the scan needs no second page to merge their results.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
