@@ -115,6 +115,17 @@ describe('deactivation', () => {
     expect(response.body).toMatchObject({ active: false, finalMonths: ['2027-02'] });
     expect((await fetchFebruary(admin, official)).recap.workDays).toBe(20);
   });
+
+  test('names a final month into which the last day is corrected', async () => {
+    const { admin, official, head, villageId } = await createTestRegency(server);
+    await deactivateUser(admin, official, '2027-01-31');
+    await server.advanceTo('2027-03-02 09:00');
+    await head.post('/reports/finalise', { villageId, month: '2027-02' }).expect(200);
+
+    const response = await deactivateUser(admin, official, '2027-02-05');
+
+    expect(response.body.finalMonths).toEqual(['2027-02']);
+  });
 });
 
 describe('a future last day', () => {

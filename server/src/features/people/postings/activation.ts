@@ -18,12 +18,11 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { endUserSessions, type Actor } from '../../../records/sessions';
-import { loadFacts } from '../../../records/settlement/load-facts';
 import { getOpenRange } from '../../../records/settlement/settle';
 import { auditUserChange, listStagesAfter } from '../audit/user-changes';
 import { changePosting } from './changes';
 import { assertPostingRegion } from './guards';
-import { loadPostingHistory } from './queries';
+import { listUserFinalMonths, loadPostingHistory } from './queries';
 import { storePostingPlan, storePostings } from './store';
 
 /** The days from `date` to tomorrow that `history` covers, and at least the open ones. */
@@ -31,16 +30,6 @@ function getAffectedRange(history: PostingHistory, date: IsoDate): DateRange {
   const openRange = getOpenRange(new Date(history.now));
   const startDate = getLaterDate(date, history.current.enteredOn);
   return { ...openRange, startDate: getEarlierDate(startDate, openRange.startDate) };
-}
-
-async function listFinalRecapMonths(
-  tx: Transaction,
-  userId: string,
-  range: DateRange,
-): Promise<IsoMonth[]> {
-  const [person] = await loadFacts(tx, [userId], range);
-  const finalRecaps = person?.recaps.filter((recap) => recap.isFinal) ?? [];
-  return finalRecaps.map((recap) => recap.month).sort();
 }
 
 /**
@@ -76,7 +65,7 @@ export async function deactivateUser(
       plannedPostings: plannedPostings.filter((posting) => posting.effectiveFrom <= lastDay),
     },
   });
-  const finalMonths = await listFinalRecapMonths(tx, user.id, range);
+  const finalMonths = await listUserFinalMonths(tx, user.id);
   return finalMonths.filter((month) => getLastDate(month) > lastUnchangedDate);
 }
 

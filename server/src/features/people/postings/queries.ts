@@ -1,6 +1,6 @@
 import type { PostingEntry } from '@tapak/core/api/people';
 import type { Posting, PostingHistory } from '@tapak/core/rules/posting-periods';
-import { getLaterDate, getLocalDate, type TimeZone } from '@tapak/core/time';
+import { getLaterDate, getLocalDate, type IsoMonth, type TimeZone } from '@tapak/core/time';
 import type { Transaction } from '../../../context';
 import type { Queryable } from '../../../db/database';
 import { qualifyColumns, toInstantSql } from '../../../db/sql-fragments';
@@ -108,4 +108,19 @@ export function listPostingEntries(
      ORDER BY p.sequence DESC`,
     [userId, now],
   );
+}
+
+/** The final months whose report includes the user or, by their postings, should include them. */
+export async function listUserFinalMonths(db: Queryable, userId: string): Promise<IsoMonth[]> {
+  const rows = await db.query<{ month: IsoMonth }>(
+    `SELECT month FROM recaps JOIN village_months USING (village_id, month)
+     WHERE user_id = $1 AND is_final
+     UNION
+     SELECT month FROM postings JOIN village_months USING (village_id)
+     WHERE user_id = $1 AND is_final AND end_date >= start_date
+       AND month BETWEEN to_char(start_date, 'YYYY-MM') AND to_char(end_date, 'YYYY-MM')
+     ORDER BY month`,
+    [userId],
+  );
+  return rows.map((row) => row.month);
 }
