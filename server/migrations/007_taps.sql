@@ -6,7 +6,8 @@ CREATE TABLE taps (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users,
   village_id uuid NOT NULL REFERENCES regions,
-  client_id text,
+  -- Opaque identifiers, here and in device_id, compare faster as bytes.
+  client_id text COLLATE "C",
   -- The day to which the tap belongs: the start date of an overnight shift.
   date date NOT NULL,
   kind tap_kind NOT NULL,
@@ -19,7 +20,7 @@ CREATE TABLE taps (
   accuracy_m double precision NOT NULL,
   distance_m double precision NOT NULL,
   mocked boolean NOT NULL,
-  device_id text,
+  device_id text COLLATE "C",
   selfie_key uuid NOT NULL REFERENCES media,
   selfie_sha256 bytea NOT NULL,
   late_min integer NOT NULL,
@@ -27,9 +28,10 @@ CREATE TABLE taps (
   CONSTRAINT taps_one_per_kind UNIQUE (user_id, date, kind),
   UNIQUE (user_id, client_id)
 );
-CREATE INDEX ON taps (village_id, date);
+-- The date comes first, so that a morning's taps write to the same few pages.
+CREATE INDEX ON taps (date, village_id);
 -- One index for each flag that compares a tap with earlier taps.
-CREATE INDEX ON taps (device_id, date);
+CREATE INDEX ON taps (device_id, user_id, date);
 CREATE INDEX ON taps (selfie_sha256);
 CREATE INDEX ON taps (lat, lng, user_id);
 CALL make_append_only('taps');

@@ -22,9 +22,15 @@ const DEFAULT_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 const DEADLOCK_DETECTED = '40P01';
-// The idle timeout releases the village locks of a server that has lost its network.
-const SESSION_OPTIONS =
-  '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c idle_in_transaction_session_timeout=60s';
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  'jit=off',
+  // At the default of 4, the planner scans a table of a thousand villages to find one.
+  'random_page_cost=1.1',
+  // Releases the village locks of a server that has lost its network.
+  'idle_in_transaction_session_timeout=60s',
+];
 
 // For a URL with no user, `pg` reads $USER, which services and containers often do not set.
 pg.defaults.user ??= userInfo().username;
@@ -79,7 +85,7 @@ export function openDatabase(url: string, poolSize = DEFAULT_POOL_SIZE): Databas
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 10 * 60_000,
     keepAlive: true,
-    options: SESSION_OPTIONS,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: typeParsers,
   });
   pool.on('error', ignoreConnectionError);

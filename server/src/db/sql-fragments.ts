@@ -14,3 +14,11 @@ export function toInstantSql(column: string): string {
 export function qualifyColumns(alias: string, columns: readonly string[]): string {
   return columns.map((column) => `${alias}.${column}`).join(', ');
 }
+
+/**
+ * A `uuid[]` parameter whose length the planner cannot see. PostgreSQL then keeps one plan for a
+ * prepared statement, instead of planning it again at every call with a single id.
+ */
+export function toOpaqueIdsSql(parameter: string): string {
+  return `(SELECT ${parameter}::uuid[])::uuid[]`;
+}

@@ -14,8 +14,18 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuff
 // No picture is decoded twice, so libvips's cache would only hold memory.
 sharp.cache(false);
 
-function openImage(bytes: Buffer): ReturnType<typeof sharp> {
-  return sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1_000_000, failOn: 'error' });
+const DECODER_OPTIONS = { limitInputPixels: MAX_MEGAPIXELS * 1_000_000, failOn: 'error' } as const;
+
+/** The small target makes the decoder work at 1/8 scale, and random access makes it read all rows. */
+function decodeJpeg(bytes: Buffer): Promise<Buffer> {
+  const image = sharp(bytes, { ...DECODER_OPTIONS, sequentialRead: false });
+  return image.resize(1, 1, { fit: 'fill', kernel: 'nearest' }).raw().toBuffer();
+}
+
+/** A PNG has no reduced scale, so it is streamed through a kernel that needs all rows. */
+function decodePng(bytes: Buffer): Promise<Buffer> {
+  const image = sharp(bytes, DECODER_OPTIONS);
+  return image.resize(16, 16, { fit: 'fill', kernel: 'linear' }).raw().toBuffer();
 }
 
 /**
@@ -23,20 +33,20 @@ function openImage(bytes: Buffer): ReturnType<typeof sharp> {
  * Throws `invalid_image` or `image_too_large`.
  */
 export async function validateImage(bytes: Buffer): Promise<ImageContentType> {
+  const isJpeg = bytes[0] === JPEG_FIRST_BYTE;
   try {
-    // A small target lets the JPEG decoder work at 1/8 scale.
-    await openImage(bytes).resize(16, 16, { fit: 'fill', kernel: 'linear' }).raw().toBuffer();
+    await (isJpeg ? decodeJpeg(bytes) : decodePng(bytes));
   } catch (error) {
     const isTooLarge = error instanceof Error && error.message.includes('pixel limit');
     throw isTooLarge
       ? new ApiError('image_too_large', { maxMegapixels: MAX_MEGAPIXELS })
       : new ApiError('invalid_image');
   }
-  return bytes[0] === JPEG_FIRST_BYTE ? 'image/jpeg' : 'image/png';
+  return isJpeg ? 'image/jpeg' : 'image/png';
 }
 
 export function createThumbnail(bytes: Buffer): Promise<Buffer> {
-  return openImage(bytes)
+  return sharp(bytes, DECODER_OPTIONS)
     .autoOrient()
     .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX)
     .flatten({ background: 'white' })

@@ -1,4 +1,5 @@
 import type { Transaction } from '../context';
+import { toOpaqueIdsSql } from '../db/sql-fragments';
 
 // A village's lock is its row in chain_heads, held until the transaction ends. Take it before
 // reading what a write depends on. Rows are locked in id order, which prevents most deadlocks;
@@ -17,7 +18,8 @@ export async function lockUserVillages(tx: Transaction, userIds: string[]): Prom
     {
       name: 'lock-user-villages',
       text: `SELECT FROM chain_heads
-        WHERE region_id = ANY(ARRAY(SELECT village_id FROM postings WHERE user_id = ANY($1)))
+        WHERE region_id = ANY(ARRAY(
+          SELECT village_id FROM postings WHERE user_id = ANY(${toOpaqueIdsSql('$1')})))
         ORDER BY region_id FOR NO KEY UPDATE`,
     },
     [userIds],

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../context';
 import { queryOne, type Queryable } from '../db/database';
 import { computeSha256 } from './digest';
+import { createTimeOrderedId } from './ids';
 
 export type MediaPurpose = 'selfie' | 'attachment' | 'logo' | 'report';
 
@@ -33,7 +33,7 @@ const INSERT_MEDIA = {
 
 /** Stores a file in the transaction of the record that refers to it. */
 export async function storeMedia(tx: Transaction, media: NewMedia): Promise<StoredMedia> {
-  const key = randomUUID();
+  const key = createTimeOrderedId(tx.now());
   const sha256 = computeSha256(media.bytes);
   await tx.query(INSERT_MEDIA, [
     key,

@@ -25,14 +25,14 @@ export async function findTapByClientId(
   userId: string,
   clientId: string,
 ): Promise<Tap | undefined> {
-  const [row] = await tx.query<{ tap: Tap }>(
-    {
-      name: 'find-tap-by-client-id',
-      text: `SELECT ${createTapJsonSql('t.id')} AS tap FROM taps t WHERE t.user_id = $1 AND t.client_id = $2`,
-    },
+  // Few taps are retries, so the usual case pays for the index lookup alone.
+  const [stored] = await tx.query<{ id: string }>(
+    { name: 'find-tap-id', text: 'SELECT id FROM taps WHERE user_id = $1 AND client_id = $2' },
     [userId, clientId],
   );
-  return row?.tap;
+  if (!stored) return undefined;
+  const tapSql = `SELECT ${createTapJsonSql('$1')} AS tap`;
+  return (await queryOne<{ tap: Tap }>(tx, tapSql, [stored.id])).tap;
 }
 
 export function findReuseEvidence(
@@ -40,13 +40,16 @@ export function findReuseEvidence(
   tap: Pick<Tap, 'userId' | 'date' | 'lat' | 'lng'>,
   origin: TapOrigin,
 ): Promise<ReuseEvidence> {
+  const deviceTapsSql = `SELECT FROM taps
+    WHERE device_id = $5 AND date >= $2::date - ${SHARED_DEVICE_WINDOW_DAYS}`;
+  // The index serves `<` and `>`. With `<>`, each of the user's own taps would be read.
   return queryOne<ReuseEvidence>(
     tx,
     {
       name: 'find-reuse-evidence',
       text: `SELECT
-        EXISTS (SELECT FROM taps WHERE device_id = $5 AND user_id <> $1
-          AND date >= $2::date - ${SHARED_DEVICE_WINDOW_DAYS}) AS is_device_shared,
+        EXISTS (${deviceTapsSql} AND user_id < $1) OR EXISTS (${deviceTapsSql} AND user_id > $1)
+          AS is_device_shared,
         EXISTS (SELECT FROM taps WHERE selfie_sha256 = $6) AS is_selfie_reused,
         EXISTS (SELECT FROM taps WHERE lat = $3 AND lng = $4 AND user_id = $1 AND date < $2)
           AS are_coordinates_reused`,

@@ -3,8 +3,8 @@ import type { DayFacts } from '@tapak/core/rules/day';
 import { computeDistanceM, type Geofence } from '@tapak/core/rules/geofence';
 import { computeEarlyMin, computeLateMin } from '@tapak/core/rules/shift';
 import { computeTapFlags } from '@tapak/core/rules/tap';
-import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../context';
+import { createTimeOrderedId } from '../../records/ids';
 import type { ImageContentType } from '../../records/images';
 import { storeMedia } from '../../records/media';
 import { findReuseEvidence, insertTap } from './queries';
@@ -42,7 +42,7 @@ export async function storeTap(
   const reuseEvidence = await findReuseEvidence(tx, { userId, date, lat, lng }, origin);
 
   const tap: Tap = {
-    id: randomUUID(),
+    id: createTimeOrderedId(arrivedAt),
     userId,
     clientId: request.clientId ?? null,
     date,

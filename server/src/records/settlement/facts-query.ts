@@ -1,7 +1,8 @@
-import { toInstantSql } from '../../db/sql-fragments';
+import { toInstantSql, toOpaqueIdsSql } from '../../db/sql-fragments';
 
 // $1 is the user ids, and $2 and $3 the first and last date. `v` is a village and `u` a user.
 
+const USER_IDS = toOpaqueIdsSql('$1');
 const REGION_IDS = 'ARRAY[v.id, v.parent_id, v.regency_id]';
 
 const ENTERED_AT = `'enteredAt', ${toInstantSql('entered_at')}`;
@@ -69,7 +70,8 @@ const PERSON_JSON = `json_build_object(
     SELECT json_build_object('type', type, 'part', part,
       'startDate', lower(covered_dates), 'endDate', upper(covered_dates) - 1)
     FROM applications
-    WHERE user_id = u.id AND status = 'approved' AND covered_dates && daterange($2, $3, '[]')),
+    WHERE user_id = u.id AND status = 'approved' AND end_date >= $2
+      AND covered_dates && daterange($2, $3, '[]')),
   'recaps', ARRAY(
     SELECT json_build_object('month', r.month, 'villageId', r.village_id, 'rates', r.rates,
       'version', r.version, 'isFinal', coalesce(m.is_final, false))
@@ -82,7 +84,7 @@ export const FACTS_QUERY = {
   text: `SELECT
     array_to_json(ARRAY(
       SELECT ${VILLAGE_JSON} FROM zoned_regions v
-      WHERE v.id = ANY(ARRAY(SELECT village_id FROM postings WHERE user_id = ANY((SELECT $1::uuid[])::uuid[])))
+      WHERE v.id = ANY(ARRAY(SELECT village_id FROM postings WHERE user_id = ANY(${USER_IDS})))
     )) AS villages,
-    array_to_json(ARRAY(SELECT ${PERSON_JSON} FROM users u WHERE u.id = ANY((SELECT $1::uuid[])::uuid[]))) AS people`,
+    array_to_json(ARRAY(SELECT ${PERSON_JSON} FROM users u WHERE u.id = ANY(${USER_IDS}))) AS people`,
 };
