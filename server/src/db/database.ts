@@ -55,6 +55,25 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
   };
 }
 
+/** A branch of `work` that outlives it must not query a connection that is back in the pool. */
+async function runWithConnection<Result>(
+  client: pg.PoolClient,
+  work: (connection: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const connection = createQueryable(client);
+  let hasEnded = false;
+  try {
+    return await work({
+      async query(statement, values) {
+        if (hasEnded) throw new Error('query was called after its transaction had ended');
+        return connection.query(statement, values);
+      },
+    });
+  } finally {
+    hasEnded = true;
+  }
+}
+
 async function attemptTransaction<Result>(
   pool: pg.Pool,
   work: (connection: Queryable) => Promise<Result>,
@@ -63,7 +82,7 @@ async function attemptTransaction<Result>(
   let isBroken = false;
   try {
     await client.query('BEGIN');
-    const result = await work(createQueryable(client));
+    const result = await runWithConnection(client, work);
     await client.query('COMMIT');
     return result;
   } catch (error) {
@@ -85,6 +104,8 @@ export function openDatabase(url: string, poolSize = DEFAULT_POOL_SIZE): Databas
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 10 * 60_000,
     keepAlive: true,
+    // A connection sends each query at once, without waiting for the previous one's result.
+    pipeline: true,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: typeParsers,
   });

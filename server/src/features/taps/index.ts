@@ -14,7 +14,11 @@ const tapRoute = defineRoute({
   upload: { fieldName: 'selfie', maxCount: 1, maxMb: MAX_SELFIE_MB },
   result: tapSchema,
   handle: ({ context, actor, body, files, now }) =>
-    submitTap(context, { userId: actor.id, request: body, arrivedAt: now }, files[0]?.bytes),
+    submitTap(
+      context,
+      { userId: actor.id, villageId: actor.villageId, request: body, arrivedAt: now },
+      files[0]?.bytes,
+    ),
 });
 
 export const tapsFeature: Feature = {

@@ -1,4 +1,4 @@
-import type { Tap } from '@tapak/core/api/taps';
+import type { Tap, TapRequest } from '@tapak/core/api/taps';
 import type { FlagEvidence } from '@tapak/core/rules/tap';
 import type { Transaction } from '../../context';
 import { queryOne } from '../../db/database';
@@ -20,19 +20,27 @@ export type ReuseEvidence = Pick<
 // A phone that was sold or handed on stops raising the flag after this many days.
 const SHARED_DEVICE_WINDOW_DAYS = 30;
 
-export async function findTapByClientId(
+/** The stored taps of those attempts that are retries. */
+export async function listTapsByClientIds(
   tx: Transaction,
-  userId: string,
-  clientId: string,
-): Promise<Tap | undefined> {
-  // Few taps are retries, so the usual case pays for the index lookup alone.
-  const [stored] = await tx.query<{ id: string }>(
-    { name: 'find-tap-id', text: 'SELECT id FROM taps WHERE user_id = $1 AND client_id = $2' },
-    [userId, clientId],
+  attempts: { userId: string; request: TapRequest }[],
+): Promise<Tap[]> {
+  const rows = await tx.query<{ tap: Tap }>(
+    {
+      name: 'list-taps-by-client-ids',
+      // LIMIT keeps the subquery an index lookup, even in a plan made while `taps` was small.
+      text: `SELECT ${createTapJsonSql('t.id')} AS tap
+        FROM json_to_recordset($1) AS attempt("userId" uuid, "clientId" text), LATERAL (
+          SELECT id FROM taps WHERE user_id = "userId" AND client_id = "clientId" LIMIT 1
+        ) t`,
+    },
+    [
+      JSON.stringify(
+        attempts.map(({ userId, request }) => ({ userId, clientId: request.clientId })),
+      ),
+    ],
   );
-  if (!stored) return undefined;
-  const tapSql = `SELECT ${createTapJsonSql('$1')} AS tap`;
-  return (await queryOne<{ tap: Tap }>(tx, tapSql, [stored.id])).tap;
+  return rows.map((row) => row.tap);
 }
 
 export function findReuseEvidence(

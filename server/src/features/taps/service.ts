@@ -1,16 +1,53 @@
 import type { Tap } from '@tapak/core/api/taps';
-import { findLocationRefusal } from '@tapak/core/rules/geofence';
-import { getVillage, resolveTapDays } from '@tapak/core/rules/resolve-facts';
-import { findDayRefusal, selectTapDay } from '@tapak/core/rules/tap';
 import { ApiError, createFieldError } from '../../api-error';
-import { runTransaction, type ServerContext, type Transaction } from '../../context';
+import { runTransaction, type ServerContext } from '../../context';
+import { createBatchQueue } from '../../db/batch-queue';
+import { isDatabaseUnavailable } from '../../db/errors';
 import { validateImage } from '../../records/images';
-import { lockUserVillages } from '../../records/locks';
-import { recordMockAttempt } from '../../records/security-events';
-import { loadPersonFacts } from '../../records/settlement/load-facts';
-import { getOpenRange, settleFacts } from '../../records/settlement/settle';
-import { findTapByClientId } from './queries';
-import { storeTap, type Selfie, type TapAttempt } from './store-tap';
+import { processTaps, type TapOutcome, type TapSubmission } from './process-taps';
+import type { Selfie, TapAttempt } from './store-tap';
+
+interface VillageAttempt extends TapAttempt {
+  villageId: string | null;
+}
+
+type TapQueue = (submission: VillageAttempt & TapSubmission) => Promise<TapOutcome>;
+
+const CONCURRENT_BATCHES = 2;
+const MAX_BATCH_SIZE = 32;
+// Bounds how long one locked village can delay the taps of others.
+const BATCH_LOCK_TIMEOUT_MS = 100;
+
+const queuesByContext = new WeakMap<ServerContext, TapQueue>();
+
+/** In a rush, taps share a transaction, and with it the locking, loading, settling and commit. */
+function createTapQueue(context: ServerContext): TapQueue {
+  return createBatchQueue({
+    concurrency: CONCURRENT_BATCHES,
+    maxBatchSize: MAX_BATCH_SIZE,
+    getKey: (submission) => submission.villageId,
+    processBatch: (submissions) =>
+      runTransaction(context, async (tx) => {
+        await tx.query(`SET LOCAL lock_timeout = ${BATCH_LOCK_TIMEOUT_MS}`);
+        return processTaps(tx, submissions);
+      }),
+  });
+}
+
+function getTapQueue(context: ServerContext): TapQueue {
+  const queue = queuesByContext.get(context) ?? createTapQueue(context);
+  queuesByContext.set(context, queue);
+  return queue;
+}
+
+async function processTapAlone(
+  context: ServerContext,
+  submission: TapSubmission,
+): Promise<TapOutcome> {
+  const [outcome] = await runTransaction(context, (tx) => processTaps(tx, [submission]));
+  if (!outcome) throw new Error('processTaps returned no outcome for 1 submission');
+  return outcome;
+}
 
 async function decodeSelfie(bytes: Buffer | undefined): Promise<Selfie | ApiError> {
   if (!bytes) return createFieldError('selfie', 'required');
@@ -22,50 +59,20 @@ async function decodeSelfie(bytes: Buffer | undefined): Promise<Selfie | ApiErro
   }
 }
 
-/** Returns a refusal instead of throwing it, so that a mock attempt's security event commits. */
-async function processTap(
-  tx: Transaction,
-  attempt: TapAttempt,
-  selfie: Selfie | ApiError,
-): Promise<Tap | ApiError> {
-  const { userId, request, arrivedAt } = attempt;
-  await lockUserVillages(tx, [userId]);
-  const storedTap = request.clientId && (await findTapByClientId(tx, userId, request.clientId));
-  if (storedTap) return storedTap;
-
-  const at = arrivedAt.getTime();
-  const person = await loadPersonFacts(tx, userId, getOpenRange(arrivedAt));
-  const day = selectTapDay(request.kind, resolveTapDays(person, at), at);
-  const { office, allowedMockApps } = getVillage(person, day.date);
-  const refusal =
-    findLocationRefusal(request, office, allowedMockApps) ?? findDayRefusal(request.kind, day);
-  if (refusal?.code === 'mock') {
-    await recordMockAttempt(tx, {
-      userId,
-      villageId: day.villageId,
-      source: 'tap',
-      report: request,
-    });
-  }
-  if (refusal || !office) return new ApiError(refusal?.code ?? 'no_office', { ...refusal });
-  if (selfie instanceof ApiError) return selfie;
-
-  const tap = await storeTap(tx, attempt, selfie, day, office);
-  const taps = [...person.taps, { ...tap, at }];
-  await settleFacts(tx, [{ ...person, taps }], { startDate: day.date, endDate: day.date });
-  return tap;
-}
-
 /** Stores the tap, its selfie, its chain link and its day's record together, or nothing. */
 export async function submitTap(
   context: ServerContext,
-  attempt: TapAttempt,
+  attempt: VillageAttempt,
   selfieBytes: Buffer | undefined,
 ): Promise<Tap> {
-  // Decoding is the slowest step, so it runs before the village is locked. Its error is reported
-  // last, because a mock attempt needs no selfie.
-  const selfie = await decodeSelfie(selfieBytes);
-  const outcome = await runTransaction(context, (tx) => processTap(tx, attempt, selfie));
+  // Decoding is the slowest step, so it runs before the village is locked.
+  const submission = { ...attempt, selfie: await decodeSelfie(selfieBytes) };
+  const processInBatch = getTapQueue(context);
+  const outcome = await processInBatch(submission).catch((error: unknown) => {
+    if (isDatabaseUnavailable(error)) throw error;
+    // The batch was rolled back, possibly because of another tap or another village's lock.
+    return processTapAlone(context, submission);
+  });
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
 }

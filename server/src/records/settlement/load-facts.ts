@@ -43,13 +43,17 @@ export async function loadFacts(
   });
 }
 
+export function getLoadedPerson(people: LoadedPerson[], userId: string): LoadedPerson {
+  const person = people.find((candidate) => candidate.userId === userId);
+  if (!person) throw new Error(`userId ${userId} has no village posting`);
+  return person;
+}
+
 /** The facts of one member of a village's staff. Pass them to `resolveDayFacts` for any date. */
 export async function loadPersonFacts(
   db: Queryable,
   userId: string,
   range: DateRange,
 ): Promise<LoadedPerson> {
-  const [person] = await loadFacts(db, [userId], range);
-  if (!person) throw new Error(`userId ${userId} has no village posting`);
-  return person;
+  return getLoadedPerson(await loadFacts(db, [userId], range), userId);
 }
