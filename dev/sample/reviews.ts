@@ -60,7 +60,8 @@ async function seedSharedDevice(
     signalUnreadable: false,
   };
   const selfie = createUniqueCopy(await drawPortrait(phoneOwner.employeeId));
-  await submitTap(context, { userId: absentee.userId, request, arrivedAt }, selfie);
+  const { userId, villageId } = absentee;
+  await submitTap(context, { userId, villageId, request, arrivedAt }, selfie);
 }
 
 async function seedMockAttempts(
