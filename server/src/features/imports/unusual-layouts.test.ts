@@ -71,7 +71,7 @@ describe('a holiday list', () => {
         },
       ]).toBuffer(),
     );
-    const workbookXml = strFromU8(entries['xl/workbook.xml']!).replace(
+    const workbookXml = strFromU8(entries['xl/workbook.xml'] ?? new Uint8Array()).replace(
       'name="Draf"',
       '$& state="hidden"',
     );

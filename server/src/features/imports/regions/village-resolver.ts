@@ -1,5 +1,5 @@
 import { parseRegionCode } from '@tapak/core/region-code';
-import type { PlanInput, StoredRegion } from '../plan';
+import type { PlanInput } from '../plan';
 import { RowError, type ImportReport } from '../report';
 import type { DataRow } from '../tables/data-row';
 import type { Heading } from '../tables/heading';

@@ -96,7 +96,7 @@ export function readTable<Field extends string>(
   table: Table<Field>,
   initialHeading: Heading,
 ): { dataRows: DataRow<Field>[]; heading: Heading } {
-  const { layout, report, parseHeading } = context;
+  const { layout, report } = context;
   const expectedWidth = getExpectedWidth(table);
   const dataRows: DataRow<Field>[] = [];
   const dataFillPatterns = new Set<string>();
