@@ -63,4 +63,5 @@ CREATE TABLE security_events (
   at timestamptz NOT NULL
 );
 CREATE INDEX ON security_events (village_id, at);
+CREATE INDEX ON security_events (at);
 CALL make_append_only('security_events');

@@ -80,6 +80,6 @@ CREATE TABLE village_month_totals (
   early_count integer NOT NULL,
   excused_days integer NOT NULL,
   through_date date,
-  PRIMARY KEY (village_id, month)
+  PRIMARY KEY (month, village_id)
 ) WITH (fillfactor = 70);
 CALL forbid_deletion('village_month_totals');

@@ -96,9 +96,10 @@ export async function loadDayMatrix(
 ): Promise<Map<string, MatrixDay[]>> {
   const rows = await db.query<{ userId: string; days: MatrixDay[] }>(
     `SELECT r.user_id, (
-       SELECT coalesce(json_agg(json_build_object('date', d.date, 'status', d.status,
-         'leaveType', d.leave_type, 'excused', d.excused, 'closed', d.closed) ORDER BY d.date), '[]')
-       FROM daily_records d WHERE d.user_id = r.user_id AND d.date BETWEEN $3 AND $4
+       SELECT coalesce(json_agg(day), '[]') FROM (
+         SELECT date, status, leave_type AS "leaveType", excused, closed FROM daily_records
+         WHERE user_id = r.user_id AND date BETWEEN $3 AND $4 ORDER BY date
+       ) day
      ) AS days
      FROM villages_in($1) v JOIN recaps r ON r.village_id = v.id AND r.month = $2`,
     [regionId, month, getFirstDate(month), getLastDate(month)],

@@ -15,13 +15,16 @@ import { createPage, decodeCursor } from '../../http/paging';
 import { createPersonLabelSql } from '../../records/person-label';
 
 // The events of region $1 in the office's month that begins on date $2. A null $2 is every month.
+// The BETWEEN range holds that month in every zone, and is the part that an index can serve.
 const REGION_EVENTS = `
   SELECT e.*, z.timezone, r.id AS review_id
   FROM villages_in($1) v
   JOIN zoned_regions z USING (id)
   JOIN security_events e ON e.village_id = v.id
   LEFT JOIN security_event_reviews r ON r.security_event_id = e.id
-  WHERE $2::timestamp IS NULL OR (e.at >= $2::timestamp AT TIME ZONE z.timezone
+  WHERE $2::timestamp IS NULL OR (
+    e.at BETWEEN $2::timestamp - interval '1 day' AND $2::timestamp + interval '1 month'
+    AND e.at >= $2::timestamp AT TIME ZONE z.timezone
     AND e.at < ($2::timestamp + interval '1 month') AT TIME ZONE z.timezone)`;
 
 const instantSchema = timestampSchema.transform((timestamp) => new Date(timestamp));
