@@ -104,7 +104,12 @@ export type RegionReference = z.infer<typeof regionReferenceSchema>;
 /** Part of the result of a region-wide change: the final months that it leaves as they are. */
 export const skippedMonthsSchema = z.object({
   finalMonths: z.array(
-    z.object({ villageId: idSchema, villageName: z.string(), month: z.string() }),
+    z.object({
+      villageId: idSchema,
+      villageName: z.string(),
+      subdistrictName: z.string(),
+      month: z.string(),
+    }),
   ),
 });
 export type SkippedMonths = z.infer<typeof skippedMonthsSchema>;

@@ -7,6 +7,7 @@ import type { Queryable } from '../db/database';
 export interface FinalMonth {
   villageId: string;
   villageName: string;
+  subdistrictName: string;
   month: IsoMonth;
 }
 
@@ -37,15 +38,16 @@ export function listFinalMonths(
   range: DateRange,
 ): Promise<FinalMonth[]> {
   return db.query<FinalMonth>(
-    `SELECT m.village_id, v.name AS village_name, m.month
+    `SELECT m.village_id, v.name AS village_name, s.name AS subdistrict_name, m.month
      FROM village_months m JOIN regions v ON v.id = m.village_id
+     JOIN regions s ON s.id = v.parent_id
      WHERE m.month BETWEEN $2 AND $3 AND m.is_final AND (
        m.village_id IN (SELECT id FROM villages_in($1)) OR (m.village_id, m.month) IN (
          SELECT r.village_id, r.month
          FROM villages_in($1) posted
          JOIN postings p ON p.village_id = posted.id AND p.end_date >= $4 AND p.start_date <= $5
          JOIN recaps r ON r.user_id = p.user_id AND r.month = to_char(p.end_date, 'YYYY-MM')))
-     ORDER BY m.month, v.name`,
+     ORDER BY m.month, s.name, v.name`,
     [regionId, getMonth(range.startDate), getMonth(range.endDate), range.startDate, range.endDate],
   );
 }

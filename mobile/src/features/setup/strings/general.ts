@@ -31,6 +31,7 @@ const en = {
   finalMonths: {
     title: 'Final reports stay as they are',
     message: 'To apply this to the months below, reopen them under Reports.',
+    showAll: 'Show all villages',
   },
 } as const;
 
@@ -65,6 +66,7 @@ const id: Translation<typeof en> = {
   finalMonths: {
     title: 'Laporan yang sudah disahkan tidak berubah',
     message: 'Agar berlaku juga untuk bulan di bawah ini, buka kembali laporannya di menu Laporan.',
+    showAll: 'Tampilkan semua desa',
   },
 };
 

@@ -89,7 +89,7 @@ describe('granting', () => {
     const response = await postDispensation({ regionId: regencyId });
 
     expect(response.body.finalMonths).toEqual([
-      { villageId, villageName: 'Sukamaju', month: '2027-02' },
+      { villageId, villageName: 'Sukamaju', subdistrictName: 'Tanjung', month: '2027-02' },
     ]);
     expect(await fetchDay(official, '2027-02-03')).toMatchObject({ status: 'absent' });
     expect(await fetchDay(otherVillage.official, '2027-02-03')).toMatchObject({
