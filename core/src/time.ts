@@ -41,6 +41,16 @@ export function toInstant(date: IsoDate, time: ClockTime, timezone: TimeZone): I
   return Date.parse(`${date}T${time}:00Z`) - getUtcOffsetMs(timezone);
 }
 
+/** The midnight at which `date` begins. */
+export function getDayStart(date: IsoDate, timezone: TimeZone): Instant {
+  return toInstant(date, '00:00', timezone);
+}
+
+/** The midnight at which `date` ends, which is the first instant of the next date. */
+export function getDayEnd(date: IsoDate, timezone: TimeZone): Instant {
+  return getDayStart(addDays(date, 1), timezone);
+}
+
 export function truncateToMinute(instant: Instant): Instant {
   return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
@@ -98,4 +108,8 @@ export function getFirstDate(month: IsoMonth): IsoDate {
 
 export function getLastDate(month: IsoMonth): IsoDate {
   return addDays(getFirstDate(addMonths(month, 1)), -1);
+}
+
+export function listMonthDates(month: IsoMonth): IsoDate[] {
+  return listDates(getFirstDate(month), getLastDate(month));
 }

@@ -24,7 +24,7 @@ export function getDatabaseUrl(defaultName: string): string {
   return socketDirectory ? `${url}?host=${socketDirectory}` : url;
 }
 
-export function replaceDatabaseName(url: string, name: string): string {
+function replaceDatabaseName(url: string, name: string): string {
   const result = new URL(url);
   result.pathname = `/${name}`;
   return result.href;

@@ -28,3 +28,9 @@ test('every path parameter is declared', () => {
     }
   }
 });
+
+test("a dashboard's officials are documented with their recap fields", () => {
+  const { officials } = document.components.schemas.RegionOverview.properties;
+
+  expect(officials.items.required).toContain('throughDate');
+});

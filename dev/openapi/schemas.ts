@@ -40,11 +40,16 @@ function toComponentName(exportName: string): string {
 /** Names each object schema that `core/src/api` exports. */
 async function loadComponentNames(): Promise<z.core.$ZodRegistry<{ id: string }>> {
   const registry = z.registry<{ id: string }>();
+  const exportNames = new Set<string>();
   const fileNames = readdirSync(API_DIRECTORY).filter((name) => !name.endsWith('.test.ts'));
   for (const fileName of fileNames.sort()) {
     const apiModule: object = await import(`@tapak/core/api/${fileName.replace('.ts', '')}`);
     for (const [exportName, value] of Object.entries(apiModule)) {
-      if (value instanceof z.ZodObject) registry.add(value, { id: toComponentName(exportName) });
+      if (!(value instanceof z.ZodObject)) continue;
+      // Two schemas with one name would silently share one component.
+      if (exportNames.has(exportName)) throw new Error(`core/src/api exports ${exportName} twice`);
+      exportNames.add(exportName);
+      registry.add(value, { id: toComponentName(exportName) });
     }
   }
   return registry;

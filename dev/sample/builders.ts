@@ -79,6 +79,15 @@ export async function seedVillage(tx: Transaction, village: VillageSeed): Promis
   return id;
 }
 
+/** Sets the first sign-in and the privacy acknowledgement to the time of each account's creation. */
+export async function seedFirstSignIns(db: Queryable, userIds: string[]): Promise<void> {
+  await db.query(
+    `UPDATE users SET first_sign_in_at = created_at, privacy_acknowledged_at = created_at
+     WHERE id = ANY($1)`,
+    [userIds],
+  );
+}
+
 export async function seedDeductionRule(
   db: Queryable,
   regionId: string,

@@ -45,8 +45,8 @@ async function seedRegency(
   return regencyId;
 }
 
-/** The history is settled in one pass, so its notices are moved to when each day really closed. */
-async function backdateNotices(
+/** The history is settled in one pass, so its notifications are moved to each day's closing time. */
+async function backdateNotifications(
   { context }: TapakServer,
   startDate: IsoDate,
   today: IsoDate,
@@ -81,7 +81,7 @@ async function createSample(
     // Before the taps, so that nobody taps on a day of approved leave.
     seedSampleApplications,
     () => fillHistory(context, regencyId, { startDate, endDate: today }),
-    () => backdateNotices(server, startDate, today),
+    () => backdateNotifications(server, startDate, today),
     () => server.runPendingWork(),
     seedSampleReviews,
     seedSampleReports,
@@ -123,5 +123,5 @@ export async function resumeDataSet(
   const today = getLocalDate(openingTime, SAMPLE_TIME_ZONE);
   clock.setTime(openingTime);
   await fillHistory(server.context, regencyId, { startDate, endDate: today });
-  await backdateNotices(server, startDate, today);
+  await backdateNotifications(server, startDate, today);
 }

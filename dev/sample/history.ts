@@ -28,10 +28,10 @@ function planTaps(employeeId: string, day: DayFacts): TapSeed[] {
   if (!shift || day.holidayName || day.leaveType || day.outTap) return [];
 
   // Some people are more punctual than others.
-  const lapseFactor = 0.3 + 1.7 * createSeededRandom(employeeId).nextFraction();
+  const probabilityFactor = 0.3 + 1.7 * createSeededRandom(employeeId).nextFraction();
   const random = createSeededRandom(`${employeeId} ${date}`);
   const drawEvent = (probability: number): boolean =>
-    random.nextFraction() < probability * lapseFactor;
+    random.nextFraction() < probability * probabilityFactor;
   if (drawEvent(PROBABILITIES.absent) && !day.inTap) return [];
 
   const inOffsetMin = drawEvent(PROBABILITIES.late)

@@ -5,6 +5,7 @@ import { hashPassword } from '@tapak/server/records/passwords';
 import { randomUUID } from 'node:crypto';
 import {
   seedDeductionRule,
+  seedFirstSignIns,
   seedRegion,
   seedVillage,
   STANDARD_RATES,
@@ -30,9 +31,9 @@ export async function seedAccounts(tx: Transaction, seeds: AccountSeed[]): Promi
   const passwordHash = await hashPassword(SAMPLE_PASSWORD);
   const accounts = seeds.map((seed) => ({ ...seed, id: randomUUID(), passwordHash }));
   await insertAccounts(tx, accounts);
-  await tx.query(
-    'UPDATE users SET first_sign_in_at = $2, privacy_acknowledged_at = $2 WHERE id = ANY($1)',
-    [accounts.map((account) => account.id), tx.now()],
+  await seedFirstSignIns(
+    tx,
+    accounts.map((account) => account.id),
   );
 }
 

@@ -5,6 +5,7 @@ import { submitTap } from '@tapak/server/features/taps/service';
 import { recordMockAttempt } from '@tapak/server/records/security-events';
 import { loadSampleActor, type SampleContext } from './context';
 import { moveCoordinates } from './coordinates';
+import { NO_INTEGRITY_SIGNALS } from './seed-tap';
 import { createUniqueCopy, drawPortrait } from './selfies';
 
 interface SampleOfficial {
@@ -53,11 +54,7 @@ async function seedSharedDevice(
     accuracyM: 9,
     deviceTime: arrivedAt.toISOString(),
     deviceId: phoneOwner.deviceId,
-    mocked: false,
-    mockApps: [],
-    rooted: false,
-    emulator: false,
-    signalUnreadable: false,
+    ...NO_INTEGRITY_SIGNALS,
   };
   const selfie = createUniqueCopy(await drawPortrait(phoneOwner.employeeId));
   const { userId, villageId } = absentee;

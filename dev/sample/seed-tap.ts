@@ -15,6 +15,14 @@ export interface TapSeed {
   clockSkewMs?: number;
 }
 
+export const NO_INTEGRITY_SIGNALS = {
+  mocked: false,
+  mockApps: [],
+  rooted: false,
+  emulator: false,
+  signalUnreadable: false,
+};
+
 /** Stores a tap near the office at any time, without the refusal checks. The caller settles it. */
 export async function seedTap(
   tx: Transaction,
@@ -33,11 +41,7 @@ export async function seedTap(
     accuracyM: random.nextInteger(5, 22),
     deviceTime: new Date(tap.at + (tap.clockSkewMs ?? 0)).toISOString(),
     deviceId: `phone-of-${userId}`,
-    mocked: false,
-    mockApps: [],
-    rooted: false,
-    emulator: false,
-    signalUnreadable: false,
+    ...NO_INTEGRITY_SIGNALS,
   };
   await storeTap(
     { ...tx, now: () => new Date(tap.at) },

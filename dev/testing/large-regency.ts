@@ -7,6 +7,7 @@ import { hashPassword } from '@tapak/server/records/passwords';
 import { randomUUID } from 'node:crypto';
 import {
   seedDeductionRule,
+  seedFirstSignIns,
   seedRegion,
   seedVillage,
   STANDARD_RATES,
@@ -45,14 +46,13 @@ const DAILY_SCHEDULE = { ...STANDARD_SCHEDULE, workDays: [1, 2, 3, 4, 5, 6, 7] }
 
 /** The sessions are valid by the real clock, which the built server uses. */
 async function seedSessions(tx: Transaction, accounts: SignedInAccount[]): Promise<void> {
+  const userIds = accounts.map((account) => account.id);
+  await seedFirstSignIns(tx, userIds);
   await tx.query(
-    `WITH account AS (SELECT * FROM unnest($1::uuid[], $2::text[]) AS a(id, token)), signed_in AS (
-       UPDATE users SET first_sign_in_at = created_at, privacy_acknowledged_at = created_at
-       WHERE id = ANY($1)
-     )
-     INSERT INTO sessions (token_hash, user_id, created_at, last_used_at)
-     SELECT sha256(convert_to(token, 'UTF8')), id, now(), now() FROM account`,
-    [accounts.map((account) => account.id), accounts.map((account) => account.token)],
+    `INSERT INTO sessions (token_hash, user_id, created_at, last_used_at)
+     SELECT sha256(convert_to(token, 'UTF8')), id, now(), now()
+     FROM unnest($1::uuid[], $2::text[]) AS account(id, token)`,
+    [userIds, accounts.map((account) => account.token)],
   );
 }
 

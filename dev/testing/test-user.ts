@@ -5,6 +5,7 @@ import { startSession } from '@tapak/server/records/sessions';
 import { settleUsers } from '@tapak/server/records/settlement/settle';
 import { randomUUID } from 'node:crypto';
 import supertest, { type Test } from 'supertest';
+import { seedFirstSignIns } from '../sample/builders';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../sample/logins';
 import type { TestServer } from './test-server';
 
@@ -57,10 +58,8 @@ export async function createTestUser(
   };
   const token = await server.transact(async (tx) => {
     await insertAccounts(tx, [account]);
-    await tx.query(
-      `UPDATE users SET first_sign_in_at = $2, privacy_acknowledged_at = $2, language = 'en' WHERE id = $1`,
-      [id, tx.now()],
-    );
+    await seedFirstSignIns(tx, [id]);
+    await tx.query(`UPDATE users SET language = 'en' WHERE id = $1`, [id]);
     await settleUsers(tx, [id]);
     return startSession(tx, id);
   });

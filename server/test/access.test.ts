@@ -6,7 +6,7 @@ import { listRouteCases } from '@tapak/dev/testing/routes/cases/index';
 import {
   EVERYONE,
   HOME_REGENCY,
-  INSIDERS,
+  IN_SCOPE_ACTORS,
   MANAGERS,
   ROLE_GROUPS,
   SUPERVISORS,
@@ -35,10 +35,10 @@ const VISIBILITY = [
     values: [fixture.regencyId, fixture.subdistrictId, fixture.newVillageId, fixture.logoKey],
   },
   {
-    readers: INSIDERS,
+    readers: IN_SCOPE_ACTORS,
     values: [fixture.villageId, HOME_VILLAGE_NAME, actors.owner.id, OWNER_DETAILS.fullName],
   },
-  { readers: INSIDERS, values: Object.values(ids) },
+  { readers: IN_SCOPE_ACTORS, values: Object.values(ids) },
   {
     readers: ['owner', ...SUPERVISORS],
     values: [ids.flaggedTap, ids.selfie, ids.securityEvent, ids.pendingLeave, ids.approvedLeave],
@@ -66,7 +66,7 @@ function getExpectedStatus(actorName, allowedActors) {
 
   const actorsWithSameRole = ROLE_GROUPS.find((group) => group.includes(actorName));
   const hasAllowedRole = actorsWithSameRole.some((name) => allowedActors.includes(name));
-  const lacksOnlyScope = hasAllowedRole && !INSIDERS.includes(actorName);
+  const lacksOnlyScope = hasAllowedRole && !IN_SCOPE_ACTORS.includes(actorName);
   return lacksOnlyScope ? 404 : expect.toBeOneOf([403, 404]);
 }
 

@@ -27,13 +27,13 @@ export type ActingTerm = z.infer<typeof actingTermSchema>;
 
 export const actingTermQuerySchema = z.object({ villageId: idSchema });
 
-const staffMemberSchema = z.object({
+const actingCandidateSchema = z.object({
   id: idSchema,
   fullName: z.string(),
   position: z.string(),
   role: z.enum(ROLES),
 });
-export type StaffMember = z.infer<typeof staffMemberSchema>;
+export type ActingCandidate = z.infer<typeof actingCandidateSchema>;
 
 /** `GET /acting-approvers`: a village's active and upcoming terms, and its active staff. */
 export const villageTermsSchema = createPageSchema(actingTermSchema).extend({
@@ -41,6 +41,6 @@ export const villageTermsSchema = createPageSchema(actingTermSchema).extend({
   villageName: z.string(),
   /** The date at the village's office. */
   today: dateSchema,
-  staff: z.array(staffMemberSchema),
+  staff: z.array(actingCandidateSchema),
 });
 export type VillageTerms = z.infer<typeof villageTermsSchema>;

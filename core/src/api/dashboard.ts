@@ -51,12 +51,11 @@ export const regionSummarySchema = dayCountsSchema.extend({
 });
 export type RegionSummary = z.infer<typeof regionSummarySchema>;
 
-export const officialFiguresSchema = recapSchema.extend({
+const officialRecapSchema = recapSchema.extend({
   fullName: z.string(),
   position: z.string(),
   hasStarted: z.boolean(),
 });
-export type OfficialFigures = z.infer<typeof officialFiguresSchema>;
 
 const monthPointSchema = z.object({ month: monthSchema, attendancePct: z.number().nullable() });
 export type MonthPoint = z.infer<typeof monthPointSchema>;
@@ -77,7 +76,7 @@ export const regionOverviewSchema = z.object({
   /** For a regency: the few villages that most need attention. */
   priorityVillages: z.array(regionSummarySchema),
   /** For a village: its officials in report order. */
-  officials: z.array(officialFiguresSchema),
+  officials: z.array(officialRecapSchema),
 });
 export type RegionOverview = z.infer<typeof regionOverviewSchema>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, numberTextSchema } from './fields';
 
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
 /** The query parameters of every list. `cursor` is the `next` value of the previous page. */

@@ -5,8 +5,6 @@ import { authFieldIssues } from './auth';
 import { generalFieldIssues } from './general';
 import { importFieldIssues } from './imports';
 import { peopleFieldIssues } from './people';
-import { reportFieldIssues } from './reports';
-import { reviewFieldIssues } from './review';
 import { setupFieldIssues } from './setup';
 
 const FIELD_ISSUES = {
@@ -15,8 +13,6 @@ const FIELD_ISSUES = {
   ...applicationFieldIssues,
   ...setupFieldIssues,
   ...peopleFieldIssues,
-  ...reportFieldIssues,
-  ...reviewFieldIssues,
   ...importFieldIssues,
 } as const;
 

@@ -1,4 +1,4 @@
-import type { ErrorDefinitions, FieldIssueTexts } from './definition';
+import type { ErrorDefinitions } from './definition';
 
 export const reportErrors = {
   report_empty: {
@@ -42,5 +42,3 @@ export const reportErrors = {
     id: 'Tidak ada rekap yang sudah disahkan untuk dibuka kembali pada bulan itu.',
   },
 } as const satisfies ErrorDefinitions;
-
-export const reportFieldIssues = {} as const satisfies FieldIssueTexts;

@@ -1,4 +1,4 @@
-import type { ErrorDefinitions, FieldIssueTexts } from './definition';
+import type { ErrorDefinitions } from './definition';
 
 export const reviewErrors = {
   own_review: {
@@ -12,5 +12,3 @@ export const reviewErrors = {
     id: 'Absen ini tidak ditandai, jadi tidak perlu diperiksa.',
   },
 } as const satisfies ErrorDefinitions;
-
-export const reviewFieldIssues = {} as const satisfies FieldIssueTexts;

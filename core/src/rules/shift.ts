@@ -1,5 +1,6 @@
 import {
   addDays,
+  getDayEnd,
   getWeekday,
   HOUR_MS,
   MINUTE_MS,
@@ -76,7 +77,7 @@ export function computeCloseInstant(
   timezone: TimeZone,
   shift: Shift | null,
 ): Instant {
-  const midnight = toInstant(addDays(date, 1), '00:00', timezone);
+  const midnight = getDayEnd(date, timezone);
   return shift ? Math.max(midnight, shift.endsAt + CLOSE_DELAY_MS) : midnight;
 }
 

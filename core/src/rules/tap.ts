@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS, MINUTE_MS, toInstant, truncateToMinute, type Instant } from '../time';
+import { getDayEnd, HOUR_MS, MINUTE_MS, truncateToMinute, type Instant } from '../time';
 import { isDayClosed, type DayFacts } from './day';
 import type { Shift } from './shift';
 
@@ -71,7 +71,7 @@ export function selectCurrentDay(days: TapDays, now: Instant): DayFacts {
 
 /** The next instant at which `selectCurrentDay` can give another day without a new tap. */
 export function getCurrentDayExpiry({ yesterday, today }: TapDays, now: Instant): Instant {
-  const midnight = toInstant(addDays(today.date, 1), '00:00', today.timezone);
+  const midnight = getDayEnd(today.date, today.timezone);
   const boundaries = [yesterday.shift?.endsAt ?? midnight, yesterday.closesAt, midnight];
   return Math.min(...boundaries.filter((boundary) => boundary > now));
 }

@@ -6,24 +6,24 @@ export const HEADS: ActorName[] = ['head', 'actingHead'];
 /** Those who see everything of the village. */
 export const MANAGERS: ActorName[] = ['secretary', ...HEADS, 'admin'];
 export const SUPERVISORS: ActorName[] = [...MANAGERS, 'monitor'];
-export const INSIDERS: ActorName[] = ['owner', 'colleague', ...SUPERVISORS];
+export const IN_SCOPE_ACTORS: ActorName[] = ['owner', 'colleague', ...SUPERVISORS];
 
 // Actors by role, for requests that name no record and so act on the sender's own scope.
-export const ALL_OFFICIALS: ActorName[] = [
+const ALL_OFFICIALS: ActorName[] = [
   'owner',
   'colleague',
   'siblingOfficial',
   'distantOfficial',
   'foreignOfficial',
 ];
-export const ALL_SECRETARIES: ActorName[] = [
+const ALL_SECRETARIES: ActorName[] = [
   'secretary',
   'siblingSecretary',
   'distantSecretary',
   'foreignSecretary',
 ];
-export const ALL_HEADS: ActorName[] = [...HEADS, 'siblingHead', 'distantHead', 'foreignHead'];
-export const ALL_MONITORS: ActorName[] = ['monitor', 'distantMonitor', 'foreignMonitor'];
+const ALL_HEADS: ActorName[] = [...HEADS, 'siblingHead', 'distantHead', 'foreignHead'];
+const ALL_MONITORS: ActorName[] = ['monitor', 'distantMonitor', 'foreignMonitor'];
 export const ALL_ADMINS: ActorName[] = ['admin', 'foreignAdmin'];
 export const ROLE_GROUPS = [ALL_OFFICIALS, ALL_SECRETARIES, ALL_HEADS, ALL_MONITORS, ALL_ADMINS];
 

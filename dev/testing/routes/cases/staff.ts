@@ -7,7 +7,7 @@ import {
   ALL_USERS,
   HEADS,
   HOME_REGENCY,
-  INSIDERS,
+  IN_SCOPE_ACTORS,
   MANAGERS,
   SUPERVISORS,
 } from '../actor-groups';
@@ -52,8 +52,8 @@ export function listStaffCases({ actors, ids, villageId, logoKey }: Fixture): Ro
     ['GET /schedule', ALL_STAFF],
     ['GET /reminders', ALL_STAFF],
     ['GET /work-days', ALL_STAFF, { query: FUTURE_RANGE }],
-    ['GET /history', INSIDERS, { query: { userId, month: THIS_MONTH } }],
-    ['GET /history', INSIDERS, { query: { userId, month: LAST_MONTH } }],
+    ['GET /history', IN_SCOPE_ACTORS, { query: { userId, month: THIS_MONTH } }],
+    ['GET /history', IN_SCOPE_ACTORS, { query: { userId, month: LAST_MONTH } }],
 
     ['GET /media/:key', ['owner', ...SUPERVISORS], selfie],
     ['GET /media/:key', ['owner', ...SUPERVISORS], { ...selfie, query: { size: 'thumbnail' } }],
@@ -86,7 +86,7 @@ export function listStaffCases({ actors, ids, villageId, logoKey }: Fixture): Ro
     ['POST /acting-approvers/:id/end', ['head', 'admin'], { params: { id: ids.actingTerm } }],
 
     ['GET /people', ALL_USERS],
-    ['GET /people', INSIDERS, { query: { regionId: villageId } }],
+    ['GET /people', IN_SCOPE_ACTORS, { query: { regionId: villageId } }],
     ['GET /people/:id', ['owner', ...SUPERVISORS], owner],
     ['PATCH /people/:id', MANAGERS, { ...owner, body: { birthPlace: 'Lamongan' } }],
     ['POST /people/:id/reset-password', MANAGERS, owner],

@@ -4,8 +4,9 @@ import {
   type EventAction,
 } from '@tapak/core/rules/application-state';
 import type { Transaction } from '../../context';
+import { listAdminIds } from '../../records/approvers';
 import { sendNotifications, type NewNotification } from '../../records/notifications';
-import { listAdministratorIds, type StoredApplication } from './queries';
+import type { StoredApplication } from './queries';
 import type { LoadedVillage } from './villages';
 
 type ApplicationNotification = Extract<NewNotification, { applicationId: string }>;
@@ -34,8 +35,8 @@ async function listRecipients(
   event: ApplicationEvent,
 ): Promise<Recipient[]> {
   if (event.action === 'blocked') {
-    const administratorIds = await listAdministratorIds(tx, application.regencyId, tx.now());
-    return administratorIds.map((userId) => ({ userId, kind: 'approver_needed' }));
+    const adminIds = await listAdminIds(tx, application.regencyId, tx.now());
+    return adminIds.map((userId) => ({ userId, kind: 'approver_needed' }));
   }
   const deciders = listDeciders(village.approvers, { ...application, status: event.status });
   const deciderIds = new Set(deciders.map((decider) => decider.userId));

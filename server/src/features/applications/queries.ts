@@ -85,15 +85,3 @@ export function listAttachments(db: Queryable, keys: string[]): Promise<Attachme
     [keys],
   );
 }
-
-export async function listAdministratorIds(
-  db: Queryable,
-  regencyId: string,
-  now: Date,
-): Promise<string[]> {
-  const administrators = await db.query<{ id: string }>(
-    `SELECT id FROM users_at($2) WHERE regency_id = $1 AND role = 'admin' AND active`,
-    [regencyId, now],
-  );
-  return administrators.map((administrator) => administrator.id);
-}

@@ -7,7 +7,6 @@ import {
 import { applyCommand } from '@tapak/core/rules/application-flow';
 import type { ApplicationKind } from '@tapak/core/rules/application-state';
 import type { ExcusePart, LeaveType } from '@tapak/core/rules/day';
-import { getLocalDate } from '@tapak/core/time';
 import { randomUUID } from 'node:crypto';
 import { createFieldError } from '../../api-error';
 import { runTransaction, type ServerContext, type Transaction } from '../../context';
@@ -18,7 +17,7 @@ import { assertMonthsOpen } from '../../records/final-months';
 import { lockUserVillages } from '../../records/locks';
 import { storeMedia, type StoredMedia } from '../../records/media';
 import { getActorRegionId } from '../../records/scope';
-import type { Actor } from '../../records/sessions';
+import { getActorToday, type Actor } from '../../records/sessions';
 import { validateAttachments } from './attachments';
 import { APPLICATIONS } from './chained-tables';
 import { loadApplicationDetail, requireApplication } from './detail';
@@ -104,9 +103,7 @@ export async function submitCorrection(
   { date, ...correction }: NewCorrection,
   files: UploadedFile[],
 ): Promise<ApplicationDetail> {
-  if (date > getLocalDate(context.clock.now().getTime(), actor.timezone)) {
-    throw createFieldError('date', 'future_correction');
-  }
+  if (date > getActorToday(actor)) throw createFieldError('date', 'future_correction');
   return submitApplication(context, actor, {
     ...correction,
     kind: 'correction',

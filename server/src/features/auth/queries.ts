@@ -23,8 +23,7 @@ export async function findCredentials(
        (SELECT active FROM users_at($3) WHERE id = u.id),
        EXISTS (SELECT FROM known_installs WHERE user_id = u.id AND install_hash = $2) AS is_known_install
      FROM users u
-     WHERE lower(u.employee_id) = lower($1) OR lower(u.email) = lower($1)
-     ORDER BY lower(u.email) = lower($1) DESC NULLS LAST LIMIT 1`,
+     WHERE lower(u.employee_id) = lower($1) OR lower(u.email) = lower($1)`,
     [identifier, installHash, now],
   );
   return credentials;
@@ -72,7 +71,7 @@ export async function insertKnownInstall(
   );
 }
 
-export async function updateAccount(
+export async function updatePreferences(
   db: Queryable,
   userId: string,
   change: AccountChange,

@@ -11,7 +11,7 @@ import { getBearerToken } from '../../http/authenticate';
 import { getClientAddress } from '../../http/client-address';
 import { definePublicRoute, defineRoute, type Route } from '../../http/route';
 import { endSession } from '../../records/sessions';
-import { updateAccount } from './queries';
+import { updatePreferences } from './queries';
 import { changePassword, signIn } from './service';
 
 export const authRoutes: Route[] = [
@@ -33,7 +33,7 @@ export const authRoutes: Route[] = [
     handle: ({ context, actor, request, now }) =>
       runTransaction(context, async (tx) => {
         // The next person to use this phone must not receive this user's notifications.
-        await updateAccount(tx, actor.id, { pushToken: null }, now);
+        await updatePreferences(tx, actor.id, { pushToken: null }, now);
         await endSession(tx, getBearerToken(request));
       }),
   }),
@@ -67,7 +67,7 @@ export const authRoutes: Route[] = [
     body: accountChangeSchema,
     result: currentUserSchema,
     async handle({ context, actor, body, now }) {
-      await updateAccount(context.db, actor.id, body, now);
+      await updatePreferences(context.db, actor.id, body, now);
       return { ...actor, ...body };
     },
   }),

@@ -35,7 +35,7 @@ async function attemptPassword(
 export async function signIn(
   context: ServerContext,
   request: LoginRequest,
-  client: { address: string | undefined; token: string },
+  client: { address: string; token: string },
 ): Promise<Session> {
   const identifier = request.employeeId ?? request.email ?? '';
   const installHash = request.installId ? computeSha256(request.installId) : null;

@@ -37,7 +37,7 @@ export function countNotifications(
 }
 
 /** Returns undefined if `id` is not a notification of `userId`. */
-export async function markNotificationRead(
+export async function setReadFlag(
   db: Queryable,
   userId: string,
   id: string,
@@ -50,7 +50,7 @@ export async function markNotificationRead(
 }
 
 /** A null `throughSequence` marks all of the user's notifications. */
-export async function markNotificationsReadThrough(
+export async function setReadFlagsThrough(
   db: Queryable,
   userId: string,
   throughSequence: number | null,

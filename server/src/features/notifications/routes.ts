@@ -11,8 +11,8 @@ import { defineRoute, type Route } from '../../http/route';
 import {
   listNotifications,
   loadInboxSummary,
-  readAllNotifications,
-  readNotification,
+  markAllNotificationsRead,
+  markNotificationRead,
 } from './service';
 
 export const notificationRoutes: Route[] = [
@@ -42,7 +42,7 @@ export const notificationRoutes: Route[] = [
     params: idParamsSchema,
     result: notificationSchema,
     handle: ({ context, actor, language, params }) =>
-      readNotification(context.db, { ...actor, language }, params.id),
+      markNotificationRead(context.db, { ...actor, language }, params.id),
   }),
   defineRoute({
     method: 'post',
@@ -52,6 +52,6 @@ export const notificationRoutes: Route[] = [
     body: readAllRequestSchema,
     result: inboxSummarySchema,
     handle: ({ context, actor, language, body }) =>
-      readAllNotifications(context.db, { ...actor, language }, body.throughId),
+      markAllNotificationsRead(context.db, { ...actor, language }, body.throughId),
   }),
 ];

@@ -7,8 +7,8 @@ import { createPage, decodeCursor } from '../../http/paging';
 import { composeNotificationText, type ReaderLocale } from './compose-text';
 import {
   countNotifications,
-  markNotificationRead,
-  markNotificationsReadThrough,
+  setReadFlag,
+  setReadFlagsThrough,
   selectNotifications,
   type NotificationRow,
 } from './queries';
@@ -41,23 +41,23 @@ export async function loadInboxSummary(db: Queryable, reader: Reader): Promise<I
   return { ...counts, latest: latestRow ? toNotification(latestRow, reader) : null };
 }
 
-export async function readNotification(
+export async function markNotificationRead(
   db: Queryable,
   reader: Reader,
   id: string,
 ): Promise<Notification> {
-  const row = await markNotificationRead(db, reader.id, id);
+  const row = await setReadFlag(db, reader.id, id);
   if (!row) throw new ApiError('not_found');
   return toNotification(row, reader);
 }
 
-export async function readAllNotifications(
+export async function markAllNotificationsRead(
   db: Queryable,
   reader: Reader,
   throughId?: string,
 ): Promise<InboxSummary> {
-  const newestRow = throughId ? await markNotificationRead(db, reader.id, throughId) : undefined;
+  const newestRow = throughId ? await setReadFlag(db, reader.id, throughId) : undefined;
   if (throughId && !newestRow) throw new ApiError('not_found');
-  await markNotificationsReadThrough(db, reader.id, newestRow?.sequence ?? null);
+  await setReadFlagsThrough(db, reader.id, newestRow?.sequence ?? null);
   return loadInboxSummary(db, reader);
 }

@@ -23,7 +23,6 @@ export function matchIdentifier(db: Queryable, identifier: string): Promise<Iden
     db,
     `SELECT lower($1) AS normalized_identifier, (
        SELECT id FROM users WHERE lower(employee_id) = lower($1) OR lower(email) = lower($1)
-       ORDER BY lower(email) = lower($1) DESC NULLS LAST LIMIT 1
      ) AS user_id`,
     [identifier],
   );

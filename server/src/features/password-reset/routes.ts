@@ -6,7 +6,7 @@ import {
 import { getRequestLanguage } from '../../http/language';
 import { getClientAddress } from '../../http/client-address';
 import { definePublicRoute, type Route } from '../../http/route';
-import { requestResetCode, resetPassword } from './service';
+import { requestResetCode, resetPasswordWithCode } from './service';
 
 export const passwordResetRoutes: Route[] = [
   definePublicRoute({
@@ -32,6 +32,7 @@ export const passwordResetRoutes: Route[] = [
     path: '/auth/password-reset',
     summary: 'Set a new password with a mailed code, and end all sessions',
     body: passwordResetSchema,
-    handle: ({ context, body, request }) => resetPassword(context, body, getClientAddress(request)),
+    handle: ({ context, body, request }) =>
+      resetPasswordWithCode(context, body, getClientAddress(request)),
   }),
 ];

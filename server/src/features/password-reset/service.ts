@@ -40,7 +40,7 @@ export async function requestResetCode(
 }
 
 /** Sets the password and ends all of the user's sessions. */
-export async function resetPassword(
+export async function resetPasswordWithCode(
   context: ServerContext,
   reset: PasswordReset,
   address: string,

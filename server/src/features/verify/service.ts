@@ -1,4 +1,5 @@
 import { queryOne, type Database, type Queryable } from '../../db/database';
+import { readSnapshot } from '../../db/read-snapshot';
 import { createDigestSql, type ChainHead } from '../../records/chain';
 import { findInconsistentApplications } from '../applications/chained-tables';
 import { CHAINED_TABLES, MEDIA_REFERENCES_SQL } from './chained-tables';
@@ -112,8 +113,5 @@ export async function findDifferences(
 
 /** Recomputes every chain from the stored records and files, in one snapshot of the database. */
 export function verifyChains(db: Database, printedHeads: ChainHead[] = []): Promise<Verification> {
-  return db.transact(async (snapshot) => {
-    await snapshot.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
-    return findDifferences(snapshot, printedHeads);
-  });
+  return readSnapshot(db, (snapshot) => findDifferences(snapshot, printedHeads));
 }

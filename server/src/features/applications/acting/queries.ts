@@ -1,4 +1,4 @@
-import type { ActingTerm, StaffMember } from '@tapak/core/api/acting-approvers';
+import type { ActingTerm, ActingCandidate } from '@tapak/core/api/acting-approvers';
 import type { Queryable } from '../../../db/database';
 
 const SELECT_TERMS = `
@@ -27,8 +27,8 @@ export function listActiveStaff(
   db: Queryable,
   villageId: string,
   now: Date,
-): Promise<StaffMember[]> {
-  return db.query<StaffMember>(
+): Promise<ActingCandidate[]> {
+  return db.query<ActingCandidate>(
     `SELECT id, full_name, position, role FROM users_at($1)
      WHERE village_id = $2 AND active ORDER BY role DESC, full_name`,
     [now, villageId],

@@ -1,9 +1,10 @@
 import type { ActingTerm, NewActingTerm, VillageTerms } from '@tapak/core/api/acting-approvers';
 import { canNameActingApprover } from '@tapak/core/rules/approvers';
-import { addDays, getLocalDate, toInstant } from '@tapak/core/time';
+import { getDayEnd, getDayStart, getLocalDate } from '@tapak/core/time';
 import { ApiError, createFieldError } from '../../../api-error';
 import { runTransaction, type ServerContext, type Transaction } from '../../../context';
 import { queryOne, type Queryable } from '../../../db/database';
+import { assertDateNotPast } from '../../../input-checks';
 import { recordAudit } from '../../../records/audit';
 import { lockRegency, lockVillages } from '../../../records/locks';
 import { sendNotifications } from '../../../records/notifications';
@@ -72,12 +73,10 @@ export function createActingTerm(
     const appointee = staff.find((member) => member.id === userId);
     if (!appointee) throw createFieldError('userId', 'not_village_staff');
     if (appointee.role === tier) throw createFieldError('userId', 'already_holder');
-    if (startDate < getLocalDate(now.getTime(), timezone)) {
-      throw createFieldError('startDate', 'date_in_past');
-    }
+    assertDateNotPast('startDate', startDate, getLocalDate(now.getTime(), timezone));
 
-    const startsAt = new Date(Math.max(now.getTime(), toInstant(startDate, '00:00', timezone)));
-    const endsAt = new Date(toInstant(addDays(endDate, 1), '00:00', timezone));
+    const startsAt = new Date(Math.max(now.getTime(), getDayStart(startDate, timezone)));
+    const endsAt = new Date(getDayEnd(endDate, timezone));
     const { id } = await queryOne<{ id: string }>(
       tx,
       `INSERT INTO acting_approvers (village_id, tier, user_id, named_by, start_date, end_date,

@@ -1,18 +1,11 @@
 import type { Tier } from '@tapak/core/rules/scope';
 import sharp from 'sharp';
 import { queryOne, type Queryable } from '../../../db/database';
+import { listApprovers, type VillageApprover } from '../../../records/approvers';
 import { readMediaBytes } from '../../../records/media';
+import { readPersonnelRecord } from '../../../records/personnel';
 import { getHeadTitle } from '../documents/region-titles';
 import type { DocumentOrigin, Issuer, Signer, Signers } from './report-data';
-
-interface PostOccupant {
-  userId: string;
-  tier: Tier;
-  isActing: boolean;
-  fullName: string;
-  nip: string | null;
-  nipd: string | null;
-}
 
 // About 320 dpi at the size that the letterhead prints it.
 const LOGO_SIZE_PX = 240;
@@ -29,22 +22,6 @@ const FIND_ISSUER = {
     JOIN regency_settings s ON s.regency_id = r.regency_id
     LEFT JOIN regions subdistrict ON subdistrict.id = r.subdistrict_id
     WHERE r.id = $1`,
-};
-
-const LIST_POST_OCCUPANTS = {
-  name: 'list-post-occupants',
-  text: `SELECT p.user_id, post.tier, post.is_acting, u.full_name, record.nip, record.nipd
-    FROM postings_at($2) p
-    JOIN users u ON u.id = p.user_id
-    JOIN personnel_records record ON record.user_id = p.user_id
-    CROSS JOIN LATERAL (
-      SELECT p.role::text AS tier, false AS is_acting WHERE p.role <> 'official'
-      UNION ALL
-      SELECT a.tier::text, true FROM acting_approvers_at($2) a
-      WHERE a.village_id = $1 AND a.user_id = p.user_id
-    ) post
-    WHERE p.village_id = $1 AND (p.access_ends_at IS NULL OR p.access_ends_at > $2)
-    ORDER BY post.is_acting, u.full_name`,
 };
 
 /** pdfkit embeds a JPEG as it is, whereas it decodes a transparent PNG for every document. */
@@ -73,16 +50,22 @@ function formatIdentifier(nip: string | null, nipd: string | null = null): strin
 }
 
 /** The author signs for a post that they hold or act in. Otherwise its holder comes first. */
-function selectSigner(occupants: PostOccupant[], title: string, authorId: string): Signer {
+async function loadPostSigner(
+  db: Queryable,
+  occupants: VillageApprover[],
+  title: string,
+  authorId: string,
+): Promise<Signer> {
   const occupant = occupants.find(({ userId }) => userId === authorId) ?? occupants[0];
   if (!occupant) return { title, name: null, identifier: null };
 
-  const isVacant = occupants.every(({ isActing }) => isActing);
+  const isVacant = occupants.every(({ namedBy }) => namedBy !== null);
   const actingTitle = `${isVacant ? 'Plt.' : 'Plh.'} ${title}`;
+  const { nip, nipd } = await readPersonnelRecord(db, occupant.userId);
   return {
-    title: occupant.isActing ? actingTitle : title,
+    title: occupant.namedBy === null ? title : actingTitle,
     name: occupant.fullName,
-    identifier: formatIdentifier(occupant.nip, occupant.nipd),
+    identifier: formatIdentifier(nip, nipd),
   };
 }
 
@@ -100,12 +83,17 @@ async function loadSigners(
       secretary: null,
     };
   }
-  const occupants = await db.query<PostOccupant>(LIST_POST_OCCUPANTS, [issuer.id, now]);
-  const filterByTier = (tier: Tier): PostOccupant[] =>
-    occupants.filter((occupant) => occupant.tier === tier);
+  const approvers = await listApprovers(db, [issuer.id], now);
+  const filterByTier = (tier: Tier): VillageApprover[] =>
+    approvers.filter((approver) => approver.tier === tier);
   return {
-    head: selectSigner(filterByTier('head'), headTitle, authorId),
-    secretary: selectSigner(filterByTier('secretary'), issuer.terms.secretary, authorId),
+    head: await loadPostSigner(db, filterByTier('head'), headTitle, authorId),
+    secretary: await loadPostSigner(
+      db,
+      filterByTier('secretary'),
+      issuer.terms.secretary,
+      authorId,
+    ),
   };
 }
 

@@ -1,14 +1,16 @@
 // What the loaders give the document builders. It is all plain data, so that it can be stored as
 // JSON and passed to a worker thread.
 import type { RegionTerms } from '@tapak/core/api/auth';
+import type { Personnel } from '@tapak/core/api/people';
 import type { OfficialFigures } from '@tapak/core/api/reports';
 import type { ExcusePart } from '@tapak/core/rules/day';
 import type { DateRange } from '@tapak/core/rules/facts';
+import type { StaffMember } from '@tapak/core/rules/positions';
 import type { DeductionRates } from '@tapak/core/rules/recap';
 import type { RegionTotals } from '@tapak/core/rules/region-totals';
 import type { OfficialChange } from '@tapak/core/rules/report-changes';
 import type { ReportState } from '@tapak/core/rules/report-state';
-import type { RegionType, Role } from '@tapak/core/rules/scope';
+import type { RegionType } from '@tapak/core/rules/scope';
 import type { TapFlag, TapKind } from '@tapak/core/rules/tap';
 import type { ClockTime, IsoDate, IsoMonth, TimeZone } from '@tapak/core/time';
 import type { Paper } from '../documents/document';
@@ -126,23 +128,7 @@ export interface RecapData extends DocumentOrigin {
   certification: Certification | null;
 }
 
-export interface RegisterEntry {
-  fullName: string;
-  position: string;
-  role: Role;
-  nip: string | null;
-  nipd: string | null;
-  gender: 'male' | 'female' | null;
-  birthPlace: string | null;
-  birthDate: IsoDate | null;
-  religion: string | null;
-  rank: string | null;
-  education: string | null;
-  appointmentNumber: string | null;
-  appointmentDate: IsoDate | null;
-  dismissalNumber: string | null;
-  dismissalDate: IsoDate | null;
-  notes: string | null;
+export interface RegisterEntry extends StaffMember, Omit<Personnel, 'nik' | 'phone' | 'address'> {
   status: 'active' | 'transferred' | 'deactivated';
 }
 

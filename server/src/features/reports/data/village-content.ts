@@ -6,7 +6,7 @@ import { getReportState } from '@tapak/core/rules/report-state';
 import {
   getFirstDate,
   getLastDate,
-  listDates,
+  listMonthDates,
   type IsoDate,
   type IsoMonth,
 } from '@tapak/core/time';
@@ -55,7 +55,7 @@ async function loadLiveContents(
   includesDays: boolean,
 ): Promise<VillageContent[]> {
   if (villages.length === 0) return [];
-  const dates = listDates(getFirstDate(month), getLastDate(month));
+  const dates = listMonthDates(month);
   const recaps = await listOfficialRecaps(db, regionId, month);
   const daysByUserId = includesDays ? await loadDayMatrix(db, regionId, month) : null;
   const identifiers = await db.query<Identifiers>(LIST_IDENTIFIERS, [

@@ -1,7 +1,6 @@
-import { getLocalDate } from '@tapak/core/time';
 import type { DocumentOrigin, Issuer, Signer, VillageIdentity } from '../data/report-data';
 import type { Column, PrintDocument, Signature } from './document';
-import { formatDate } from './format';
+import { formatLocalDate, formatTimestamp } from './format';
 import { getBareName, listLetterheadLines } from './region-titles';
 
 function createSignature(firstLine: string, { title, name, identifier }: Signer): Signature {
@@ -14,7 +13,7 @@ export function createDocumentFrame({
   signers,
   createdAt,
 }: DocumentOrigin): Pick<PrintDocument, 'paper' | 'createdAt' | 'letterhead' | 'signatures'> {
-  const dateLine = `${getBareName(issuer)}, ${formatDate(getLocalDate(createdAt.getTime(), issuer.timezone))}`;
+  const dateLine = `${getBareName(issuer)}, ${formatLocalDate(createdAt, issuer.timezone)}`;
   return {
     paper: issuer.paper,
     createdAt,
@@ -27,6 +26,16 @@ export function createDocumentFrame({
       left: signers.secretary && createSignature('Mengetahui,', signers.head),
       right: createSignature(dateLine, signers.secretary ?? signers.head),
     },
+  };
+}
+
+export function createFooter(
+  { issuer, createdAt }: DocumentOrigin,
+  edition: string,
+): PrintDocument['footer'] {
+  return {
+    edition,
+    timestamp: `Dibuat dengan Tapak pada ${formatTimestamp(createdAt, issuer.timezone)}`,
   };
 }
 

@@ -1,47 +1,33 @@
 // Official documents are always in Indonesian, whatever the language of the user who exports them.
 import { RATE_DECIMALS } from '@tapak/core/rules/recap';
 import {
-  getFirstDate,
   getLocalDate,
   getLocalTime,
   TIME_ZONES,
   type IsoDate,
-  type IsoMonth,
   type TimeZone,
 } from '@tapak/core/time';
+import { formatDate } from '../../../date-format';
 import type { CellValue, ValueType } from './document';
 
 export const NO_VALUE = '–';
 
-const DATE_FORMAT = new Intl.DateTimeFormat('id-ID', { dateStyle: 'long', timeZone: 'UTC' });
-const MONTH_NAME_FORMAT = new Intl.DateTimeFormat('id-ID', { month: 'long', timeZone: 'UTC' });
-const WEEKDAY_FORMAT = new Intl.DateTimeFormat('id-ID', { weekday: 'short', timeZone: 'UTC' });
 const NUMBER_FORMAT = new Intl.NumberFormat('id-ID', { maximumFractionDigits: RATE_DECIMALS });
 
-export function formatDate(date: IsoDate): string {
-  return DATE_FORMAT.format(new Date(date));
+/** `8 Februari 2027 s.d. 9 Februari 2027` */
+export function formatPeriod(startDate: IsoDate, endDate: IsoDate): string {
+  if (startDate === endDate) return formatDate(startDate, 'id');
+  return `${formatDate(startDate, 'id')} s.d. ${formatDate(endDate, 'id')}`;
 }
 
-export function formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
-  if (startDate === endDate) return formatDate(startDate);
-  return `${formatDate(startDate)} s.d. ${formatDate(endDate)}`;
-}
-
-export function formatWeekday(date: IsoDate): string {
-  return WEEKDAY_FORMAT.format(new Date(date));
-}
-
-export function formatMonthName(month: IsoMonth): string {
-  return MONTH_NAME_FORMAT.format(new Date(getFirstDate(month)));
-}
-
-export function formatMonth(month: IsoMonth): string {
-  return `${formatMonthName(month)} ${month.slice(0, 4)}`;
+/** `1 Maret 2027` */
+export function formatLocalDate(timestamp: Date, timezone: TimeZone): string {
+  return formatDate(getLocalDate(timestamp.getTime(), timezone), 'id');
 }
 
 /** `1 Maret 2027, 08.05 WIB` */
 export function formatTimestamp(timestamp: Date, timezone: TimeZone): string {
-  const date = formatDate(getLocalDate(timestamp.getTime(), timezone));
+  const date = formatLocalDate(timestamp, timezone);
   const time = getLocalTime(timestamp.getTime(), timezone).replace(':', '.');
   return `${date}, ${time} ${TIME_ZONES[timezone].abbreviation}`;
 }

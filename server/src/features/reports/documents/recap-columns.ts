@@ -1,9 +1,9 @@
 import type { DayCounts } from '@tapak/core/rules/recap';
 import { sumRegionTotals, type RegionTotals } from '@tapak/core/rules/region-totals';
-import { getFirstDate, getLastDate, listDates, type IsoMonth } from '@tapak/core/time';
+import { listMonthDates, type IsoMonth } from '@tapak/core/time';
+import { formatDate } from '../../../date-format';
 import type { ReportOfficial, VillageContent } from '../data/report-data';
 import type { CellValue, Column, ColumnHeader } from './document';
-import { formatWeekday } from './format';
 
 type Figures = DayCounts & { attendancePct: number | null };
 
@@ -54,9 +54,9 @@ export const FIGURE_COLUMNS: FieldColumn<Figures>[] = [
 ];
 
 export function createDayColumns(month: IsoMonth): Column<ReportOfficial>[] {
-  return listDates(getFirstDate(month), getLastDate(month)).map((date, index) => ({
+  return listMonthDates(month).map((date, index) => ({
     title: String(index + 1),
-    caption: formatWeekday(date),
+    caption: formatDate(date, 'id', 'shortWeekday'),
     type: 'dayMark',
     width: 6,
     getValue: (official) => official.marks[index] ?? '',

@@ -1,9 +1,11 @@
 import type { ExportFormat } from '@tapak/core/api/reports';
 import { countFinalVillages, isRegionFinal } from '@tapak/core/rules/report-state';
 import type { IsoMonth } from '@tapak/core/time';
+import { formatMonth } from '../../../date-format';
 import type { Issuer, RecapData, VillageContent } from '../data/report-data';
 import type { PrintDocument } from './document';
-import { createFileName, formatMonth, formatTimestamp } from './format';
+import { createFooter } from './document-frame';
+import { createFileName } from './format';
 import { getIssuerTitle, getRegionTitle } from './region-titles';
 
 type VillageEdition = Pick<VillageContent, 'state' | 'revision'>;
@@ -32,7 +34,7 @@ export function getRecapFileName(
   format: ExportFormat,
 ): string {
   const region = getRegionTitle(issuer.type, issuer.name, issuer.terms);
-  return createFileName(['Rekap', region, formatMonth(month), stamp ?? ''], format);
+  return createFileName(['Rekap', region, formatMonth(month, 'id'), stamp ?? ''], format);
 }
 
 /** The texts that say which report a file is, in both formats. */
@@ -45,11 +47,8 @@ export function createRecapIdentity(
   return {
     title:
       `Rekapitulasi Daftar Hadir ${issuer.terms.head} dan Perangkat ${issuer.terms.village}`.toUpperCase(),
-    subject: `${getIssuerTitle(issuer)} · ${formatMonth(month)}`,
+    subject: `${getIssuerTitle(issuer)} · ${formatMonth(month, 'id')}`,
     stamp: getStamp(villages),
-    footer: {
-      edition: isFinal ? finalEdition : 'DRAF · belum disahkan',
-      timestamp: `Dibuat dengan Tapak pada ${formatTimestamp(data.createdAt, issuer.timezone)}`,
-    },
+    footer: createFooter(data, isFinal ? finalEdition : 'DRAF · belum disahkan'),
   };
 }

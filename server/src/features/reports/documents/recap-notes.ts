@@ -3,9 +3,10 @@ import type { ExcusePart } from '@tapak/core/rules/day';
 import type { DeductionRates } from '@tapak/core/rules/recap';
 import { isAwaitingFinalisation } from '@tapak/core/rules/report-state';
 import { getLastDate, getLocalDate } from '@tapak/core/time';
+import { formatDate } from '../../../date-format';
 import type { RecapData, VillageContent } from '../data/report-data';
 import type { Note } from './document';
-import { formatDate, formatDateRange, formatNumber } from './format';
+import { formatNumber, formatPeriod } from './format';
 import { sumVillages } from './recap-columns';
 import { getRegionTitle } from './region-titles';
 
@@ -73,7 +74,7 @@ export function createPeriodNotes({ month, villages, createdAt, issuer }: RecapD
   if (throughDate === getLastDate(month) || (throughDate === null && hasMonthEnded)) return [];
   return createNotes('Periode', [
     throughDate
-      ? `Angka dihitung sampai dengan ${formatDate(throughDate)}.`
+      ? `Angka dihitung sampai dengan ${formatDate(throughDate, 'id')}.`
       : 'Belum ada hari yang berakhir pada bulan ini.',
   ]);
 }
@@ -106,7 +107,7 @@ export function createNotStartedNotes({ issuer, villages }: RecapData): Note[] {
 }
 
 export function createHolidayNotes({ holidays }: RecapData): Note[] {
-  const descriptions = holidays.map(({ date, name }) => `${formatDate(date)}: ${name}`);
+  const descriptions = holidays.map(({ date, name }) => `${formatDate(date, 'id')}: ${name}`);
   return createNotes('Hari libur', descriptions.length > 0 ? [descriptions.join('; ')] : []);
 }
 
@@ -118,7 +119,7 @@ export function createDispensationNotes({ issuer, villages }: RecapData): Note[]
   const paragraphs = [...dispensationsById.values()].map(([dispensation]) => {
     const { startDate, endDate, part, regionType, regionName, reason } = dispensation;
     const region = getRegionTitle(regionType, regionName, issuer.terms);
-    return `${formatDateRange(startDate, endDate)}, ${EXCUSE_PART_LABELS[part]}, ${region}: ${reason}`;
+    return `${formatPeriod(startDate, endDate)}, ${EXCUSE_PART_LABELS[part]}, ${region}: ${reason}`;
   });
   return createNotes('Dispensasi', paragraphs);
 }

@@ -1,3 +1,5 @@
+import { getFirstDate } from '@tapak/core/time';
+import { formatDate } from '../../../date-format';
 import type { RecapData, ReportOfficial } from '../data/report-data';
 import {
   createRows,
@@ -9,7 +11,6 @@ import {
   type Table,
 } from './document';
 import { createDocumentFrame } from './document-frame';
-import { formatMonthName } from './format';
 import {
   createDayColumns,
   createTotalRow,
@@ -163,10 +164,11 @@ const CHAPTER_FACTORIES = {
 
 export function createRecapPrint(data: RecapData): PrintDocument {
   const { month, certification } = data;
+  const monthName = formatDate(getFirstDate(month), 'id', 'monthName');
   return {
     ...createDocumentFrame(data),
     ...createRecapIdentity(data),
-    subtitle: `Bulan ${formatMonthName(month)} Tahun ${month.slice(0, 4)}`.toUpperCase(),
+    subtitle: `Bulan ${monthName} Tahun ${month.slice(0, 4)}`.toUpperCase(),
     chapters: CHAPTER_FACTORIES[data.issuer.type](data),
     verification: certification && {
       url: certification.verificationUrl,

@@ -1,6 +1,7 @@
 // The personnel register: form A.4 of Permendagri 47/2016.
 import type { ExportFormat } from '@tapak/core/api/reports';
-import { getLocalDate, type IsoDate } from '@tapak/core/time';
+import type { IsoDate } from '@tapak/core/time';
+import { formatDate } from '../../../date-format';
 import type { Issuer, RegisterData, RegisterEntry, VillageIdentity } from '../data/report-data';
 import {
   createRows,
@@ -12,8 +13,8 @@ import {
   type ValueType,
   type Workbook,
 } from './document';
-import { createDocumentFrame, createVillageColumns } from './document-frame';
-import { createFileName, formatDate, formatTimestamp } from './format';
+import { createDocumentFrame, createFooter, createVillageColumns } from './document-frame';
+import { createFileName, formatLocalDate } from './format';
 import { getIssuerTitle, getRegionTitle, getVillageTitle } from './region-titles';
 
 const GENDER_LABELS = { male: 'Laki-laki', female: 'Perempuan' };
@@ -33,7 +34,7 @@ function joinParts(parts: (string | null)[], separator: string): string | null {
 }
 
 function appendDate(text: string | null, date: IsoDate | null): string | null {
-  return joinParts([text, date && formatDate(date)], LINE_SEPARATOR);
+  return joinParts([text, date && formatDate(date, 'id')], LINE_SEPARATOR);
 }
 
 const getGender = (entry: RegisterEntry): string | null =>
@@ -88,17 +89,12 @@ export function getRegisterFileName(issuer: Issuer, format: ExportFormat): strin
   );
 }
 
-function createIdentity({
-  issuer,
-  createdAt,
-}: RegisterData): Pick<PrintDocument, 'title' | 'subject' | 'footer'> {
+function createIdentity(data: RegisterData): Pick<PrintDocument, 'title' | 'subject' | 'footer'> {
+  const { issuer } = data;
   return {
     title: `Buku Aparat Pemerintah ${issuer.terms.village}`.toUpperCase(),
     subject: getIssuerTitle(issuer),
-    footer: {
-      edition: 'Model A.4 · Permendagri 47/2016',
-      timestamp: `Dibuat dengan Tapak pada ${formatTimestamp(createdAt, issuer.timezone)}`,
-    },
+    footer: createFooter(data, 'Model A.4 · Permendagri 47/2016'),
   };
 }
 
@@ -114,8 +110,7 @@ export function createRegisterPrint(data: RegisterData): PrintDocument {
   return {
     ...createDocumentFrame(data),
     ...createIdentity(data),
-    subtitle:
-      `Keadaan per ${formatDate(getLocalDate(createdAt.getTime(), issuer.timezone))}`.toUpperCase(),
+    subtitle: `Keadaan per ${formatLocalDate(createdAt, issuer.timezone)}`.toUpperCase(),
     stamp: null,
     chapters: [
       {

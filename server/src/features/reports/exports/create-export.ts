@@ -5,11 +5,11 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../../api-error';
 import { runTransaction, type ServerContext } from '../../../context';
 import { queryOne, type Queryable } from '../../../db/database';
+import { readSnapshot } from '../../../db/read-snapshot';
 import { listVillageTotals } from '../../../records/month-figures';
-import { getActorRegionId, requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
+import { requireSupervisedRegion } from '../../../records/supervised-region';
 import { loadDocumentOrigin } from '../data/origin';
-import { readSnapshot } from '../data/read-snapshot';
 import type { Issuer } from '../data/report-data';
 import { getRecapFileName, getStamp } from '../documents/recap-identity';
 import { getRegisterFileName } from '../documents/register';
@@ -88,12 +88,7 @@ export async function createExport(
 ): Promise<ExportStatus> {
   const { db, clock } = context;
   const now = clock.now();
-  const { id: regionId } = await requireRegion(
-    db,
-    actor,
-    requestedRegionId ?? getActorRegionId(actor),
-    'monitor',
-  );
+  const { id: regionId } = await requireSupervisedRegion(db, actor, requestedRegionId ?? undefined);
   const plan = await readSnapshot(db, (connection) =>
     planExport(connection, actor, regionId, options, now),
   );

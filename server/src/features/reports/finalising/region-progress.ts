@@ -4,20 +4,15 @@ import { sumRegionTotals } from '@tapak/core/rules/region-totals';
 import { countFinalVillages, getReportState, isRegionFinal } from '@tapak/core/rules/report-state';
 import type { Queryable } from '../../../db/database';
 import { listVillageTotals } from '../../../records/month-figures';
-import { getActorRegionId, requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
+import { requireSupervisedRegion } from '../../../records/supervised-region';
 
-export async function getReportProgress(
+export async function loadReportProgress(
   db: Queryable,
   actor: Actor,
   { regionId, month }: ReportProgressQuery,
 ): Promise<ReportProgress> {
-  const { id, type, name } = await requireRegion(
-    db,
-    actor,
-    regionId ?? getActorRegionId(actor),
-    'monitor',
-  );
+  const { id, type, name } = await requireSupervisedRegion(db, actor, regionId);
   const totals = await listVillageTotals(db, id, month);
   const villages = totals.map((village) => ({
     id: village.id,

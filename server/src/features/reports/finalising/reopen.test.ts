@@ -1,4 +1,5 @@
 import { approveAtBothTiers, createLeave } from '@tapak/dev/testing/applications';
+import { fetchNotifications } from '@tapak/dev/testing/notifications';
 import {
   AFTER_REPORT_MONTH,
   createReportedRegency,
@@ -95,6 +96,20 @@ describe('reopening', () => {
 
     const response = await head.get('/notifications').expect(200);
     expect(response.body.items[0].event.kind).toBe('month_reopened');
+  });
+
+  test('does not notify an Official whose acting term is in their previous village', async () => {
+    const { admin, subdistrictId, villageId } = await createFinalRegency();
+    const previous = await createTestVillage(server, subdistrictId, { name: 'Mekarsari' });
+    const userId = previous.official.id;
+    const term = { tier: 'head', userId, startDate: '2027-03-01', endDate: '2027-03-05' };
+    await admin.post('/acting-approvers', { ...term, villageId: previous.villageId }).expect(200);
+    await admin.patch(`/admin/users/${userId}`, { villageId }).expect(200);
+
+    await sendReopen(admin, { villageId }).expect(200);
+
+    const notifications = await fetchNotifications(previous.official);
+    expect(notifications.map(({ event }) => event.kind)).toEqual(['acting_term_created']);
   });
 
   test('a region reopens each of its final villages', async () => {

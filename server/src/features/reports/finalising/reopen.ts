@@ -3,6 +3,7 @@ import { getFirstDate, getLastDate, type IsoMonth } from '@tapak/core/time';
 import { randomUUID } from 'node:crypto';
 import { ApiError, createFieldError } from '../../../api-error';
 import { runTransaction, type ServerContext, type Transaction } from '../../../context';
+import { listApprovers } from '../../../records/approvers';
 import { recordAudit } from '../../../records/audit';
 import { appendRecord } from '../../../records/chain';
 import { lockRegency, lockVillages } from '../../../records/locks';
@@ -49,15 +50,11 @@ async function notifyApprovers(
   villageIds: string[],
   month: IsoMonth,
 ): Promise<void> {
-  const approvers = await tx.query<{ id: string }>(
-    `SELECT id FROM users_at($2)
-     WHERE village_id = ANY($1) AND active
-       AND (role IN ('head', 'secretary') OR id IN (SELECT user_id FROM acting_approvers_at($2)))`,
-    [villageIds, tx.now()],
-  );
+  const approvers = await listApprovers(tx, villageIds, tx.now());
+  const userIds = new Set(approvers.map((approver) => approver.userId));
   await sendNotifications(
     tx,
-    approvers.map(({ id }) => ({ userId: id, kind: 'month_reopened', month })),
+    [...userIds].map((userId) => ({ userId, kind: 'month_reopened', month })),
   );
 }
 

@@ -16,9 +16,9 @@ import { defineRoute, type Route } from '../../../http/route';
 import { sendFile } from '../../../http/send-file';
 import { finaliseMonth } from './finalise';
 import { readFinalFile } from './queries';
-import { getReportProgress } from './region-progress';
+import { loadReportProgress } from './region-progress';
 import { reopenMonth } from './reopen';
-import { getVillageReport, requireFinalReport } from './village-report';
+import { loadVillageReport, requireFinalReport } from './village-report';
 
 export const finalisingRoutes: Route[] = [
   defineRoute({
@@ -28,7 +28,7 @@ export const finalisingRoutes: Route[] = [
     roles: SUPERVISOR_ROLES,
     query: reportProgressQuerySchema,
     result: reportProgressSchema,
-    handle: ({ context, actor, query }) => getReportProgress(context.db, actor, query),
+    handle: ({ context, actor, query }) => loadReportProgress(context.db, actor, query),
   }),
   defineRoute({
     method: 'get',
@@ -37,7 +37,7 @@ export const finalisingRoutes: Route[] = [
     roles: SUPERVISOR_ROLES,
     query: villageMonthSchema,
     result: villageReportSchema,
-    handle: ({ context, actor, query }) => getVillageReport(context, actor, query),
+    handle: ({ context, actor, query }) => loadVillageReport(context, actor, query),
   }),
   defineRoute({
     method: 'post',

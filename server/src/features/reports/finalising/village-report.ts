@@ -10,12 +10,12 @@ import { getFirstDate, getLastDate, type IsoMonth } from '@tapak/core/time';
 import { ApiError } from '../../../api-error';
 import type { ServerContext } from '../../../context';
 import type { Queryable } from '../../../db/database';
+import { readSnapshot } from '../../../db/read-snapshot';
 import { computeSha256 } from '../../../records/digest';
 import { requireVillage } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { countUndecidedApplications } from '../../applications/undecided';
 import { loadReviewSummary } from '../../review/service';
-import { readSnapshot } from '../data/read-snapshot';
 import { loadRevisionDetails } from '../data/recap-data';
 import type { VillageContent } from '../data/report-data';
 import { loadVillageContent } from '../data/village-content';
@@ -56,7 +56,7 @@ export function computeContentDigest({ officials }: VillageContent): string {
   return computeSha256(JSON.stringify(officials)).toString('hex');
 }
 
-export async function getVillageReport(
+export async function loadVillageReport(
   { db, config }: ServerContext,
   actor: Actor,
   { villageId, month }: VillageMonth,

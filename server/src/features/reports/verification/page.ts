@@ -1,10 +1,11 @@
 import type { RegionTerms } from '@tapak/core/api/auth';
 import type { FinalReport } from '@tapak/core/api/reports';
 import { fillTemplate, type Language } from '@tapak/core/language';
-import { getFirstDate, TIME_ZONES, type TimeZone } from '@tapak/core/time';
+import { TIME_ZONES, type TimeZone } from '@tapak/core/time';
+import { formatMonth, LOCALES } from '../../../date-format';
 import { COLORS } from '../documents/colors';
 import { getRegionTitle, getVillageTitle } from '../documents/region-titles';
-import { PAGE_STYLES } from './styles';
+import { PAGE_CSS } from './page-css';
 import { PAGE_TEXTS, VERDICT_TEXTS, type Verdict } from './texts';
 
 /** Everything that the public page may show. It holds no name or figure of a person. */
@@ -21,7 +22,6 @@ export interface PublicReport extends Pick<
   terms: RegionTerms;
 }
 
-const LOCALES: Record<Language, string> = { id: 'id-ID', en: 'en-GB' };
 const VERDICT_ICONS: Record<Verdict, { tone: string; path: string }> = {
   current: { tone: 'success', path: 'M5 12.5l4.5 4.5L19 7.5' },
   reopened: { tone: 'warning', path: 'M12 5v9M12 19v.01' },
@@ -40,13 +40,8 @@ function escapeHtml(text: string): string {
 
 function renderDetails(report: PublicReport, language: Language): string {
   const { terms, timezone, subdistrictName } = report;
-  const locale = LOCALES[language];
-  const month = new Date(getFirstDate(report.month)).toLocaleDateString(locale, {
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  });
-  const finalisedAt = new Date(report.finalisedAt).toLocaleString(locale, {
+  const month = formatMonth(report.month, language);
+  const finalisedAt = new Date(report.finalisedAt).toLocaleString(LOCALES[language], {
     dateStyle: 'medium',
     timeStyle: 'short',
     timeZone: timezone,
@@ -84,7 +79,7 @@ export function renderVerificationPage(report: PublicReport | null, language: La
 <meta name="robots" content="noindex">
 <link rel="icon" href="/app/favicon.ico">
 <title>${title[language]} · Tapak</title>
-<style>${PAGE_STYLES}</style>
+<style>${PAGE_CSS}</style>
 </head>
 <body>
 <header>${BRAND_MARK}<span><strong>Tapak</strong> ${PAGE_TEXTS.title[language]}</span></header>

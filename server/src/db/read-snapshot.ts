@@ -1,6 +1,6 @@
-import type { Database, Queryable } from '../../../db/database';
+import type { Database, Queryable } from './database';
 
-/** Runs `read` on one snapshot, so that a report's totals, figures and days cannot disagree. */
+/** Runs `read` on one snapshot, so that the results of its queries are consistent. */
 export function readSnapshot<Result>(
   db: Database,
   read: (connection: Queryable) => Promise<Result>,

@@ -1,6 +1,6 @@
 import { COLORS } from '../documents/colors';
 
-export const PAGE_STYLES = `
+export const PAGE_CSS = `
 @font-face { font-family: Jakarta; font-weight: 400; font-display: swap; src: url(/verify/fonts/regular) }
 @font-face { font-family: Jakarta; font-weight: 700; font-display: swap; src: url(/verify/fonts/bold) }
 :root {
