@@ -8,7 +8,7 @@ import {
   toInstant,
   type IsoDate,
 } from '@tapak/core/time';
-import { createUser } from '@tapak/server/features/people/accounts/create';
+import { createAccount } from '@tapak/server/features/people/accounts/create';
 import { deactivateAccount, updateAccount } from '@tapak/server/features/people/accounts/update';
 import { updatePerson } from '@tapak/server/features/people/personnel/service';
 import { updatePersonnelRecords } from '@tapak/server/records/personnel';
@@ -102,7 +102,7 @@ export async function seedSamplePersonnel(sample: SampleContext): Promise<void> 
   const nextMonthStart = getFirstDate(addMonths(getMonth(today), 1));
   const admin = await loadActorOn(addDays(today, -7), 'admin');
   await updateAccount(context, admin, transferee.id, { villageId, effectiveFrom: nextMonthStart });
-  await createUser(context, admin, {
+  await createAccount(context, admin, {
     fullName: 'Bayu Firmansyah',
     role: 'official',
     position: 'Staf Desa',

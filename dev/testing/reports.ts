@@ -8,7 +8,13 @@ import readXlsxFile from 'read-excel-file/node';
 import type { Test } from 'supertest';
 import { extractText } from 'unpdf';
 import { seedAttendance, type AttendanceExceptions } from './taps';
-import { createTestRegency, type TestRegency, type TestRegencyOptions } from './test-regency';
+import {
+  createTestRegency,
+  createTestVillage,
+  type TestRegency,
+  type TestRegencyOptions,
+  type TestVillage,
+} from './test-regency';
 import type { TestServer } from './test-server';
 import type { ApiClient } from './test-user';
 
@@ -35,6 +41,17 @@ export async function createReportedRegency(
   await seedAttendance(server, regency.official, '2027-02-28', OFFICIAL_EXCEPTIONS);
   await server.advanceTo(AFTER_REPORT_MONTH);
   return regency;
+}
+
+/** A regency on 1 March 2027 with a second village, Mekarsari, and no taps. */
+export async function createTwoVillageRegency(
+  server: TestServer,
+  options?: TestRegencyOptions,
+): Promise<TestRegency & { neighbor: TestVillage }> {
+  const regency = await createTestRegency(server, options);
+  const neighbor = await createTestVillage(server, regency.subdistrictId, { name: 'Mekarsari' });
+  await server.advanceTo(AFTER_REPORT_MONTH);
+  return { ...regency, neighbor };
 }
 
 export async function downloadFile(user: ApiClient, url: string): Promise<Buffer> {

@@ -14,12 +14,7 @@ function createFormats(options: Intl.DateTimeFormatOptions): Record<Language, In
 
 const FORMATS = {
   date: createFormats({ dateStyle: 'long' }),
-  weekdayAndDate: createFormats({
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  }),
+  weekday: createFormats({ weekday: 'long' }),
   shortWeekday: createFormats({ weekday: 'short' }),
   monthName: createFormats({ month: 'long' }),
   monthAndYear: createFormats({ month: 'long', year: 'numeric' }),
@@ -32,6 +27,11 @@ export function formatDate(
   style: keyof typeof FORMATS = 'date',
 ): string {
   return FORMATS[style][language].format(new Date(date));
+}
+
+/** `Senin, 8 Februari 2027`. The comma is explicit, because ICU versions differ on it in English. */
+export function formatDateWithWeekday(date: IsoDate, language: Language): string {
+  return `${formatDate(date, language, 'weekday')}, ${formatDate(date, language)}`;
 }
 
 /** `8–9 Februari 2027` */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, dateSchema, idSchema, timestampSchema } from './fields';
+import { dateSchema, idSchema, searchTextSchema, timestampSchema } from './fields';
 import { pageQuerySchema } from './paging';
 
 export const AUDIT_ACTIONS = [
@@ -39,7 +39,7 @@ export type AuditEntityType = (typeof AUDIT_ENTITY_TYPES)[number];
 /** `GET /admin/audit`. The dates are inclusive, in the regency's default time zone. */
 export const auditQuerySchema = pageQuerySchema.extend({
   /** Matches the name of the changed record or of the person who changed it. */
-  search: createTextSchema(0, 100).optional(),
+  search: searchTextSchema.optional(),
   entityType: z.enum(AUDIT_ENTITY_TYPES).optional(),
   entityId: idSchema.optional(),
   action: z.enum(AUDIT_ACTIONS).optional(),

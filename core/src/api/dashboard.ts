@@ -4,10 +4,10 @@ import { REGION_TYPES } from '../rules/scope';
 import { TODAY_CATEGORIES } from '../rules/today-counts';
 import { dayCountsSchema, dayRecordSchema, recapSchema } from './attendance';
 import {
-  createTextSchema,
   dateSchema,
   idSchema,
   monthSchema,
+  searchTextSchema,
   timestampSchema,
   timeZoneSchema,
 } from './fields';
@@ -135,7 +135,7 @@ export type DayMatrix = z.infer<typeof dayMatrixSchema>;
 /** `GET /dashboard/villages`. */
 export const villageSearchQuerySchema = pageQuerySchema.extend({
   regionId: idSchema.optional(),
-  search: createTextSchema(0, 100).default(''),
+  search: searchTextSchema.default(''),
 });
 export type VillageSearchQuery = z.output<typeof villageSearchQuerySchema>;
 

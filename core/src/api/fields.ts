@@ -16,6 +16,7 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), toIssueMessage('invalid_characters'));
 }
 
+export const searchTextSchema = createTextSchema(0, 100);
 export const idSchema = z.guid().toLowerCase();
 export const dateSchema = z.iso
   .date({ message: toIssueMessage('invalid_date'), abort: true })

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { toIssueMessage } from '../errors/field-issues';
 import { ROLES, type Role } from '../rules/scope';
 import { userSchema } from './auth';
-import { createTextSchema, dateSchema, idSchema, timestampSchema } from './fields';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  searchTextSchema,
+  timestampSchema,
+} from './fields';
 import { pageQuerySchema } from './paging';
 
 export const GENDERS = ['male', 'female'] as const;
@@ -55,7 +61,6 @@ export const personnelSchema = z.object({
   notes: createTextSchema(1, 500).nullable(),
 });
 export type Personnel = z.infer<typeof personnelSchema>;
-export const PERSONNEL_FIELDS = personnelSchema.keyof().options;
 
 const accountFieldSchema = z.never(toIssueMessage('account_field')).optional();
 
@@ -112,7 +117,7 @@ export type Person = z.infer<typeof personSchema>;
 
 /** `GET /people`. */
 export const directoryQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(0, 100).optional(),
+  search: searchTextSchema.optional(),
   regionId: idSchema.optional(),
   status: z.enum(ACCOUNT_STATUSES).default('active'),
 });

@@ -3,7 +3,7 @@ import { toIssueMessage } from '../errors/field-issues';
 import { parseRegionCode } from '../region-code';
 import { REGION_TYPES } from '../rules/scope';
 import { officeSchema } from './attendance';
-import { createTextSchema, idSchema, timeZoneSchema } from './fields';
+import { createTextSchema, idSchema, searchTextSchema, timeZoneSchema } from './fields';
 import { pageQuerySchema } from './paging';
 import { personnelSchema } from './people';
 
@@ -49,9 +49,8 @@ export type RegionDetail = z.infer<typeof regionDetailSchema>;
 
 /** The query of every list of settings. `search` matches names, the region's included. */
 export const settingsListQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(0, 100).default(''),
+  search: searchTextSchema.default(''),
 });
-export type SettingsListQuery = z.output<typeof settingsListQuerySchema>;
 
 /** The query of lists of settings that any region can have. */
 export const regionSettingsQuerySchema = settingsListQuerySchema.extend({

@@ -4,7 +4,7 @@ import { createDateRangeCheck } from './date-range';
 import { clockTimeSchema, createTextSchema, dateSchema, idSchema } from './fields';
 import { regionReferenceSchema } from './regions';
 
-export const MAX_GRACE_MIN = 240;
+const MAX_GRACE_MIN = 240;
 const MAX_SPECIAL_HOURS_DAYS = 366;
 const MAX_TARGET_REGIONS = 1000;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { toIssueMessage } from '../errors/field-issues';
 import { findMissingRegionField } from '../rules/posting-terms';
 import { ROLES } from '../rules/scope';
-import { createTextSchema, dateSchema, idSchema, monthSchema } from './fields';
+import { dateSchema, idSchema, monthSchema, searchTextSchema } from './fields';
 import { pageQuerySchema } from './paging';
 import {
   ACCOUNT_STATUSES,
@@ -16,7 +16,7 @@ import {
 /** `GET /admin/users`. */
 export const userQuerySchema = pageQuerySchema.extend({
   /** Every word must occur in the name, position, village, sub-district, employee ID or e-mail. */
-  search: createTextSchema(0, 100).optional(),
+  search: searchTextSchema.optional(),
   regionId: idSchema.optional(),
   role: z.enum(ROLES).optional(),
   status: z.enum(ACCOUNT_STATUSES).optional(),

@@ -1,8 +1,9 @@
 import {
   addDays,
+  getDayEnd,
+  getDayStart,
   getEarlierDate,
   getLaterDate,
-  toInstant,
   type Instant,
   type IsoDate,
   type TimeZone,
@@ -58,7 +59,7 @@ export function createServiceEnd(history: PostingHistory, lastDay: IsoDate): Ser
   const { now, today, timezone, current } = history;
   const accessEndsAt =
     lastDay > today
-      ? toInstant(addDays(lastDay, 1), '00:00', timezone)
+      ? getDayEnd(lastDay, timezone)
       : Math.min(now, current.serviceEnd?.accessEndsAt ?? now);
   return { lastDay, accessEndsAt };
 }
@@ -89,7 +90,7 @@ function createPosting(
     endDate: null,
     // Someone who joins a village's staff today could not have tapped in this morning.
     enteredOn: current.terms.villageId === null ? today : current.enteredOn,
-    startsAt: Math.max(now, toInstant(stage.startDate, '00:00', timezone)),
+    startsAt: Math.max(now, getDayStart(stage.startDate, timezone)),
     replacedAt: null,
     serviceEnd: null,
   };

@@ -1,10 +1,10 @@
-import { validateInput } from '@tapak/core/errors/field-issues';
 import type { Language } from '@tapak/core/language';
 import { hasRole, type Role } from '@tapak/core/rules/scope';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import { ApiError } from '../api-error';
 import type { ServerContext } from '../context';
+import { requireValidInput } from '../input-checks';
 import type { Actor } from '../records/sessions';
 import { authenticateRequest } from './authenticate';
 import { getRequestLanguage } from './language';
@@ -57,9 +57,7 @@ export interface Route extends RouteContract {
 
 function parseInput<Value>(schema: z.ZodType<Value> | undefined, input: unknown): Value {
   if (!schema) return undefined as Value;
-  const result = validateInput(schema, input ?? {});
-  if (!result.success) throw new ApiError('invalid_input', { fields: result.issues });
-  return result.value;
+  return requireValidInput(schema, input ?? {});
 }
 
 async function readInput<Params, Query, Body>(

@@ -28,10 +28,6 @@ export async function loadRegionToday(tx: Transaction, regionId: string): Promis
   return today;
 }
 
-export function assertDateNotPast(field: string, date: IsoDate, today: IsoDate): void {
-  if (date < today) throw createFieldError(field, 'date_in_past');
-}
-
 /** A PATCH body may repeat an immutable field, but not give it another value. */
 export function assertFieldUnchanged<Field extends string>(
   field: Field,

@@ -43,7 +43,7 @@ export async function storeNewAccount(
   return account;
 }
 
-export async function createUser(
+export async function createAccount(
   context: ServerContext,
   actor: Actor,
   user: NewUser,

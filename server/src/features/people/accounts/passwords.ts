@@ -30,7 +30,7 @@ export async function readIssuedAccount(
  * Whoever resets a password can sign in to that account, so a Secretary or Head may reset only one
  * that decides nothing, now or later. `user` must be in the actor's scope.
  */
-export async function mayResetPassword(
+export async function canResetPassword(
   db: Queryable,
   actor: Actor,
   user: User,
@@ -65,7 +65,7 @@ export async function resetPassword(
   const password = await createTemporaryPassword(context.clock.now());
   return runTransaction(context, async (tx) => {
     const account = await lockAccount(tx, actor, userId);
-    if (!(await mayResetPassword(tx, actor, account, tx.now()))) throw new ApiError('forbidden');
+    if (!(await canResetPassword(tx, actor, account, tx.now()))) throw new ApiError('forbidden');
     if (!account.active) throw new ApiError('account_inactive');
     return issueTemporaryPassword(tx, actor, account, password);
   });

@@ -11,7 +11,7 @@ import {
 } from '@tapak/core/api/users';
 import { defineRoute, type Route } from '../../../http/route';
 import { requireRegion } from '../../../records/scope';
-import { createUser } from './create';
+import { createAccount } from './create';
 import { resetPassword } from './passwords';
 import { listAccounts } from './queries';
 import {
@@ -42,7 +42,7 @@ export const accountRoutes: Route[] = [
     roles: ['admin'],
     body: newUserSchema,
     result: issuedAccountSchema,
-    handle: ({ context, actor, body }) => createUser(context, actor, body),
+    handle: ({ context, actor, body }) => createAccount(context, actor, body),
   }),
   defineRoute({
     method: 'patch',

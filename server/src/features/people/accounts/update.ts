@@ -14,7 +14,7 @@ import { loadPostingHistory } from '../postings/queries';
 import { lockAccount } from './lock-account';
 import { readAccount, readStartFacts, updateIdentity, type Identity } from './queries';
 
-async function assertStartDateLeavesPast(
+async function assertStartDateChangeable(
   tx: Transaction,
   userId: string,
   startsOn: IsoDate | null,
@@ -44,7 +44,7 @@ export async function changeIdentity(
   const before = mergeIdentity(account);
   const after = mergeIdentity(account, change);
   const hasNewStartDate = after.startsOn !== before.startsOn;
-  if (hasNewStartDate) await assertStartDateLeavesPast(tx, account.id, after.startsOn);
+  if (hasNewStartDate) await assertStartDateChangeable(tx, account.id, after.startsOn);
 
   await updateIdentity(tx, account.id, after);
   if (hasNewStartDate) await settleUsers(tx, [account.id]);

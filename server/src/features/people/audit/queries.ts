@@ -1,6 +1,6 @@
 import type { AuditEntry, AuditQuery } from '@tapak/core/api/audit';
 import type { Page } from '@tapak/core/api/paging';
-import { addDays, toInstant, type IsoDate } from '@tapak/core/time';
+import { getDayEnd, getDayStart } from '@tapak/core/time';
 import { z } from 'zod';
 import { toContainsPattern, type Queryable } from '../../../db/database';
 import { createPage, decodeCursor } from '../../../http/paging';
@@ -49,7 +49,6 @@ export async function listAuditEntries(
   actor: Actor,
   query: AuditQuery,
 ): Promise<Page<AuditEntry>> {
-  const getMidnight = (date: IsoDate): Date => new Date(toInstant(date, '00:00', actor.timezone));
   const rows = await db.query<AuditRow & { sequence: number }>(
     `SELECT e.id, e.sequence, e.at, e.actor_id, actor.full_name AS actor_name, e.action,
        e.entity_type, e.entity_id, e.entity_name, e.before, e.after
@@ -72,8 +71,8 @@ export async function listAuditEntries(
       query.entityId,
       query.action,
       query.actorId,
-      query.startDate && getMidnight(query.startDate),
-      query.endDate && getMidnight(addDays(query.endDate, 1)),
+      query.startDate && new Date(getDayStart(query.startDate, actor.timezone)),
+      query.endDate && new Date(getDayEnd(query.endDate, actor.timezone)),
       query.search ? toContainsPattern(query.search) : null,
       query.limit + 1,
     ],
@@ -81,7 +80,7 @@ export async function listAuditEntries(
   const { items, next } = createPage(rows, query.limit, (row) => row.sequence);
   const namesById = await loadNames(db, actor.regencyId, items.flatMap(listReferencedIds));
   return {
-    items: items.map(({ sequence: _sequence, ...row }) => attachNames(row, namesById)),
+    items: items.map(({ sequence, ...row }) => attachNames(row, namesById)),
     next,
   };
 }

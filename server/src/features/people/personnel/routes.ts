@@ -9,7 +9,7 @@ import {
 } from '@tapak/core/api/people';
 import { ROLES } from '@tapak/core/rules/scope';
 import { defineRoute, type Route } from '../../../http/route';
-import { listDirectory, readPerson, updatePerson } from './service';
+import { listDirectory, loadPerson, updatePerson } from './service';
 
 export const personnelRoutes: Route[] = [
   defineRoute({
@@ -28,7 +28,7 @@ export const personnelRoutes: Route[] = [
     roles: ROLES,
     params: idParamsSchema,
     result: personSchema,
-    handle: ({ context, actor, params, now }) => readPerson(context.db, actor, params.id, now),
+    handle: ({ context, actor, params, now }) => loadPerson(context.db, actor, params.id, now),
   }),
   defineRoute({
     method: 'patch',

@@ -15,7 +15,7 @@ import { readPersonnelRecord, updatePersonnelRecords } from '../../../records/pe
 import { getActorRegionId, requireRegion, requireUser } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { lockAccount } from '../accounts/lock-account';
-import { mayResetPassword } from '../accounts/passwords';
+import { canResetPassword } from '../accounts/passwords';
 import { listAccounts, readAccount } from '../accounts/queries';
 import { changeIdentity } from '../accounts/update';
 import { auditUserChange } from '../audit/user-changes';
@@ -38,7 +38,7 @@ export async function listDirectory(
   return { items: items.map((account) => directoryEntrySchema.parse(account)), next };
 }
 
-export async function readPerson(
+export async function loadPerson(
   db: Queryable,
   actor: Actor,
   userId: string,
@@ -53,7 +53,7 @@ export async function readPerson(
     personnel: hasFullAccess ? { nik, ...personnel } : personnel,
     postings: await listPostingEntries(db, userId, now),
     canEdit: hasRole(actor, PERSONNEL_EDITOR_ROLES),
-    canResetPassword: account.active && (await mayResetPassword(db, actor, account, now)),
+    canResetPassword: account.active && (await canResetPassword(db, actor, account, now)),
   };
 }
 
@@ -76,6 +76,6 @@ export function updatePerson(
       before,
       after: await readPersonnelRecord(tx, userId),
     });
-    return readPerson(tx, actor, userId, tx.now());
+    return loadPerson(tx, actor, userId, tx.now());
   });
 }

@@ -23,7 +23,7 @@ import { auditUserChange, listStagesAfter } from '../audit/user-changes';
 import { changePosting } from './changes';
 import { assertPostingRegion } from './guards';
 import { listUserFinalMonths, loadPostingHistory } from './queries';
-import { storePostingPlan, storePostings } from './store';
+import { storePostingPlan, storePostings } from './store-postings';
 
 /** The days from `date` to tomorrow that `history` covers, and at least the open ones. */
 function getAffectedRange(history: PostingHistory, date: IsoDate): DateRange {

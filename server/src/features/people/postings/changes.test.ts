@@ -1,3 +1,4 @@
+import { sendUserChange } from '@tapak/dev/testing/accounts';
 import { fetchDay, seedAttendance, sendTap } from '@tapak/dev/testing/taps';
 import { createTestRegency, createTestVillage } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
@@ -5,10 +6,6 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
-
-function patchUser(admin, user, change) {
-  return admin.patch(`/admin/users/${user.id}`, change);
-}
 
 async function fetchUserAt(user, localTime) {
   server.setTime(localTime);
@@ -46,7 +43,7 @@ describe('effective dates', () => {
   test('a role applies at once to a live session', async () => {
     const { admin, head, official } = await createTestRegency(server);
 
-    await patchUser(admin, head, { role: 'official' }).expect(200);
+    await sendUserChange(admin, head, { role: 'official' }).expect(200);
 
     await head.get(`/people/${official.id}`).expect(404);
   });
@@ -56,7 +53,7 @@ describe('effective dates', () => {
     const scheduleId = await createEarlySchedule(admin, villageId);
     await server.advanceTo('2027-02-01 07:00');
 
-    const response = await patchUser(admin, secretary, { role: 'official', scheduleId });
+    const response = await sendUserChange(admin, secretary, { role: 'official', scheduleId });
 
     expect(response.body.role).toBe('official');
     expect(await measureLateMin(secretary, '2027-02-01 07:55')).toBe(0);
@@ -68,7 +65,7 @@ describe('effective dates', () => {
     const scheduleId = await createEarlySchedule(admin, villageId);
     await server.advanceTo('2027-02-01 07:00');
 
-    await patchUser(admin, official, { scheduleId, effectiveFrom: '2027-02-01' }).expect(200);
+    await sendUserChange(admin, official, { scheduleId, effectiveFrom: '2027-02-01' }).expect(200);
 
     expect(await measureLateMin(official, '2027-02-01 07:55')).toBe(15);
   });
@@ -76,7 +73,7 @@ describe('effective dates', () => {
   test('a transfer applies at once', async () => {
     const { admin, official, sibling } = await createTwoVillages();
 
-    await patchUser(admin, official, { villageId: sibling.villageId }).expect(200);
+    await sendUserChange(admin, official, { villageId: sibling.villageId }).expect(200);
 
     expect((await official.get('/me')).body.villageName).toBe('Mekarsari');
   });
@@ -85,7 +82,7 @@ describe('effective dates', () => {
     const { admin, official, sibling } = await createTwoVillages();
     await measureLateMin(official, '2027-02-01 08:00');
 
-    await patchUser(admin, official, { villageId: sibling.villageId }).expect(200);
+    await sendUserChange(admin, official, { villageId: sibling.villageId }).expect(200);
 
     expect((await fetchUserAt(official, '2027-02-01 23:59:59')).villageName).toBe('Sukamaju');
     expect((await fetchUserAt(official, '2027-02-02 00:00:00')).villageName).toBe('Mekarsari');
@@ -94,7 +91,7 @@ describe('effective dates', () => {
   test('a past date is refused', async () => {
     const { admin, official } = await createTestRegency(server);
 
-    const response = await patchUser(admin, official, {
+    const response = await sendUserChange(admin, official, {
       position: 'Staf Desa',
       effectiveFrom: '2027-01-30',
     });
@@ -108,7 +105,7 @@ describe('effective dates', () => {
     const { admin, official } = await createTestRegency(server);
     await measureLateMin(official, '2027-02-01 08:25');
 
-    await patchUser(admin, official, { position: 'Staf Desa' }).expect(200);
+    await sendUserChange(admin, official, { position: 'Staf Desa' }).expect(200);
 
     expect(await fetchDay(official, '2027-02-01')).toMatchObject({ status: 'late', lateMin: 15 });
   });
@@ -116,7 +113,9 @@ describe('effective dates', () => {
   test('sending a record back unchanged adds no posting and no audit entry', async () => {
     const { admin, official } = await createTestRegency(server);
 
-    await patchUser(admin, official, await fetchUserAt(official, '2027-02-03 09:00')).expect(200);
+    await sendUserChange(admin, official, await fetchUserAt(official, '2027-02-03 09:00')).expect(
+      200,
+    );
 
     expect(await fetchPostings(official)).toHaveLength(1);
     expect((await admin.get('/admin/audit')).body.items).toEqual([]);
@@ -126,7 +125,7 @@ describe('effective dates', () => {
     const { admin, monitor, villageId } = await createTestRegency(server);
     await server.advanceTo('2027-02-02 17:00');
 
-    await patchUser(admin, monitor, { role: 'official', villageId }).expect(200);
+    await sendUserChange(admin, monitor, { role: 'official', villageId }).expect(200);
     await server.advanceTo('2027-02-03 07:00');
 
     expect((await fetchDay(monitor, '2027-02-02')).status).toBe('off');
@@ -136,10 +135,13 @@ describe('effective dates', () => {
 describe('planned changes', () => {
   test('a change today leaves a planned transfer in place', async () => {
     const { admin, official, sibling } = await createTwoVillages();
-    await patchUser(admin, official, { villageId: sibling.villageId, effectiveFrom: '2027-02-15' });
+    await sendUserChange(admin, official, {
+      villageId: sibling.villageId,
+      effectiveFrom: '2027-02-15',
+    });
     server.setTime('2027-02-03 09:00');
 
-    await patchUser(admin, official, { position: 'Staf Desa' }).expect(200);
+    await sendUserChange(admin, official, { position: 'Staf Desa' }).expect(200);
 
     expect(await fetchPostings(official)).toMatchObject([
       { state: 'planned', villageName: 'Mekarsari', startDate: '2027-02-15', endDate: null },
@@ -150,7 +152,10 @@ describe('planned changes', () => {
 
   test('a withdrawn transfer never applies', async () => {
     const { admin, official, sibling } = await createTwoVillages();
-    await patchUser(admin, official, { villageId: sibling.villageId, effectiveFrom: '2027-02-01' });
+    await sendUserChange(admin, official, {
+      villageId: sibling.villageId,
+      effectiveFrom: '2027-02-01',
+    });
 
     await admin.post(`/admin/users/${official.id}/withdraw-changes`).expect(200);
 
@@ -163,7 +168,10 @@ describe('a transfer', () => {
   test('leaves one recap with one cap, in the new village', async () => {
     const { admin, official, sibling } = await createTwoVillages();
     const absentDates = ['02', '03', '04', '16', '17', '18'].map((day) => [`2027-02-${day}`, null]);
-    await patchUser(admin, official, { villageId: sibling.villageId, effectiveFrom: '2027-02-15' });
+    await sendUserChange(admin, official, {
+      villageId: sibling.villageId,
+      effectiveFrom: '2027-02-15',
+    });
     await seedAttendance(server, official, '2027-02-28', Object.fromEntries(absentDates));
     await server.advanceTo('2027-02-10 08:00');
     await server.advanceTo('2027-03-01 08:00');
@@ -190,7 +198,10 @@ describe('a transfer', () => {
       })
       .expect(200);
 
-    await patchUser(admin, official, { villageId: sibling.villageId, effectiveFrom: '2027-02-01' });
+    await sendUserChange(admin, official, {
+      villageId: sibling.villageId,
+      effectiveFrom: '2027-02-01',
+    });
     await server.advanceTo('2027-02-01 07:00');
 
     expect((await secretary.get('/approvals')).body.items).toHaveLength(0);
@@ -201,6 +212,6 @@ describe('a transfer', () => {
     const { villageId } = await createTestRegency(server);
     const { admin, official } = await createTestRegency(server);
 
-    await patchUser(admin, official, { villageId }).expect(404);
+    await sendUserChange(admin, official, { villageId }).expect(404);
   });
 });

@@ -14,6 +14,7 @@ import { selectCurrentDay } from '@tapak/core/rules/tap';
 import { getLaterDate, type IsoDate } from '@tapak/core/time';
 import { ApiError, createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertDateNotPast } from '../../../input-checks';
 import { lockUserVillages } from '../../../records/locks';
 import type { Actor } from '../../../records/sessions';
 import { loadFacts } from '../../../records/settlement/load-facts';
@@ -21,7 +22,7 @@ import { getOpenRange } from '../../../records/settlement/settle';
 import { auditUserChange, listStagesAfter } from '../audit/user-changes';
 import { assertPostingRegion } from './guards';
 import { loadPostingHistory } from './queries';
-import { storePostingPlan } from './store';
+import { storePostingPlan } from './store-postings';
 
 async function applyDatedChange(
   tx: Transaction,
@@ -68,9 +69,7 @@ export async function changePosting(
   effectiveFrom?: IsoDate | null,
 ): Promise<void> {
   const { current, today } = await loadPostingHistory(tx, user.id);
-  if (effectiveFrom && effectiveFrom < today) {
-    throw createFieldError('effectiveFrom', 'date_in_past');
-  }
+  if (effectiveFrom) assertDateNotPast('effectiveFrom', effectiveFrom, today);
   const hasTappedIn = await hasTappedInCurrentDay(tx, user.id);
   const datedChanges = effectiveFrom
     ? [{ date: effectiveFrom, change }]

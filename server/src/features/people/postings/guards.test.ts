@@ -1,3 +1,4 @@
+import { sendUserChange } from '@tapak/dev/testing/accounts';
 import { createTestRegency } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { createTestUser } from '@tapak/dev/testing/test-user';
@@ -5,10 +6,6 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
-
-function patchUser(admin, user, change) {
-  return admin.patch(`/admin/users/${user.id}`, change);
-}
 
 describe('one Head and one Secretary', () => {
   test.each(['head', 'secretary'])('a second %s is refused, naming the holder', async (role) => {
@@ -34,14 +31,14 @@ describe('one Head and one Secretary', () => {
       const { admin, head, official } = await createTestRegency(server);
       await admin.post(`/admin/users/${head.id}/deactivate`, { lastDay: '2027-02-14' });
 
-      await patchUser(admin, official, { role: 'head', effectiveFrom }).expect(status);
+      await sendUserChange(admin, official, { role: 'head', effectiveFrom }).expect(status);
     },
   );
 
   test('a last day cannot be cancelled once a successor is planned', async () => {
     const { admin, head, official } = await createTestRegency(server);
     await admin.post(`/admin/users/${head.id}/deactivate`, { lastDay: '2027-02-14' });
-    await patchUser(admin, official, { role: 'head', effectiveFrom: '2027-02-15' });
+    await sendUserChange(admin, official, { role: 'head', effectiveFrom: '2027-02-15' });
 
     const response = await admin.post(`/admin/users/${head.id}/reactivate`);
 
@@ -53,7 +50,7 @@ describe('one Head and one Secretary', () => {
     await admin.post(`/admin/users/${head.id}/deactivate`);
 
     const responses = await Promise.all(
-      [official, secretary].map((user) => patchUser(admin, user, { role: 'head' })),
+      [official, secretary].map((user) => sendUserChange(admin, user, { role: 'head' })),
     );
 
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
@@ -72,7 +69,7 @@ describe('the last Administrator', () => {
   test('cannot be demoted', async () => {
     const { admin, subdistrictId } = await createTestRegency(server);
 
-    const response = await patchUser(admin, admin, { role: 'monitor', subdistrictId });
+    const response = await sendUserChange(admin, admin, { role: 'monitor', subdistrictId });
 
     expect(response.body.error.code).toBe('last_admin');
   });
@@ -92,14 +89,14 @@ describe('the last Administrator', () => {
     ['2027-02-14', 200],
   ])('leaving on %s, with a successor from the 15th, gets %i', async (lastDay, status) => {
     const { admin, monitor } = await createTestRegency(server);
-    await patchUser(admin, monitor, { role: 'admin', effectiveFrom: '2027-02-15' });
+    await sendUserChange(admin, monitor, { role: 'admin', effectiveFrom: '2027-02-15' });
 
     await admin.post(`/admin/users/${admin.id}/deactivate`, { lastDay }).expect(status);
   });
 
   test('cannot withdraw the successor on whom their own last day depends', async () => {
     const { admin, monitor } = await createTestRegency(server);
-    await patchUser(admin, monitor, { role: 'admin', effectiveFrom: '2027-02-15' });
+    await sendUserChange(admin, monitor, { role: 'admin', effectiveFrom: '2027-02-15' });
     await admin.post(`/admin/users/${admin.id}/deactivate`, { lastDay: '2027-02-14' });
 
     await admin.post(`/admin/users/${monitor.id}/withdraw-changes`).expect(409);

@@ -1,4 +1,5 @@
 import type { PostingEntry } from '@tapak/core/api/people';
+import { groupByKey } from '@tapak/core/grouping';
 import type { Posting, PostingHistory } from '@tapak/core/rules/posting-periods';
 import { getLaterDate, getLocalDate, type IsoMonth, type TimeZone } from '@tapak/core/time';
 import type { Transaction } from '../../../context';
@@ -49,8 +50,7 @@ export async function loadPostingHistories(
      ORDER BY p.sequence`,
     [userIds, clockTime],
   );
-  const rowsByUserId = new Map(userIds.map((userId): [string, Posting[]] => [userId, []]));
-  for (const row of rows) rowsByUserId.get(row.userId)?.push(row);
+  const rowsByUserId = groupByKey(rows, (row) => row.userId);
   return rows
     .filter((row) => row.isCurrent)
     .map((current) => createHistory(current, rowsByUserId.get(current.userId) ?? [], clockTime));

@@ -2,6 +2,7 @@ import { seedHoliday } from '@tapak/dev/sample/builders';
 import {
   AFTER_REPORT_MONTH,
   createReportedRegency,
+  createTwoVillageRegency,
   downloadFile,
   exportPdfPages,
   exportPdfText,
@@ -9,7 +10,7 @@ import {
   requestExport,
   sendReopen,
 } from '@tapak/dev/testing/reports';
-import { createTestRegency, createTestVillage } from '@tapak/dev/testing/test-regency';
+import { createTestRegency } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { createTestUser } from '@tapak/dev/testing/test-user';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -186,13 +187,6 @@ describe('names', () => {
 });
 
 describe("a sub-district's and a regency's report", () => {
-  async function createTwoVillages() {
-    const regency = await createTestRegency(server);
-    const neighbor = await createTestVillage(server, regency.subdistrictId, { name: 'Mekarsari' });
-    await server.advanceTo(AFTER_REPORT_MONTH);
-    return { ...regency, neighbor };
-  }
-
   test.each(['monitor', 'admin'])("has every official's figures for the %s", async (role) => {
     const regency = await createReportedRegency(server);
 
@@ -205,13 +199,13 @@ describe("a sub-district's and a regency's report", () => {
     ['monitor', 'Camat Tanjung'],
     ['admin', 'Kepala Dinas Pemberdayaan Masyarakat dan Desa'],
   ])("the %s's is signed by the %s", async (role, title) => {
-    const regency = await createTwoVillages();
+    const regency = await createTwoVillageRegency(server);
 
     expect(await exportPdfText(regency[role])).toContain(`1 Maret 2027 ${title}`);
   });
 
   test('is a draft that names the villages it waits for', async () => {
-    const { monitor, head, villageId } = await createTwoVillages();
+    const { monitor, head, villageId } = await createTwoVillageRegency(server);
     await finaliseReport(head, villageId);
 
     expect(await exportPdfText(monitor)).toContain(
@@ -220,7 +214,8 @@ describe("a sub-district's and a regency's report", () => {
   });
 
   test('is final once every started village is, whatever the others', async () => {
-    const { admin, monitor, head, villageId, subdistrictId, neighbor } = await createTwoVillages();
+    const { admin, monitor, head, villageId, subdistrictId, neighbor } =
+      await createTwoVillageRegency(server);
     await admin
       .post('/admin/regions', { type: 'village', name: 'Wonoasri', parentId: subdistrictId })
       .expect(200);
@@ -240,7 +235,7 @@ describe("a sub-district's and a regency's report", () => {
   });
 
   test('prints only the current name of a renamed sub-district', async () => {
-    const { admin, head, villageId, subdistrictId } = await createTwoVillages();
+    const { admin, head, villageId, subdistrictId } = await createTwoVillageRegency(server);
     await finaliseReport(head, villageId);
     await admin.patch(`/admin/regions/${subdistrictId}`, { name: 'Karangrejo' }).expect(200);
 
@@ -248,7 +243,7 @@ describe("a sub-district's and a regency's report", () => {
   });
 
   test('prints a final village as it was signed', async () => {
-    const { admin, monitor, head, official, villageId } = await createTwoVillages();
+    const { admin, monitor, head, official, villageId } = await createTwoVillageRegency(server);
     await finaliseReport(head, villageId);
     await admin.patch(`/admin/users/${official.id}`, { fullName: 'Siti Aminah' }).expect(200);
 

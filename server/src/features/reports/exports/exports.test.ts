@@ -1,13 +1,13 @@
 import { seedLargeRegency } from '@tapak/dev/testing/large-regency';
 import {
   AFTER_REPORT_MONTH,
+  createTwoVillageRegency,
   downloadFile,
   readPdfPages,
   readWorkbook,
   REPORT_MONTH,
   requestExport,
 } from '@tapak/dev/testing/reports';
-import { createTestRegency, createTestVillage } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { createTestUser } from '@tapak/dev/testing/test-user';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -15,17 +15,10 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-async function createTwoVillages() {
-  const regency = await createTestRegency(server, { name: "Lili'kira'" });
-  const neighbor = await createTestVillage(server, regency.subdistrictId, { name: 'Mekarsari' });
-  await server.advanceTo(AFTER_REPORT_MONTH);
-  return { ...regency, neighbor };
-}
-
 describe('a request', () => {
   let regency;
   beforeAll(async () => {
-    regency = await createTwoVillages();
+    regency = await createTwoVillageRegency(server, { name: "Lili'kira'" });
   });
 
   test.each(['2027-13', '02-2027', '', 202702])(
@@ -72,7 +65,9 @@ describe('a request', () => {
 
 describe('a download', () => {
   test('is a 404 for anyone outside the scope', async () => {
-    const { head, official, neighbor } = await createTwoVillages();
+    const { head, official, neighbor } = await createTwoVillageRegency(server, {
+      name: "Lili'kira'",
+    });
     const { url } = await requestExport(head, 'pdf');
 
     await neighbor.head.get(url).expect(404);
@@ -80,7 +75,7 @@ describe('a download', () => {
   });
 
   test('is a 404 once its requester has lost the role', async () => {
-    const { admin, secretary } = await createTwoVillages();
+    const { admin, secretary } = await createTwoVillageRegency(server, { name: "Lili'kira'" });
     const { url } = await requestExport(secretary, 'xlsx');
 
     await admin.patch(`/admin/users/${secretary.id}`, { role: 'official' }).expect(200);
@@ -89,7 +84,7 @@ describe('a download', () => {
   });
 
   test('of a draft expires after a day', async () => {
-    const { head } = await createTwoVillages();
+    const { head } = await createTwoVillageRegency(server, { name: "Lili'kira'" });
     const { url } = await requestExport(head, 'pdf');
 
     server.setTime('2027-03-02 09:00');
@@ -98,7 +93,7 @@ describe('a download', () => {
   });
 
   test('of an expired draft is deleted from the database', async () => {
-    const { head } = await createTwoVillages();
+    const { head } = await createTwoVillageRegency(server, { name: "Lili'kira'" });
     const { id } = await requestExport(head, 'pdf');
 
     await server.advanceTo('2027-03-02 09:00');

@@ -4,12 +4,12 @@ import type { Page } from '@tapak/core/api/paging';
 import { regionNameSchema, type RegionSettingsQuery } from '@tapak/core/api/regions';
 import { selectVersion } from '@tapak/core/rules/effective-dates';
 import { REGION_TYPES } from '@tapak/core/rules/scope';
-import { getLocalDate, getMonth, type IsoMonth } from '@tapak/core/time';
+import { getMonth, type IsoMonth } from '@tapak/core/time';
 import { z } from 'zod';
 import { ApiError } from '../../../api-error';
 import { toContainsPattern, type Queryable } from '../../../db/database';
 import { createPage, decodeCursor } from '../../../http/paging';
-import type { Actor } from '../../../records/sessions';
+import { getActorToday, type Actor } from '../../../records/sessions';
 import { REGENCY_JOIN, REGION_REFERENCE_COLUMNS } from '../region-sql';
 
 type RuleRow = Omit<DeductionRule, keyof DeductionRuleVersion>;
@@ -27,7 +27,7 @@ const SELECT_RULES = `
 const sortKeySchema = z.tuple([z.enum(REGION_TYPES), regionNameSchema, idSchema]);
 
 function getCurrentMonth(actor: Actor): IsoMonth {
-  return getMonth(getLocalDate(Date.parse(actor.serverTime), actor.timezone));
+  return getMonth(getActorToday(actor));
 }
 
 function toDeductionRule(row: RuleRow, month: IsoMonth): DeductionRule {

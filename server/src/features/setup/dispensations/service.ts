@@ -5,9 +5,9 @@ import {
   type NewDispensation,
   type SavedDispensation,
 } from '@tapak/core/api/dispensations';
-import { validateInput } from '@tapak/core/errors/field-issues';
 import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { requireValidInput } from '../../../input-checks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { createAuditRecorder } from '../audit-recorder';
@@ -43,8 +43,7 @@ export async function updateDispensation(
   if (before.withdrawnAt) throw new ApiError('setting_withdrawn');
 
   const after = { ...before, ...change, withdrawnAt: withdrawn ? tx.now().toISOString() : null };
-  const validation = validateInput(newDispensationSchema, after);
-  if (!validation.success) throw new ApiError('invalid_input', { fields: validation.issues });
+  requireValidInput(newDispensationSchema, after);
 
   await updateDispensationRow(tx, after);
   await auditDispensation(tx, actor, before, after, withdrawn ? 'withdraw' : 'update');

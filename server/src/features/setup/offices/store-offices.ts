@@ -3,6 +3,7 @@ import { getLocalDate } from '@tapak/core/time';
 import { randomUUID } from 'node:crypto';
 import { ApiError, createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertDateNotPast } from '../../../input-checks';
 import { findCountedVillageIds } from '../counted-days';
 
 /** An omitted field keeps its value. A new office needs `lat` and `lng`. */
@@ -36,7 +37,7 @@ function mergeOffice(village: VillageState, write: OfficeWrite): Office {
 }
 
 // A new office needs no check: it has no taps yet, and no absence falls before its `entered_on`.
-async function assertStartDatesKeepPast(
+async function assertStartDatesChangeable(
   tx: Transaction,
   changes: StoredOfficeChange[],
 ): Promise<void> {
@@ -51,10 +52,9 @@ async function assertStartDatesKeepPast(
   );
   if (countedIds.size > 0) throw createFieldError('startsOn', 'attendance_already_counted');
 
-  const hasPastDate = rescheduled.some(
-    ({ startsOn, timezone }) => startsOn && startsOn < getLocalDate(now.getTime(), timezone),
-  );
-  if (hasPastDate) throw createFieldError('startsOn', 'date_in_past');
+  for (const { startsOn, timezone } of rescheduled) {
+    if (startsOn) assertDateNotPast('startsOn', startsOn, getLocalDate(now.getTime(), timezone));
+  }
 }
 
 /**
@@ -77,7 +77,7 @@ export async function storeOffices(
     if (!village) throw new ApiError('not_found');
     return { before: village.office, after: mergeOffice(village, write) };
   });
-  await assertStartDatesKeepPast(tx, changes);
+  await assertStartDatesChangeable(tx, changes);
 
   await tx.query(
     `INSERT INTO offices AS stored (id, village_id, lat, lng, radius_m, timezone, starts_on,

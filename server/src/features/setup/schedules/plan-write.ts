@@ -1,23 +1,21 @@
 import { scheduleTermsSchema, type ScheduleDraft } from '@tapak/core/api/schedules';
-import { validateInput } from '@tapak/core/errors/field-issues';
 import { getDefaultEffectiveDate } from '@tapak/core/rules/effective-dates';
 import type { ScheduleTerms } from '@tapak/core/rules/shift';
 import { findOverlappingWeekday } from '@tapak/core/rules/shift-overlap';
 import type { IsoDate } from '@tapak/core/time';
 import { randomUUID } from 'node:crypto';
-import { ApiError, createFieldError } from '../../../api-error';
-import { assertDateNotPast } from '../settings-change';
+import { createFieldError } from '../../../api-error';
+import { assertDateNotPast, requireValidInput } from '../../../input-checks';
 import type { ScheduleTarget, ScheduleWrite } from './store-schedules';
 
 type WriteOptions = Pick<ScheduleDraft, 'isDefault' | 'effectiveFrom'>;
 
 /** Checks the terms as a whole, and returns them without any other field of `input`. */
 export function parseScheduleTerms(input: ScheduleTerms): ScheduleTerms {
-  const result = validateInput(scheduleTermsSchema, input);
-  if (!result.success) throw new ApiError('invalid_input', { fields: result.issues });
+  const terms = requireValidInput(scheduleTermsSchema, input);
 
   const weekday = findOverlappingWeekday(input);
-  if (weekday === undefined) return result.value;
+  if (weekday === undefined) return terms;
   const field = input.dayHours[weekday] ? `dayHours.${weekday}.endTime` : 'endTime';
   throw createFieldError(field, 'shift_overlaps_next');
 }

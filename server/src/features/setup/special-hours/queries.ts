@@ -1,13 +1,11 @@
-import { dateSchema, idSchema } from '@tapak/core/api/fields';
 import type { Page } from '@tapak/core/api/paging';
 import type { RegionSettingsQuery } from '@tapak/core/api/regions';
 import type { NewSpecialHours, SpecialHours } from '@tapak/core/api/schedules';
 import type { IsoDate } from '@tapak/core/time';
-import { z } from 'zod';
 import { ApiError } from '../../../api-error';
-import { queryOne, toContainsPattern, type Queryable } from '../../../db/database';
-import { createPage, decodeCursor } from '../../../http/paging';
+import { queryOne, type Queryable } from '../../../db/database';
 import type { Actor } from '../../../records/sessions';
+import { listDatedSettings } from '../list-dated-settings';
 import { REGENCY_JOIN, REGION_REFERENCE_COLUMNS } from '../region-sql';
 
 const SELECT_SPECIAL_HOURS = `
@@ -15,29 +13,15 @@ const SELECT_SPECIAL_HOURS = `
     withdrawn_from, ${REGION_REFERENCE_COLUMNS}
   FROM special_hours setting ${REGENCY_JOIN}`;
 
-const sortKeySchema = z.tuple([dateSchema, idSchema]);
-
-export async function listSpecialHours(
+export function listSpecialHours(
   db: Queryable,
   actor: Actor,
   query: RegionSettingsQuery,
 ): Promise<Page<SpecialHours>> {
-  const [startDate, id] = decodeCursor(query.cursor, sortKeySchema) ?? [];
-  const rows = await db.query<SpecialHours>(
-    `${SELECT_SPECIAL_HOURS}
-     WHERE ($2::uuid IS NULL OR region.id = $2) AND concat_ws(' ', setting.name, region.name) ILIKE $3
-       AND ($4::date IS NULL OR (start_date, setting.id) < ($4, $5))
-     ORDER BY start_date DESC, setting.id DESC LIMIT $6`,
-    [
-      actor.regencyId,
-      query.regionId,
-      toContainsPattern(query.search),
-      startDate,
-      id,
-      query.limit + 1,
-    ],
-  );
-  return createPage(rows, query.limit, (hours) => [hours.startDate, hours.id]);
+  return listDatedSettings(db, actor, query, {
+    selectSql: SELECT_SPECIAL_HOURS,
+    searchedColumn: 'setting.name',
+  });
 }
 
 export async function loadSpecialHours(

@@ -6,10 +6,11 @@ import type {
 import { getDefaultEffectiveDate } from '@tapak/core/rules/effective-dates';
 import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertDateNotPast } from '../../../input-checks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { createAuditRecorder } from '../audit-recorder';
-import { assertDateNotPast, loadRegionToday } from '../settings-change';
+import { loadRegionToday } from '../settings-change';
 import { requestRegionSettlement } from '../settlement';
 import { insertSpecialHours, loadSpecialHours, setWithdrawalDate } from './queries';
 
