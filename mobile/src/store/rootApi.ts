@@ -1,5 +1,4 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import type { Page } from '@tapak/core/api/paging';
 import type { ApiFailure } from './apiFailure';
 import { selectIsOnline } from './environmentSlice';
 import { sendRequest, type ApiRequest, type ThunkServices } from './sendRequest';
@@ -10,12 +9,6 @@ export const STALE_AFTER_SECONDS = 10;
 
 /** The tags of everything derived from settled days. Invalidate them when a day's facts change. */
 export const ATTENDANCE_TAGS = ['Today', 'History', 'Dashboard', 'Report', 'Reminder'] as const;
-
-/** The `infiniteQueryOptions` of every list. The page parameter is the `cursor`. */
-export const CURSOR_PAGING = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.next,
-};
 
 type RequestState = Parameters<typeof selectToken>[0] & Parameters<typeof selectIsOnline>[0];
 

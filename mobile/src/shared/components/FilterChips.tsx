@@ -21,16 +21,15 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress(): void;
-  role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps): ReactElement {
+function Chip({ label, selected, onPress }: ChipProps): ReactElement {
   const palette = usePalette();
   const chipColors = selected
     ? { backgroundColor: palette.primary, borderColor: palette.primary }
     : { backgroundColor: palette.card, borderColor: palette.line };
   return (
-    <Touchable role={role} aria-checked={selected} onPress={onPress} style={styles.target}>
+    <Touchable role="radio" aria-checked={selected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, chipColors]}>
         <AppText variant="small" weight="semibold" color={selected ? 'onPrimary' : 'text'}>
           {label}
@@ -40,24 +39,29 @@ export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps)
   );
 }
 
+interface FilterChipsProps<Value> extends ChoiceProps<Value> {
+  /** Wraps on a phone too, so that every option is visible. */
+  wrap?: boolean;
+}
+
 /** A single choice. The row scrolls sideways on a phone and wraps on a desk. */
 export function FilterChips<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
-  const isDesk = useIsDesk();
+  wrap = false,
+}: FilterChipsProps<Value>): ReactElement {
+  const isWrapped = useIsDesk() || wrap;
   const group = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, isDesk ? styles.wrapped : styles.padded]}
+      style={[styles.group, isWrapped ? styles.wrapped : styles.padded]}
     >
       {options.map((option) => (
         <Chip
           key={option.value}
-          role="radio"
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
@@ -65,7 +69,7 @@ export function FilterChips<Value extends string>({
       ))}
     </View>
   );
-  if (isDesk) return group;
+  if (isWrapped) return group;
   return (
     <ScrollView
       horizontal

@@ -1,3 +1,5 @@
+import { TimelineStep } from './TimelineStep';
+
 export { showToast } from '../toast/showToast';
 export * from './AppText';
 export * from './BrandMark';
@@ -41,4 +43,5 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './StatusPill';
+export * from './TimelineStep';
 export * from './Touchable';

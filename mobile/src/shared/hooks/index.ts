@@ -1,13 +1,24 @@
+import { useMonthParam } from './useMonthParam';
+import { usePreviousMonth } from './usePreviousMonth';
+import { useRegionLabels } from './useRegionLabels';
+import { useRouteSearch } from './useRouteSearch';
+import { useSearchText } from './useSearchText';
+
 export * from './useBottomInset';
 export * from './useDebouncedValue';
 export * from './useFailureFormatter';
 export * from './useFailureToast';
 export * from './useFormatters';
 export * from './useLanguage';
+export * from './useMonthParam';
 export * from './useOnForeground';
 export * from './usePermission';
 export * from './usePorts';
+export * from './usePreviousMonth';
 export * from './usePrivateFile';
 export * from './useRefetchOnScreenFocus';
+export * from './useRegionLabels';
+export * from './useRouteSearch';
+export * from './useSearchText';
 export * from './useServerClock';
 export * from './useSessionHeaders';

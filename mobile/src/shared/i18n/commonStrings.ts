@@ -19,6 +19,8 @@ const en = {
   search: 'Search',
   share: 'Share',
   sortBy: 'Sort by {{column}}',
+  startDate: 'Start date',
+  endDate: 'End date',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   previousYear: 'Previous year',
@@ -83,6 +85,7 @@ const en = {
   tapKind: { in: 'Tap In', out: 'Tap Out' },
   leaveType: { permission: 'Permission', sick: 'Sick', duty: 'Official Duty' },
   excusePart: { in: 'Arrival', out: 'Departure', day: 'Whole day' },
+  wholeRegency: 'Whole regency',
   regionType: { regency: 'Regency', subdistrict: 'Sub-district', village: 'Village' },
   role: {
     official: 'Official',
@@ -112,6 +115,8 @@ const id: Translation<typeof en> = {
   search: 'Cari',
   share: 'Bagikan',
   sortBy: 'Urutkan menurut {{column}}',
+  startDate: 'Tanggal mulai',
+  endDate: 'Tanggal selesai',
   previousMonth: 'Bulan sebelumnya',
   nextMonth: 'Bulan berikutnya',
   previousYear: 'Tahun sebelumnya',
@@ -176,6 +181,7 @@ const id: Translation<typeof en> = {
   tapKind: { in: 'Absen Masuk', out: 'Absen Pulang' },
   leaveType: { permission: 'Izin', sick: 'Sakit', duty: 'Dinas Luar' },
   excusePart: { in: 'Jam masuk', out: 'Jam pulang', day: 'Sehari penuh' },
+  wholeRegency: 'Seluruh kabupaten',
   regionType: { regency: 'Kabupaten', subdistrict: 'Kecamatan', village: 'Desa' },
   role: {
     official: 'Perangkat Desa',

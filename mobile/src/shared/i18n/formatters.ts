@@ -18,6 +18,9 @@ import { commonStrings } from './commonStrings';
 /** Shown in place of a value that does not exist. */
 export const NO_VALUE = '–';
 
+/** Monday to Sunday. */
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 const DATE_PATTERNS = {
   full: 'dddd, D MMMM YYYY',
   long: 'D MMMM YYYY',

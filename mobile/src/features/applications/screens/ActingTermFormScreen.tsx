@@ -1,19 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { newActingTermSchema, type VillageTerms } from '@tapak/core/api/acting-approvers';
 import type { Tier } from '@tapak/core/rules/scope';
 import type { IsoDate } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice, Panel, QueryFallback, ScreenFrame, showToast } from '../../../shared/components';
-import { FormScreen, FormSelect, useSchemaForm } from '../../../shared/forms';
+import { Notice, Panel } from '../../../shared/components';
+import {
+  DateRangeFields,
+  FormFallback,
+  FormScreen,
+  FormSelect,
+  useCloseSavedForm,
+  useSchemaForm,
+} from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { DateRangeFields } from '../../setup/components/DateRangeFields';
 import { useCreateActingTermMutation, useGetVillageTermsQuery } from '../services/actingEndpoints';
 
 function ActingTermForm({ village, tier }: { village: VillageTerms; tier: Tier }): ReactElement {
   const { t } = useTranslation(['applications', 'common']);
-  const navigation = useNavigation();
+  const closeSavedForm = useCloseSavedForm();
   const [createActingTerm] = useCreateActingTermMutation();
   const { villageId, villageName, staff, today } = village;
   const form = useSchemaForm({
@@ -27,8 +32,7 @@ function ActingTermForm({ village, tier }: { village: VillageTerms; tier: Tier }
     },
     async onSubmit(term) {
       await createActingTerm(term).unwrap();
-      showToast(t('acting.named'));
-      navigation.goBack();
+      closeSavedForm(t('acting.named'));
     },
   });
   const candidates = staff
@@ -62,9 +66,5 @@ export function ActingTermFormScreen({ route }: ScreenProps<'ActingTermForm'>): 
   const query = useGetVillageTermsQuery(route.params.villageId);
   if (query.currentData)
     return <ActingTermForm village={query.currentData} tier={route.params.tier} />;
-  return (
-    <ScreenFrame title={t('acting.name')}>
-      <QueryFallback query={query} />
-    </ScreenFrame>
-  );
+  return <FormFallback title={t('acting.name')} query={query} />;
 }

@@ -1,17 +1,14 @@
 import type { ActingTerm, NewActingTerm, VillageTerms } from '@tapak/core/api/acting-approvers';
 import type { ApplicationPage } from '@tapak/core/api/applications';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 
 const CHANGED_TAGS = ['ActingApprover', 'Application', 'Approval', 'AuditTrail'] as const;
 
 const actingEndpoints = rootApi.injectEndpoints({
   endpoints: (build) => ({
     listBlockedApplications: build.infiniteQuery<ApplicationPage, void, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ pageParam }) => ({
-        url: '/admin/blocked-applications',
-        params: { cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/blocked-applications'),
       providesTags: ['Application'],
     }),
     getVillageTerms: build.query<VillageTerms, string>({

@@ -11,7 +11,8 @@ import type {
 import type { ApplicationKind } from '@tapak/core/rules/application-state';
 import type { DateRange } from '@tapak/core/rules/facts';
 import type { LocalFile } from '../../../ports';
-import { ATTENDANCE_TAGS, CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { ATTENDANCE_TAGS, rootApi } from '../../../store/rootApi';
 
 export type ApplicationDraft = (NewLeave | NewCorrection) & { attachments: LocalFile[] };
 
@@ -29,16 +30,11 @@ export type ApplicationChange =
 const applicationEndpoints = rootApi.injectEndpoints({
   endpoints: (build) => ({
     listApplications: build.infiniteQuery<ApplicationPage, ApplicationFilter, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/leave',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/leave'),
       providesTags: ['Application'],
     }),
     listApprovalQueue: build.infiniteQuery<ApplicationPage, void, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ pageParam }) => ({ url: '/approvals', params: { cursor: pageParam } }),
+      ...createPagedEndpoint('/approvals'),
       providesTags: ['Approval'],
     }),
     getApplication: build.query<ApplicationDetail, string>({

@@ -1,21 +1,18 @@
-import type { TapKind } from '@tapak/core/rules/tap';
-import { useEffect, useRef } from 'react';
-import { usePorts } from '../../../shared/hooks';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useIsOnline } from '../../../store/hooks';
-import { useReportMockAttemptMutation } from '../services/tapEndpoints';
-import type { LocationReading } from './useLocationReading';
 
-/** Reports a fake location to the server, once for each visit to Tap Capture. */
-export function useMockReport(kind: TapKind, reading: LocationReading, isMock: boolean): void {
-  const ports = usePorts();
+/**
+ * Calls `sendAttempt` once for each mount, as soon as `isMock` is true and the app is online.
+ * The server refuses the attempt and stores it as a security event.
+ */
+export function useMockReport(isMock: boolean, sendAttempt: () => void): void {
   const isOnline = useIsOnline();
-  const [reportMockAttempt] = useReportMockAttemptMutation();
   const hasReportedRef = useRef(false);
+  const reportAttempt = useEffectEvent(sendAttempt);
 
   useEffect(() => {
-    if (!isMock || !isOnline || reading.status !== 'located' || hasReportedRef.current) return;
+    if (!isMock || !isOnline || hasReportedRef.current) return;
     hasReportedRef.current = true;
-    const { fix, signals } = reading;
-    void reportMockAttempt({ kind, fix, signals, deviceTime: ports.getDeviceTime() });
-  }, [kind, reading, isMock, isOnline, ports, reportMockAttempt]);
+    reportAttempt();
+  }, [isMock, isOnline]);
 }

@@ -11,10 +11,8 @@ import {
   QueryView,
   ScreenFrame,
 } from '../../../shared/components';
-import { useFormatters } from '../../../shared/hooks';
+import { useFormatters, useMonthParam, useRegionLabels } from '../../../shared/hooks';
 import { getErrorCode } from '../../../store/apiFailure';
-import { useMonthParam } from '../hooks/useMonthParam';
-import { useRegionLabels } from '../hooks/useRegionLabels';
 import { useGetRegionOverviewQuery } from '../services/overviewEndpoints';
 import { DashboardActions } from './DashboardActions';
 import { OverviewPanels } from './OverviewPanels';

@@ -12,8 +12,8 @@ import {
   Touchable,
   type IconName,
 } from '../../../shared/components';
+import { usePreviousMonth } from '../../../shared/hooks';
 import { RADIUS, SPACE, TOUCH_TARGET, useIsCompact } from '../../../shared/theme';
-import { usePreviousMonth } from '../../reports/hooks/usePreviousMonth';
 import { useUncheckedCount } from '../../review/hooks/useUncheckedCount';
 
 interface ShortcutProps {

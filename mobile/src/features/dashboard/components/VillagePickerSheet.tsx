@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../../shared/components';
-import { useDebouncedValue } from '../../../shared/hooks';
-import { useRegionLabels } from '../hooks/useRegionLabels';
+import { useRegionLabels, useSearchText } from '../../../shared/hooks';
 import { useSearchSupervisedVillagesQuery } from '../services/overviewEndpoints';
 
 interface VillagePickerSheetProps {
@@ -19,8 +18,8 @@ export function VillagePickerSheet({
 }: VillagePickerSheetProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatRegionName, villageNoun } = useRegionLabels();
-  const [search, setSearch] = useState('');
-  const query = useSearchSupervisedVillagesQuery({ regionId, search: useDebouncedValue(search) });
+  const search = useSearchText();
+  const query = useSearchSupervisedVillagesQuery({ regionId, search: search.debouncedText });
   const options = (query.currentData?.items ?? []).map((village) => ({
     value: village.id,
     label: village.name,
@@ -32,7 +31,7 @@ export function VillagePickerSheet({
       value={null}
       options={options}
       query={query}
-      onSearch={setSearch}
+      onSearch={search.setText}
       onSelect={(option) => {
         onClose();
         onSelect(option.value);

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../shared/components';
+import { useRegionLabels } from '../../../shared/hooks';
 import type { StackNavigation } from '../../../shared/navigation/routeTypes';
 import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../../../shared/theme';
-import { useRegionLabels } from '../hooks/useRegionLabels';
 import { VillagePickerSheet } from './VillagePickerSheet';
 
 /** Sits in the hero, and opens the Dashboard of any village below `regionId`. */

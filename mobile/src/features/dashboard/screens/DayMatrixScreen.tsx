@@ -8,12 +8,10 @@ import {
   QueryView,
   ScreenFrame,
 } from '../../../shared/components';
-import { useFormatters } from '../../../shared/hooks';
+import { useFormatters, useMonthParam, useRegionLabels } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { MarkLegend } from '../components/matrix/MarkLegend';
 import { MatrixGrid } from '../components/matrix/MatrixGrid';
-import { useMonthParam } from '../hooks/useMonthParam';
-import { useRegionLabels } from '../hooks/useRegionLabels';
 import { useGetDayMatrixQuery } from '../services/overviewEndpoints';
 
 function MatrixContent({ matrix }: { matrix: DayMatrix }): ReactElement {

@@ -2,9 +2,9 @@ import type { TodayEntry } from '@tapak/core/api/dashboard';
 import { TODAY_CATEGORIES } from '@tapak/core/rules/today-counts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
-  Chip,
+  FilterChips,
   InitialsAvatar,
   ListCard,
   PagedList,
@@ -12,10 +12,9 @@ import {
   ScreenFrame,
   StatusPill,
 } from '../../../shared/components';
-import { useFormatters, useToday } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { RADIUS, SPACE } from '../../../shared/theme';
-import { useRegionLabels } from '../hooks/useRegionLabels';
+import { RADIUS } from '../../../shared/theme';
 import { useListTodayEntriesInfiniteQuery } from '../services/overviewEndpoints';
 
 const PORTRAIT_SIZE = 44;
@@ -66,17 +65,13 @@ export function TodayNamesScreen({ route, navigation }: ScreenProps<'TodayNames'
         query={query}
         getKey={(entry) => entry.userId}
         header={
-          <View role="radiogroup" aria-label={t('column.status')} style={styles.chips}>
-            {TODAY_CATEGORIES.map((value) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={t(`category.${value}`)}
-                selected={value === category}
-                onPress={() => navigation.setParams({ category: value })}
-              />
-            ))}
-          </View>
+          <FilterChips
+            wrap
+            label={t('column.status')}
+            options={TODAY_CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }))}
+            value={category}
+            onChange={(value) => navigation.setParams({ category: value })}
+          />
         }
         renderItem={(entry) => (
           <ListCard
@@ -119,6 +114,5 @@ export function TodayNamesScreen({ route, navigation }: ScreenProps<'TodayNames'
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   selfie: { width: PORTRAIT_SIZE, height: PORTRAIT_SIZE, borderRadius: RADIUS.round },
 });

@@ -9,7 +9,8 @@ import type {
   VillageSearchQuery,
 } from '@tapak/core/api/dashboard';
 import { MAX_PAGE_SIZE, type Page } from '@tapak/core/api/paging';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 
 type TodayFilter = Pick<TodayListQuery, 'regionId' | 'category'>;
 type VillageFilter = Pick<VillageSearchQuery, 'regionId' | 'search'>;
@@ -21,11 +22,7 @@ const overviewEndpoints = rootApi.injectEndpoints({
       providesTags: ['Dashboard', 'Region', 'Report'],
     }),
     listTodayEntries: build.infiniteQuery<Page<TodayEntry>, TodayFilter, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/dashboard/today',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/dashboard/today'),
       providesTags: ['Dashboard'],
     }),
     getDayMatrix: build.query<DayMatrix, DayMatrixQuery>({

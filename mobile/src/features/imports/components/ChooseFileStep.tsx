@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
-  Chip,
   FailureNotice,
+  FilterChips,
   Icon,
   MessageView,
   Panel,
@@ -46,17 +46,13 @@ export function ChooseFileStep({
 
   return (
     <ScreenFrame title={t('title')}>
-      <Row wrap gap="sm" role="radiogroup" aria-label={t('kindLabel')}>
-        {IMPORT_KINDS.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={t(`kind.${value}.name`)}
-            selected={value === kind}
-            onPress={() => onChangeKind(value)}
-          />
-        ))}
-      </Row>
+      <FilterChips
+        wrap
+        label={t('kindLabel')}
+        options={IMPORT_KINDS.map((value) => ({ value, label: t(`kind.${value}.name`) }))}
+        value={kind}
+        onChange={onChangeKind}
+      />
       <FailureNotice error={download.error} onRetry={shareTemplate} />
       <Panel>
         <MessageView

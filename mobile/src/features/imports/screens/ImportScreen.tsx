@@ -1,9 +1,8 @@
 import { IMPORT_KINDS, MAX_IMPORT_MB, type ImportKind } from '@tapak/core/api/imports';
-import { formatError } from '@tapak/core/errors/catalog';
 import { useState, type ReactElement } from 'react';
-import { showToast } from '../../../shared/components';
-import { useFailureFormatter, useLanguage, usePorts } from '../../../shared/hooks';
+import { useFailureToast, usePorts } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import type { ApiFailure } from '../../../store/apiFailure';
 import { ChooseFileStep } from '../components/ChooseFileStep';
 import { FinishedStep } from '../components/FinishedStep';
 import { PreviewStep } from '../components/PreviewStep';
@@ -16,11 +15,15 @@ import {
 // Phones give CSV files many different types, and the server goes by a file's content anyway.
 const PICKER_OPTIONS = { mimeTypes: ['*/*'], multiple: false };
 const MAX_BYTE_COUNT = MAX_IMPORT_MB * 1024 * 1024;
+const FILE_TOO_LARGE: ApiFailure = {
+  kind: 'rejected',
+  code: 'file_too_large',
+  details: { maxMb: MAX_IMPORT_MB },
+};
 
 export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): ReactElement {
   const { files } = usePorts();
-  const language = useLanguage();
-  const formatFailure = useFailureFormatter();
+  const showFailure = useFailureToast();
   const [upload, setUpload] = useState<ImportUpload | null>(null);
   const [previewImport, preview] = usePreviewImportMutation();
   const [commitImport, commit] = useCommitImportMutation();
@@ -37,12 +40,9 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
       const [file] = await files.pickFiles(PICKER_OPTIONS);
       if (!file) return;
       if (file.byteCount <= MAX_BYTE_COUNT) startPreview({ kind, file, villageId: null });
-      else
-        showToast(formatError('file_too_large', { maxMb: MAX_IMPORT_MB }, language), {
-          tone: 'danger',
-        });
+      else showFailure(FILE_TOO_LARGE);
     } catch (error) {
-      showToast(formatFailure(error), { tone: 'danger' });
+      showFailure(error);
     }
   }
 

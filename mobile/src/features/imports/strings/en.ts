@@ -38,6 +38,7 @@ export const en = {
     },
   },
   limits: '{{formats}} · up to {{maxMb}}\u00A0MB',
+  importFile: 'Import a file',
   chooseFile: 'Choose a file',
   changeFile: 'Choose another file',
   chooseCorrectedFile: 'Choose the corrected file',

@@ -40,6 +40,7 @@ export const id: Translation<typeof en> = {
     },
   },
   limits: '{{formats}} · maks.\u00A0{{maxMb}}\u00A0MB',
+  importFile: 'Impor berkas',
   chooseFile: 'Pilih berkas',
   changeFile: 'Pilih berkas lain',
   chooseCorrectedFile: 'Pilih berkas perbaikan',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, PagedList, ScreenFrame } from '../../../shared/components';
 import { useLanguage, useFailureToast } from '../../../shared/hooks';
 import { useCurrentUser } from '../../../store/hooks';
+import { flattenPages } from '../../../store/paging';
 import { InboxCard } from '../components/InboxCard';
 import { InboxDateHeading } from '../components/InboxDateHeading';
 import {
@@ -32,7 +33,7 @@ export function InboxScreen(): ReactElement {
   const query = useListNotificationsInfiniteQuery(useLanguage());
   const unreadCount = useGetInboxSummaryQuery().data?.unreadCount ?? 0;
   const [readAllNotifications, { isLoading: isMarkingAll }] = useReadAllNotificationsMutation();
-  const notifications = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const notifications = flattenPages(query.currentData);
   const headingDates = findHeadingDates(notifications, timezone);
   const throughId = notifications[0]?.id;
 

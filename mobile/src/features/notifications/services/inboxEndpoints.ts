@@ -1,7 +1,8 @@
 import type { InboxSummary, Notification, ReadAllRequest } from '@tapak/core/api/notifications';
 import type { Page } from '@tapak/core/api/paging';
 import type { Language } from '@tapak/core/language';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { CURSOR_PAGING } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 
 export const INBOX_LIST_TAG = { type: 'Notification', id: 'LIST' } as const;
 export const INBOX_SUMMARY_TAG = { type: 'Notification', id: 'SUMMARY' } as const;

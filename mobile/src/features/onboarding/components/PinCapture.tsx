@@ -1,6 +1,6 @@
 import type { PinProposalRequest } from '@tapak/core/api/onboarding';
 import { findFixRefusal } from '@tapak/core/rules/pin-proposal';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IntegritySource } from '../../../ports';
 import {
@@ -11,7 +11,6 @@ import {
   showToast,
   Skeleton,
 } from '../../../shared/components';
-import { useIsOnline } from '../../../store/hooks';
 import { AccuracyCard } from '../../attendance/components/AccuracyCard';
 import { LocationProblemView } from '../../attendance/components/LocationProblemView';
 import { LocationRefusalNotice } from '../../attendance/components/LocationRefusalNotice';
@@ -19,6 +18,7 @@ import {
   useLocationReading,
   type LocationReading,
 } from '../../attendance/hooks/useLocationReading';
+import { useMockReport } from '../../attendance/hooks/useMockReport';
 import { toLocationReport } from '../../attendance/services/locationReport';
 import { useProposePinMutation } from '../services/onboardingEndpoints';
 import { ProposedPinView } from './ProposedPinView';
@@ -41,18 +41,6 @@ function toProposalRequest(reading: LocationReading): PinProposalRequest | null 
   };
 }
 
-/** Sends a fake location once for each visit. The server refuses it and stores the security event. */
-function useMockProposalReport(mockRequest: PinProposalRequest | null): void {
-  const isOnline = useIsOnline();
-  const [proposePin] = useProposePinMutation();
-  const hasReportedRef = useRef(false);
-  useEffect(() => {
-    if (!mockRequest || !isOnline || hasReportedRef.current) return;
-    hasReportedRef.current = true;
-    void proposePin(mockRequest);
-  }, [mockRequest, isOnline, proposePin]);
-}
-
 export function PinCapture({
   integrity,
   allowedMockApps,
@@ -61,9 +49,13 @@ export function PinCapture({
   const { t } = useTranslation(['onboarding', 'attendance']);
   const { reading, restartReading } = useLocationReading(integrity);
   const [proposePin, submission] = useProposePinMutation();
+  // A separate mutation, so that its refusal does not appear as `submission.error`.
+  const [reportMockProposal] = useProposePinMutation();
   const request = toProposalRequest(reading);
   const refusal = request && findFixRefusal(request, allowedMockApps);
-  useMockProposalReport(refusal?.code === 'mock' ? request : null);
+  useMockReport(refusal?.code === 'mock', () => {
+    if (request) void reportMockProposal(request);
+  });
 
   async function submitProposal(): Promise<void> {
     if (!request || (await proposePin(request)).error) return;

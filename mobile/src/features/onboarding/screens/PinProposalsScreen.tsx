@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, CheckboxRow, PagedList, ScreenFrame } from '../../../shared/components';
 import { SPACE } from '../../../shared/theme';
+import { flattenPages } from '../../../store/paging';
 import { ApprovePinsDialog, RejectPinsDialog } from '../components/PinDecisionDialogs';
 import { PinProposalCard } from '../components/PinProposalCard';
 import { useListPinProposalsInfiniteQuery } from '../services/onboardingEndpoints';
@@ -18,8 +19,7 @@ export function PinProposalsScreen(): ReactElement {
   const query = useListPinProposalsInfiniteQuery();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [decision, setDecision] = useState<Decision | null>(null);
-  const listedIds =
-    query.currentData?.pages.flatMap((page) => page.items.map(({ id }) => id)) ?? [];
+  const listedIds = flattenPages(query.currentData).map(({ id }) => id);
   // A proposal that was decided or superseded leaves the list, and so the selection.
   const proposalIds = listedIds.filter((id) => checkedIds.includes(id));
   const hasSelection = proposalIds.length > 0;

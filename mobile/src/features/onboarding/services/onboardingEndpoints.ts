@@ -15,7 +15,8 @@ import type {
 } from '@tapak/core/api/onboarding';
 import { MAX_PAGE_SIZE, type Page } from '@tapak/core/api/paging';
 import type { LocalFile } from '../../../ports';
-import { ATTENDANCE_TAGS, CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { CURSOR_PAGING } from '../../../store/paging';
+import { ATTENDANCE_TAGS, rootApi } from '../../../store/rootApi';
 
 // Readiness is derived from all of these, so a change to any of them reloads it.
 const READINESS_TAGS = [

@@ -1,9 +1,9 @@
 import type { DirectoryEntry } from '@tapak/core/api/people';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, Column, InitialsAvatar, ListCard } from '../../../shared/components';
+import { useRegionLabels } from '../../../shared/hooks';
 import type { Tone } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
-import { useWorkplaceName } from '../hooks/useWorkplaceName';
 
 interface PersonCardProps {
   person: DirectoryEntry;
@@ -15,7 +15,7 @@ interface PersonCardProps {
 /** Names the person's region only to a viewer who sees more than one village. */
 export function PersonCard({ person, tone, onPress, children }: PersonCardProps): ReactElement {
   const viewer = useCurrentUser();
-  const workplaceName = useWorkplaceName(person);
+  const workplaceName = useRegionLabels().formatWorkplace(person);
   return (
     <ListCard
       leading={<InitialsAvatar fullName={person.fullName} size={44} tone={tone} />}

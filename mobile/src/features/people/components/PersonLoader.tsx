@@ -1,6 +1,6 @@
 import type { Person } from '@tapak/core/api/people';
 import type { ReactElement } from 'react';
-import { QueryFallback, ScreenFrame } from '../../../shared/components';
+import { FormFallback } from '../../../shared/forms';
 import { useGetPersonQuery } from '../services/peopleEndpoints';
 
 interface PersonLoaderProps {
@@ -13,9 +13,5 @@ interface PersonLoaderProps {
 export function PersonLoader({ userId, title, children }: PersonLoaderProps): ReactElement {
   const query = useGetPersonQuery(userId);
   if (query.currentData) return children(query.currentData);
-  return (
-    <ScreenFrame title={title}>
-      <QueryFallback query={query} />
-    </ScreenFrame>
-  );
+  return <FormFallback title={title} query={query} />;
 }

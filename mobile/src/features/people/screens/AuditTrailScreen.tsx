@@ -2,8 +2,8 @@ import { AUDIT_ACTIONS, AUDIT_ENTITY_TYPES, type AuditEntry } from '@tapak/core/
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, PagedList, ScreenFrame, SelectField } from '../../../shared/components';
+import { useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { useRouteSearch } from '../../setup/hooks/useRouteSearch';
 import { AuditEntrySheet } from '../components/audit/AuditEntrySheet';
 import { AuditEntryCard, useAuditColumns } from '../components/audit/AuditEntryViews';
 import { FilterBar } from '../components/FilterBar';

@@ -1,11 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { GENDERS, personnelChangeSchema, type Person } from '@tapak/core/api/people';
 import { listSuggestedPositions } from '@tapak/core/rules/positions';
 import { isVillageRole } from '@tapak/core/rules/posting-terms';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Panel, showToast } from '../../../shared/components';
-import { FormDate, FormScreen, FormSelect, FormText, useSchemaForm } from '../../../shared/forms';
+import { Panel } from '../../../shared/components';
+import {
+  FormDate,
+  FormScreen,
+  FormSelect,
+  FormText,
+  useCloseSavedForm,
+  useSchemaForm,
+} from '../../../shared/forms';
 import { useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
@@ -20,9 +26,9 @@ const EDUCATION_LEVELS = ['SD', 'SMP', 'SMA/SMK', 'D1/D2', 'D3', 'D4/S1', 'S2', 
 
 function PersonnelForm({ person }: { person: Person }): ReactElement {
   const { id: userId, fullName, position, personnel } = person;
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation('people');
   const { terms } = useCurrentUser();
-  const navigation = useNavigation();
+  const closeSavedForm = useCloseSavedForm();
   const today = useToday();
   const [updatePersonnel] = useUpdatePersonnelMutation();
   const [defaultValues] = useState({ ...personnel, fullName, position });
@@ -31,8 +37,7 @@ function PersonnelForm({ person }: { person: Person }): ReactElement {
     defaultValues,
     onSubmit: async (values) => {
       await updatePersonnel({ ...pickChangedFields(values, defaultValues), userId }).unwrap();
-      showToast(t('common:saved'));
-      navigation.goBack();
+      closeSavedForm();
     },
   });
 

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Person } from '@tapak/core/api/people';
 import { userChangeSchema, type UserChange } from '@tapak/core/api/users';
 import { normalizeTerms } from '@tapak/core/rules/posting-terms';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice, Panel, showToast } from '../../../shared/components';
-import { FormDate, FormScreen, useSchemaForm } from '../../../shared/forms';
+import { Notice, Panel } from '../../../shared/components';
+import { FormDate, FormScreen, useCloseSavedForm, useSchemaForm } from '../../../shared/forms';
 import { useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { PostingFields } from '../components/accounts/PostingFields';
@@ -17,7 +16,7 @@ import { pickChangedFields } from '../services/pickChangedFields';
 
 function PostingForm({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation(['people', 'common']);
-  const navigation = useNavigation();
+  const closeSavedForm = useCloseSavedForm();
   const today = useToday();
   const [updateUser] = useUpdateUserMutation();
   const [reactivateUser] = useReactivateUserMutation();
@@ -35,8 +34,7 @@ function PostingForm({ person }: { person: Person }): ReactElement {
     const change = isComplete ? values : pickChangedFields(values, defaultValues);
     const submitChange = isReactivation ? reactivateUser : updateUser;
     await submitChange({ ...change, userId: person.id }).unwrap();
-    showToast(t('common:saved'));
-    navigation.goBack();
+    closeSavedForm();
   }
 
   const form = useSchemaForm({ schema: userChangeSchema, defaultValues, onSubmit: savePosting });

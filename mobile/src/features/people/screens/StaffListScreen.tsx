@@ -3,9 +3,9 @@ import { hasRole, SUPERVISOR_ROLES } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips, PagedList, ScreenFrame, SearchField } from '../../../shared/components';
+import { useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
-import { useRouteSearch } from '../../setup/hooks/useRouteSearch';
 import { PersonCard } from '../components/PersonCard';
 import { PersonCell } from '../components/PersonCell';
 import { useListDirectoryInfiniteQuery } from '../services/peopleEndpoints';
@@ -14,6 +14,7 @@ import { useListDirectoryInfiniteQuery } from '../services/peopleEndpoints';
 export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const viewer = useCurrentUser();
+  const { formatRegionName } = useRegionLabels();
   const isSupervisor = hasRole(viewer, SUPERVISOR_ROLES);
   const search = useRouteSearch();
   const status = route.params?.status ?? 'active';
@@ -33,7 +34,7 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
   return (
     <ScreenFrame
       title={t('directory.title')}
-      subtitle={viewer.villageName ? `${viewer.terms.village} ${viewer.villageName}` : undefined}
+      subtitle={viewer.villageName ? formatRegionName('village', viewer.villageName) : undefined}
       scroll={false}
       width="wide"
     >

@@ -9,11 +9,11 @@ import {
   TwoLineCell,
   type TableColumn,
 } from '../../../shared/components';
+import { useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
-import { ImportButton } from '../../setup/components/ImportButton';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { RegionField } from '../../setup/components/RegionField';
-import { useRouteSearch } from '../../setup/hooks/useRouteSearch';
 import { AccountStatusPill } from '../components/accounts/AccountStatusPill';
 import { FilterBar } from '../components/FilterBar';
 import { PersonCard } from '../components/PersonCard';

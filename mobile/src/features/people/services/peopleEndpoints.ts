@@ -16,7 +16,8 @@ import type {
   UserQuery,
 } from '@tapak/core/api/users';
 import type { PostingChange } from '@tapak/core/rules/posting-terms';
-import { ATTENDANCE_TAGS, CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { ATTENDANCE_TAGS, rootApi } from '../../../store/rootApi';
 
 type ListFilter<Query> = Omit<Query, keyof PageQuery>;
 type ForUser<Body> = Body & { userId: string };
@@ -37,11 +38,7 @@ const POSTING_TAGS = [
 const peopleEndpoints = rootApi.injectEndpoints({
   endpoints: (build) => ({
     listUsers: build.infiniteQuery<Page<Account>, ListFilter<UserQuery>, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/admin/users',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/users'),
       providesTags: ['User'],
     }),
     listDirectory: build.infiniteQuery<
@@ -49,19 +46,11 @@ const peopleEndpoints = rootApi.injectEndpoints({
       ListFilter<DirectoryQuery>,
       string | null
     >({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/people',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/people'),
       providesTags: ['Personnel', 'User'],
     }),
     listAuditEntries: build.infiniteQuery<Page<AuditEntry>, AuditFilter, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/admin/audit',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/audit'),
       providesTags: ['AuditTrail'],
       // Nearly every write of every feature adds an entry, so a cached list is rarely current.
       keepUnusedDataFor: 0,

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../shared/components';
-import { useFormatters, useRefetchOnScreenFocus } from '../../../shared/hooks';
+import { useFormatters, usePreviousMonth, useRefetchOnScreenFocus } from '../../../shared/hooks';
 import { useUncheckedCount } from '../../review/hooks/useUncheckedCount';
-import { usePreviousMonth } from '../hooks/usePreviousMonth';
 import { useGetReportProgressQuery } from '../services/reportEndpoints';
 import { ReportStatePill } from './ReportStatePill';
 

@@ -3,8 +3,7 @@ import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, showToast } from '../../../shared/components';
-import { useFormatters } from '../../../shared/hooks';
-import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
+import { useFormatters, useRegionLabels } from '../../../shared/hooks';
 import { useReopenReportMutation } from '../services/reportEndpoints';
 
 interface ReopenDialogProps {

@@ -10,7 +10,7 @@ import {
   ScreenFrame,
   SegmentedControl,
 } from '../../../shared/components';
-import { useToday } from '../../../shared/hooks';
+import { useRegionLabels, useToday } from '../../../shared/hooks';
 import type { ScreenProps, StackParams } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { EditionNotice } from '../components/export/EditionNotice';
@@ -18,7 +18,6 @@ import { ExportFooter } from '../components/export/ExportFooter';
 import { ExportRegionField } from '../components/export/ExportRegionField';
 import { FormatPicker } from '../components/export/FormatPicker';
 import { useFileExport } from '../hooks/useFileExport';
-import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { useGetReportProgressQuery } from '../services/reportEndpoints';
 
 const NOTICE_SKELETON_HEIGHTS = [72];

@@ -8,11 +8,10 @@ import {
   QueryView,
   ScreenFrame,
 } from '../../../shared/components';
+import { usePreviousMonth, useRegionLabels } from '../../../shared/hooks';
 import type { ScreenProps, TabScreenProps } from '../../../shared/navigation/routeTypes';
 import { ChildRegionList } from '../components/region/ChildRegionList';
 import { RegionSummary } from '../components/region/RegionSummary';
-import { usePreviousMonth } from '../hooks/usePreviousMonth';
-import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { useGetReportProgressQuery } from '../services/reportEndpoints';
 
 interface RegionReportsProps {

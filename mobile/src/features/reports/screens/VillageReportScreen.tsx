@@ -9,13 +9,12 @@ import {
   QueryView,
   ScreenFrame,
 } from '../../../shared/components';
+import { usePreviousMonth, useRegionLabels } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { ReopenDialog } from '../components/ReopenDialog';
 import { FinaliseDialog } from '../components/village/FinaliseDialog';
 import { VillageReportView } from '../components/village/VillageReportView';
-import { usePreviousMonth } from '../hooks/usePreviousMonth';
-import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { useGetVillageReportQuery } from '../services/reportEndpoints';
 
 export function VillageReportScreen({

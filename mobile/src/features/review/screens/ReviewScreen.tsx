@@ -9,10 +9,9 @@ import {
   ScreenFrame,
   SegmentedControl,
 } from '../../../shared/components';
+import { useMonthParam, useRegionLabels } from '../../../shared/hooks';
 import { useRefetchOnScreenFocus } from '../../../shared/hooks/useRefetchOnScreenFocus';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { useMonthParam } from '../../dashboard/hooks/useMonthParam';
-import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { FlaggedTapList } from '../components/queue/FlaggedTapList';
 import { MockAttemptGroupList } from '../components/queue/MockAttemptGroupList';
 import { SelfiesLink } from '../components/queue/SelfiesLink';

@@ -13,10 +13,9 @@ import {
   Row,
   ScreenFrame,
 } from '../../../shared/components';
-import { useToday } from '../../../shared/hooks';
+import { useRegionLabels, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { SPACE, useIsDesk } from '../../../shared/theme';
-import { useRegionLabels } from '../../dashboard/hooks/useRegionLabels';
 import { PersonSelfies } from '../components/selfies/PersonSelfies';
 import { useGetDaySelfiesQuery } from '../services/reviewEndpoints';
 

@@ -11,7 +11,8 @@ import type {
   TapEvidence,
   TapReviewRequest,
 } from '@tapak/core/api/review';
-import { ATTENDANCE_TAGS, CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { ATTENDANCE_TAGS, rootApi } from '../../../store/rootApi';
 
 export type ReviewFilter = RegionMonthQuery & { uncheckedOnly: boolean };
 
@@ -30,30 +31,18 @@ const reviewEndpoints = rootApi.injectEndpoints({
       providesTags: ['Review'],
     }),
     listFlaggedTaps: build.infiniteQuery<Page<PersonTap>, ReviewFilter, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/review/flagged-taps',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/review/flagged-taps'),
       providesTags: ['Review'],
     }),
     listMockAttemptGroups: build.infiniteQuery<Page<MockAttemptGroup>, ReviewFilter, string | null>(
       {
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ queryArg, pageParam }) => ({
-          url: '/review/mock-attempts',
-          params: { ...queryArg, cursor: pageParam },
-        }),
+        ...createPagedEndpoint('/review/mock-attempts'),
         providesTags: ['Review'],
       },
     ),
     listSecurityEvents: build.infiniteQuery<Page<SecurityEvent>, { userId: string }, string | null>(
       {
-        infiniteQueryOptions: CURSOR_PAGING,
-        query: ({ queryArg, pageParam }) => ({
-          url: '/security-events',
-          params: { ...queryArg, cursor: pageParam },
-        }),
+        ...createPagedEndpoint('/security-events'),
         providesTags: ['Review'],
       },
     ),

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { SelectField, type PickerOptions } from '../../../shared/components';
 import type { FormFieldProps } from '../../../shared/forms';
-import { useRegionLabels } from '../hooks/useRegionLabels';
+import { useRegionLabels } from '../../../shared/hooks';
 import { useRegionOptions } from '../hooks/useRegionOptions';
 import { useGetRegionQuery } from '../services/regionEndpoints';
 

@@ -11,7 +11,7 @@ import {
   type PagedQuery,
   type TableColumn,
 } from '../../../shared/components';
-import type { SearchText } from '../hooks/useSearchText';
+import type { SearchText } from '../../../shared/hooks';
 
 interface SettingsListProps<Item> {
   title: string;

@@ -2,9 +2,8 @@ import { MAX_PAGE_SIZE } from '@tapak/core/api/paging';
 import type { Region } from '@tapak/core/api/regions';
 import type { RegionType } from '@tapak/core/rules/scope';
 import type { OptionSource } from '../../../shared/components';
+import { useRegionLabels, useSearchText } from '../../../shared/hooks';
 import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
-import { useRegionLabels } from './useRegionLabels';
-import { useSearchText } from './useSearchText';
 
 /** The first page of the regions that match a picker's search. Without `type`, every level. */
 export function useRegionOptions(type?: RegionType): {

@@ -3,13 +3,10 @@ import { getMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Column, Row, StatusPill, type TableColumn } from '../../../shared/components';
-import { useFormatters, useToday } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useRouteSearch, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
 import { RATE_FIELDS, useRateFormatters } from '../hooks/useRateFormatters';
-import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListDeductionRulesInfiniteQuery } from '../services/deductionRuleEndpoints';
 
 function RuleStatusPill({ rule }: { rule: DeductionRule }): ReactElement {
@@ -32,7 +29,7 @@ function RuleStatusPill({ rule }: { rule: DeductionRule }): ReactElement {
 export function DeductionRulesScreen({ navigation }: ScreenProps<'DeductionRules'>): ReactElement {
   const { t } = useTranslation('setup');
   const { formatRate, formatRates } = useRateFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const search = useRouteSearch();
   const query = useListDeductionRulesInfiniteQuery({ search: search.debouncedText });
   const rateColumns = RATE_FIELDS.map((field): TableColumn<DeductionRule> => ({
@@ -48,7 +45,7 @@ export function DeductionRulesScreen({ navigation }: ScreenProps<'DeductionRules
       searchLabel={t('rule.search')}
       query={query}
       getCard={(rule) => ({
-        title: formatRegionOf(rule),
+        title: formatSettingRegion(rule),
         children: (
           <Column gap="sm">
             <AppText variant="small" color="secondary">
@@ -65,7 +62,7 @@ export function DeductionRulesScreen({ navigation }: ScreenProps<'DeductionRules
           key: 'region',
           title: t('field.region'),
           flex: 1.8,
-          renderCell: (rule) => <NameCell name={formatRegionOf(rule)} />,
+          renderCell: (rule) => formatSettingRegion(rule),
         },
         ...rateColumns,
         {

@@ -8,10 +8,15 @@ import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../shared/components';
-import { FormScreen, FormSegments, FormText, useSchemaForm } from '../../../shared/forms';
+import {
+  DateRangeFields,
+  FormScreen,
+  FormSegments,
+  FormText,
+  useSchemaForm,
+} from '../../../shared/forms';
 import { useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { DateRangeFields } from '../components/DateRangeFields';
 import { CoveragePreview } from '../components/dispensations/CoveragePreview';
 import { FormRegion } from '../components/RegionField';
 import { useFinalMonthsReport } from '../hooks/useFinalMonthsReport';

@@ -2,12 +2,10 @@ import type { Dispensation } from '@tapak/core/api/dispensations';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, StatusPill, TwoLineCell } from '../../../shared/components';
-import { useFormatters } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { DispensationSheet } from '../components/dispensations/DispensationSheet';
 import { SettingsList } from '../components/SettingsList';
-import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListDispensationsInfiniteQuery } from '../services/dispensationEndpoints';
 
 function renderReason({ reason }: Dispensation): ReactElement {
@@ -21,7 +19,7 @@ function renderReason({ reason }: Dispensation): ReactElement {
 export function DispensationsScreen({ navigation }: ScreenProps<'Dispensations'>): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { formatDateRange } = useFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const search = useRouteSearch();
   const query = useListDispensationsInfiniteQuery({ search: search.debouncedText });
   const [selectedDispensation, setSelectedDispensation] = useState<Dispensation | null>(null);
@@ -29,7 +27,7 @@ export function DispensationsScreen({ navigation }: ScreenProps<'Dispensations'>
   function getHeading(dispensation: Dispensation): { title: string; subtitle: string } {
     return {
       title: formatDateRange(dispensation.startDate, dispensation.endDate),
-      subtitle: formatRegionOf(dispensation),
+      subtitle: formatSettingRegion(dispensation),
     };
   }
 

@@ -12,15 +12,13 @@ import {
   Panel,
   ScreenFrame,
 } from '../../../shared/components';
-import { FormDate, FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
-import { useFormatters, useToday } from '../../../shared/hooks';
+import { FormDate, FormFallback, FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
+import { useFormatters, useRegionLabels, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
-import { LoadingForm } from '../components/LoadingForm';
 import { LockedField } from '../components/LockedField';
 import { FormRegion } from '../components/RegionField';
 import { useFinalMonthsReport } from '../hooks/useFinalMonthsReport';
-import { useRegionLabels } from '../hooks/useRegionLabels';
 import {
   useCreateHolidayMutation,
   useGetHolidayQuery,
@@ -57,7 +55,7 @@ function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { regencyId } = useCurrentUser();
   const { formatDate } = useFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const today = useToday();
   const { reportResult, reportSheet } = useFinalMonthsReport(useNavigation().goBack);
   const [createHoliday] = useCreateHolidayMutation();
@@ -96,7 +94,7 @@ function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
           <Notice tone="warning" message={t('holiday.pastWarning')} />
         )}
         {holiday ? (
-          <LockedField label={t('field.region')} value={formatRegionOf(holiday)} />
+          <LockedField label={t('field.region')} value={formatSettingRegion(holiday)} />
         ) : (
           <FormRegion control={control} name="regionId" label={t('field.region')} />
         )}
@@ -110,11 +108,11 @@ function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
 export function HolidayFormScreen({ route }: ScreenProps<'HolidayForm'>): ReactElement {
   const { t } = useTranslation('setup');
   const { formatDate, formatDateTime } = useFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const holidayId = route.params?.holidayId;
   const query = useGetHolidayQuery(holidayId ?? skipToken);
   const holiday = query.currentData;
-  if (holidayId && !holiday) return <LoadingForm title={t('holiday.title')} query={query} />;
+  if (holidayId && !holiday) return <FormFallback title={t('holiday.title')} query={query} />;
   if (!holiday?.withdrawnAt) return <HolidayForm key={holidayId} holiday={holiday} />;
   return (
     <ScreenFrame title={t('holiday.title')}>
@@ -122,7 +120,7 @@ export function HolidayFormScreen({ route }: ScreenProps<'HolidayForm'>): ReactE
       <Panel divided>
         <DetailRow label={t('field.name')} value={holiday.name} />
         <DetailRow label={t('field.date')} value={formatDate(holiday.date, 'full')} />
-        <DetailRow label={t('field.region')} value={formatRegionOf(holiday)} />
+        <DetailRow label={t('field.region')} value={formatSettingRegion(holiday)} />
       </Panel>
     </ScreenFrame>
   );

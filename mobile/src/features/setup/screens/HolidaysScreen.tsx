@@ -2,14 +2,11 @@ import type { Holiday } from '@tapak/core/api/holidays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../../shared/components';
-import { useFormatters, useToday } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useRouteSearch, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { ImportButton } from '../components/ImportButton';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { PeriodPill } from '../components/PeriodPill';
-import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
-import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListHolidaysInfiniteQuery } from '../services/holidayEndpoints';
 
 function renderStatus({ date, withdrawnAt }: Holiday): ReactElement {
@@ -21,7 +18,7 @@ function renderStatus({ date, withdrawnAt }: Holiday): ReactElement {
 export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { formatDate } = useFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const today = useToday();
   const year = today.slice(0, 4);
   const startDates = { fromThisYear: `${year}-01-01`, upcoming: today, all: undefined };
@@ -55,7 +52,7 @@ export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): 
         icon: 'calendar-star-outline',
         tone: holiday.date < today || holiday.withdrawnAt ? 'neutral' : 'primary',
         title: holiday.name,
-        subtitle: `${formatDate(holiday.date, 'full')}\n${formatRegionOf(holiday)}`,
+        subtitle: `${formatDate(holiday.date, 'full')}\n${formatSettingRegion(holiday)}`,
         trailing: holiday.withdrawnAt && renderStatus(holiday),
       })}
       columns={[
@@ -63,14 +60,14 @@ export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): 
           key: 'name',
           title: t('field.name'),
           flex: 1.5,
-          renderCell: (holiday) => <NameCell name={holiday.name} />,
+          renderCell: (holiday) => holiday.name,
         },
         {
           key: 'date',
           title: t('field.date'),
           renderCell: (holiday) => formatDate(holiday.date, 'full'),
         },
-        { key: 'region', title: t('field.region'), renderCell: formatRegionOf },
+        { key: 'region', title: t('field.region'), renderCell: formatSettingRegion },
         { key: 'status', title: t('field.status'), width: 130, renderCell: renderStatus },
       ]}
       onPressItem={(holiday) => navigation.navigate('HolidayForm', { holidayId: holiday.id })}

@@ -8,20 +8,19 @@ import { useTranslation } from 'react-i18next';
 import { Button, Panel } from '../../../shared/components';
 import {
   FormDate,
+  FormFallback,
   FormNumber,
   FormScreen,
   FormSegments,
   FormText,
+  useCloseSavedForm,
   useSchemaForm,
 } from '../../../shared/forms';
-import { useFormatters, useToday } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { LoadingForm } from '../components/LoadingForm';
 import { LockedField } from '../components/LockedField';
 import { CurrentPositionSheet } from '../components/offices/CurrentPositionSheet';
 import { PinPreview } from '../components/offices/PinPreview';
-import { useCloseSavedForm } from '../hooks/useCloseSavedForm';
-import { useRegionLabels } from '../hooks/useRegionLabels';
 import { useCreateOfficeMutation, useUpdateOfficeMutation } from '../services/officeEndpoints';
 import { officeFormSchema, pinTextSchema } from '../services/officeFormSchema';
 import { useGetRegencySettingsQuery } from '../services/regencyEndpoints';
@@ -139,6 +138,8 @@ export function OfficeFormScreen({ route }: ScreenProps<'OfficeForm'>): ReactEle
   const village = villageQuery.currentData;
   const settings = settingsQuery.currentData;
   if (!village || !settings)
-    return <LoadingForm title={t('office.title')} query={village ? settingsQuery : villageQuery} />;
+    return (
+      <FormFallback title={t('office.title')} query={village ? settingsQuery : villageQuery} />
+    );
   return <OfficeForm key={village.id} village={village} defaultRadiusM={settings.defaultRadiusM} />;
 }

@@ -4,15 +4,12 @@ import { TIME_ZONES } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../../shared/components';
-import { useFormatters } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import { NO_VALUE } from '../../../shared/i18n/formatters';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { ImportButton } from '../components/ImportButton';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { OfficeStatusPill } from '../components/offices/OfficeStatusPill';
-import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
-import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 
 /** Lists villages rather than offices, so that a village with no office can be given one. */
@@ -62,7 +59,7 @@ export function OfficesScreen({ route, navigation }: ScreenProps<'Offices'>): Re
         {
           key: 'village',
           title: t('common:regionType.village'),
-          renderCell: (village) => <NameCell name={village.name} />,
+          renderCell: (village) => village.name,
         },
         {
           key: 'subdistrict',

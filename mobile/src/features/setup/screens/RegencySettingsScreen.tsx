@@ -5,16 +5,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, DeskColumns, MenuRow, Panel } from '../../../shared/components';
 import {
+  FormFallback,
   FormNumber,
   FormScreen,
   FormSegments,
   FormText,
+  useCloseSavedForm,
   useSchemaForm,
 } from '../../../shared/forms';
 import { useCurrentUser } from '../../../store/hooks';
-import { LoadingForm } from '../components/LoadingForm';
 import { LogoField } from '../components/regency-settings/LogoField';
-import { useCloseSavedForm } from '../hooks/useCloseSavedForm';
 import {
   useGetRegencySettingsQuery,
   useUpdateRegencySettingsMutation,
@@ -149,6 +149,6 @@ export function RegencySettingsScreen(): ReactElement {
   const { t } = useTranslation('setup');
   const query = useGetRegencySettingsQuery();
   if (!query.currentData)
-    return <LoadingForm title={t('menu.RegencySettings.title')} query={query} />;
+    return <FormFallback title={t('menu.RegencySettings.title')} query={query} />;
   return <RegencySettingsForm settings={query.currentData} />;
 }

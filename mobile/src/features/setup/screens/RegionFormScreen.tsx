@@ -10,13 +10,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Panel } from '../../../shared/components';
-import { FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
+import {
+  FormFallback,
+  FormScreen,
+  FormText,
+  useCloseSavedForm,
+  useSchemaForm,
+} from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { LoadingForm } from '../components/LoadingForm';
 import { LockedField } from '../components/LockedField';
 import { FormRegion } from '../components/RegionField';
 import { RegionLinks } from '../components/RegionLinks';
-import { useCloseSavedForm } from '../hooks/useCloseSavedForm';
 import {
   useCreateRegionMutation,
   useGetRegionQuery,
@@ -146,7 +150,7 @@ export function RegionFormScreen({ route }: ScreenProps<'RegionForm'>): ReactEle
   const region = query.currentData;
   if (!regionId)
     return <RegionForm type={type === 'subdistrict' ? type : 'village'} parentId={parentId} />;
-  if (!region) return <LoadingForm title={t('field.region')} query={query} />;
+  if (!region) return <FormFallback title={t('field.region')} query={query} />;
   return (
     <RegionForm key={region.id} type={region.type} parentId={region.parentId} region={region} />
   );

@@ -4,14 +4,18 @@ import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Notice, Panel } from '../../../shared/components';
-import { FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
+import {
+  DateRangeFields,
+  FormScreen,
+  FormText,
+  useCloseSavedForm,
+  useSchemaForm,
+} from '../../../shared/forms';
 import { useToday } from '../../../shared/hooks';
+import { ISO_WEEKDAYS } from '../../../shared/i18n/formatters';
 import { useCurrentUser } from '../../../store/hooks';
-import { DateRangeFields } from '../components/DateRangeFields';
 import { FormRegion } from '../components/RegionField';
 import { WeeklyHoursFields } from '../components/schedules/WeeklyHoursFields';
-import { useCloseSavedForm } from '../hooks/useCloseSavedForm';
-import { WEEKDAYS } from '../services/formatHours';
 import { useCreateSpecialHoursMutation } from '../services/specialHoursEndpoints';
 
 export function SpecialHoursFormScreen(): ReactElement {
@@ -55,7 +59,7 @@ export function SpecialHoursFormScreen(): ReactElement {
           <AppText variant="small" color="secondary">
             {t('specialHours.explanation')}
           </AppText>
-          <WeeklyHoursFields weekdays={WEEKDAYS} allowsOvernight={false} />
+          <WeeklyHoursFields weekdays={ISO_WEEKDAYS} allowsOvernight={false} />
         </Panel>
       </FormProvider>
     </FormScreen>

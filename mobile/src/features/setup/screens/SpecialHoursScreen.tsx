@@ -2,13 +2,11 @@ import type { SpecialHours } from '@tapak/core/api/schedules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, TwoLineCell } from '../../../shared/components';
-import { useFormatters } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { PeriodPill } from '../components/PeriodPill';
 import { SpecialHoursSheet } from '../components/schedules/SpecialHoursSheet';
 import { SettingsList } from '../components/SettingsList';
-import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useRouteSearch } from '../hooks/useRouteSearch';
 import { formatWeeklyHours } from '../services/formatHours';
 import { getAppliedRange } from '../services/getAppliedRange';
 import { useListSpecialHoursInfiniteQuery } from '../services/specialHoursEndpoints';
@@ -21,7 +19,7 @@ function renderStatus(hours: SpecialHours): ReactElement {
 export function SpecialHoursScreen({ navigation }: ScreenProps<'SpecialHours'>): ReactElement {
   const { t } = useTranslation('setup');
   const formatters = useFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const search = useRouteSearch();
   const query = useListSpecialHoursInfiniteQuery({ search: search.debouncedText });
   const [selectedHours, setSelectedHours] = useState<SpecialHours | null>(null);
@@ -44,7 +42,7 @@ export function SpecialHoursScreen({ navigation }: ScreenProps<'SpecialHours'>):
         query={query}
         getCard={(hours) => ({
           title: hours.name,
-          subtitle: `${formatDates(hours)}\n${formatRegionOf(hours)}`,
+          subtitle: `${formatDates(hours)}\n${formatSettingRegion(hours)}`,
           children: <AppText variant="small">{formatWeeklyHours(hours, formatters)}</AppText>,
           trailing: renderStatus(hours),
         })}
@@ -53,7 +51,7 @@ export function SpecialHoursScreen({ navigation }: ScreenProps<'SpecialHours'>):
             key: 'name',
             title: t('field.name'),
             renderCell: (hours) => (
-              <TwoLineCell title={hours.name} subtitle={formatRegionOf(hours)} />
+              <TwoLineCell title={hours.name} subtitle={formatSettingRegion(hours)} />
             ),
           },
           { key: 'dates', title: t('field.dates'), renderCell: formatDates },

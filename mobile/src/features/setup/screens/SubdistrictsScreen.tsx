@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRouteSearch } from '../../../shared/hooks';
 import { NO_VALUE } from '../../../shared/i18n/formatters';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { ImportButton } from '../components/ImportButton';
-import { NameCell } from '../components/NameCell';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { SettingsList } from '../components/SettingsList';
-import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 
 export function SubdistrictsScreen({ navigation }: ScreenProps<'Subdistricts'>): ReactElement {
@@ -33,7 +32,7 @@ export function SubdistrictsScreen({ navigation }: ScreenProps<'Subdistricts'>):
           key: 'name',
           title: t('field.name'),
           flex: 2,
-          renderCell: (region) => <NameCell name={region.name} />,
+          renderCell: (region) => region.name,
         },
         { key: 'code', title: t('region.code'), renderCell: (region) => region.code ?? NO_VALUE },
         {

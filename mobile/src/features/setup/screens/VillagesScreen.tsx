@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import { NO_VALUE } from '../../../shared/i18n/formatters';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { ImportButton } from '../components/ImportButton';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { OfficeStatusPill } from '../components/offices/OfficeStatusPill';
 import { RegionField } from '../components/RegionField';
-import { NameCell } from '../components/NameCell';
 import { SettingsList } from '../components/SettingsList';
-import { useRegionLabels } from '../hooks/useRegionLabels';
-import { useRouteSearch } from '../hooks/useRouteSearch';
 import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 
 export function VillagesScreen({ route, navigation }: ScreenProps<'Villages'>): ReactElement {
@@ -51,7 +49,7 @@ export function VillagesScreen({ route, navigation }: ScreenProps<'Villages'>): 
         {
           key: 'name',
           title: t('field.name'),
-          renderCell: (village) => <NameCell name={village.name} />,
+          renderCell: (village) => village.name,
         },
         {
           key: 'subdistrict',

@@ -1,7 +1,8 @@
 import type { DeductionRule, NewDeductionRule } from '@tapak/core/api/deduction-rules';
 import type { Page } from '@tapak/core/api/paging';
 import type { RegionSettingsQuery } from '@tapak/core/api/regions';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 import { FORM_QUERY_OPTIONS, SETTINGS_DEPENDENT_TAGS } from './cacheOptions';
 
 const CHANGED_TAGS = ['DeductionRule', ...SETTINGS_DEPENDENT_TAGS] as const;
@@ -13,11 +14,7 @@ const deductionRuleEndpoints = rootApi.injectEndpoints({
       Partial<RegionSettingsQuery>,
       string | null
     >({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/admin/deduction-rules',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/deduction-rules'),
       providesTags: ['DeductionRule'],
     }),
     getDeductionRule: build.query<DeductionRule, string>({

@@ -8,7 +8,8 @@ import type {
 } from '@tapak/core/api/dispensations';
 import type { Page } from '@tapak/core/api/paging';
 import type { RegionSettingsQuery } from '@tapak/core/api/regions';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 import { FORM_QUERY_OPTIONS, SETTINGS_DEPENDENT_TAGS } from './cacheOptions';
 
 const CHANGED_TAGS = ['Dispensation', ...SETTINGS_DEPENDENT_TAGS] as const;
@@ -20,11 +21,7 @@ const dispensationEndpoints = rootApi.injectEndpoints({
       Partial<RegionSettingsQuery>,
       string | null
     >({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/admin/dispensations',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/dispensations'),
       providesTags: ['Dispensation'],
     }),
     previewDispensation: build.query<DispensationPreview, DispensationCoverage>({

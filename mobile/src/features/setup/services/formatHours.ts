@@ -1,7 +1,5 @@
 import type { Hours, ScheduleTerms, WeeklyHours } from '@tapak/core/rules/shift';
-import type { Formatters } from '../../../shared/i18n/formatters';
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import { ISO_WEEKDAYS, type Formatters } from '../../../shared/i18n/formatters';
 
 // The word joiners keep a range on one line.
 const RANGE_DASH = '\u2060–\u2060';
@@ -13,7 +11,7 @@ function formatHours(hours: Hours, { formatClockTime }: Formatters): string {
 
 /** `08.00–16.00 · Jum 08.00–11.00` */
 export function formatWeeklyHours(hours: WeeklyHours, formatters: Formatters): string {
-  const exceptions = WEEKDAYS.flatMap((weekday) => {
+  const exceptions = ISO_WEEKDAYS.flatMap((weekday) => {
     const dayHours = hours.dayHours[weekday];
     if (!dayHours) return [];
     return `${formatters.formatWeekday(weekday, 'short')}\u00A0${formatHours(dayHours, formatters)}`;

@@ -6,7 +6,8 @@ import type {
   SavedHoliday,
 } from '@tapak/core/api/holidays';
 import type { Page } from '@tapak/core/api/paging';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 import { FORM_QUERY_OPTIONS, SETTINGS_DEPENDENT_TAGS } from './cacheOptions';
 
 const CHANGED_TAGS = ['Holiday', ...SETTINGS_DEPENDENT_TAGS] as const;
@@ -14,11 +15,7 @@ const CHANGED_TAGS = ['Holiday', ...SETTINGS_DEPENDENT_TAGS] as const;
 const holidayEndpoints = rootApi.injectEndpoints({
   endpoints: (build) => ({
     listHolidays: build.infiniteQuery<Page<Holiday>, Partial<HolidayListQuery>, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/admin/holidays',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/holidays'),
       providesTags: ['Holiday'],
     }),
     getHoliday: build.query<Holiday, string>({

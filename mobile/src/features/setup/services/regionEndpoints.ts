@@ -6,7 +6,8 @@ import type {
   RegionDetail,
   RegionListQuery,
 } from '@tapak/core/api/regions';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 import { FORM_QUERY_OPTIONS, SETTINGS_DEPENDENT_TAGS } from './cacheOptions';
 
 const CHANGED_TAGS = ['Region', 'User', 'CurrentUser', ...SETTINGS_DEPENDENT_TAGS] as const;
@@ -14,11 +15,7 @@ const CHANGED_TAGS = ['Region', 'User', 'CurrentUser', ...SETTINGS_DEPENDENT_TAG
 const regionEndpoints = rootApi.injectEndpoints({
   endpoints: (build) => ({
     listRegions: build.infiniteQuery<Page<Region>, Partial<RegionListQuery>, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/admin/regions',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/regions'),
       providesTags: ['Region', 'Office'],
     }),
     getRegion: build.query<RegionDetail, string>({

@@ -7,7 +7,8 @@ import type {
   ScheduleChange,
   ScheduleRollout,
 } from '@tapak/core/api/schedules';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 import { FORM_QUERY_OPTIONS, SETTINGS_DEPENDENT_TAGS } from './cacheOptions';
 
 const CHANGED_TAGS = ['Schedule', ...SETTINGS_DEPENDENT_TAGS] as const;
@@ -19,11 +20,7 @@ const scheduleEndpoints = rootApi.injectEndpoints({
       Partial<VillageSettingsQuery>,
       string | null
     >({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/admin/schedules',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/schedules'),
       providesTags: ['Schedule'],
     }),
     getVillageSchedule: build.query<Schedule, string>({

@@ -5,7 +5,8 @@ import type {
   SpecialHours,
   SpecialHoursWithdrawal,
 } from '@tapak/core/api/schedules';
-import { CURSOR_PAGING, rootApi } from '../../../store/rootApi';
+import { createPagedEndpoint } from '../../../store/paging';
+import { rootApi } from '../../../store/rootApi';
 import { SETTINGS_DEPENDENT_TAGS } from './cacheOptions';
 
 const CHANGED_TAGS = ['SpecialHours', ...SETTINGS_DEPENDENT_TAGS] as const;
@@ -17,11 +18,7 @@ const specialHoursEndpoints = rootApi.injectEndpoints({
       Partial<RegionSettingsQuery>,
       string | null
     >({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg, pageParam }) => ({
-        url: '/admin/special-hours',
-        params: { ...queryArg, cursor: pageParam },
-      }),
+      ...createPagedEndpoint('/admin/special-hours'),
       providesTags: ['SpecialHours'],
     }),
     createSpecialHours: build.mutation<SpecialHours, NewSpecialHours>({

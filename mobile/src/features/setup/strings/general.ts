@@ -1,7 +1,6 @@
 import type { Translation } from '../../../shared/i18n/translation';
 
 const en = {
-  importFile: 'Import a file',
   withdraw: 'Withdraw',
   remove: 'Remove {{name}}',
   searchNameOrRegion: 'Search name or region',
@@ -15,8 +14,6 @@ const en = {
     date: 'Date',
     dates: 'Dates',
     hours: 'Hours',
-    startDate: 'Start date',
-    endDate: 'End date',
     effectiveFrom: 'Applies from',
     automatic: 'Automatic',
   },
@@ -36,7 +33,6 @@ const en = {
 } as const;
 
 const id: Translation<typeof en> = {
-  importFile: 'Impor berkas',
   withdraw: 'Cabut',
   remove: 'Keluarkan {{name}}',
   searchNameOrRegion: 'Cari nama atau wilayah',
@@ -50,8 +46,6 @@ const id: Translation<typeof en> = {
     date: 'Tanggal',
     dates: 'Tanggal',
     hours: 'Jam kerja',
-    startDate: 'Tanggal mulai',
-    endDate: 'Tanggal selesai',
     effectiveFrom: 'Berlaku mulai',
     automatic: 'Otomatis',
   },

@@ -2,7 +2,6 @@ import type { Translation } from '../../../shared/i18n/translation';
 
 const en = {
   region: {
-    wholeRegency: 'Whole regency',
     search: 'Search name or code',
     add: { subdistrict: 'Add sub-district', village: 'Add village' },
     empty: {
@@ -60,7 +59,6 @@ const en = {
 
 const id: Translation<typeof en> = {
   region: {
-    wholeRegency: 'Seluruh kabupaten',
     search: 'Cari nama atau kode',
     add: { subdistrict: 'Tambah kecamatan', village: 'Tambah desa' },
     empty: {

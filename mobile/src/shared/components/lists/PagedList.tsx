@@ -3,6 +3,7 @@ import type { Page } from '@tapak/core/api/paging';
 import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { flattenPages } from '../../../store/paging';
 import { useRefetchOnScreenFocus } from '../../hooks';
 import { RADIUS, SPACE, useIsDesk, usePalette } from '../../theme';
 import { MessageView, type MessageViewProps } from '../MessageView';
@@ -39,8 +40,8 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const palette = usePalette();
   const { maxWidth, paddingBottom } = useContext(ScreenLayoutContext);
   const columns = useIsDesk() ? props.columns : undefined;
-  const pages = query.currentData?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const { currentData } = query;
+  const items = useMemo(() => flattenPages(currentData), [currentData]);
   const sectionStyle = [styles.section, { maxWidth }];
   useRefetchOnScreenFocus(query);
 
@@ -86,7 +87,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       }
       ListEmptyComponent={
         <View style={sectionStyle}>
-          {pages ? <MessageView {...empty} /> : <QueryFallback query={query} />}
+          {currentData ? <MessageView {...empty} /> : <QueryFallback query={query} />}
         </View>
       }
       ListFooterComponent={

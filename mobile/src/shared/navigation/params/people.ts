@@ -1,7 +1,7 @@
 import type { AuditAction, AuditEntityType } from '@tapak/core/api/audit';
 import type { AccountStatus } from '@tapak/core/api/people';
 import type { Role } from '@tapak/core/rules/scope';
-import type { ListParams } from './setup';
+import type { ListParams } from './list';
 
 export type PeopleParams = {
   Users: ListParams<{ villageId?: string; role?: Role; status?: AccountStatus }>;

@@ -1,5 +1,4 @@
-/** The params of a searchable list. */
-export type ListParams<Filters = unknown> = (Filters & { search?: string }) | undefined;
+import type { ListParams } from './list';
 
 export type SetupParams = {
   Subdistricts: ListParams;

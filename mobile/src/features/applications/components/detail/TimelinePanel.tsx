@@ -4,10 +4,9 @@ import type { TimeZone } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Panel, type IconName } from '../../../../shared/components';
+import { AppText, Panel, TimelineStep, type IconName } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { RADIUS, SPACE, usePalette, type Tone } from '../../../../shared/theme';
-import { TimelineStep } from './TimelineStep';
 
 const EVENT_BADGES: Record<EventAction, { icon: IconName; tone: Tone }> = {
   submitted: { icon: 'check', tone: 'success' },

@@ -11,6 +11,7 @@ import { useLocationReading } from '../../hooks/useLocationReading';
 import { useMockReport } from '../../hooks/useMockReport';
 import { useTapSubmission, type TapOutcome } from '../../hooks/useTapSubmission';
 import { predictLocationRefusal } from '../../services/locationReport';
+import { useReportMockAttemptMutation } from '../../services/tapEndpoints';
 import { LocationRefusalNotice } from '../LocationRefusalNotice';
 import { ConfirmStep } from './ConfirmStep';
 import { LocationStep } from './LocationStep';
@@ -48,7 +49,13 @@ export function CaptureFlow({
 
   const { reading, restartReading } = locationReader;
   const refusal = reading.status === 'located' ? predictLocationRefusal(reading, overview) : null;
-  useMockReport(kind, reading, refusal?.code === 'mock');
+  const [reportMockAttempt] = useReportMockAttemptMutation();
+
+  useMockReport(refusal?.code === 'mock', () => {
+    if (reading.status !== 'located') return;
+    const { fix, signals } = reading;
+    void reportMockAttempt({ kind, fix, signals, deviceTime: ports.getDeviceTime() });
+  });
 
   async function submitTap(selfie: LocalFile): Promise<TapOutcome> {
     const outcome = await sendTap(selfie);

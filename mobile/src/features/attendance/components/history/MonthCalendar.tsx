@@ -13,9 +13,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Row, Touchable } from '../../../../shared/components';
 import { useFormatters, useToday } from '../../../../shared/hooks';
+import { ISO_WEEKDAYS } from '../../../../shared/i18n/formatters';
 import { DAY_STATUS_TONES, SPACE, TOUCH_TARGET, usePalette } from '../../../../shared/theme';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const LEGEND_STATUSES = ['present', 'late', 'absent', 'leave'] as const;
 
 interface CalendarDayProps {
@@ -86,7 +86,7 @@ export function MonthCalendar({ month, days, onOpenDay }: MonthCalendarProps): R
   return (
     <>
       <View style={styles.grid}>
-        {WEEKDAYS.map((weekday) => (
+        {ISO_WEEKDAYS.map((weekday) => (
           <AppText
             key={weekday}
             aria-hidden
@@ -99,7 +99,7 @@ export function MonthCalendar({ month, days, onOpenDay }: MonthCalendarProps): R
             {formatWeekday(weekday, 'short')}
           </AppText>
         ))}
-        {WEEKDAYS.slice(1, getWeekday(firstDate)).map((weekday) => (
+        {ISO_WEEKDAYS.slice(1, getWeekday(firstDate)).map((weekday) => (
           <View key={weekday} style={styles.cell} />
         ))}
         {listDates(firstDate, getLastDate(month)).map((date) => (

@@ -3,8 +3,8 @@ import type { RegionOverview } from '@tapak/core/api/dashboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, Panel } from '../../../../shared/components';
+import { useRegionLabels } from '../../../../shared/hooks';
 import type { StackNavigation } from '../../../../shared/navigation/routeTypes';
-import { useRegionLabels } from '../../hooks/useRegionLabels';
 import { AttentionPill } from './RegionPills';
 
 export function PriorityVillagesPanel({ overview }: { overview: RegionOverview }): ReactElement {

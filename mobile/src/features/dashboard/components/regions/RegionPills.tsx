@@ -4,8 +4,7 @@ import { getMonth, type IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../../../shared/components';
-import { useToday } from '../../../../shared/hooks';
-import { useRegionLabels } from '../../hooks/useRegionLabels';
+import { useRegionLabels, useToday } from '../../../../shared/hooks';
 
 export function AttentionPill({ region }: { region: RegionSummary }): ReactElement | null {
   const { t } = useTranslation('dashboard');

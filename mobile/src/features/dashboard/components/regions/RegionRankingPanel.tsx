@@ -3,11 +3,10 @@ import type { RegionOverview } from '@tapak/core/api/dashboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable, MessageView, Panel } from '../../../../shared/components';
-import { useFormatters } from '../../../../shared/hooks';
+import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import type { StackNavigation } from '../../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../../store/hooks';
 import { useRegionColumns } from '../../hooks/useRegionColumns';
-import { useRegionLabels } from '../../hooks/useRegionLabels';
 
 /** A region's children in the server's order: those that need attention first. */
 export function RegionRankingPanel({ overview }: { overview: RegionOverview }): ReactElement {

@@ -4,6 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSelect } from '../../../../shared/forms';
 import { useFormatters } from '../../../../shared/hooks';
+import { flattenPages } from '../../../../store/paging';
 import { useListSchedulesInfiniteQuery } from '../../../setup/services/scheduleEndpoints';
 
 export function PostingScheduleField({ villageId }: { villageId: string }): ReactElement {
@@ -11,7 +12,7 @@ export function PostingScheduleField({ villageId }: { villageId: string }): Reac
   const { formatClockTime } = useFormatters();
   const { control } = useFormContext<PostingTerms>();
   const query = useListSchedulesInfiniteQuery({ villageId });
-  const schedules = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const schedules = flattenPages(query.currentData);
   return (
     <FormSelect
       optional

@@ -2,11 +2,11 @@ import type { DirectoryEntry } from '@tapak/core/api/people';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, InitialsAvatar, Row } from '../../../../shared/components';
-import { useWorkplaceName } from '../../hooks/useWorkplaceName';
+import { useRegionLabels } from '../../../../shared/hooks';
 
 /** The content of the hero, below the person's name. */
 export function PostingSummary({ person }: { person: DirectoryEntry }): ReactElement {
-  const workplaceName = useWorkplaceName(person);
+  const workplaceName = useRegionLabels().formatWorkplace(person);
   return (
     <Row>
       <InitialsAvatar fullName={person.fullName} size={48} />

@@ -5,9 +5,8 @@ import { getLastDate } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
-import { useFormatters, useToday } from '../../../../shared/hooks';
+import { useFormatters, useRegionLabels, useToday } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
-import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
 
 /** Says why the file will be a draft, and leads a Head to finalising once the month has ended. */
 export function DraftNotice({ progress }: { progress: ReportProgress }): ReactElement {

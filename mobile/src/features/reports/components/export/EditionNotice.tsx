@@ -2,8 +2,7 @@ import type { ReportProgress } from '@tapak/core/api/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
-import { useFormatters } from '../../../../shared/hooks';
-import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
+import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import { DraftNotice } from './DraftNotice';
 
 /** Says whether the file will be a draft or final, before it is made. */

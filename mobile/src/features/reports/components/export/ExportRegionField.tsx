@@ -2,8 +2,7 @@ import type { ReportProgress } from '@tapak/core/api/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, type SelectOption } from '../../../../shared/components';
-import { usePreviousMonth } from '../../hooks/usePreviousMonth';
-import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
+import { usePreviousMonth, useRegionLabels } from '../../../../shared/hooks';
 import { useGetReportProgressQuery } from '../../services/reportEndpoints';
 
 interface ExportRegionFieldProps {

@@ -12,8 +12,8 @@ import {
   ProgressMeter,
   Row,
 } from '../../../../shared/components';
+import { useRegionLabels } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
-import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
 import { EmptyMonthPanel } from '../EmptyMonthPanel';
 import { ReopenDialog } from '../ReopenDialog';
 import { ReportStatePill } from '../ReportStatePill';

@@ -10,9 +10,8 @@ import {
   Row,
   Touchable,
 } from '../../../../shared/components';
-import { useFormatters } from '../../../../shared/hooks';
+import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import { RADIUS } from '../../../../shared/theme';
-import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
 import { FlagReasons } from '../FlagReasons';
 import { getReviewState, ReviewStatePill } from '../ReviewStatePill';
 

@@ -12,9 +12,8 @@ import {
   StatusPill,
   TwoLineCell,
 } from '../../../../shared/components';
-import { useFormatters } from '../../../../shared/hooks';
+import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import { RADIUS, SPACE } from '../../../../shared/theme';
-import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
 import { useListFlaggedTapsInfiniteQuery, type ReviewFilter } from '../../services/reviewEndpoints';
 import { getReviewState, ReviewStatePill } from '../ReviewStatePill';
 

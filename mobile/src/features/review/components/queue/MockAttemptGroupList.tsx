@@ -12,8 +12,7 @@ import {
   StatusPill,
   TwoLineCell,
 } from '../../../../shared/components';
-import { useFormatters } from '../../../../shared/hooks';
-import { useRegionLabels } from '../../../dashboard/hooks/useRegionLabels';
+import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import {
   useListMockAttemptGroupsInfiniteQuery,
   type ReviewFilter,

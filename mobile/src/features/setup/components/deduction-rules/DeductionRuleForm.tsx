@@ -11,12 +11,16 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeskColumns, Notice, Panel } from '../../../../shared/components';
-import { FormNumber, FormScreen, FormSelect, useSchemaForm } from '../../../../shared/forms';
-import { useFormatters, useToday } from '../../../../shared/hooks';
+import {
+  FormNumber,
+  FormScreen,
+  FormSelect,
+  useCloseSavedForm,
+  useSchemaForm,
+} from '../../../../shared/forms';
+import { useFormatters, useRegionLabels, useToday } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
-import { useCloseSavedForm } from '../../hooks/useCloseSavedForm';
 import { useRateFormatters } from '../../hooks/useRateFormatters';
-import { useRegionLabels } from '../../hooks/useRegionLabels';
 import { useSaveDeductionRuleMutation } from '../../services/deductionRuleEndpoints';
 import { FormRegion } from '../RegionField';
 import { VersionHistory } from '../VersionHistory';
@@ -50,7 +54,7 @@ export function DeductionRuleForm({ rule }: { rule?: DeductionRule }): ReactElem
   const { regencyId } = useCurrentUser();
   const { formatMonth } = useFormatters();
   const { formatRates } = useRateFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const today = useToday();
   const closeSavedForm = useCloseSavedForm();
   const [saveDeductionRule] = useSaveDeductionRuleMutation();
@@ -96,7 +100,7 @@ export function DeductionRuleForm({ rule }: { rule?: DeductionRule }): ReactElem
     <FormScreen
       form={form}
       title={t(rule ? 'rule.title' : 'rule.add')}
-      subtitle={rule && formatRegionOf(rule)}
+      subtitle={rule && formatSettingRegion(rule)}
     >
       <Panel title={t('rule.rates')}>
         <DeskColumns>

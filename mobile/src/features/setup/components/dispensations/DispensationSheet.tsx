@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ConfirmDialog, DetailRow, Sheet } from '../../../../shared/components';
-import { useFormatters } from '../../../../shared/hooks';
+import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import { useFinalMonthsReport } from '../../hooks/useFinalMonthsReport';
-import { useRegionLabels } from '../../hooks/useRegionLabels';
 import { useUpdateDispensationMutation } from '../../services/dispensationEndpoints';
 
 interface DispensationSheetProps {
@@ -16,7 +15,7 @@ interface DispensationSheetProps {
 export function DispensationSheet({ dispensation, onClose }: DispensationSheetProps): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { formatDateRange, formatDateTime } = useFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const { reportResult, reportSheet } = useFinalMonthsReport(onClose);
   const [updateDispensation] = useUpdateDispensationMutation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -50,7 +49,7 @@ export function DispensationSheet({ dispensation, onClose }: DispensationSheetPr
       }
     >
       <View>
-        <DetailRow label={t('field.region')} value={formatRegionOf(dispensation)} />
+        <DetailRow label={t('field.region')} value={formatSettingRegion(dispensation)} />
         <DetailRow label={t('field.dates')} value={formatDateRange(startDate, endDate)} />
         <DetailRow label={t('dispensation.part')} value={t(`common:excusePart.${part}`)} />
         <DetailRow label={t('dispensation.createdAt')} value={formatDateTime(createdAt)} />

@@ -13,8 +13,7 @@ import {
   Sheet,
   showToast,
 } from '../../../../shared/components';
-import { useFormatters, useToday } from '../../../../shared/hooks';
-import { useRegionLabels } from '../../hooks/useRegionLabels';
+import { useFormatters, useRegionLabels, useToday } from '../../../../shared/hooks';
 import { formatWeeklyHours } from '../../services/formatHours';
 import { getAppliedRange } from '../../services/getAppliedRange';
 import { useWithdrawSpecialHoursMutation } from '../../services/specialHoursEndpoints';
@@ -27,7 +26,7 @@ interface SpecialHoursSheetProps {
 export function SpecialHoursSheet({ hours, onClose }: SpecialHoursSheetProps): ReactElement {
   const { t } = useTranslation('setup');
   const formatters = useFormatters();
-  const { formatRegionOf } = useRegionLabels();
+  const { formatSettingRegion } = useRegionLabels();
   const today = useToday();
   const [withdrawSpecialHours] = useWithdrawSpecialHoursMutation();
   const appliedRange = getAppliedRange(hours);
@@ -75,7 +74,7 @@ export function SpecialHoursSheet({ hours, onClose }: SpecialHoursSheetProps): R
       }
     >
       <View>
-        <DetailRow label={t('field.region')} value={formatRegionOf(hours)} />
+        <DetailRow label={t('field.region')} value={formatSettingRegion(hours)} />
         <DetailRow
           label={t('field.dates')}
           value={formatters.formatDateRange(hours.startDate, hours.endDate)}

@@ -9,7 +9,7 @@ import {
   OptionSheet,
   Panel,
 } from '../../../../shared/components';
-import { useRegionLabels } from '../../hooks/useRegionLabels';
+import { useRegionLabels } from '../../../../shared/hooks';
 import { useRegionOptions } from '../../hooks/useRegionOptions';
 
 function containsRegion(outer: Region, inner: Region): boolean {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, FieldFrame, Row, Touchable } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
+import { ISO_WEEKDAYS } from '../../../../shared/i18n/formatters';
 import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../../../../shared/theme';
-import { WEEKDAYS } from '../../services/formatHours';
 
 /** The `workDays` of the enclosing `FormProvider`. A day that is switched off loses its `dayHours`. */
 export function WorkDaysField(): ReactElement {
@@ -48,7 +48,7 @@ export function WorkDaysField(): ReactElement {
   return (
     <FieldFrame label={t('schedule.workDays')} error={fieldState.error?.message}>
       <Row wrap gap="sm" role="group" aria-label={t('schedule.workDays')}>
-        {WEEKDAYS.map(renderWeekday)}
+        {ISO_WEEKDAYS.map(renderWeekday)}
       </Row>
     </FieldFrame>
   );

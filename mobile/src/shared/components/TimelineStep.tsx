@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconBadge, Row, type IconName } from '../../../../shared/components';
-import { SPACE, usePalette, type Tone } from '../../../../shared/theme';
+import { SPACE, usePalette, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { IconBadge, type IconName } from './Icon';
+import { Row } from './Row';
 
 interface TimelineStepProps {
   icon: IconName;

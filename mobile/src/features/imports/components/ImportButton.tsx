@@ -6,7 +6,7 @@ import { Button, IconButton, type ButtonAction } from '../../../shared/component
 import { useIsDesk } from '../../../shared/theme';
 
 export function ImportButton({ kind }: { kind: ImportKind }): ReactElement {
-  const { t } = useTranslation('setup');
+  const { t } = useTranslation('imports');
   const navigation = useNavigation();
   const action = {
     icon: 'file-upload-outline',

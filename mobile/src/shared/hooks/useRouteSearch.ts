@@ -5,7 +5,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { ListParams } from '../../../shared/navigation/params/setup';
+import type { ListParams } from '../navigation/params/list';
 import { useSearchText, type SearchText } from './useSearchText';
 
 type ListRoutes = { List: ListParams };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../shared/components';
+import { showToast } from '../components';
 
 /** Returns a function that confirms a save with a toast and closes the form. */
 export function useCloseSavedForm(): (toastTitle?: string) => void {

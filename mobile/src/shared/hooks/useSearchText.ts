@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDebouncedValue } from '../../../shared/hooks';
+import { useDebouncedValue } from '.';
 
 export interface SearchText {
   text: string;

@@ -2,12 +2,12 @@ import type { IsoDate } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeskColumns } from '../../../shared/components';
-import { FormDate } from '../../../shared/forms';
+import { DeskColumns } from '../components';
+import { FormDate } from '.';
 
 /** The `startDate` and `endDate` of the enclosing `FormProvider`. */
 export function DateRangeFields({ minDate }: { minDate?: IsoDate }): ReactElement {
-  const { t } = useTranslation('setup');
+  const { t } = useTranslation();
   const { control, setValue } = useFormContext<Record<'startDate' | 'endDate', IsoDate | null>>();
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
 
@@ -23,14 +23,14 @@ export function DateRangeFields({ minDate }: { minDate?: IsoDate }): ReactElemen
       <FormDate
         control={control}
         name="startDate"
-        label={t('field.startDate')}
+        label={t('startDate')}
         minDate={minDate}
         onValueChange={adjustEndDate}
       />
       <FormDate
         control={control}
         name="endDate"
-        label={t('field.endDate')}
+        label={t('endDate')}
         minDate={startDate ?? minDate}
       />
     </DeskColumns>

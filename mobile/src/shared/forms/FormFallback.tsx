@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { QueryFallback, ScreenFrame, type QueryResult } from '../../../shared/components';
+import { QueryFallback, ScreenFrame, type QueryResult } from '../components';
 
 /** The skeleton or failure that a form screen shows until its record has loaded. */
-export function LoadingForm({
+export function FormFallback({
   title,
   query,
 }: {
