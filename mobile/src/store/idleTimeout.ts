@@ -1,6 +1,6 @@
 const IDLE_TIMEOUT_MS = 15_000;
 
-export interface IdleTimeout {
+interface IdleTimeout {
   /** Aborts once `timeoutMs` passes without a call to `restartTimer`. */
   signal: AbortSignal;
   restartTimer(): void;

@@ -9,7 +9,7 @@ export interface ThunkServices {
   http: AxiosInstance;
 }
 
-export interface MultipartBody {
+interface MultipartBody {
   /** Null and undefined values are omitted. */
   fields: Record<string, string | number | boolean | null | undefined>;
   files: Record<string, readonly LocalFile[]>;
@@ -32,7 +32,7 @@ export interface ApiRequest {
   saveAs?: { name: string; mimeType: string };
 }
 
-export type ApiResult = { data: unknown; error?: undefined } | { error: ApiFailure };
+type ApiResult = { data: unknown; error?: undefined } | { error: ApiFailure };
 
 async function createFormData(body: MultipartBody, fileAccess: FileAccess): Promise<FormData> {
   const form = new FormData();

@@ -12,7 +12,7 @@ import {
 /** The limit on the system's font scale multiplied by the app's own text size. */
 export const MAX_TEXT_SCALE = 2;
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ForegroundColor;

@@ -12,7 +12,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'tonal' | 'danger' | 'text' | 'hero';
+type ButtonVariant = 'primary' | 'tonal' | 'danger' | 'text' | 'hero';
 
 const FOREGROUNDS: Record<ButtonVariant, ForegroundColor> = {
   primary: 'onPrimary',

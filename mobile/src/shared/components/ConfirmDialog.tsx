@@ -13,7 +13,6 @@ import { Sheet } from './Sheet';
 interface CommentOptions {
   label: string;
   required?: boolean;
-  minLength?: number;
   /** Defaults to 500. */
   maxLength?: number;
 }
@@ -46,7 +45,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const [submission, setSubmission] = useState<Submission>({ status: 'idle' });
 
   const maxLength = comment?.maxLength ?? 500;
-  const minLength = comment?.minLength ?? (comment?.required ? 1 : 0);
+  const minLength = comment?.required ? 1 : 0;
   const validation = validateInput(createTextSchema(minLength, maxLength), text);
   const issue =
     submission.status === 'invalid' && !validation.success ? validation.issues[0] : undefined;

@@ -12,11 +12,10 @@ import { Row } from './Row';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
+const MIN_MONTH: IsoMonth = '2000-01';
+
 interface MonthPickerProps {
   month: IsoMonth;
-  minMonth?: IsoMonth;
-  /** Defaults to the current month. */
-  maxMonth?: IsoMonth;
   onChange(month: IsoMonth): void;
 }
 
@@ -24,14 +23,10 @@ function getYear(month: IsoMonth): number {
   return Number(month.slice(0, 4));
 }
 
-function MonthGrid({
-  month,
-  minMonth,
-  maxMonth,
-  onChange,
-}: Required<MonthPickerProps>): ReactElement {
+function MonthGrid({ month, onChange }: MonthPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
+  const currentMonth = getMonth(useToday());
   const [year, setYear] = useState(getYear(month));
   return (
     <>
@@ -40,7 +35,7 @@ function MonthGrid({
           icon="chevron-left"
           color="primary"
           label={t('previousYear')}
-          disabled={year <= getYear(minMonth)}
+          disabled={year <= getYear(MIN_MONTH)}
           onPress={() => setYear(year - 1)}
         />
         <AppText variant="subheading">{year}</AppText>
@@ -48,7 +43,7 @@ function MonthGrid({
           icon="chevron-right"
           color="primary"
           label={t('nextYear')}
-          disabled={year >= getYear(maxMonth)}
+          disabled={year >= getYear(currentMonth)}
           onPress={() => setYear(year + 1)}
         />
       </Row>
@@ -59,7 +54,7 @@ function MonthGrid({
             label={formatMonth(option, 'short')}
             accessibilityLabel={formatMonth(option)}
             variant={option === month ? 'primary' : 'tonal'}
-            disabled={option < minMonth || option > maxMonth}
+            disabled={option < MIN_MONTH || option > currentMonth}
             onPress={() => onChange(option)}
             style={styles.gridCell}
           />
@@ -69,16 +64,11 @@ function MonthGrid({
   );
 }
 
-export function MonthPicker({
-  month,
-  minMonth = '2000-01',
-  maxMonth,
-  onChange,
-}: MonthPickerProps): ReactElement {
+/** Offers the months up to the current one. */
+export function MonthPicker({ month, onChange }: MonthPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const currentMonth = getMonth(useToday());
-  const lastMonth = maxMonth ?? currentMonth;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={styles.picker}>
@@ -86,7 +76,7 @@ export function MonthPicker({
         icon="chevron-left"
         color="primary"
         label={t('previousMonth')}
-        disabled={month <= minMonth}
+        disabled={month <= MIN_MONTH}
         onPress={() => onChange(addMonths(month, -1))}
       />
       <Touchable
@@ -103,15 +93,13 @@ export function MonthPicker({
         icon="chevron-right"
         color="primary"
         label={t('nextMonth')}
-        disabled={month >= lastMonth}
+        disabled={month >= currentMonth}
         onPress={() => onChange(addMonths(month, 1))}
       />
       {isOpen && (
         <Sheet title={t('chooseMonth')} onClose={() => setIsOpen(false)}>
           <MonthGrid
             month={month}
-            minMonth={minMonth}
-            maxMonth={lastMonth}
             onChange={(chosenMonth) => {
               setIsOpen(false);
               onChange(chosenMonth);

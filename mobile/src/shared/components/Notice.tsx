@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, TONE_ICONS, type IconName } from './Icon';
 
-export interface NoticeProps {
+interface NoticeProps {
   title?: string;
   message?: string;
   tone?: Tone;

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   ref?: Ref<View>;
   onPress(): void;
   style?: StyleProp<ViewStyle>;

@@ -1,14 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Controller, useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { IconButton, TextField, type TextFieldProps } from '../components';
 import { useLanguage } from '../hooks';
 import { formatDecimalInput, parseDecimalInput } from './decimalInput';
 import type { FormFieldProps } from './formField';
-
-// The decimal pad of iOS has no minus sign.
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** With `optional`, empty text is stored as null. */
 export function FormText<Values extends FieldValues, Output>({
@@ -62,7 +58,7 @@ export function FormPassword<Values extends FieldValues, Output>(
 
 interface NumberInputProps extends TextFieldProps {
   /** Chooses the keypad. The schema decides which numbers are valid. */
-  keypad?: 'integer' | 'decimal' | 'signed';
+  keypad?: 'integer' | 'decimal';
 }
 
 /** Stores a number, null for empty text, or NaN for text that is not a number. */
@@ -77,16 +73,11 @@ export function FormNumber<Values extends FieldValues, Output>({
   const { ref, onBlur, onChange } = field;
   const value: number | null = field.value ?? null;
   const [typedText, setTypedText] = useState('');
-  const keyboardTypes = {
-    integer: 'number-pad',
-    decimal: 'decimal-pad',
-    signed: SIGNED_KEYBOARD,
-  } as const;
   // Typed text such as "0," is kept until the form's value changes by other means.
   const isTypedTextCurrent = Object.is(parseDecimalInput(typedText), value);
   return (
     <TextField
-      keyboardType={keyboardTypes[keypad]}
+      keyboardType={keypad === 'integer' ? 'number-pad' : 'decimal-pad'}
       {...inputProps}
       ref={ref}
       value={isTypedTextCurrent ? typedText : formatDecimalInput(value, language)}

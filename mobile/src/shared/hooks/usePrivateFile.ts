@@ -7,14 +7,14 @@ import { useFailureToast } from './useFailureToast';
 import { usePorts } from './usePorts';
 import { useSessionHeaders } from './useSessionHeaders';
 
-export interface RemoteFile {
+interface RemoteFile {
   /** A path on the server, such as `/media/KEY`. The origin of an absolute URL is ignored. */
   url: string;
   name: string;
   mimeType: string;
 }
 
-export interface PrivateFileActions {
+interface PrivateFileActions {
   /** Rejects with an `ApiFailure`. */
   fetchFile(remoteFile: RemoteFile): Promise<LocalFile>;
   /** Downloads, then calls `previewFile`. A failure shows a toast. */

@@ -1,6 +1,6 @@
 import type { ImportProblem } from '@tapak/core/api/imports';
 
-export interface ProblemGroup extends ImportProblem {
+interface ProblemGroup extends ImportProblem {
   /** The later rows of the sheet that have the same message. */
   otherRows: number[];
 }

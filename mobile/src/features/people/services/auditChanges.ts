@@ -11,7 +11,7 @@ export interface FieldChange {
   after: string | null;
 }
 
-export interface RecordChange {
+interface RecordChange {
   title: string;
   changes: FieldChange[];
 }

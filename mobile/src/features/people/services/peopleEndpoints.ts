@@ -22,7 +22,7 @@ import { ATTENDANCE_TAGS, rootApi } from '../../../store/rootApi';
 type ListFilter<Query> = Omit<Query, keyof PageQuery>;
 type ForUser<Body> = Body & { userId: string };
 
-export type AuditFilter = ListFilter<AuditQuery>;
+type AuditFilter = ListFilter<AuditQuery>;
 
 const RECORD_TAGS = ['User', 'Personnel', 'CurrentUser', 'AuditTrail', 'Readiness'] as const;
 /** A posting also decides days, queues and who can act. */

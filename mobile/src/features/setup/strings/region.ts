@@ -47,7 +47,6 @@ const en = {
     placePinHere: 'Put the pin here',
     weakPosition:
       'This position is not accurate enough. Move outdoors, or paste the coordinates instead.',
-    mockedPosition: 'Fake location detected',
     radius: 'Radius',
     radiusAndZone: 'Radius and zone',
     radiusHint: 'From {{min}} to {{max}} m.',
@@ -106,7 +105,6 @@ const id: Translation<typeof en> = {
     positionHint: 'Berdirilah di kantor desa, sebaiknya di tempat terbuka.',
     placePinHere: 'Pasang titik di sini',
     weakPosition: 'Posisi ini kurang akurat. Pindah ke luar ruangan, atau tempel koordinatnya.',
-    mockedPosition: 'Lokasi palsu terdeteksi',
     radius: 'Radius absen',
     radiusAndZone: 'Radius dan zona',
     radiusHint: 'Antara {{min}} dan {{max}} m.',

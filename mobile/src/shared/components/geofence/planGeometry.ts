@@ -1,11 +1,11 @@
 import { computeDistanceM, type Coordinates, type Geofence } from '@tapak/core/rules/geofence';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
-export interface PlanGeometry {
+interface PlanGeometry {
   officePoint: Point;
   positionPoint: Point | null;
   radiusPx: number;

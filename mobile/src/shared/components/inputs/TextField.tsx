@@ -38,13 +38,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       hideLabel={hideLabel}
       counter={counter}
     >
-      <View
-        style={[
-          boxStyle,
-          icon && styles.boxWithIcon,
-          inputProps.editable === false && { backgroundColor: palette.page },
-        ]}
-      >
+      <View style={[boxStyle, icon && styles.boxWithIcon]}>
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}

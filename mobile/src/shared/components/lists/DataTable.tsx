@@ -6,8 +6,6 @@ interface DataTableProps<Item> {
   items: readonly Item[];
   columns: readonly TableColumn<Item>[];
   getKey(item: Item): string;
-  /** Without it, rows start in the order of `items`. */
-  initialSort?: TableSort;
   onPressRow?(item: Item): void;
 }
 
@@ -28,15 +26,14 @@ function sortItems<Item>(
   });
 }
 
-/** A sortable table of rows that are all loaded. Put it in a `Panel`. */
+/** A sortable table of loaded rows, at first in the order of `items`. Put it in a `Panel`. */
 export function DataTable<Item>({
   items,
   columns,
   getKey,
-  initialSort,
   onPressRow,
 }: DataTableProps<Item>): ReactElement {
-  const [sort, setSort] = useState(initialSort);
+  const [sort, setSort] = useState<TableSort>();
 
   function toggleSort(key: string): void {
     const isAscending = sort?.key === key && sort.direction === 'ascending';

@@ -1,9 +1,10 @@
+import { formatError } from '@tapak/core/errors/catalog';
 import { findAccuracyRefusal, type Coordinates } from '@tapak/core/rules/geofence';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '../../../../ports';
 import { AppText, Button, Notice, Sheet } from '../../../../shared/components';
-import { usePermission, usePorts } from '../../../../shared/hooks';
+import { useLanguage, usePermission, usePorts } from '../../../../shared/hooks';
 import { AccuracyCard } from '../../../attendance/components/AccuracyCard';
 import { LocationProblemView } from '../../../attendance/components/LocationProblemView';
 
@@ -18,6 +19,7 @@ export function CurrentPositionSheet({
   onClose,
 }: CurrentPositionSheetProps): ReactElement {
   const { t } = useTranslation('setup');
+  const language = useLanguage();
   const { location } = usePorts();
   const { access, requestAccess } = usePermission(location);
   const [fix, setFix] = useState<LocationFix | 'unavailable' | null>(null);
@@ -59,7 +61,7 @@ export function CurrentPositionSheet({
       <AppText color="secondary">{t('office.positionHint')}</AppText>
       <AccuracyCard accuracyM={fix?.accuracyM ?? null} />
       {isWeak && <Notice tone="warning" message={t('office.weakPosition')} />}
-      {fix?.mocked && <Notice tone="danger" message={t('office.mockedPosition')} />}
+      {fix?.mocked && <Notice tone="danger" message={formatError('mock', {}, language)} />}
     </Sheet>
   );
 }
