@@ -1,7 +1,8 @@
 import type { CurrentUser } from '@tapak/core/api/auth';
 import { useDispatch, useSelector } from 'react-redux';
-import type { StoreDispatch, StoreState } from './createAppStore';
+import type { StoreDispatch } from './createAppStore';
 import { selectIsOnline } from './environmentSlice';
+import type { StoreState } from './rootReducer';
 import { selectUser } from './sessionSlice';
 
 export const useStoreDispatch = useDispatch.withTypes<StoreDispatch>();

@@ -18,7 +18,7 @@ import { selectUser } from '../../store/sessionSlice';
 import { createLinking, listRoutes } from './routeTable';
 import { SideRail } from './SideRail';
 
-const Stack = createNativeStackNavigator<StackParams>();
+const NativeStack = createNativeStackNavigator<StackParams>();
 
 function createNavigationTheme({ palette, isDark }: AppAppearance): Theme {
   const { primary, page, card, text, line, danger } = palette;
@@ -77,16 +77,16 @@ export function AppNavigation(): ReactElement {
         formatter: (options) => (options?.title ? `${options.title} · Tapak` : 'Tapak'),
       }}
     >
-      <Stack.Navigator
+      <NativeStack.Navigator
         // An address that was opened while signed out opens after sign-in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => <StackLayout state={state}>{children}</StackLayout>}
       >
         {listRoutes(user).map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          <NativeStack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
-      </Stack.Navigator>
+      </NativeStack.Navigator>
     </NavigationContainer>
   );
 }

@@ -5,29 +5,29 @@ import type { TabParams } from '../../shared/navigation/routeTypes';
 import { useIsDesk } from '../../shared/theme';
 import { useCurrentUser } from '../../store/hooks';
 import { BottomBar } from './BottomBar';
-import { filterByRole, TABS } from './tabs';
+import { filterByRole, TAB_DEFINITIONS } from './tabs';
 
-const Tab = createBottomTabNavigator<TabParams>();
+const BottomTab = createBottomTabNavigator<TabParams>();
 
 export function RoleTabs(): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
-  const tabs = filterByRole(TABS, useCurrentUser());
+  const tabs = filterByRole(TAB_DEFINITIONS, useCurrentUser());
   return (
-    <Tab.Navigator
+    <BottomTab.Navigator
       // On a desk, Back is the browser's and retraces every tab that was opened.
       backBehavior={isDesk ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       tabBar={(barProps) => !isDesk && <BottomBar {...barProps} tabs={tabs} />}
     >
       {tabs.map(({ name, component }) => (
-        <Tab.Screen
+        <BottomTab.Screen
           key={name}
           name={name}
           component={component as ComponentType}
           options={{ title: t(`tabs.${name}`) }}
         />
       ))}
-    </Tab.Navigator>
+    </BottomTab.Navigator>
   );
 }

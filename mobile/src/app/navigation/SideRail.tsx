@@ -15,7 +15,7 @@ import {
 import { RADIUS, SPACE, TOUCH_TARGET, useAppearance } from '../../shared/theme';
 import { useCurrentUser } from '../../store/hooks';
 import { ApprovalsBadge } from './ApprovalsBadge';
-import { filterByRole, TABS } from './tabs';
+import { filterByRole, TAB_DEFINITIONS } from './tabs';
 
 const RAIL_WIDTH = 232;
 
@@ -29,7 +29,7 @@ export function SideRail({ selectedTab }: SideRailProps): ReactElement {
   const { palette, textScale } = useAppearance();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const tabs = filterByRole(TABS, user);
+  const tabs = filterByRole(TAB_DEFINITIONS, user);
   const selectedIndex = Math.max(
     0,
     tabs.findIndex((tab) => tab.name === selectedTab),

@@ -26,7 +26,7 @@ import { reviewRoutes } from '../../features/review/routes';
 import { setupRoutes } from '../../features/setup/routes';
 import type { RouteDefinition, StackParams } from '../../shared/navigation/routeTypes';
 import { RoleTabs } from './RoleTabs';
-import { filterByRole, TABS } from './tabs';
+import { filterByRole, TAB_DEFINITIONS } from './tabs';
 
 const SIGNED_OUT_ROUTES = [signInRoute, ...passwordResetRoutes];
 
@@ -67,7 +67,7 @@ export function listRoutes(user: CurrentUser | null): RouteDefinition[] {
 function findRootRoute(routeName: string): InitialState['routes'][number] {
   if (SIGNED_OUT_ROUTES.some(({ name }) => name === routeName)) return { name: 'SignIn' };
   const segment = FEATURE_ROUTES.find(({ name }) => name === routeName)?.path.split('/')[0] ?? '';
-  const tab = TABS.find(
+  const tab = TAB_DEFINITIONS.find(
     ({ name, pathSegments }) => name.toLowerCase() === segment || pathSegments?.includes(segment),
   );
   return { name: 'Tabs', state: tab && { routes: [{ name: tab.name }] } };
@@ -93,7 +93,11 @@ export function createLinking(basePath: string): LinkingOptions<StackParams> {
     config: {
       path: basePath.slice(1) || undefined,
       screens: {
-        Tabs: { screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])) },
+        Tabs: {
+          screens: Object.fromEntries(
+            TAB_DEFINITIONS.map(({ name }) => [name, name.toLowerCase()]),
+          ),
+        },
         ...Object.fromEntries(routes.map(({ name, path }) => [name, path])),
       },
     },

@@ -34,7 +34,7 @@ export type TabDefinition = {
 const DESK_ROLES: readonly Role[] = ['monitor', 'admin'];
 
 /** In display order. A user's first tab opens after sign-in. */
-export const TABS: TabDefinition[] = [
+export const TAB_DEFINITIONS: TabDefinition[] = [
   {
     name: 'Home',
     component: TodayScreen,

@@ -6,15 +6,15 @@ import { FilterChips, ScreenFrame } from '../../../shared/components';
 import { ApplicationList } from '../components/ApplicationList';
 import { useListApplicationsInfiniteQuery } from '../services/applicationEndpoints';
 
-const FILTERS = ['all', ...STATUS_FILTERS] as const;
+const LEAVE_LIST_FILTERS = ['all', ...STATUS_FILTERS] as const;
 
 export function LeaveListScreen(): ReactElement {
   const { t } = useTranslation(['applications', 'common']);
   const navigation = useNavigation();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [filter, setFilter] = useState<(typeof LEAVE_LIST_FILTERS)[number]>('all');
   const status = filter === 'all' ? undefined : filter;
   const query = useListApplicationsInfiniteQuery({ status });
-  const options = FILTERS.map((value) => ({
+  const options = LEAVE_LIST_FILTERS.map((value) => ({
     value,
     label: value === 'all' ? t('common:all') : t(`status.${value}`),
   }));

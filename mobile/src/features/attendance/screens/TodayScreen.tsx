@@ -9,8 +9,8 @@ import { rootApi } from '../../../store/rootApi';
 import { PendingApplicationsCard } from '../../applications/components/PendingApplicationsCard';
 import { InboxButton } from '../../notifications/components/InboxButton';
 import { ProposePinCard } from '../../onboarding/components/ProposePinCard';
+import { CurrentMonthPanel } from '../components/today/CurrentMonthPanel';
 import { LiveClock } from '../components/today/LiveClock';
-import { MonthGlance } from '../components/today/MonthGlance';
 import { TodayPanel } from '../components/today/TodayPanel';
 import { useScheduleOverview } from '../hooks/useScheduleOverview';
 
@@ -58,7 +58,7 @@ export function TodayScreen(): ReactElement {
           <>
             <TodayPanel overview={overview} />
             {overview.office === null && <ProposePinCard />}
-            <MonthGlance recap={overview.recap} />
+            <CurrentMonthPanel recap={overview.recap} />
           </>
         )}
       </QueryView>

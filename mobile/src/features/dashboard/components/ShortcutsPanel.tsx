@@ -56,7 +56,7 @@ export function ShortcutsPanel({
   const navigation = useNavigation();
   const uncheckedCount = useUncheckedCount(region.id, month);
   const previousMonth = usePreviousMonth();
-  // A running month cannot be finalised, so its progress would always be zero.
+  // The current month cannot be finalised, so its progress would always be zero.
   const reportMonth = month > previousMonth ? previousMonth : month;
   const villageId = region.type === 'village' ? region.id : undefined;
   return (

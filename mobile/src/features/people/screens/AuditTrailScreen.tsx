@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField, PagedList, ScreenFrame, SelectField } from '../../../shared/components';
 import { useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { AuditEntryCard } from '../components/audit/AuditEntryCard';
 import { AuditEntrySheet } from '../components/audit/AuditEntrySheet';
-import { AuditEntryCard, useAuditColumns } from '../components/audit/AuditEntryViews';
 import { FilterBar } from '../components/FilterBar';
+import { useAuditColumns } from '../hooks/useAuditColumns';
 import { useListAuditEntriesInfiniteQuery } from '../services/peopleEndpoints';
 
 export function AuditTrailScreen({ route, navigation }: ScreenProps<'AuditTrail'>): ReactElement {

@@ -2,64 +2,16 @@ import { ACCOUNT_STATUSES, type Account } from '@tapak/core/api/people';
 import { ROLES } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  PagedList,
-  ScreenFrame,
-  SelectField,
-  TwoLineCell,
-  type TableColumn,
-} from '../../../shared/components';
+import { PagedList, ScreenFrame, SelectField } from '../../../shared/components';
 import { useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { useCurrentUser } from '../../../store/hooks';
 import { ImportButton } from '../../imports/components/ImportButton';
 import { RegionField } from '../../setup/components/RegionField';
 import { AccountStatusPill } from '../components/accounts/AccountStatusPill';
 import { FilterBar } from '../components/FilterBar';
 import { PersonCard } from '../components/PersonCard';
-import { PersonCell } from '../components/PersonCell';
+import { useAccountColumns } from '../hooks/useAccountColumns';
 import { useListUsersInfiniteQuery } from '../services/peopleEndpoints';
-
-function useAccountColumns(): TableColumn<Account>[] {
-  const { t } = useTranslation(['people', 'common']);
-  const { regencyName } = useCurrentUser();
-  return [
-    {
-      key: 'name',
-      title: t('fields.name'),
-      flex: 1.4,
-      renderCell: ({ fullName, employeeId, active }) => (
-        <PersonCell
-          fullName={fullName}
-          subtitle={employeeId}
-          tone={active ? 'primary' : 'neutral'}
-        />
-      ),
-    },
-    {
-      key: 'position',
-      title: t('fields.position'),
-      flex: 1.1,
-      renderCell: (account) => account.position,
-    },
-    { key: 'role', title: t('fields.role'), renderCell: ({ role }) => t(`common:role.${role}`) },
-    {
-      key: 'region',
-      title: t('fields.regionName'),
-      renderCell: ({ villageName, subdistrictName }) => (
-        <TwoLineCell
-          title={villageName ?? subdistrictName ?? regencyName}
-          subtitle={villageName && subdistrictName}
-        />
-      ),
-    },
-    {
-      key: 'status',
-      title: t('fields.status'),
-      renderCell: (account) => <AccountStatusPill account={account} />,
-    },
-  ];
-}
 
 export function UserListScreen({ route, navigation }: ScreenProps<'Users'>): ReactElement {
   const { villageId, role, status } = route.params ?? {};

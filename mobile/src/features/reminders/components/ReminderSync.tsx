@@ -2,9 +2,9 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Reminder, ReminderScheduler } from '../../../ports';
 import { useFormatters, usePermission, usePorts } from '../../../shared/hooks';
-import type { StoreState } from '../../../store/createAppStore';
 import { selectClockOffsetMs } from '../../../store/environmentSlice';
 import { useCurrentUser, useStoreSelector } from '../../../store/hooks';
+import type { StoreState } from '../../../store/rootReducer';
 import { useReminderScheduler } from '../hooks/useReminderScheduler';
 import { useListRemindersQuery } from '../services/reminderEndpoints';
 

@@ -11,7 +11,7 @@ import {
 import { usePreviousMonth, useRegionLabels } from '../../../shared/hooks';
 import type { ScreenProps, TabScreenProps } from '../../../shared/navigation/routeTypes';
 import { ChildRegionList } from '../components/region/ChildRegionList';
-import { RegionSummary } from '../components/region/RegionSummary';
+import { RegionProgressPanels } from '../components/region/RegionProgressPanels';
 import { useGetReportProgressQuery } from '../services/reportEndpoints';
 
 interface RegionReportsProps {
@@ -44,7 +44,7 @@ function RegionReports({
       <QueryView query={query}>
         {(progress) => (
           <DeskColumns>
-            <RegionSummary progress={progress} />
+            <RegionProgressPanels progress={progress} />
             <ChildRegionList progress={progress} />
           </DeskColumns>
         )}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, MenuRow } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
-import { REVIEW_BADGES } from './ReviewStatePill';
+import { REVIEW_BADGES } from '../services/reviewState';
 
 export function ReviewEntry({
   review,

@@ -13,7 +13,7 @@ import type { RouteName } from '../../../shared/navigation/routeTypes';
 import type { Tone } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
 
-const SECTIONS = {
+const MANAGE_SECTIONS = {
   rollout: {
     tone: 'success',
     links: [
@@ -58,10 +58,10 @@ const SECTIONS = {
   },
 } as const satisfies Record<string, { tone: Tone; links: { route: RouteName; icon: IconName }[] }>;
 
-function ManageSection({ name }: { name: keyof typeof SECTIONS }): ReactElement {
+function ManageSection({ name }: { name: keyof typeof MANAGE_SECTIONS }): ReactElement {
   const { t } = useTranslation('setup');
   const navigation = useNavigation();
-  const { tone, links } = SECTIONS[name];
+  const { tone, links } = MANAGE_SECTIONS[name];
   return (
     <Panel divided title={t(`menuSection.${name}`)}>
       {links.map(({ route, icon }) => (

@@ -22,7 +22,7 @@ interface LocationStepProps {
   onContinue(): void;
 }
 
-function LocationVerdict({ office, reading, refusal }: LocationStepProps): ReactElement {
+function LocationStatusNotice({ office, reading, refusal }: LocationStepProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { formatDistance } = useFormatters();
   if (reading.status !== 'located') {
@@ -100,7 +100,7 @@ export function LocationStep(props: LocationStepProps): ReactElement {
         positionTone={refusal ? 'danger' : 'success'}
         style={styles.map}
       />
-      <LocationVerdict {...props} />
+      <LocationStatusNotice {...props} />
       <AccuracyCard accuracyM={fix?.accuracyM ?? null} />
     </CaptureFrame>
   );

@@ -31,7 +31,7 @@ function CalendarDay({ date, record, isToday, onOpenDay }: CalendarDayProps): Re
   const palette = usePalette();
   const status = record?.status;
   const tone = status ? DAY_STATUS_TONES[status] : null;
-  const face = (
+  const dayContent = (
     <View
       style={[
         styles.day,
@@ -50,11 +50,11 @@ function CalendarDay({ date, record, isToday, onOpenDay }: CalendarDayProps): Re
       </AppText>
     </View>
   );
-  if (!record || !onOpenDay) return <View style={styles.cell}>{face}</View>;
+  if (!record || !onOpenDay) return <View style={styles.cell}>{dayContent}</View>;
   const label = `${formatDate(date, 'long')}: ${t(status ? `dayStatus.${status}` : 'tapState.not_in')}`;
   return (
     <Touchable aria-label={label} onPress={() => onOpenDay(date)} style={styles.cell}>
-      {face}
+      {dayContent}
     </Touchable>
   );
 }

@@ -31,7 +31,7 @@ function DateHeading({ date, isToday }: { date: IsoDate; isToday: boolean }): Re
   );
 }
 
-/** The names stay fixed while the days scroll. A running month opens at today. */
+/** The names stay fixed while the days scroll. The current month opens at today. */
 export function MatrixGrid({
   matrix: { month, today, rows },
 }: {

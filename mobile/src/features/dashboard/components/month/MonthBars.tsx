@@ -31,7 +31,7 @@ function MonthBar({
   const { formatMonth, formatPercent } = useFormatters();
   const isDesk = useIsDesk();
   const percentText = formatPercent(attendancePct);
-  const spokenValue = attendancePct === null ? t('month.noFigures') : percentText;
+  const accessibleValue = attendancePct === null ? t('month.noFigures') : percentText;
   const labelProps = {
     variant: 'caption',
     align: 'center',
@@ -44,7 +44,7 @@ function MonthBar({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatMonth(month)}: ${spokenValue}`}
+      aria-label={`${formatMonth(month)}: ${accessibleValue}`}
       onPress={onPress}
       style={styles.column}
     >

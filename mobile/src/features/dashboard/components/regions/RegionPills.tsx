@@ -27,7 +27,7 @@ export function AttentionPill({ region }: { region: RegionSummary }): ReactEleme
   );
 }
 
-/** How far an ended month is finalised. A running month cannot be final, so it gets no pill. */
+/** How far an ended month is finalised. The current month cannot be final, so it gets no pill. */
 export function FinalisationPill({
   region,
   month,
@@ -36,10 +36,10 @@ export function FinalisationPill({
   month: IsoMonth;
 }): ReactElement | null {
   const { t } = useTranslation('dashboard');
-  const runningMonth = getMonth(useToday());
+  const currentMonth = getMonth(useToday());
   const { startedVillageCount, finalVillageCount } = region;
   if (startedVillageCount === 0) return <StatusPill label={t('notStarted')} />;
-  if (month >= runningMonth) return null;
+  if (month >= currentMonth) return null;
 
   const isFinal = finalVillageCount >= startedVillageCount;
   const villageLabel = isFinal ? t('report.final') : t('report.draft');

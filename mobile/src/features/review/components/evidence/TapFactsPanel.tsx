@@ -12,8 +12,9 @@ import {
 } from '../../../../shared/components';
 import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import { RADIUS } from '../../../../shared/theme';
+import { getReviewState } from '../../services/reviewState';
 import { FlagReasons } from '../FlagReasons';
-import { getReviewState, ReviewStatePill } from '../ReviewStatePill';
+import { ReviewStatePill } from '../ReviewStatePill';
 
 export function TapFactsPanel({
   item,

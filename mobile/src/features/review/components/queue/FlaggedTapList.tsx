@@ -15,7 +15,8 @@ import {
 import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import { RADIUS, SPACE } from '../../../../shared/theme';
 import { useListFlaggedTapsInfiniteQuery, type ReviewFilter } from '../../services/reviewEndpoints';
-import { getReviewState, ReviewStatePill } from '../ReviewStatePill';
+import { getReviewState } from '../../services/reviewState';
+import { ReviewStatePill } from '../ReviewStatePill';
 
 const SELFIE_SIZE = 56;
 

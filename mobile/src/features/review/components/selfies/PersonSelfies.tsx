@@ -13,7 +13,7 @@ import {
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { RADIUS, SPACE } from '../../../../shared/theme';
-import { getReviewState, REVIEW_BADGES } from '../ReviewStatePill';
+import { getReviewState, REVIEW_BADGES } from '../../services/reviewState';
 
 function SelfieTile({ item }: { item: PersonTap }): ReactElement {
   const { t } = useTranslation('review');

@@ -1,17 +1,11 @@
 import type { AuditEntry } from '@tapak/core/api/audit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  ListCard,
-  StatusPill,
-  TwoLineCell,
-  type TableColumn,
-} from '../../../../shared/components';
-import { useFormatters } from '../../../../shared/hooks';
-import { useAuditTextContext } from '../../hooks/useAuditTextContext';
-import { listFieldChanges } from '../../services/auditChanges';
-import { AUDIT_ACTION_TONES, AUDIT_ENTITY_ICONS } from './auditBadges';
+import { AppText, StatusPill, TwoLineCell, type TableColumn } from '../../../shared/components';
+import { useFormatters } from '../../../shared/hooks';
+import { useAuditTextContext } from './useAuditTextContext';
+import { listFieldChanges } from '../services/auditChanges';
+import { AUDIT_ACTION_TONES } from '../components/audit/auditBadges';
 
 function ChangeSummary({ entry }: { entry: AuditEntry }): ReactElement {
   const context = useAuditTextContext(entry);
@@ -23,35 +17,6 @@ function ChangeSummary({ entry }: { entry: AuditEntry }): ReactElement {
     <AppText variant="caption" color="secondary" numberOfLines={2}>
       {texts.join(' · ')}
     </AppText>
-  );
-}
-
-interface AuditEntryCardProps {
-  entry: AuditEntry;
-  onPress(): void;
-}
-
-export function AuditEntryCard({ entry, onPress }: AuditEntryCardProps): ReactElement {
-  const { t } = useTranslation('people');
-  const { formatDateTime } = useFormatters();
-  const tone = AUDIT_ACTION_TONES[entry.action];
-  return (
-    <ListCard
-      icon={AUDIT_ENTITY_ICONS[entry.entityType]}
-      tone={tone}
-      title={entry.entityName}
-      onPress={onPress}
-    >
-      <AppText variant="small" weight="medium" color={tone}>
-        {`${t(`audit.entityTypes.${entry.entityType}`)} · ${t(`audit.actions.${entry.action}`)}`}
-      </AppText>
-      <AppText variant="caption" color="secondary">
-        {t('audit.byActor', { name: entry.actorName ?? t('audit.operator') })}
-      </AppText>
-      <AppText variant="caption" color="secondary">
-        {formatDateTime(entry.at)}
-      </AppText>
-    </ListCard>
   );
 }
 

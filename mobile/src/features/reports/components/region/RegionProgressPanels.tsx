@@ -46,7 +46,7 @@ function FinalCountPanel({ progress }: { progress: ReportProgress }): ReactEleme
   );
 }
 
-export function RegionSummary({ progress }: { progress: ReportProgress }): ReactElement {
+export function RegionProgressPanels({ progress }: { progress: ReportProgress }): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { villageNoun } = useRegionLabels();

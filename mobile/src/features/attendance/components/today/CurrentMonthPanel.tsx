@@ -6,7 +6,7 @@ import { AppText, Panel } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { MonthTiles } from '../MonthTiles';
 
-export function MonthGlance({ recap }: { recap: Recap }): ReactElement {
+export function CurrentMonthPanel({ recap }: { recap: Recap }): ReactElement {
   const { t } = useTranslation('attendance');
   const { formatDate, formatPercent } = useFormatters();
   const navigation = useNavigation();
