@@ -8,7 +8,14 @@ import { selectToken, signedOut, versionRejected } from './sessionSlice';
 export const STALE_AFTER_SECONDS = 10;
 
 /** The tags of everything derived from settled days. Invalidate them when a day's facts change. */
-export const ATTENDANCE_TAGS = ['Today', 'History', 'Dashboard', 'Report', 'Reminder'] as const;
+export const ATTENDANCE_TAGS = [
+  'Today',
+  'History',
+  'Dashboard',
+  'Report',
+  'Review',
+  'Reminder',
+] as const;
 
 type RequestState = Parameters<typeof selectToken>[0] & Parameters<typeof selectIsOnline>[0];
 
@@ -51,7 +58,6 @@ export const rootApi = createApi({
     'Readiness',
     'RegencySettings',
     'Region',
-    'Review',
     'Schedule',
     'SpecialHours',
     'User',

@@ -9,7 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '../hooks';
+import { useBottomInset, useHardwareBack } from '../hooks';
 import { CONTENT_MAX_WIDTHS, RADIUS, SPACE, useAppearance, useIsDesk } from '../theme';
 import { Button, type ButtonAction } from './Button';
 import { OfflineBanner } from './OfflineBanner';
@@ -56,6 +56,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const isDesk = useIsDesk();
   const isFocused = useIsFocused();
   const goBack = useStackEntry(title);
+  useHardwareBack(props.onBack);
 
   const hasFloatingButton = floatingAction !== undefined && !isDesk;
   const maxWidth = CONTENT_MAX_WIDTHS[width];

@@ -6,8 +6,11 @@ import { RADIUS, SPACE, useIsDesk, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** In a browser, a modal takes the keyboard only after its animation, so keys would land below it. */
-export const MODAL_ANIMATION = Platform.OS === 'web' ? 'none' : 'fade';
+/**
+ * iOS does not present a modal while another one animates out, as when a confirmation leads to a
+ * sheet. In a browser, a modal receives keyboard input only after its animation.
+ */
+export const MODAL_ANIMATION = Platform.OS === 'android' ? 'fade' : 'none';
 
 interface SheetProps {
   title: string;

@@ -1,3 +1,4 @@
+import { useHardwareBack } from './useHardwareBack';
 import { useMonthParam } from './useMonthParam';
 import { usePreviousMonth } from './usePreviousMonth';
 import { useRegionLabels } from './useRegionLabels';
@@ -9,6 +10,7 @@ export * from './useDebouncedValue';
 export * from './useFailureFormatter';
 export * from './useFailureToast';
 export * from './useFormatters';
+export * from './useHardwareBack';
 export * from './useLanguage';
 export * from './useMonthParam';
 export * from './useOnForeground';

@@ -51,7 +51,7 @@ const applicationEndpoints = rootApi.injectEndpoints({
         multipart: { fields, files: { attachments } },
         onProgress,
       }),
-      invalidatesTags: ['Application'],
+      invalidatesTags: ['Application', 'Report'],
     }),
     changeApplication: build.mutation<ApplicationDetail, ApplicationChange & { id: string }>({
       query: ({ id, action, body }) => ({ url: `/leave/${id}/${action}`, method: 'POST', body }),

@@ -61,7 +61,7 @@ const peopleEndpoints = rootApi.injectEndpoints({
     }),
     updatePersonnel: build.mutation<Person, ForUser<PersonnelChange>>({
       query: ({ userId, ...body }) => ({ url: `/people/${userId}`, method: 'PATCH', body }),
-      invalidatesTags: [...RECORD_TAGS, 'Dashboard'],
+      invalidatesTags: [...RECORD_TAGS, ...ATTENDANCE_TAGS, 'Application', 'Approval'],
     }),
     issueTemporaryPassword: build.mutation<IssuedAccount, string>({
       query: (userId) => ({ url: `/people/${userId}/reset-password`, method: 'POST' }),

@@ -16,6 +16,7 @@ import { ATTENDANCE_TAGS, rootApi } from '../../../store/rootApi';
 export type ExportRequest =
   ({ kind: 'recap' } & RecapExportRequest) | ({ kind: 'register' } & RegisterExportRequest);
 
+const CHANGED_TAGS = [...ATTENDANCE_TAGS, 'Application', 'AuditTrail'] as const;
 const EXPORT_URLS = { recap: '/exports', register: '/exports/register' };
 
 const reportEndpoints = rootApi.injectEndpoints({
@@ -34,11 +35,11 @@ const reportEndpoints = rootApi.injectEndpoints({
     }),
     finaliseReport: build.mutation<FinalReport, FinaliseRequest>({
       query: (body) => ({ url: '/reports/finalise', method: 'POST', body }),
-      invalidatesTags: ATTENDANCE_TAGS,
+      invalidatesTags: CHANGED_TAGS,
     }),
     reopenReport: build.mutation<ReopenResult, ReopenRequest>({
       query: (body) => ({ url: '/admin/reports/reopen', method: 'POST', body }),
-      invalidatesTags: [...ATTENDANCE_TAGS, 'AuditTrail'],
+      invalidatesTags: CHANGED_TAGS,
     }),
     createExport: build.mutation<ExportStatus, ExportRequest>({
       query: ({ kind, ...body }) => ({ url: EXPORT_URLS[kind], method: 'POST', body }),

@@ -48,7 +48,7 @@ const reviewEndpoints = rootApi.injectEndpoints({
     ),
     reviewTap: build.mutation<Review, TapReviewRequest & { tapId: string }>({
       query: ({ tapId, ...body }) => ({ url: `/taps/${tapId}/reviews`, method: 'POST', body }),
-      invalidatesTags: ['Review', ...ATTENDANCE_TAGS],
+      invalidatesTags: ATTENDANCE_TAGS,
     }),
     checkSecurityEvent: build.mutation<Review, { eventId: string; note: string }>({
       query: ({ eventId, ...body }) => ({

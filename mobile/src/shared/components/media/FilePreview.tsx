@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LocalFile } from '../../../ports';
-import { usePorts, usePrivateFile } from '../../hooks';
+import { usePorts } from '../../hooks';
 import { IconButton } from '../IconButton';
 import { MessageView } from '../MessageView';
+import { FailureNotice } from '../Notice';
 import { FullScreenModal } from './FullScreenModal';
 
 function FileContent({ file }: { file: LocalFile }): ReactElement {
@@ -30,16 +31,17 @@ function FileContent({ file }: { file: LocalFile }): ReactElement {
   return <MessageView icon="file-alert-outline" title={file.name} message={t('failure.preview')} />;
 }
 
-interface FilePreviewProps {
-  /** A picture or a PDF. Nothing is rendered for null. */
-  file: LocalFile | null;
-  onClose(): void;
-}
-
-export function FilePreview({ file, onClose }: FilePreviewProps): ReactElement | null {
+function PreviewModal({ file, onClose }: { file: LocalFile; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { shareFile } = usePrivateFile();
-  if (!file) return null;
+  const { files } = usePorts();
+  // A toast would be hidden behind the modal.
+  const [shareError, setShareError] = useState<unknown>();
+
+  function shareFile(): void {
+    setShareError(undefined);
+    files.shareFile(file).catch(setShareError);
+  }
+
   return (
     <FullScreenModal
       title={file.name}
@@ -49,11 +51,26 @@ export function FilePreview({ file, onClose }: FilePreviewProps): ReactElement |
           icon="share-variant-outline"
           variant="hero"
           label={t('share')}
-          onPress={() => shareFile(file)}
+          onPress={shareFile}
         />
       }
     >
-      <FileContent key={file.uri} file={file} />
+      <FailureNotice error={shareError} />
+      <View style={styles.content}>
+        <FileContent file={file} />
+      </View>
     </FullScreenModal>
   );
 }
+
+interface FilePreviewProps {
+  /** A picture or a PDF. Nothing is rendered for null. */
+  file: LocalFile | null;
+  onClose(): void;
+}
+
+export function FilePreview({ file, onClose }: FilePreviewProps): ReactElement | null {
+  return file && <PreviewModal key={file.uri} file={file} onClose={onClose} />;
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
