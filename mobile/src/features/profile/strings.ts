@@ -16,7 +16,7 @@ const en = {
 const id: Translation<typeof en> = {
   employeeId: 'ID pegawai',
   email: 'E-mail',
-  actingAs: 'Pelaksana {{post}}',
+  actingAs: 'Plh./Plt. {{post}}',
   display: 'Tampilan',
   language: 'Bahasa',
   colorMode: { label: 'Tema', system: 'Otomatis', light: 'Terang', dark: 'Gelap' },

@@ -84,7 +84,7 @@ const en = {
   tapState: { not_in: 'Not in', in: 'In', out: 'Out' },
   tapKind: { in: 'Tap In', out: 'Tap Out' },
   leaveType: { permission: 'Permission', sick: 'Sick', duty: 'Official Duty' },
-  excusePart: { in: 'Arrival', out: 'Departure', day: 'Whole day' },
+  excusePart: { in: 'Arrival', out: 'Departure', day: 'All day' },
   wholeRegency: 'Whole regency',
   regionType: { regency: 'Regency', subdistrict: 'Sub-district', village: 'Village' },
   role: {
@@ -180,7 +180,7 @@ const id: Translation<typeof en> = {
   tapState: { not_in: 'Belum absen', in: 'Sudah masuk', out: 'Sudah pulang' },
   tapKind: { in: 'Absen Masuk', out: 'Absen Pulang' },
   leaveType: { permission: 'Izin', sick: 'Sakit', duty: 'Dinas Luar' },
-  excusePart: { in: 'Jam masuk', out: 'Jam pulang', day: 'Sehari penuh' },
+  excusePart: { in: 'Jam masuk', out: 'Jam pulang', day: 'Seharian' },
   wholeRegency: 'Seluruh kabupaten',
   regionType: { regency: 'Kabupaten', subdistrict: 'Kecamatan', village: 'Desa' },
   role: {

@@ -189,7 +189,7 @@ export const id: Translation<typeof en> = {
     holder: 'Pemegang jabatan',
     noHolder: 'Belum ada yang menjabat',
     namedBy: 'Ditunjuk oleh {{name}}',
-    status: { active: 'Bertugas', upcoming: 'Akan datang', ended: 'Selesai' },
+    status: { active: 'Bertugas', upcoming: 'Mendatang', ended: 'Selesai' },
     name: 'Tunjuk Plh./Plt.',
     nameFor: 'Tunjuk Plh./Plt. {{post}}',
     appointee: 'Perangkat',

@@ -79,8 +79,8 @@ export const id: Translation<typeof en> = {
   },
   attention: {
     title: 'Perlu perhatian',
-    villages_one: '{{count}} {{villageNoun}} perlu dicek',
-    villages_other: '{{count}} {{villageNoun}} perlu dicek',
+    villages_one: '{{count}} {{villageNoun}} perlu diperiksa',
+    villages_other: '{{count}} {{villageNoun}} perlu diperiksa',
     no_taps_today: 'Belum ada yang hadir',
     mock_attempts: 'Lokasi palsu',
     low_attendance: 'Di bawah {{limit}}%',

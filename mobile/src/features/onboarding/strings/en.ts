@@ -110,7 +110,11 @@ export const en = {
     accuracy: 'Accurate to {{distance}}',
     firstPin: 'First pin',
     moves: 'Moves {{distance}}',
-    flag: { rooted: 'Rooted phone', emulator: 'Emulator', signalUnreadable: 'Phone not checked' },
+    flag: {
+      rooted: 'Rooted phone',
+      emulator: 'Not a real phone',
+      signalUnreadable: 'Phone not verified',
+    },
     showMap: 'Show {{village}} on the map',
     approve: 'Approve',
     reject: 'Reject',

@@ -179,7 +179,7 @@ export const en = {
       user: 'Account',
       personnel_record: 'Personnel record',
       acting_approver: 'Acting approver',
-      pin_proposal: 'Proposed office pin',
+      pin_proposal: 'Pin proposal',
       report: 'Monthly report',
     },
   },
