@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { delayReply, replyWithError, replyWithJson } from '../../../../dev/app/testing/fakeApi';
 import {
   advanceTime,
@@ -78,3 +79,14 @@ test('a file over 10 MB is refused without an upload', async () => {
   expect(screen.getByText('The file is larger than 10 MB.')).toBeOnTheScreen();
   expect(api.getRequests(IMPORT_ROUTE)).toEqual([]);
 });
+
+if (Platform.OS === 'android') {
+  test('the hardware back button returns from the preview to the choice of file', async () => {
+    await chooseFile([replyWithJson(PREVIEW)]);
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  });
+}

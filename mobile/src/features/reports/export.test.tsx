@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal, Text } from 'react-native';
 import { replyWithError, replyWithJson } from '../../../../dev/app/testing/fakeApi';
 import {
   advanceTime,
@@ -91,4 +91,18 @@ test('a phone previews the downloaded PDF', async () => {
   await pressButton('View');
 
   expect(screen.getByText('Preview of Rekap.pdf')).toBeVisible();
+});
+
+test('a failed share is reported inside the preview', async () => {
+  const { ports } = await openExportScreen({ PdfPreview: () => null });
+  await pressButton('Export PDF');
+  await advanceTime(1000);
+  await pressButton('View');
+  ports.files.shareFile = () => Promise.reject(new Error('No app accepts the file'));
+  const preview = within(screen.UNSAFE_getByType(Modal));
+
+  fireEvent.press(preview.getByRole('button', { name: 'Share' }));
+  await advanceTime();
+
+  expect(preview.getByText('Something went wrong. Try again.')).toBeVisible();
 });
