@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, BrandMark, Row } from '../shared/components';
+import { AppText, BrandMark, FlexRow } from '../shared/components';
 import { SPACE, useAppearance } from '../shared/theme';
 
 /** The frame of the few views that appear outside the navigator. */
@@ -18,12 +18,12 @@ export function LaunchFrame({ children }: { children: ReactNode }): ReactElement
       ]}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Row justify="center">
+      <FlexRow justify="center">
         <BrandMark size={44} />
         <AppText role="heading" variant="title">
           Tapak
         </AppText>
-      </Row>
+      </FlexRow>
       {children}
     </ScrollView>
   );

@@ -5,10 +5,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   AppText,
   BrandMark,
-  Column,
+  FlexColumn,
+  FlexRow,
   Icon,
   InitialsAvatar,
-  Row,
   Touchable,
   TwoLineCell,
 } from '../../shared/components';
@@ -44,7 +44,7 @@ export function SideRail({ selectedTab }: SideRailProps): ReactElement {
       ]}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <Row style={styles.identity}>
+        <FlexRow style={styles.identity}>
           <BrandMark size={40} />
           <View style={styles.fill}>
             <AppText variant="subheading">Tapak</AppText>
@@ -52,8 +52,8 @@ export function SideRail({ selectedTab }: SideRailProps): ReactElement {
               {user.regencyName}
             </AppText>
           </View>
-        </Row>
-        <Column role="tablist" gap="xs" style={styles.tabs}>
+        </FlexRow>
+        <FlexColumn role="tablist" gap="xs" style={styles.tabs}>
           {tabs.map(({ name, icon, selectedIcon }, index) => {
             const isSelected = index === selectedIndex;
             const color = isSelected ? 'primary' : 'secondary';
@@ -76,13 +76,13 @@ export function SideRail({ selectedTab }: SideRailProps): ReactElement {
               </Touchable>
             );
           })}
-        </Column>
-        <Row style={styles.identity}>
+        </FlexColumn>
+        <FlexRow style={styles.identity}>
           <InitialsAvatar fullName={user.fullName} />
           <View style={styles.fill}>
             <TwoLineCell title={user.fullName} subtitle={user.position} />
           </View>
-        </Row>
+        </FlexRow>
       </ScrollView>
     </View>
   );

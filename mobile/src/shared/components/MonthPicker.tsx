@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Row } from './Row';
+import { FlexRow } from './flexLayout';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
@@ -30,7 +30,7 @@ function MonthGrid({ month, onChange }: MonthPickerProps): ReactElement {
   const [year, setYear] = useState(getYear(month));
   return (
     <>
-      <Row justify="space-between">
+      <FlexRow justify="space-between">
         <IconButton
           icon="chevron-left"
           color="primary"
@@ -46,8 +46,8 @@ function MonthGrid({ month, onChange }: MonthPickerProps): ReactElement {
           disabled={year >= getYear(currentMonth)}
           onPress={() => setYear(year + 1)}
         />
-      </Row>
-      <Row wrap gap="sm">
+      </FlexRow>
+      <FlexRow wrap gap="sm">
         {listMonths(`${year}-01-01`, `${year}-12-31`).map((option) => (
           <Button
             key={option}
@@ -59,7 +59,7 @@ function MonthGrid({ month, onChange }: MonthPickerProps): ReactElement {
             style={styles.gridCell}
           />
         ))}
-      </Row>
+      </FlexRow>
     </>
   );
 }

@@ -5,14 +5,14 @@ import { useIsOnline } from '../../store/hooks';
 import { SPACE, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Row } from './Row';
+import { FlexRow } from './flexLayout';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   if (useIsOnline()) return null;
   return (
-    <Row
+    <FlexRow
       role="status"
       gap="sm"
       justify="center"
@@ -22,7 +22,7 @@ export function OfflineBanner(): ReactElement | null {
       <AppText variant="caption" weight="semibold" color="warning">
         {t('failure.offlineBanner')}
       </AppText>
-    </Row>
+    </FlexRow>
   );
 }
 

@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, usePalette } from '../theme';
 import { AppText } from './AppText';
-import { Divider } from './Row';
+import { Divider } from './flexLayout';
 
 interface SectionTitleProps {
   title: string;

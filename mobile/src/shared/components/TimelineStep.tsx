@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, usePalette, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { IconBadge, type IconName } from './Icon';
-import { Row } from './Row';
+import { FlexRow } from './flexLayout';
 
 interface TimelineStepProps {
   icon: IconName;
@@ -25,7 +25,7 @@ export function TimelineStep({
 }: TimelineStepProps): ReactElement {
   const palette = usePalette();
   return (
-    <Row role="listitem" align="stretch">
+    <FlexRow role="listitem" align="stretch">
       <View style={styles.marker}>
         <IconBadge icon={icon} tone={tone} size={34} />
         {hasNext && <View style={[styles.connector, { backgroundColor: palette.line }]} />}
@@ -39,7 +39,7 @@ export function TimelineStep({
         )}
         {children}
       </View>
-    </Row>
+    </FlexRow>
   );
 }
 

@@ -2,7 +2,7 @@ import type { Application } from '@tapak/core/api/applications';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconBadge, Panel, Row, Touchable } from '../../../shared/components';
+import { AppText, FlexRow, IconBadge, Panel, Touchable } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { RADIUS } from '../../../shared/theme';
 import { useApplicationLabels } from '../hooks/useApplicationLabels';
@@ -34,15 +34,15 @@ export function ApplicationCard({
   return (
     <Touchable onPress={onPress} style={styles.target}>
       <Panel>
-        <Row align="flex-start">
+        <FlexRow align="flex-start">
           <IconBadge icon={getApplicationIcon(application)} />
           <View style={styles.body}>
-            <Row wrap gap="xs" justify="space-between">
+            <FlexRow wrap gap="xs" justify="space-between">
               <AppText weight="semibold" style={styles.title}>
                 {showApplicant ? application.applicantName : title}
               </AppText>
               {pill}
-            </Row>
+            </FlexRow>
             <AppText variant="small" weight="medium">
               {showApplicant ? `${title} · ${dates}` : formatPeriod(application)}
             </AppText>
@@ -55,7 +55,7 @@ export function ApplicationCard({
               </AppText>
             )}
           </View>
-        </Row>
+        </FlexRow>
       </Panel>
     </Touchable>
   );

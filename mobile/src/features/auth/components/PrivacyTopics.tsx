@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, IconBadge, Panel, Row } from '../../../shared/components';
+import { AppText, FlexRow, IconBadge, Panel } from '../../../shared/components';
 import { StyleSheet } from 'react-native';
 
 const TOPICS = [
@@ -15,12 +15,12 @@ export function PrivacyTopics(): ReactElement[] {
   const { t } = useTranslation('auth');
   return TOPICS.map(({ key, icon }) => (
     <Panel key={key}>
-      <Row>
+      <FlexRow>
         <IconBadge icon={icon} />
         <AppText role="heading" aria-level={2} weight="bold" style={styles.title}>
           {t(`privacy.${key}.title`)}
         </AppText>
-      </Row>
+      </FlexRow>
       <AppText color="secondary">{t(`privacy.${key}.text`)}</AppText>
     </Panel>
   ));

@@ -3,7 +3,7 @@ import { formatError } from '@tapak/core/errors/catalog';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { AppText, Button, Column, FailureNotice, Notice } from '../../../shared/components';
+import { AppText, Button, FailureNotice, FlexColumn, Notice } from '../../../shared/components';
 import { FormPassword, useSchemaForm } from '../../../shared/forms';
 import { useLanguage, usePorts } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
@@ -78,14 +78,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         onSubmitEditing={form.submit}
       />
       <SignInNotice error={error} />
-      <Column gap="xs">
+      <FlexColumn gap="xs">
         <Button label={t('signIn.submit')} loading={form.isSubmitting} onPress={form.submit} />
         <Button
           variant="text"
           label={t('signIn.forgotPassword')}
           onPress={() => navigation.navigate('ForgotPassword')}
         />
-      </Column>
+      </FlexColumn>
     </SignInFrame>
   );
 }

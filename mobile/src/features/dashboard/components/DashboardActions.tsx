@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Row } from '../../../shared/components';
+import { Button, FlexRow, IconButton } from '../../../shared/components';
 import { useIsDesk, useIsCompact } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
 import { InboxButton } from '../../notifications/components/InboxButton';
@@ -31,9 +31,9 @@ export function DashboardActions({ regionId, month }: DashboardActionsProps): Re
     onPress: () => navigation.navigate('Export', { regionId, month }),
   } as const;
   return (
-    <Row gap="xs">
+    <FlexRow gap="xs">
       {hasExportLabel ? <Button size="small" {...exportProps} /> : <IconButton {...exportProps} />}
       {hasInbox && <InboxButton />}
-    </Row>
+    </FlexRow>
   );
 }

@@ -2,7 +2,7 @@ import type { RegionOverview } from '@tapak/core/api/dashboard';
 import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column } from '../../../shared/components';
+import { FlexColumn } from '../../../shared/components';
 import { useIsDesk } from '../../../shared/theme';
 import { MonthReportCard } from '../../reports/components/MonthReportCard';
 import { MonthPanel } from './month/MonthPanel';
@@ -29,20 +29,20 @@ export function OverviewPanels({
   const isVillage = region.type === 'village';
   return (
     <>
-      <Column style={isDesk && styles.deskRow}>
-        <Column style={isDesk && styles.deskColumn}>
+      <FlexColumn style={isDesk && styles.deskRow}>
+        <FlexColumn style={isDesk && styles.deskColumn}>
           <TodayCountsPanel overview={overview} />
           <ShortcutsPanel region={region} month={selectedMonth} />
           {isVillage && <MonthReportCard villageId={region.id} />}
-        </Column>
-        <Column style={isDesk && styles.deskColumn}>
+        </FlexColumn>
+        <FlexColumn style={isDesk && styles.deskColumn}>
           <MonthPanel
             overview={overview}
             selectedMonth={selectedMonth}
             onChangeMonth={onChangeMonth}
           />
-        </Column>
-      </Column>
+        </FlexColumn>
+      </FlexColumn>
       {overview.priorityVillages.length > 0 && <PriorityVillagesPanel overview={overview} />}
       {isVillage ? (
         <OfficialsPanel overview={overview} />

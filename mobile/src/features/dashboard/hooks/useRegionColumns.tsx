@@ -4,7 +4,7 @@ import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, Row, TwoLineCell, type TableColumn } from '../../../shared/components';
+import { FlexColumn, FlexRow, TwoLineCell, type TableColumn } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { useIsDesk } from '../../../shared/theme';
 import { AttendanceCell } from '../components/PercentCell';
@@ -35,19 +35,19 @@ export function useRegionColumns(month: IsoMonth): RegionColumn[] {
 
   function renderPills(region: RegionSummary): ReactElement {
     return (
-      <Row wrap gap="xs">
+      <FlexRow wrap gap="xs">
         <AttentionPill region={region} />
         <FinalisationPill region={region} month={month} />
-      </Row>
+      </FlexRow>
     );
   }
 
   function renderNameAbovePills(region: RegionSummary): ReactElement {
     return (
-      <Column gap="xs">
+      <FlexColumn gap="xs">
         {renderName(region)}
         {renderPills(region)}
-      </Column>
+      </FlexColumn>
     );
   }
 

@@ -7,10 +7,10 @@ import {
   Button,
   FailureNotice,
   FilterChips,
+  FlexRow,
   Icon,
   MessageView,
   Panel,
-  Row,
   ScreenFrame,
   type IconName,
 } from '../../../shared/components';
@@ -80,12 +80,12 @@ export function ChooseFileStep({
       </Panel>
       <Panel>
         {[t('assurance.preview'), t('assurance.repeat'), t(`kind.${kind}.tip`)].map((text) => (
-          <Row key={text} gap="sm" align="flex-start">
+          <FlexRow key={text} gap="sm" align="flex-start">
             <Icon name="check-circle-outline" color="success" size={20} />
             <AppText variant="small" style={styles.assurance}>
               {text}
             </AppText>
-          </Row>
+          </FlexRow>
         ))}
       </Panel>
     </ScreenFrame>

@@ -2,7 +2,7 @@ import type { RowLocation } from '@tapak/core/api/imports';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Icon, Panel, Row } from '../../../shared/components';
+import { AppText, Button, FlexRow, Icon, Panel } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { RADIUS, SPACE, usePalette, type Tone } from '../../../shared/theme';
 
@@ -35,7 +35,7 @@ export function RowList<Item extends RowLocation>({
     <>
       <Panel divided>
         {items.slice(0, visibleCount).map((item, index) => (
-          <Row key={index} accessible align="flex-start" style={styles.item}>
+          <FlexRow key={index} accessible align="flex-start" style={styles.item}>
             <View style={[styles.location, { backgroundColor: palette.tints[tone] }]}>
               {item.row === 0 ? (
                 <Icon name="file-alert-outline" color={tone} />
@@ -58,7 +58,7 @@ export function RowList<Item extends RowLocation>({
               )}
               {renderItem(item)}
             </View>
-          </Row>
+          </FlexRow>
         ))}
       </Panel>
       {hasHiddenItems && (

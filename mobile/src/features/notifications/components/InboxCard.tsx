@@ -4,7 +4,7 @@ import { hasRole, VILLAGE_ROLES } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, IconBadge, Row, Touchable } from '../../../shared/components';
+import { AppText, Button, FlexRow, IconBadge, Touchable } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import type { StackParams } from '../../../shared/navigation/routeTypes';
 import { RADIUS, SPACE, usePalette } from '../../../shared/theme';
@@ -51,19 +51,19 @@ export function InboxCard({ notification }: { notification: Notification }): Rea
               <AppText variant="small" color={read ? 'secondary' : 'text'}>
                 {body}
               </AppText>
-              <Row wrap gap="xs" justify="space-between" style={styles.footer}>
+              <FlexRow wrap gap="xs" justify="space-between" style={styles.footer}>
                 <AppText variant="caption" color="secondary">
                   {formatZonedTime(at)}
                 </AppText>
                 {!read && (
-                  <Row gap="xs">
+                  <FlexRow gap="xs">
                     <View style={[styles.unreadDot, { backgroundColor: palette.primary }]} />
                     <AppText variant="caption" weight="semibold" color="primary">
                       {t('unread')}
                     </AppText>
-                  </Row>
+                  </FlexRow>
                 )}
-              </Row>
+              </FlexRow>
             </View>
           </Touchable>
           {correctionParams && (

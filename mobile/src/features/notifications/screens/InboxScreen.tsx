@@ -2,7 +2,7 @@ import type { Notification } from '@tapak/core/api/notifications';
 import { getLocalDate, type IsoDate, type TimeZone } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, PagedList, ScreenFrame } from '../../../shared/components';
+import { Button, FlexColumn, PagedList, ScreenFrame } from '../../../shared/components';
 import { useLanguage, useFailureToast } from '../../../shared/hooks';
 import { useCurrentUser } from '../../../store/hooks';
 import { flattenPages } from '../../../store/paging';
@@ -40,11 +40,11 @@ export function InboxScreen(): ReactElement {
   function renderNotification(notification: Notification): ReactElement {
     const headingDate = headingDates.get(notification.id);
     return (
-      <Column>
+      <FlexColumn>
         {headingDate && <InboxDateHeading date={headingDate} />}
         {/* The key keeps a swipe in progress from moving to another item when the row is recycled. */}
         <InboxCard key={notification.id} notification={notification} />
-      </Column>
+      </FlexColumn>
     );
   }
 

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   CheckboxRow,
+  FlexRow,
   IconButton,
   Panel,
-  Row,
   Sheet,
   StatusPill,
 } from '../../../shared/components';
@@ -47,7 +47,7 @@ export function PinProposalCard({
   const { villageName, lat, lng } = proposal;
   return (
     <Panel style={styles.card}>
-      <Row>
+      <FlexRow>
         <View style={styles.checkbox}>
           <CheckboxRow
             label={villageName}
@@ -63,8 +63,8 @@ export function PinProposalCard({
             onPress={() => setIsMapOpen(true)}
           />
         )}
-      </Row>
-      <Row wrap gap="sm">
+      </FlexRow>
+      <FlexRow wrap gap="sm">
         <MovePill proposal={proposal} />
         <StatusPill
           label={t('pins.accuracy', { distance: formatDistance(Math.ceil(proposal.accuracyM)) })}
@@ -72,7 +72,7 @@ export function PinProposalCard({
         {proposal.flags.map((flag) => (
           <StatusPill key={flag} tone="danger" label={t(`pins.flag.${flag}`)} />
         ))}
-      </Row>
+      </FlexRow>
       <View>
         <AppText
           selectable

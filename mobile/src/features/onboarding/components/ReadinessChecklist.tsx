@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Column,
   DeskColumns,
+  FlexColumn,
   ListCard,
   MenuRow,
   Panel,
@@ -72,11 +72,11 @@ export function ReadinessChecklist({ readiness }: { readiness: Readiness }): Rea
         />
       )}
       <DeskColumns>
-        <Column>
+        <FlexColumn>
           <SectionTitle title={t('readiness.section.villages')} />
           <Panel divided>{VILLAGE_CHECKS.map(renderCheck)}</Panel>
-        </Column>
-        <Column>
+        </FlexColumn>
+        <FlexColumn>
           <SectionTitle title={t('readiness.section.people')} />
           <Panel divided>
             {readiness.staffCount > 0 ? (
@@ -98,7 +98,7 @@ export function ReadinessChecklist({ readiness }: { readiness: Readiness }): Rea
               <HolidayYearRow key={holidayYear.year} {...holidayYear} />
             ))}
           </Panel>
-        </Column>
+        </FlexColumn>
       </DeskColumns>
     </>
   );

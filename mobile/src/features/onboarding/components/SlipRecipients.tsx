@@ -2,7 +2,7 @@ import { SLIP_STATES, type SlipRecipient, type SlipState } from '@tapak/core/api
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CountTile, MenuRow, MessageView, Panel, Row } from '../../../shared/components';
+import { CountTile, FlexRow, MenuRow, MessageView, Panel } from '../../../shared/components';
 import type { Tone } from '../../../shared/theme';
 import { ReprintPanel, type SlipSelectionProps } from './ReprintPanel';
 
@@ -47,7 +47,7 @@ export function SlipRecipients(props: SlipSelectionProps): ReactElement {
   return (
     <>
       <Panel>
-        <Row gap="sm" align="stretch">
+        <FlexRow gap="sm" align="stretch">
           {SLIP_STATES.map((state) => (
             <View key={state} style={styles.tile}>
               <CountTile
@@ -57,7 +57,7 @@ export function SlipRecipients(props: SlipSelectionProps): ReactElement {
               />
             </View>
           ))}
-        </Row>
+        </FlexRow>
       </Panel>
       {dueRecipients.length > 0 && <DuePanel recipients={dueRecipients} />}
       {skippedRecipients.length > 0 && <ReprintPanel {...props} recipients={skippedRecipients} />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { resetCodeRequestSchema } from '@tapak/core/api/password-reset';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Column, Panel } from '../../../shared/components';
+import { AppText, Button, FlexColumn, Panel } from '../../../shared/components';
 import { FormFailure, useSchemaForm } from '../../../shared/forms';
 import { IdentifierField } from '../../auth/components/IdentifierField';
 import { useRequestResetCodeMutation } from '../services/passwordResetEndpoints';
@@ -34,10 +34,10 @@ export function CodeRequestPanel(): ReactElement {
         onSubmitEditing={form.submit}
       />
       <FormFailure control={form.control} />
-      <Column gap="xs">
+      <FlexColumn gap="xs">
         <Button label={t('request.submit')} loading={form.isSubmitting} onPress={form.submit} />
         <Button variant="text" size="small" label={t('request.hasCode')} onPress={skipRequest} />
-      </Column>
+      </FlexColumn>
     </Panel>
   );
 }

@@ -1,7 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow, IconButton, Row, SearchField, Sheet } from '../../../shared/components';
+import {
+  Button,
+  ButtonRow,
+  FlexRow,
+  IconButton,
+  SearchField,
+  Sheet,
+} from '../../../shared/components';
 import { useIsDesk } from '../../../shared/theme';
 
 interface FilterBarProps {
@@ -24,15 +31,15 @@ export function FilterBar(props: FilterBarProps): ReactElement {
     return (
       <>
         {searchField}
-        <Row equal align="flex-end">
+        <FlexRow equal align="flex-end">
           {children}
-        </Row>
+        </FlexRow>
       </>
     );
   }
 
   return (
-    <Row gap="xs">
+    <FlexRow gap="xs">
       <View style={styles.search}>{searchField}</View>
       <IconButton
         icon="tune-variant"
@@ -55,7 +62,7 @@ export function FilterBar(props: FilterBarProps): ReactElement {
           {children}
         </Sheet>
       )}
-    </Row>
+    </FlexRow>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { DirectoryEntry } from '@tapak/core/api/people';
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, Column, InitialsAvatar, ListCard } from '../../../shared/components';
+import { AppText, FlexColumn, InitialsAvatar, ListCard } from '../../../shared/components';
 import { useRegionLabels } from '../../../shared/hooks';
 import type { Tone } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
@@ -23,14 +23,14 @@ export function PersonCard({ person, tone, onPress, children }: PersonCardProps)
       subtitle={person.position}
       onPress={onPress}
     >
-      <Column gap="xs">
+      <FlexColumn gap="xs">
         {viewer.villageId === null && (
           <AppText variant="caption" color="secondary">
             {workplaceName}
           </AppText>
         )}
         {children}
-      </Column>
+      </FlexColumn>
     </ListCard>
   );
 }

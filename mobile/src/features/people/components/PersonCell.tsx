@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { InitialsAvatar, Row, TwoLineCell } from '../../../shared/components';
+import { FlexRow, InitialsAvatar, TwoLineCell } from '../../../shared/components';
 import type { Tone } from '../../../shared/theme';
 
 interface PersonCellProps {
@@ -11,12 +11,12 @@ interface PersonCellProps {
 
 export function PersonCell({ fullName, subtitle, tone }: PersonCellProps): ReactElement {
   return (
-    <Row>
+    <FlexRow>
       <InitialsAvatar fullName={fullName} size={36} tone={tone} />
       <View style={styles.text}>
         <TwoLineCell title={fullName} subtitle={subtitle} />
       </View>
-    </Row>
+    </FlexRow>
   );
 }
 

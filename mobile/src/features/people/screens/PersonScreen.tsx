@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, DeskColumns, QueryView, ScreenFrame } from '../../../shared/components';
+import { DeskColumns, FlexColumn, QueryView, ScreenFrame } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useIsDesk } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
@@ -29,14 +29,14 @@ export function PersonScreen({ route }: ScreenProps<'PersonDetail'>): ReactEleme
       <QueryView query={query}>
         {(person) => (
           <DeskColumns>
-            <Column>
+            <FlexColumn>
               <AccountPanel account={person} />
               <PersonActions person={person} />
               <PostingsPanel person={person} />
-            </Column>
-            <Column>
+            </FlexColumn>
+            <FlexColumn>
               <PersonnelPanels person={person} />
-            </Column>
+            </FlexColumn>
           </DeskColumns>
         )}
       </QueryView>

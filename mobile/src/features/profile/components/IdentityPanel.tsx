@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   DetailRow,
+  FlexRow,
   InitialsAvatar,
   MenuRow,
   Panel,
-  Row,
   StatusPill,
 } from '../../../shared/components';
 import { describePosting } from '../../../shared/i18n/describePosting';
@@ -24,7 +24,7 @@ export function IdentityPanel(): ReactElement {
         title={user.fullName}
         subtitle={describePosting(user)}
       >
-        <Row wrap gap="xs" style={styles.roles}>
+        <FlexRow wrap gap="xs" style={styles.roles}>
           {roleLabel !== user.position && <StatusPill tone="primary" label={roleLabel} />}
           {user.actingTiers.map((tier) => (
             <StatusPill
@@ -33,7 +33,7 @@ export function IdentityPanel(): ReactElement {
               label={t('actingAs', { post: t(`common:role.${tier}`) })}
             />
           ))}
-        </Row>
+        </FlexRow>
       </MenuRow>
       <DetailRow label={t('employeeId')} value={user.employeeId} />
       {user.email !== null && <DetailRow label={t('email')} value={user.email} />}

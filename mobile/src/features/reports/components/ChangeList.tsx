@@ -6,7 +6,7 @@ import type {
 } from '@tapak/core/rules/report-changes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, Panel, Row } from '../../../shared/components';
+import { AppText, FlexColumn, FlexRow, Panel } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { NO_VALUE } from '../../../shared/i18n/formatters';
 import { useMarkLabels } from '../../dashboard/hooks/useMarkLabels';
@@ -19,7 +19,7 @@ interface ChangeLineProps {
 
 function ChangeLine({ label, before, after }: ChangeLineProps): ReactElement {
   return (
-    <Row justify="space-between" gap="xs" wrap>
+    <FlexRow justify="space-between" gap="xs" wrap>
       <AppText variant="small" color="secondary">
         {label}
       </AppText>
@@ -29,7 +29,7 @@ function ChangeLine({ label, before, after }: ChangeLineProps): ReactElement {
           {after || NO_VALUE}
         </AppText>
       </AppText>
-    </Row>
+    </FlexRow>
   );
 }
 
@@ -60,7 +60,7 @@ export function ChangeList({
     <Panel title={title}>
       {changes.length === 0 && <AppText color="secondary">{t('village.noChanges')}</AppText>}
       {changes.map(({ userId, fullName, kind, days, fields }) => (
-        <Column key={userId} gap="xs">
+        <FlexColumn key={userId} gap="xs">
           <AppText weight="semibold">{fullName}</AppText>
           {kind !== 'changed' && (
             <AppText variant="small" color="secondary">
@@ -83,7 +83,7 @@ export function ChangeList({
               after={formatValue(field, after)}
             />
           ))}
-        </Column>
+        </FlexColumn>
       ))}
     </Panel>
   );

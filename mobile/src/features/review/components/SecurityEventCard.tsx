@@ -2,7 +2,7 @@ import type { SecurityEvent } from '@tapak/core/api/review';
 import { findCheckRefusal } from '@tapak/core/rules/review';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Column, Panel } from '../../../shared/components';
+import { AppText, Button, FlexColumn, Panel } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { useCurrentUser } from '../../../store/hooks';
 import { ReviewEntry } from './ReviewEntry';
@@ -25,7 +25,7 @@ export function SecurityEventCard({
       title={formatDateTime(event.at, timezone)}
       trailing={!review && !canCheck && <ReviewStatePill state="unchecked" />}
     >
-      <Column gap="xs">
+      <FlexColumn gap="xs">
         <AppText variant="small">{t(`mock.source.${event.source}`)}</AppText>
         {event.mocked && (
           <AppText variant="small" color="secondary">
@@ -37,7 +37,7 @@ export function SecurityEventCard({
             {t('mock.apps', { apps: mockApps.join(', ') })}
           </AppText>
         )}
-      </Column>
+      </FlexColumn>
       {review && <ReviewEntry review={review} timezone={timezone} />}
       {canCheck && (
         <Button variant="tonal" icon="check" label={t('action.checked.label')} onPress={onCheck} />

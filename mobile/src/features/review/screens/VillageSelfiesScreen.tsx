@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   DateTimeField,
+  FlexRow,
   IconButton,
   MessageView,
   QueryView,
-  Row,
   ScreenFrame,
 } from '../../../shared/components';
 import { useRegionLabels, useToday } from '../../../shared/hooks';
@@ -65,7 +65,7 @@ export function VillageSelfiesScreen({
       width="wide"
       onRefresh={query.refetch}
     >
-      <Row gap="xs" align="flex-end" style={styles.dateRow}>
+      <FlexRow gap="xs" align="flex-end" style={styles.dateRow}>
         <View style={styles.dateField}>
           <DateTimeField
             mode="date"
@@ -88,7 +88,7 @@ export function VillageSelfiesScreen({
           disabled={date >= today}
           onPress={() => selectDate(addDays(date, 1))}
         />
-      </Row>
+      </FlexRow>
       <QueryView query={query} skeletonHeights={[170, 170, 170]}>
         {(selfies) => <SelfieGrid taps={selfies.taps} />}
       </QueryView>

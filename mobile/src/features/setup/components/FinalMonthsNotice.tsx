@@ -2,7 +2,7 @@ import type { SkippedMonths } from '@tapak/core/api/regions';
 import type { IsoMonth } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, DetailRow, Notice } from '../../../shared/components';
+import { Button, DetailRow, FlexColumn, Notice } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 
 // A regency-wide change can name hundreds of villages.
@@ -45,7 +45,7 @@ export function FinalMonthsNotice({ finalMonths }: SkippedMonths): ReactElement 
 
   const months = [...new Set(finalMonths.map(({ month }) => month))];
   return (
-    <Column gap="xs">
+    <FlexColumn gap="xs">
       <Notice
         tone="warning"
         icon="lock-outline"
@@ -59,6 +59,6 @@ export function FinalMonthsNotice({ finalMonths }: SkippedMonths): ReactElement 
           villages={finalMonths.filter((finalMonth) => finalMonth.month === month)}
         />
       ))}
-    </Column>
+    </FlexColumn>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, FieldFrame, Icon, Row, type FieldLabels } from '../../../shared/components';
+import { AppText, FieldFrame, FlexRow, Icon, type FieldLabels } from '../../../shared/components';
 
 /** A value that can no longer be changed. Unlike a disabled input, it keeps its contrast. */
 export function LockedField({ value, ...labels }: FieldLabels & { value: string }): ReactElement {
   return (
     <FieldFrame {...labels}>
-      <Row gap="sm">
+      <FlexRow gap="sm">
         <Icon name="lock-outline" size={18} />
         <AppText style={styles.value}>{value}</AppText>
-      </Row>
+      </FlexRow>
     </FieldFrame>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MenuRow, Panel, Row, showToast, StatusPill } from '../../../shared/components';
+import { FlexRow, MenuRow, Panel, showToast, StatusPill } from '../../../shared/components';
 import { SPACE } from '../../../shared/theme';
 
 interface VersionRow {
@@ -42,7 +42,7 @@ export function VersionHistory({ versions }: { versions: VersionRow[] }): ReactE
           subtitle={version.summary}
           onPress={version.isPlanned ? () => editVersion(version) : undefined}
         >
-          <Row style={styles.status}>{renderStatus(version)}</Row>
+          <FlexRow style={styles.status}>{renderStatus(version)}</FlexRow>
         </MenuRow>
       ))}
     </Panel>

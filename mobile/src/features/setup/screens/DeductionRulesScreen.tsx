@@ -2,7 +2,13 @@ import type { DeductionRule } from '@tapak/core/api/deduction-rules';
 import { getMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, Row, StatusPill, type TableColumn } from '../../../shared/components';
+import {
+  AppText,
+  FlexColumn,
+  FlexRow,
+  StatusPill,
+  type TableColumn,
+} from '../../../shared/components';
 import { useFormatters, useRegionLabels, useRouteSearch, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { SettingsList } from '../components/SettingsList';
@@ -47,14 +53,14 @@ export function DeductionRulesScreen({ navigation }: ScreenProps<'DeductionRules
       getCard={(rule) => ({
         title: formatSettingRegion(rule),
         children: (
-          <Column gap="sm">
+          <FlexColumn gap="sm">
             <AppText variant="small" color="secondary">
               {formatRates(rule)}
             </AppText>
-            <Row>
+            <FlexRow>
               <RuleStatusPill rule={rule} />
-            </Row>
-          </Column>
+            </FlexRow>
+          </FlexColumn>
         ),
       })}
       columns={[

@@ -2,8 +2,8 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Column,
   DeskColumns,
+  FlexColumn,
   MenuRow,
   Panel,
   ScreenFrame,
@@ -85,15 +85,15 @@ export function ManageScreen(): ReactElement {
   return (
     <ScreenFrame title={t('tabs.Manage')} hero={{ eyebrow: regencyName }} width="wide">
       <DeskColumns>
-        <Column>
+        <FlexColumn>
           <ManageSection name="rollout" />
           <ManageSection name="regions" />
           <ManageSection name="people" />
-        </Column>
-        <Column>
+        </FlexColumn>
+        <FlexColumn>
           <ManageSection name="workingTime" />
           <ManageSection name="regency" />
-        </Column>
+        </FlexColumn>
       </DeskColumns>
     </ScreenFrame>
   );

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, TwoLineCell } from '../../../shared/components';
+import { AppText, FlexColumn, TwoLineCell } from '../../../shared/components';
 import { useFormatters, useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { SchedulePills } from '../components/schedules/SchedulePills';
@@ -33,10 +33,10 @@ export function SchedulesScreen({ route, navigation }: ScreenProps<'Schedules'>)
         title: `${schedule.villageName}, ${schedule.subdistrictName}`,
         subtitle: schedule.name,
         children: (
-          <Column gap="sm">
+          <FlexColumn gap="sm">
             <AppText variant="small">{formatScheduleTerms(schedule, formatters)}</AppText>
             <SchedulePills schedule={schedule} />
-          </Column>
+          </FlexColumn>
         ),
       })}
       columns={[

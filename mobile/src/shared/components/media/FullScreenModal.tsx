@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppearanceContext, DARK_PALETTE, SPACE, useAppearance } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { Row } from '../Row';
+import { FlexRow } from '../flexLayout';
 import { MODAL_ANIMATION } from '../Sheet';
 
 interface FullScreenModalProps {
@@ -37,13 +37,13 @@ export function FullScreenModal({
       <AppearanceContext value={{ palette: DARK_PALETTE, isDark: true, textScale }}>
         <StatusBar style="light" />
         <View style={[styles.surface, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-          <Row style={styles.bar}>
+          <FlexRow style={styles.bar}>
             <IconButton icon="close" variant="hero" label={t('close')} onPress={onClose} />
             <AppText role="heading" weight="bold" numberOfLines={2} style={styles.fill}>
               {title}
             </AppText>
             {actions}
-          </Row>
+          </FlexRow>
           <View style={styles.fill}>{children}</View>
         </View>
       </AppearanceContext>

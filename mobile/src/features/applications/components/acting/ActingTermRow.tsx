@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
-  Column,
   ConfirmDialog,
+  FlexColumn,
+  FlexRow,
   IconButton,
   InitialsAvatar,
   MenuRow,
-  Row,
   showToast,
   StatusPill,
 } from '../../../../shared/components';
@@ -35,19 +35,19 @@ export function ActingTermRow({ term, canEnd }: ActingTermRowProps): ReactElemen
   }
 
   return (
-    <Row gap="xs">
+    <FlexRow gap="xs">
       <MenuRow
         leading={<InitialsAvatar fullName={name} size={40} tone={tone} />}
         title={name}
         subtitle={formatDateRange(term.startDate, term.endDate)}
         style={styles.term}
       >
-        <Column gap="xs">
+        <FlexColumn gap="xs">
           <AppText variant="caption" color="secondary">
             {t('acting.namedBy', { name: term.namedByName })}
           </AppText>
           <StatusPill label={t(`acting.status.${term.status}`)} tone={tone} />
-        </Column>
+        </FlexColumn>
       </MenuRow>
       {canEnd && (
         <IconButton
@@ -67,7 +67,7 @@ export function ActingTermRow({ term, canEnd }: ActingTermRowProps): ReactElemen
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </Row>
+    </FlexRow>
   );
 }
 

@@ -8,7 +8,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { LocalFile } from '../../../../ports';
-import { Button, FailureNotice, FieldFrame, Panel, Row } from '../../../../shared/components';
+import { Button, FailureNotice, FieldFrame, FlexRow, Panel } from '../../../../shared/components';
 import type { FormFieldProps } from '../../../../shared/forms';
 import { usePorts } from '../../../../shared/hooks';
 import { toApiFailure, type ApiFailure } from '../../../../store/apiFailure';
@@ -75,7 +75,7 @@ export function AttachmentsField<Values extends FieldValues, Output>({
           <DraftAttachmentRow key={file.uri} file={file} onRemove={() => removeFile(file)} />
         ))}
         <FailureNotice error={failure} />
-        <Row wrap gap="sm">
+        <FlexRow wrap gap="sm">
           {camera && (
             <Button
               variant="tonal"
@@ -95,7 +95,7 @@ export function AttachmentsField<Values extends FieldValues, Output>({
             loading={activeSource === 'files'}
             onPress={() => openSource('files')}
           />
-        </Row>
+        </FlexRow>
       </FieldFrame>
       {camera && activeSource === 'camera' && (
         <DocumentCamera

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LocalFile } from '../../../../ports';
-import { FilePreview, IconButton, Row } from '../../../../shared/components';
+import { FilePreview, FlexRow, IconButton } from '../../../../shared/components';
 import { usePrivateFile } from '../../../../shared/hooks';
 import { AttachmentRow } from '../AttachmentRow';
 
@@ -16,7 +16,7 @@ export function DraftAttachmentRow({ file, onRemove }: DraftAttachmentRowProps):
   const { t } = useTranslation('applications');
   const { previewFile, previewedFile, closePreview } = usePrivateFile();
   return (
-    <Row gap="xs">
+    <FlexRow gap="xs">
       <View style={styles.file}>
         <AttachmentRow
           fileName={file.name}
@@ -40,7 +40,7 @@ export function DraftAttachmentRow({ file, onRemove }: DraftAttachmentRowProps):
         onPress={onRemove}
       />
       <FilePreview file={previewedFile} onClose={closePreview} />
-    </Row>
+    </FlexRow>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Column, Row } from '../../../../shared/components';
+import { AppText, FlexColumn, FlexRow } from '../../../../shared/components';
 import { RADIUS, usePalette } from '../../../../shared/theme';
 
 const STEPS = ['location', 'selfie', 'confirm'] as const;
@@ -17,9 +17,9 @@ export function StepIndicator({ step }: { step: CaptureStepName }): ReactElement
     name: t(`capture.step.${step}`),
   });
   return (
-    <Row accessible role="group" aria-label={label} gap="sm" align="flex-start">
+    <FlexRow accessible role="group" aria-label={label} gap="sm" align="flex-start">
       {STEPS.map((name, index) => (
-        <Column key={name} gap="xs" style={styles.step}>
+        <FlexColumn key={name} gap="xs" style={styles.step}>
           <View
             style={[
               styles.bar,
@@ -33,9 +33,9 @@ export function StepIndicator({ step }: { step: CaptureStepName }): ReactElement
           >
             {`${index + 1}  ${t(`capture.step.${name}`)}`}
           </AppText>
-        </Column>
+        </FlexColumn>
       ))}
-    </Row>
+    </FlexRow>
   );
 }
 

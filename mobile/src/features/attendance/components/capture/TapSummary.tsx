@@ -3,7 +3,7 @@ import type { TapKind } from '@tapak/core/rules/tap';
 import type { Instant } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, Panel, Row, StatusPill } from '../../../../shared/components';
+import { AppText, FlexColumn, FlexRow, Panel, StatusPill } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { formatShift } from '../../services/formatShift';
 import { PunctualityPill } from '../PunctualityPill';
@@ -22,19 +22,19 @@ export function TapSummary({ kind, day, now, deviationMin }: TapSummaryProps): R
   const shift = formatShift(day, formatters);
   return (
     <Panel>
-      <Column gap="xs">
-        <Row wrap gap="xs" justify="space-between">
+      <FlexColumn gap="xs">
+        <FlexRow wrap gap="xs" justify="space-between">
           <AppText variant="title">{formatters.formatZonedTime(now, day.timezone)}</AppText>
           {shift ? (
             <PunctualityPill kind={kind} deviationMin={deviationMin} />
           ) : (
             <StatusPill label={t('common:dayStatus.off')} />
           )}
-        </Row>
+        </FlexRow>
         <AppText variant="small" color="secondary">
           {shift ? `${t('shift')} ${shift}` : t('today.dayOffHint')}
         </AppText>
-      </Column>
+      </FlexColumn>
     </Panel>
   );
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
+  FlexRow,
   ImageViewer,
   Notice,
   Panel,
   PrivateImage,
-  Row,
   StatusPill,
   Touchable,
 } from '../../../../shared/components';
@@ -24,7 +24,7 @@ export function TapPanel({ tap }: { tap: Tap }): ReactElement {
   const kindLabel = t(`common:tapKind.${tap.kind}`);
   return (
     <Panel>
-      <Row gap="lg">
+      <FlexRow gap="lg">
         <Touchable
           aria-label={t('day.openSelfie', { kind: kindLabel })}
           onPress={() => setIsSelfieOpen(true)}
@@ -46,7 +46,7 @@ export function TapPanel({ tap }: { tap: Tap }): ReactElement {
             >{`${t('location.accuracy')} ${formatDistance(tap.accuracyM)}`}</AppText>
           </View>
         </View>
-      </Row>
+      </FlexRow>
       {tap.disallowed && (
         <Notice
           tone="danger"

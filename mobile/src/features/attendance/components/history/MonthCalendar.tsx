@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Row, Touchable } from '../../../../shared/components';
+import { AppText, FlexRow, Touchable } from '../../../../shared/components';
 import { useFormatters, useToday } from '../../../../shared/hooks';
 import { ISO_WEEKDAYS } from '../../../../shared/i18n/formatters';
 import { DAY_STATUS_TONES, SPACE, TOUCH_TARGET, usePalette } from '../../../../shared/theme';
@@ -63,12 +63,12 @@ function LegendEntry({ status }: { status: DayStatus }): ReactElement {
   const { t } = useTranslation(['common', 'attendance']);
   const palette = usePalette();
   return (
-    <Row gap="xs">
+    <FlexRow gap="xs">
       <View style={[styles.legendDot, { backgroundColor: palette[DAY_STATUS_TONES[status]] }]} />
       <AppText variant="caption" color="secondary">
         {status === 'late' ? t('attendance:history.lateOrEarly') : t(`dayStatus.${status}`)}
       </AppText>
-    </Row>
+    </FlexRow>
   );
 }
 
@@ -112,11 +112,11 @@ export function MonthCalendar({ month, days, onOpenDay }: MonthCalendarProps): R
           />
         ))}
       </View>
-      <Row aria-hidden wrap justify="center" style={styles.legend}>
+      <FlexRow aria-hidden wrap justify="center" style={styles.legend}>
         {LEGEND_STATUSES.map((status) => (
           <LegendEntry key={status} status={status} />
         ))}
-      </Row>
+      </FlexRow>
       {days.some((day) => day.excused) && (
         <AppText variant="caption" color="secondary" align="center">
           {t('history.excusedLegend')}

@@ -3,7 +3,7 @@ import { LEAVE_TYPES } from '@tapak/core/rules/day';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Panel, Row, StatusPill } from '../../../../shared/components';
+import { AppText, FlexRow, Panel, StatusPill } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import type { ForegroundColor } from '../../../../shared/theme';
 import { MonthTiles } from '../MonthTiles';
@@ -41,14 +41,14 @@ function MinorCounts({ recap }: Pick<MonthHistory, 'recap'>): ReactElement {
     { label: t('excused'), count: recap.excusedDays },
   ];
   return (
-    <Row wrap gap="xs">
+    <FlexRow wrap gap="xs">
       <StatusPill label={`${t('figures.workDays')}: ${recap.workDays}`} />
       {counts
         .filter(({ count }) => count)
         .map(({ label, count }) => (
           <StatusPill key={label} label={`${label}: ${count}`} />
         ))}
-    </Row>
+    </FlexRow>
   );
 }
 
@@ -77,7 +77,7 @@ export function MonthFiguresPanel({
         </AppText>
       ) : (
         <>
-          <Row equal>
+          <FlexRow equal>
             <PercentFigure label={t('figures.attendance')} percent={recap.attendancePct} />
             {deductionPct !== undefined && (
               <PercentFigure
@@ -86,7 +86,7 @@ export function MonthFiguresPanel({
                 color={deductionPct > 0 ? 'danger' : 'text'}
               />
             )}
-          </Row>
+          </FlexRow>
           {rates !== undefined && <DeductionSum counts={recap} rates={rates} />}
           <MonthTiles counts={recap} />
           <MinorCounts recap={recap} />

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Column,
   DeskColumns,
+  FlexColumn,
   MessageView,
   MonthPicker,
   Panel,
@@ -48,7 +48,7 @@ export function MonthHistoryView({
 
   return (
     <DeskColumns>
-      <Column>
+      <FlexColumn>
         <Panel style={isCompact && styles.edgeToEdge}>
           <MonthPicker month={month} onChange={onChangeMonth} />
           {(hasRecords || (!history && query.isFetching)) && (
@@ -56,8 +56,8 @@ export function MonthHistoryView({
           )}
         </Panel>
         {history && hasRecords && <MonthFiguresPanel history={history} />}
-      </Column>
-      <Column gap="sm">
+      </FlexColumn>
+      <FlexColumn gap="sm">
         <QueryView query={query}>
           {({ days }) =>
             hasRecords ? (
@@ -80,7 +80,7 @@ export function MonthHistoryView({
             )
           }
         </QueryView>
-      </Column>
+      </FlexColumn>
     </DeskColumns>
   );
 }

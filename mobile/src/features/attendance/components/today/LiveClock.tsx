@@ -1,7 +1,7 @@
 import { getLocalDate, TIME_ZONES, type Instant, type TimeZone } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Row } from '../../../../shared/components';
+import { AppText, FlexRow } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { useIsCompact } from '../../../../shared/theme';
 
@@ -10,7 +10,7 @@ export function LiveClock({ now, timezone }: { now: Instant; timezone: TimeZone 
   const isCompact = useIsCompact();
   return (
     <View accessible>
-      <Row gap="sm" align="baseline">
+      <FlexRow gap="sm" align="baseline">
         <AppText
           variant={isCompact ? 'display' : 'clock'}
           color="onHero"
@@ -21,7 +21,7 @@ export function LiveClock({ now, timezone }: { now: Instant; timezone: TimeZone 
         <AppText weight="bold" color="onHero">
           {TIME_ZONES[timezone].abbreviation}
         </AppText>
-      </Row>
+      </FlexRow>
       <AppText variant="small" color="onHeroSecondary">
         {formatDate(getLocalDate(now, timezone), 'full')}
       </AppText>

@@ -2,7 +2,7 @@ import type { ShiftTimes } from '@tapak/core/api/attendance';
 import { computeEarlyMin } from '@tapak/core/rules/shift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Column, ProgressMeter } from '../../../../shared/components';
+import { AppText, FlexColumn, ProgressMeter } from '../../../../shared/components';
 import { useFormatters, useServerMinute } from '../../../../shared/hooks';
 
 export function ShiftProgress({ shift }: { shift: ShiftTimes }): ReactElement {
@@ -17,7 +17,7 @@ export function ShiftProgress({ shift }: { shift: ShiftTimes }): ReactElement {
       ? t('today.remaining', { duration: formatDuration(remainingMin) })
       : t('today.shiftEnded');
   return (
-    <Column gap="xs">
+    <FlexColumn gap="xs">
       <ProgressMeter
         label={label}
         fraction={(now - startsAt) / (endsAt - startsAt)}
@@ -26,6 +26,6 @@ export function ShiftProgress({ shift }: { shift: ShiftTimes }): ReactElement {
       <AppText aria-hidden variant="caption" color="secondary">
         {label}
       </AppText>
-    </Column>
+    </FlexColumn>
   );
 }

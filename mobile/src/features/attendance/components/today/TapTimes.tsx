@@ -3,7 +3,7 @@ import type { TapKind } from '@tapak/core/rules/tap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Column, IconBadge, Row } from '../../../../shared/components';
+import { AppText, FlexColumn, FlexRow, IconBadge } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { useIsCompact } from '../../../../shared/theme';
 import { TAP_BADGES } from '../tapBadges';
@@ -15,8 +15,8 @@ function TapTime({ kind, day }: { kind: TapKind; day: DayRecord }): ReactElement
   const tap = day[`${kind}Tap`];
   const deviationMin = kind === 'in' ? day.lateMin : day.earlyMin;
   return (
-    <Column accessible gap="xs">
-      <Row gap="sm">
+    <FlexColumn accessible gap="xs">
+      <FlexRow gap="sm">
         {!isCompact && <IconBadge {...TAP_BADGES[kind]} />}
         <View style={styles.text}>
           <AppText variant="caption" color="secondary">
@@ -26,7 +26,7 @@ function TapTime({ kind, day }: { kind: TapKind; day: DayRecord }): ReactElement
             {tap ? formatTime(tap.serverTime, tap.timezone) : formatClockTime('--:--')}
           </AppText>
         </View>
-      </Row>
+      </FlexRow>
       {deviationMin > 0 && (
         <AppText variant="caption" weight="semibold" color="warning">
           {t(`deviation.${kind}`, { duration: formatDuration(deviationMin) })}
@@ -37,16 +37,16 @@ function TapTime({ kind, day }: { kind: TapKind; day: DayRecord }): ReactElement
           {t('disallowed')}
         </AppText>
       )}
-    </Column>
+    </FlexColumn>
   );
 }
 
 export function TapTimes({ day }: { day: DayRecord }): ReactElement {
   return (
-    <Row equal gap="sm" align="flex-start">
+    <FlexRow equal gap="sm" align="flex-start">
       <TapTime kind="in" day={day} />
       <TapTime kind="out" day={day} />
-    </Row>
+    </FlexRow>
   );
 }
 

@@ -6,7 +6,14 @@ import { getLocalDate } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Panel, Row, StatusPill, Touchable } from '../../../../shared/components';
+import {
+  AppText,
+  FlexRow,
+  Icon,
+  Panel,
+  StatusPill,
+  Touchable,
+} from '../../../../shared/components';
 import { useFormatters, useToday } from '../../../../shared/hooks';
 import { TOUCH_TARGET, type Tone } from '../../../../shared/theme';
 import { formatShift } from '../../services/formatShift';
@@ -42,18 +49,18 @@ export function TodayPanel({ overview }: { overview: ScheduleOverview }): ReactE
   const hasSchedule = overview.week.some((day) => day.shift !== null);
   return (
     <Panel>
-      <Row wrap gap="xs" justify="space-between">
+      <FlexRow wrap gap="xs" justify="space-between">
         <Touchable
           accessibilityHint={t('week.title')}
           onPress={() => navigation.navigate('WeekSchedule')}
           style={styles.shift}
         >
-          <Row gap="xs">
+          <FlexRow gap="xs">
             <AppText variant="small" color="secondary">
               {t('today.shift')}
             </AppText>
             <Icon name="chevron-right" color="primary" size={18} />
-          </Row>
+          </FlexRow>
           <AppText variant="subheading">
             {formatShift(today, formatters) ??
               t(hasSchedule ? 'common:dayStatus.off' : 'today.noSchedule')}
@@ -64,7 +71,7 @@ export function TodayPanel({ overview }: { overview: ScheduleOverview }): ReactE
         ) : (
           <StatusPill label={t(`common:tapState.${today.state}`)} tone={STATE_TONES[today.state]} />
         )}
-      </Row>
+      </FlexRow>
       {(!isExempt || today.inTap) && <TapTimes day={today} />}
       {!isExempt && today.state === 'in' && today.shift && <ShiftProgress shift={today.shift} />}
       <TapAction overview={overview} />

@@ -2,7 +2,7 @@ import { EXCUSED_SUFFIX } from '@tapak/core/rules/day-mark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Panel, Row } from '../../../../shared/components';
+import { AppText, FlexRow, Panel } from '../../../../shared/components';
 import { useEffectiveTextScale } from '../../hooks/useEffectiveTextScale';
 import { useMarkLabels } from '../../hooks/useMarkLabels';
 import { MarkChip } from './MarkChip';
@@ -17,16 +17,16 @@ export function MarkLegend(): ReactElement {
   const chipSize = CHIP_SIZE * useEffectiveTextScale();
   return (
     <Panel>
-      <Row wrap>
+      <FlexRow wrap>
         {LEGEND_MARKS.map((mark) => (
-          <Row key={mark} gap="sm" style={{ minWidth: ENTRY_MIN_WIDTH }}>
+          <FlexRow key={mark} gap="sm" style={{ minWidth: ENTRY_MIN_WIDTH }}>
             <View style={{ width: chipSize, height: chipSize }}>
               <MarkChip mark={mark} />
             </View>
             <AppText variant="small">{markLabels[mark]}</AppText>
-          </Row>
+          </FlexRow>
         ))}
-      </Row>
+      </FlexRow>
       <AppText variant="caption" color="secondary">
         {t('matrix.footnote', { suffix: EXCUSED_SUFFIX })}
       </AppText>

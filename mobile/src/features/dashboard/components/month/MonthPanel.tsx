@@ -3,7 +3,14 @@ import { getLastDate, type IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Column, Divider, MonthPicker, Panel, Row } from '../../../../shared/components';
+import {
+  AppText,
+  Divider,
+  FlexColumn,
+  FlexRow,
+  MonthPicker,
+  Panel,
+} from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { SPACE, useIsDesk } from '../../../../shared/theme';
 import { FinalisationPill } from '../regions/RegionPills';
@@ -66,8 +73,8 @@ export function MonthPanel({
   return (
     <Panel style={styles.grow}>
       <MonthPicker month={selectedMonth} onChange={onChangeMonth} />
-      <Column aria-busy={isLoading} style={[styles.grow, isLoading && styles.loading]}>
-        <Row wrap>
+      <FlexColumn aria-busy={isLoading} style={[styles.grow, isLoading && styles.loading]}>
+        <FlexRow wrap>
           <AppText variant="display">{formatPercent(region.attendancePct)}</AppText>
           <View style={styles.period}>
             <AppText variant="small" weight="semibold">
@@ -77,12 +84,12 @@ export function MonthPanel({
               {describePeriod(region)}
             </AppText>
           </View>
-        </Row>
+        </FlexRow>
         <MonthBars points={overview.trend} selectedMonth={selectedMonth} onSelect={onChangeMonth} />
         <Divider />
         <MonthTotals region={region} />
         <FinalisationPill region={region} month={month} />
-      </Column>
+      </FlexColumn>
     </Panel>
   );
 }

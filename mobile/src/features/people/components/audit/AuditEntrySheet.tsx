@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import {
   AppText,
   Button,
-  Column,
-  Row,
+  FlexColumn,
+  FlexRow,
   SectionTitle,
   Sheet,
   StatusPill,
@@ -38,7 +38,7 @@ export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): React
   const hiddenCount = changedCount + createdNames.length - recordCount;
   return (
     <Sheet title={entry.entityName} onClose={onClose}>
-      <Row wrap gap="sm">
+      <FlexRow wrap gap="sm">
         <StatusPill
           tone={AUDIT_ACTION_TONES[entry.action]}
           label={t(`audit.actions.${entry.action}`)}
@@ -47,7 +47,7 @@ export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): React
           icon={AUDIT_ENTITY_ICONS[entry.entityType]}
           label={t(`audit.entityTypes.${entry.entityType}`)}
         />
-      </Row>
+      </FlexRow>
       <View>
         <AppText weight="semibold">
           {t('audit.byActor', { name: entry.actorName ?? t('audit.operator') })}
@@ -58,20 +58,20 @@ export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): React
       </View>
       <FieldChangeList changes={listFieldChanges(entry, context)} />
       {listRecordChanges(entry, context, recordCount).map(({ title, changes }, index) => (
-        <Column key={index} gap="sm">
+        <FlexColumn key={index} gap="sm">
           <SectionTitle title={title} />
           <FieldChangeList changes={changes} />
-        </Column>
+        </FlexColumn>
       ))}
       {visibleNames.length > 0 && (
-        <Column gap="sm">
+        <FlexColumn gap="sm">
           <SectionTitle title={t('fields.createdNames')} />
           {visibleNames.map((name, index) => (
             <AppText key={index} variant="small">
               {name}
             </AppText>
           ))}
-        </Column>
+        </FlexColumn>
       )}
       {hiddenCount > 0 && (
         <Button

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Column, DetailRow, Divider, Row } from '../../../../shared/components';
+import { AppText, DetailRow, Divider, FlexColumn, FlexRow } from '../../../../shared/components';
 import { RADIUS, SPACE, usePalette } from '../../../../shared/theme';
 import type { FieldChange } from '../../services/auditChanges';
 
@@ -28,15 +28,15 @@ function FieldChangeRow({
 }): ReactElement {
   if (before === null || before === after) return <DetailRow label={label} value={after} />;
   return (
-    <Column gap="xs" style={styles.comparison}>
+    <FlexColumn gap="xs" style={styles.comparison}>
       <AppText variant="small" color="secondary">
         {label}
       </AppText>
-      <Row wrap gap="sm" align="stretch">
+      <FlexRow wrap gap="sm" align="stretch">
         <ValueBox side="before" text={before} />
         <ValueBox side="after" text={after} />
-      </Row>
-    </Column>
+      </FlexRow>
+    </FlexColumn>
   );
 }
 

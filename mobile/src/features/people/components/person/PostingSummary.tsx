@@ -1,14 +1,14 @@
 import type { DirectoryEntry } from '@tapak/core/api/people';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, InitialsAvatar, Row } from '../../../../shared/components';
+import { AppText, FlexRow, InitialsAvatar } from '../../../../shared/components';
 import { useRegionLabels } from '../../../../shared/hooks';
 
 /** The content of the hero, below the person's name. */
 export function PostingSummary({ person }: { person: DirectoryEntry }): ReactElement {
   const workplaceName = useRegionLabels().formatWorkplace(person);
   return (
-    <Row>
+    <FlexRow>
       <InitialsAvatar fullName={person.fullName} size={48} />
       <View style={styles.text}>
         <AppText weight="semibold" color="onHero">
@@ -18,7 +18,7 @@ export function PostingSummary({ person }: { person: DirectoryEntry }): ReactEle
           {workplaceName}
         </AppText>
       </View>
-    </Row>
+    </FlexRow>
   );
 }
 

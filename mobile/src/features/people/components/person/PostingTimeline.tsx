@@ -2,7 +2,7 @@ import type { PostingEntry } from '@tapak/core/api/people';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Row, StatusPill, TimelineStep } from '../../../../shared/components';
+import { AppText, FlexRow, StatusPill, TimelineStep } from '../../../../shared/components';
 import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 
 const STATE_BADGES = {
@@ -41,12 +41,12 @@ function PostingStep({ posting, hasNext }: PostingStepProps): ReactElement {
       <AppText variant="small" color="secondary">
         {[t(`common:role.${posting.role}`), scheduleName].filter(Boolean).join(' · ')}
       </AppText>
-      <Row wrap gap="sm">
+      <FlexRow wrap gap="sm">
         <AppText variant="small" color="secondary">
           {formatPeriod()}
         </AppText>
         {state === 'planned' && <StatusPill tone="warning" label={t('posting.planned')} />}
-      </Row>
+      </FlexRow>
     </TimelineStep>
   );
 }

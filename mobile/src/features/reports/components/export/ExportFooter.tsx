@@ -6,12 +6,12 @@ import {
   AppText,
   Button,
   ButtonRow,
-  Column,
   FailureNotice,
   FilePreview,
+  FlexColumn,
+  FlexRow,
   MenuRow,
   ProgressMeter,
-  Row,
 } from '../../../../shared/components';
 import { useFormatters, usePorts, usePrivateFile } from '../../../../shared/hooks';
 import type { ExportState } from '../../hooks/useFileExport';
@@ -22,7 +22,7 @@ function ReadyFile({ file }: { file: LocalFile }): ReactElement {
   const { previewFile, shareFile, previewedFile, closePreview } = usePrivateFile();
   const canPreview = PdfPreview !== null && file.mimeType === EXPORT_MIME_TYPES.pdf;
   return (
-    <Column gap="xs" role="status">
+    <FlexColumn gap="xs" role="status">
       <MenuRow icon="check" tone="success" title={t('export.ready')} subtitle={file.name} />
       <ButtonRow>
         {canPreview && (
@@ -40,7 +40,7 @@ function ReadyFile({ file }: { file: LocalFile }): ReactElement {
         />
       </ButtonRow>
       <FilePreview file={previewedFile} onClose={closePreview} />
-    </Column>
+    </FlexColumn>
   );
 }
 
@@ -48,16 +48,16 @@ function RenderProgress({ fraction }: { fraction: number }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatNumber } = useFormatters();
   return (
-    <Column gap="sm">
-      <Row justify="space-between">
+    <FlexColumn gap="sm">
+      <FlexRow justify="space-between">
         <AppText weight="semibold">{t('export.making')}</AppText>
         <AppText weight="bold" color="primary">{`${formatNumber(fraction * 100, 0)}%`}</AppText>
-      </Row>
+      </FlexRow>
       <ProgressMeter fraction={fraction} label={t('export.making')} />
       <AppText variant="small" color="secondary">
         {t('export.makingHint')}
       </AppText>
-    </Column>
+    </FlexColumn>
   );
 }
 
@@ -83,10 +83,10 @@ export function ExportFooter({
       return <ReadyFile file={state.file} />;
     case 'failed':
       return (
-        <Column>
+        <FlexColumn>
           <FailureNotice title={t('export.failed')} error={state.error} />
           <Button icon="refresh" label={t('common:retry')} onPress={onExport} />
-        </Column>
+        </FlexColumn>
       );
     default:
       return (

@@ -2,7 +2,7 @@ import { EXPORT_FORMATS, type ExportFormat } from '@tapak/core/api/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Row, Touchable, type IconName } from '../../../../shared/components';
+import { AppText, FlexRow, Icon, Touchable, type IconName } from '../../../../shared/components';
 import { RADIUS, SPACE, usePalette } from '../../../../shared/theme';
 
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
@@ -37,10 +37,10 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
           },
         ]}
       >
-        <Row justify="space-between" style={styles.icons}>
+        <FlexRow justify="space-between" style={styles.icons}>
           <Icon name={FORMAT_ICONS[format]} size={28} color={iconColor} />
           <Icon name={isSelected ? 'check-circle' : 'circle-outline'} size={22} color={iconColor} />
-        </Row>
+        </FlexRow>
         <AppText variant="subheading">{t(`export.${format}`)}</AppText>
         <AppText variant="caption" color="secondary">
           {t(`export.${format}Hint`)}
@@ -50,9 +50,9 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
   }
 
   return (
-    <Row role="radiogroup" aria-label={t('export.format')} align="stretch">
+    <FlexRow role="radiogroup" aria-label={t('export.format')} align="stretch">
       {EXPORT_FORMATS.map(renderOption)}
-    </Row>
+    </FlexRow>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReportProgress } from '@tapak/core/api/reports';
 import { isRegionFinal, type FinalCounts, type ReportState } from '@tapak/core/rules/report-state';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, MenuRow, Panel, Row } from '../../../../shared/components';
+import { FlexRow, Icon, MenuRow, Panel } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
 import { ReportStatePill } from '../ReportStatePill';
@@ -79,10 +79,10 @@ export function ChildRegionList({ progress }: { progress: ReportProgress }): Rea
           title={name}
           subtitle={state === 'not_started' ? null : detail}
           trailing={
-            <Row gap="xs">
+            <FlexRow gap="xs">
               <ReportStatePill state={state} />
               <Icon name="chevron-right" />
-            </Row>
+            </FlexRow>
           }
           onPress={onPress}
         />

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import {
   AppText,
   Button,
-  Column,
+  FlexColumn,
+  FlexRow,
   MenuRow,
   Panel,
   ProgressMeter,
-  Row,
 } from '../../../../shared/components';
 import { useRegionLabels } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
@@ -26,10 +26,10 @@ function FinalCountPanel({ progress }: { progress: ReportProgress }): ReactEleme
   return (
     <Panel>
       <View>
-        <Row justify="space-between" wrap>
+        <FlexRow justify="space-between" wrap>
           <AppText variant="display">{t('region.progress', { finalCount, startedCount })}</AppText>
           <ReportStatePill state={progress.isFinal ? 'final' : 'draft'} />
-        </Row>
+        </FlexRow>
         <AppText color="secondary">{t('region.progressLabel', { villageNoun })}</AppText>
       </View>
       <ProgressMeter
@@ -54,7 +54,7 @@ export function RegionProgressPanels({ progress }: { progress: ReportProgress })
   const { region, month, finalCount } = progress;
   const canReopen = useCurrentUser().role === 'admin' && finalCount > 0;
   return (
-    <Column>
+    <FlexColumn>
       {progress.startedCount === 0 ? (
         <EmptyMonthPanel month={month} />
       ) : (
@@ -82,6 +82,6 @@ export function RegionProgressPanels({ progress }: { progress: ReportProgress })
       {isReopening && (
         <ReopenDialog region={region} month={month} onClose={() => setIsReopening(false)} />
       )}
-    </Column>
+    </FlexColumn>
   );
 }

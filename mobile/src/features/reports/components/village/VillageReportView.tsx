@@ -1,7 +1,7 @@
 import type { VillageReport } from '@tapak/core/api/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, DeskColumns } from '../../../../shared/components';
+import { DeskColumns, FlexColumn } from '../../../../shared/components';
 import { ChangeList } from '../ChangeList';
 import { EmptyMonthPanel } from '../EmptyMonthPanel';
 import { FinalReportDetails } from '../FinalReportDetails';
@@ -28,10 +28,10 @@ export function VillageReportView({ report }: { report: VillageReport }): ReactE
   if (report.officials.length === 0) return <EmptyMonthPanel month={report.month} />;
   return (
     <DeskColumns>
-      <Column>
+      <FlexColumn>
         <StatePanels report={report} />
         <EarlierReports revisions={report.revisions} />
-      </Column>
+      </FlexColumn>
       <ReportFigures report={report} />
     </DeskColumns>
   );

@@ -3,7 +3,7 @@ import type { PersonTap, TapEvidence } from '@tapak/core/api/review';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Panel, Row } from '../../../../shared/components';
+import { AppText, FlexRow, Panel } from '../../../../shared/components';
 import type { StackNavigation } from '../../../../shared/navigation/routeTypes';
 import { SelfieFigure } from './SelfieFigure';
 
@@ -20,14 +20,14 @@ export function SharedDevicePanel({ evidence, onEnlarge }: ComparisonProps): Rea
   return (
     <Panel title={t('evidence.sameDevice')}>
       {sharedDeviceTaps.map((other) => (
-        <Row key={other.tap.id} equal align="flex-start">
+        <FlexRow key={other.tap.id} equal align="flex-start">
           <SelfieFigure showName item={evidence} onPress={() => onEnlarge(evidence)} />
           <SelfieFigure
             showName
             item={other}
             onPress={() => navigation.push('TapEvidence', { tapId: other.tap.id })}
           />
-        </Row>
+        </FlexRow>
       ))}
       {sharedDeviceTaps.length === 0 && (
         <AppText variant="small" color="secondary">
@@ -42,13 +42,13 @@ export function EarlierSelfiesPanel({ evidence, onEnlarge }: ComparisonProps): R
   const { t } = useTranslation('review');
   return (
     <Panel title={t('evidence.earlierSelfies')}>
-      <Row gap="sm" align="flex-start">
+      <FlexRow gap="sm" align="flex-start">
         {evidence.earlierTaps.map((item) => (
           <View key={item.tap.id} style={styles.earlierSelfie}>
             <SelfieFigure item={item} onPress={() => onEnlarge(item)} />
           </View>
         ))}
-      </Row>
+      </FlexRow>
     </Panel>
   );
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
-  Column,
+  FlexColumn,
+  FlexRow,
   Panel,
   PrivateImage,
-  Row,
   Touchable,
 } from '../../../../shared/components';
 import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
@@ -30,7 +30,7 @@ export function TapFactsPanel({
   const distance = t('attendance:distanceFromOffice', { distance: formatDistance(tap.distanceM) });
   return (
     <Panel>
-      <Row gap="lg" align="flex-start">
+      <FlexRow gap="lg" align="flex-start">
         <Touchable
           aria-label={t('evidence.enlargeSelfie')}
           onPress={onEnlarge}
@@ -38,7 +38,7 @@ export function TapFactsPanel({
         >
           <PrivateImage mediaKey={tap.selfieKey} label="" style={styles.selfie} />
         </Touchable>
-        <Column gap="sm" style={styles.facts}>
+        <FlexColumn gap="sm" style={styles.facts}>
           <View>
             <AppText weight="bold">{item.fullName}</AppText>
             <AppText variant="small" color="secondary">
@@ -54,8 +54,8 @@ export function TapFactsPanel({
             </AppText>
           </View>
           <ReviewStatePill state={getReviewState(item)} />
-        </Column>
-      </Row>
+        </FlexColumn>
+      </FlexRow>
       <FlagReasons tap={tap} />
     </Panel>
   );

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
+  FlexRow,
   ListCard,
   PagedList,
   PrivateImage,
-  Row,
   StatusPill,
   TwoLineCell,
 } from '../../../../shared/components';
@@ -28,7 +28,7 @@ function FlagPills({ item }: { item: PersonTap }): ReactElement {
   const { t } = useTranslation('review');
   const state = getReviewState(item);
   return (
-    <Row wrap gap="xs" style={styles.pills}>
+    <FlexRow wrap gap="xs" style={styles.pills}>
       {item.tap.flags.map((flag) => (
         <StatusPill
           key={flag}
@@ -37,7 +37,7 @@ function FlagPills({ item }: { item: PersonTap }): ReactElement {
         />
       ))}
       {state !== 'unchecked' && <ReviewStatePill state={state} />}
-    </Row>
+    </FlexRow>
   );
 }
 

@@ -4,11 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Column,
+  FlexColumn,
+  FlexRow,
   InitialsAvatar,
   ListCard,
   PagedList,
-  Row,
   StatusPill,
   TwoLineCell,
 } from '../../../../shared/components';
@@ -22,10 +22,10 @@ import { ReviewStatePill } from '../ReviewStatePill';
 function GroupPills({ group }: { group: MockAttemptGroup }): ReactElement {
   const { t } = useTranslation('review');
   return (
-    <Row wrap gap="xs">
+    <FlexRow wrap gap="xs">
       <StatusPill tone="danger" label={t('mock.attemptCount', { count: group.attemptCount })} />
       {group.uncheckedCount === 0 && <ReviewStatePill state="checked" />}
-    </Row>
+    </FlexRow>
   );
 }
 
@@ -62,12 +62,12 @@ export function MockAttemptGroupList({
           subtitle={describePerson(group)}
           onPress={() => openAttempts(group)}
         >
-          <Column gap="xs">
+          <FlexColumn gap="xs">
             <AppText variant="small" color="secondary">
               {formatLastAttempt(group)}
             </AppText>
             <GroupPills group={group} />
-          </Column>
+          </FlexColumn>
         </ListCard>
       )}
       columns={[

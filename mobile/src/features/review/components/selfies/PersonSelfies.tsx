@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
+  FlexRow,
   IconBadge,
   Panel,
   PrivateImage,
-  Row,
   Touchable,
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
@@ -53,11 +53,11 @@ export function PersonSelfies({ taps }: { taps: [PersonTap, ...PersonTap[]] }): 
   const states = new Set(taps.flatMap((item) => getReviewState(item) ?? []));
   return (
     <Panel style={styles.card}>
-      <Row equal gap="xs" align="flex-start">
+      <FlexRow equal gap="xs" align="flex-start">
         {taps.map((item) => (
           <SelfieTile key={item.tap.id} item={item} />
         ))}
-      </Row>
+      </FlexRow>
       <AppText variant="small" weight="bold" align="center">
         {taps[0].fullName}
       </AppText>

@@ -2,7 +2,7 @@ import { computeDeductionPct, type DeductionRates } from '@tapak/core/rules/reca
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Divider, Panel, Row } from '../../../../shared/components';
+import { AppText, Divider, FlexRow, Panel } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { NO_VALUE } from '../../../../shared/i18n/formatters';
 import { useRateFormatters } from '../../hooks/useRateFormatters';
@@ -30,24 +30,24 @@ export function WorkedExample({ rates }: { rates: DeductionRates | null }): Reac
         {t(rates ? 'rule.example.month' : 'rule.example.invalid')}
       </AppText>
       {EXAMPLE_LINES.map(({ rateField, eventCount }) => (
-        <Row key={rateField}>
+        <FlexRow key={rateField}>
           <AppText variant="small" style={styles.label}>
             {t(`rule.shortLabel.${rateField}`)}
           </AppText>
           <AppText variant="small" weight="semibold">
             {`${eventCount} × ${rates ? formatRate(rates[rateField]) : NO_VALUE}`}
           </AppText>
-        </Row>
+        </FlexRow>
       ))}
       <Divider />
-      <Row aria-live="polite">
+      <FlexRow aria-live="polite">
         <AppText weight="semibold" style={styles.label}>
           {t(rates && isExampleCapped(rates) ? 'rule.example.capped' : 'rule.example.deduction')}
         </AppText>
         <AppText variant="title" color="primary">
           {formatPercent(rates && computeDeductionPct(EXAMPLE_COUNTS, rates))}
         </AppText>
-      </Row>
+      </FlexRow>
     </Panel>
   );
 }

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   FieldFrame,
+  FlexRow,
   IconBadge,
   IconButton,
   PrivateImage,
-  Row,
   showToast,
 } from '../../../../shared/components';
 import { useFailureFormatter, usePorts } from '../../../../shared/hooks';
@@ -54,7 +54,7 @@ export function LogoField({ logoKey }: { logoKey: string | null }): ReactElement
       hint={t('settings.logoHint', { maxMb: MAX_LOGO_MB })}
       error={errorText}
     >
-      <Row wrap>
+      <FlexRow wrap>
         {logoKey ? (
           <PrivateImage
             mediaKey={logoKey}
@@ -82,7 +82,7 @@ export function LogoField({ logoKey }: { logoKey: string | null }): ReactElement
             }
           />
         )}
-      </Row>
+      </FlexRow>
     </FieldFrame>
   );
 }

@@ -1,7 +1,7 @@
 import type { Schedule } from '@tapak/core/api/schedules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, StatusPill } from '../../../../shared/components';
+import { FlexRow, StatusPill } from '../../../../shared/components';
 import { useFormatters, useToday } from '../../../../shared/hooks';
 
 export function SchedulePills({ schedule }: { schedule: Schedule }): ReactElement | null {
@@ -12,7 +12,7 @@ export function SchedulePills({ schedule }: { schedule: Schedule }): ReactElemen
   const nextVersion = versions.filter((version) => version.effectiveFrom > today).at(-1);
   if (!defaultFrom && !nextVersion) return null;
   return (
-    <Row wrap gap="xs">
+    <FlexRow wrap gap="xs">
       {defaultFrom && (
         <StatusPill
           tone="success"
@@ -31,6 +31,6 @@ export function SchedulePills({ schedule }: { schedule: Schedule }): ReactElemen
           })}
         />
       )}
-    </Row>
+    </FlexRow>
   );
 }

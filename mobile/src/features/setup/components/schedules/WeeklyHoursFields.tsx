@@ -7,9 +7,9 @@ import {
   Button,
   DateTimeField,
   Divider,
+  FlexRow,
   IconButton,
   OptionSheet,
-  Row,
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 
@@ -31,7 +31,7 @@ function HoursRow({
 }: HoursRowProps): ReactElement {
   const { t } = useTranslation('setup');
   return (
-    <Row equal align="flex-start" role="group" aria-label={label}>
+    <FlexRow equal align="flex-start" role="group" aria-label={label}>
       <DateTimeField
         mode="time"
         label={t('hours.startTime')}
@@ -46,7 +46,7 @@ function HoursRow({
         value={hours.endTime}
         onChange={(endTime) => onChange({ ...hours, endTime })}
       />
-    </Row>
+    </FlexRow>
   );
 }
 
@@ -84,7 +84,7 @@ export function WeeklyHoursFields({
     return (
       <Fragment key={weekday}>
         <Divider />
-        <Row justify="space-between">
+        <FlexRow justify="space-between">
           <AppText weight="semibold">{day}</AppText>
           <IconButton
             icon="close"
@@ -92,7 +92,7 @@ export function WeeklyHoursFields({
             label={t('hours.removeDay', { day })}
             onPress={() => dayHours.onChange(otherDayHours)}
           />
-        </Row>
+        </FlexRow>
         <HoursRow
           label={day}
           hours={hours}

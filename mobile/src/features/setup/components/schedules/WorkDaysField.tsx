@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, FieldFrame, Row, Touchable } from '../../../../shared/components';
+import { AppText, FieldFrame, FlexRow, Touchable } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { ISO_WEEKDAYS } from '../../../../shared/i18n/formatters';
 import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../../../../shared/theme';
@@ -47,9 +47,9 @@ export function WorkDaysField(): ReactElement {
 
   return (
     <FieldFrame label={t('schedule.workDays')} error={fieldState.error?.message}>
-      <Row wrap gap="sm" role="group" aria-label={t('schedule.workDays')}>
+      <FlexRow wrap gap="sm" role="group" aria-label={t('schedule.workDays')}>
         {ISO_WEEKDAYS.map(renderWeekday)}
-      </Row>
+      </FlexRow>
     </FieldFrame>
   );
 }

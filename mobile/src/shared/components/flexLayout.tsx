@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACE, useIsDesk, usePalette } from '../theme';
 
-interface RowProps extends ViewProps {
+interface FlexRowProps extends ViewProps {
   gap?: keyof typeof SPACE;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -11,7 +11,7 @@ interface RowProps extends ViewProps {
   equal?: boolean;
 }
 
-export function Row({
+export function FlexRow({
   gap = 'md',
   align = 'center',
   justify,
@@ -20,7 +20,7 @@ export function Row({
   style,
   children,
   ...viewProps
-}: RowProps): ReactElement {
+}: FlexRowProps): ReactElement {
   return (
     <View
       {...viewProps}
@@ -38,22 +38,22 @@ export function Row({
   );
 }
 
-interface ColumnProps extends ViewProps {
+interface FlexColumnProps extends ViewProps {
   gap?: keyof typeof SPACE;
 }
 
-export function Column({ gap = 'md', style, ...viewProps }: ColumnProps): ReactElement {
+export function FlexColumn({ gap = 'md', style, ...viewProps }: FlexColumnProps): ReactElement {
   return <View {...viewProps} style={[{ gap: SPACE[gap] }, style]} />;
 }
 
 /** Lays its children side by side on a desk, and one below the other on a phone. */
 export function DeskColumns({ children }: { children: ReactNode }): ReactElement {
   return useIsDesk() ? (
-    <Row equal gap="lg" align="flex-start">
+    <FlexRow equal gap="lg" align="flex-start">
       {children}
-    </Row>
+    </FlexRow>
   ) : (
-    <Column>{children}</Column>
+    <FlexColumn>{children}</FlexColumn>
   );
 }
 
