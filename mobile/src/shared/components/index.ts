@@ -1,5 +1,3 @@
-import { TimelineStep } from './TimelineStep';
-
 export { showToast } from '../toast/showToast';
 export * from './AppText';
 export * from './BrandMark';

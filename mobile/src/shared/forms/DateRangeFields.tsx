@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeskColumns } from '../components';
-import { FormDate } from '.';
+import { FormDate } from './choiceFields';
 
 /** The `startDate` and `endDate` of the enclosing `FormProvider`. */
 export function DateRangeFields({ minDate }: { minDate?: IsoDate }): ReactElement {

@@ -1,7 +1,3 @@
-import { DateRangeFields } from './DateRangeFields';
-import { FormFallback } from './FormFallback';
-import { useCloseSavedForm } from './useCloseSavedForm';
-
 export * from './choiceFields';
 export * from './DateRangeFields';
 export * from './decimalInput';

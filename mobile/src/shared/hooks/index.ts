@@ -1,10 +1,3 @@
-import { useHardwareBack } from './useHardwareBack';
-import { useMonthParam } from './useMonthParam';
-import { usePreviousMonth } from './usePreviousMonth';
-import { useRegionLabels } from './useRegionLabels';
-import { useRouteSearch } from './useRouteSearch';
-import { useSearchText } from './useSearchText';
-
 export * from './useBottomInset';
 export * from './useDebouncedValue';
 export * from './useFailureFormatter';

@@ -1,5 +1,5 @@
 import { addMonths, getMonth, type IsoMonth } from '@tapak/core/time';
-import { useToday } from '.';
+import { useToday } from './useServerClock';
 
 /** The month whose report is due. */
 export function usePreviousMonth(): IsoMonth {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDebouncedValue } from '.';
+import { useDebouncedValue } from './useDebouncedValue';
 
 export interface SearchText {
   text: string;
