@@ -180,7 +180,7 @@ const id: Translation<typeof en> = {
   tapState: { not_in: 'Belum absen', in: 'Sudah masuk', out: 'Sudah pulang' },
   tapKind: { in: 'Absen Masuk', out: 'Absen Pulang' },
   leaveType: { permission: 'Izin', sick: 'Sakit', duty: 'Dinas Luar' },
-  excusePart: { in: 'Jam masuk', out: 'Jam pulang', day: 'Seharian' },
+  excusePart: { in: 'Jam masuk', out: 'Jam pulang', day: 'Sehari penuh' },
   wholeRegency: 'Seluruh kabupaten',
   regionType: { regency: 'Kabupaten', subdistrict: 'Kecamatan', village: 'Desa' },
   role: {

@@ -96,7 +96,7 @@ export const id: Translation<typeof en> = {
     notNeeded: 'Tidak ada yang perlu dikoreksi pada tanggal ini.',
     monthFinal:
       'Laporan bulan ini sudah disahkan. Untuk mengoreksi tanggal ini, minta admin membukanya kembali.',
-    part: { in: 'Masuk', out: 'Pulang', day: 'Seharian' },
+    part: { in: 'Masuk', out: 'Pulang', day: 'Sehari penuh' },
     effect: {
       in: 'Jika disetujui, Anda dihitung masuk tepat waktu.',
       out: 'Jika disetujui, Anda dihitung pulang tepat waktu.',
