@@ -2,7 +2,7 @@ import type { Coordinates } from './rules/geofence';
 
 // 6 decimals of a degree are about 11 cm.
 const COORDINATE_DECIMALS = 6;
-const INDONESIA_BOUNDS = { south: -11.5, north: 6.5, west: 94.5, east: 141.5 };
+const INDONESIA_BOUNDS = { south: -11.2, north: 6.2, west: 94.7, east: 141.1 };
 
 // In a Google Maps address, `!3d…!4d…` is the marked point and `@…` only the center of the view.
 const DECIMAL_PATTERNS = [

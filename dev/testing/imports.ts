@@ -6,7 +6,7 @@ import type { TestServer } from './test-server';
 import type { ApiClient, TestUser } from './test-user';
 
 /** An array is the lines of a text file. */
-export type FileContent = string[] | Buffer;
+export type ImportContent = string[] | Buffer;
 
 export interface ImportOptions {
   /** Defaults to true. */
@@ -35,7 +35,7 @@ export const REGION_LINES = [
 export function sendImport(
   client: ApiClient,
   kind: ImportKind,
-  content: FileContent,
+  content: ImportContent,
   options: ImportOptions = {},
 ): Test {
   const bytes = Array.isArray(content) ? Buffer.from(content.join('\n')) : content;
@@ -53,7 +53,7 @@ export async function importFile(...request: Parameters<typeof sendImport>): Pro
 export async function describePreview(
   client: ApiClient,
   kind: ImportKind,
-  content: FileContent,
+  content: ImportContent,
   options: ImportOptions = {},
 ): Promise<string[]> {
   const { entries, problems } = await importFile(client, kind, content, {

@@ -54,7 +54,7 @@ export async function createTwoVillageRegency(
   return { ...regency, neighbor };
 }
 
-export async function downloadFile(user: ApiClient, url: string): Promise<Buffer> {
+export async function fetchFileBytes(user: ApiClient, url: string): Promise<Buffer> {
   const response = await user.get(url).responseType('blob').expect(200);
   return response.body as Buffer;
 }
@@ -84,7 +84,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Record<string, unknow
 
 export async function exportPdfPages(user: ApiClient, regionId?: string): Promise<string[]> {
   const { url } = await requestExport(user, 'pdf', regionId);
-  return readPdfPages(await downloadFile(user, url));
+  return readPdfPages(await fetchFileBytes(user, url));
 }
 
 export async function exportPdfText(user: ApiClient, regionId?: string): Promise<string> {
@@ -96,7 +96,7 @@ export async function exportWorkbook(
   regionId?: string,
 ): Promise<Record<string, unknown[][]>> {
   const { url } = await requestExport(user, 'xlsx', regionId);
-  return readWorkbook(await downloadFile(user, url));
+  return readWorkbook(await fetchFileBytes(user, url));
 }
 
 export function sendFinalise(user: ApiClient, villageId: string, fields: object = {}): Test {

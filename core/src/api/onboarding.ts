@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { MAX_RADIUS_M, MIN_RADIUS_M } from '../rules/geofence';
 import {
   createTextSchema,
   dateSchema,
@@ -8,6 +7,7 @@ import {
   longitudeSchema,
   timestampSchema,
 } from './fields';
+import { radiusSchema } from './offices';
 
 const MAX_SELECTION_COUNT = 1000;
 
@@ -85,7 +85,7 @@ export const pinApprovalSchema = z.object({
   /** Applies to the villages that have not started. Without it, start dates stay as they are. */
   startsOn: dateSchema.nullish(),
   /** Without it, an office keeps its radius, and a new office takes the regency's default. */
-  radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M).nullish(),
+  radiusM: radiusSchema.nullish(),
 });
 export type PinApproval = z.output<typeof pinApprovalSchema>;
 

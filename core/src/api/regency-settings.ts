@@ -5,6 +5,8 @@ import { createTextSchema, idSchema, timeZoneInputSchema, timeZoneSchema } from 
 import { radiusSchema } from './offices';
 
 export const PAPER_SIZES = ['F4', 'A4'] as const;
+export type Paper = (typeof PAPER_SIZES)[number];
+
 export const MAX_LOGO_MB = 5;
 const MAX_ALLOWED_MOCK_APPS = 50;
 

@@ -71,19 +71,3 @@ export async function runCloseOut(context: ServerContext): Promise<void> {
   await Promise.all(Array.from({ length: CONCURRENT_TRANSACTIONS }, closeBatches));
   if (errors.length > 0) throw errors[0];
 }
-
-/**
- * Makes the next close-out settle these villages from `startDate`. A change to many villages calls
- * it last in its transaction and `runCloseOut` after the commit, so that no tap waits for it long.
- */
-export async function deferSettlement(
-  tx: Transaction,
-  villageIds: string[],
-  startDate?: IsoDate,
-): Promise<void> {
-  await lockVillages(tx, villageIds);
-  await tx.query(
-    `UPDATE close_out_progress SET resumes_on = least(resumes_on, $2, $3) WHERE village_id = ANY($1)`,
-    [villageIds, getOpenRange(tx.now()).startDate, startDate],
-  );
-}

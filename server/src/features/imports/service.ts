@@ -1,8 +1,8 @@
 import type { ImportKind, ImportRequest, ImportResult } from '@tapak/core/api/imports';
 import type { Language } from '@tapak/core/language';
-import { getFirstDate } from '@tapak/core/time';
 import { ApiError } from '../../api-error';
 import { runTransaction, type ServerContext, type Transaction } from '../../context';
+import { formatMonth } from '../../date-format';
 import type { Queryable } from '../../db/database';
 import type { UploadedFile } from '../../http/request-body';
 import { recordAudit } from '../../records/audit';
@@ -17,7 +17,6 @@ import { listStoredRegions } from './queries';
 import { regionImporter } from './regions/importer';
 import { formatNotice } from './report';
 import { staffImporter } from './staff/importer';
-import { localizeDate } from './values/format-date';
 
 export interface ImportUpload extends ImportRequest {
   actor: Actor;
@@ -98,8 +97,7 @@ async function commitImport(
   });
 
   const finalReports = finalMonths.map(
-    ({ villageName, month }) =>
-      `${villageName} (${localizeDate(getFirstDate(month), 'MMMM YYYY')[language]})`,
+    ({ villageName, month }) => `${villageName} (${formatMonth(month, language)})`,
   );
   const finalNotices =
     finalReports.length > 0 ? [formatNotice('final_months', finalReports, language)] : [];

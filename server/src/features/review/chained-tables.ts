@@ -1,4 +1,4 @@
-import { defineChainedTable, type ChainedTable } from '../../records/chain';
+import { defineChainedTable } from '../../records/chain';
 
 export const TAP_REVIEWS = defineChainedTable({
   name: 'tap_reviews',
@@ -9,5 +9,3 @@ export const SECURITY_EVENT_REVIEWS = defineChainedTable({
   name: 'security_event_reviews',
   columns: ['id', 'security_event_id', 'village_id', 'reviewer_id', 'note', 'at'],
 });
-
-export const REVIEW_CHAINED_TABLES: ChainedTable[] = [TAP_REVIEWS, SECURITY_EVENT_REVIEWS];

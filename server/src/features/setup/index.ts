@@ -7,7 +7,6 @@ import { officeRoutes } from './offices/routes';
 import { regencySettingsRoutes } from './regency-settings/routes';
 import { regionRoutes } from './regions/routes';
 import { scheduleRoutes } from './schedules/routes';
-import { settlementJobHandler } from './settlement';
 import { specialHoursRoutes } from './special-hours/routes';
 
 export const setupFeature: Feature = {
@@ -21,7 +20,6 @@ export const setupFeature: Feature = {
     ...dispensationRoutes,
     ...regencySettingsRoutes,
   ],
-  jobHandlers: [settlementJobHandler],
   constraintErrors: {
     regions_code_unique: createFieldError('code', 'region_code_taken'),
     holidays_date_unique: createFieldError('date', 'holiday_exists'),

@@ -4,14 +4,15 @@ import { SECURITY_EVENTS } from '../../records/security-events';
 import { TAPS } from '../../records/taps';
 import { APPLICATION_EVENTS, APPLICATIONS } from '../applications/chained-tables';
 import { FINAL_REPORTS, REPORT_REOPENINGS } from '../reports/chained-tables';
-import { REVIEW_CHAINED_TABLES } from '../review/chained-tables';
+import { SECURITY_EVENT_REVIEWS, TAP_REVIEWS } from '../review/chained-tables';
 
 export const CHAINED_TABLES: ChainedTable[] = [
   TAPS,
   SECURITY_EVENTS,
   APPLICATIONS,
   APPLICATION_EVENTS,
-  ...REVIEW_CHAINED_TABLES,
+  TAP_REVIEWS,
+  SECURITY_EVENT_REVIEWS,
   FINAL_REPORTS,
   REPORT_REOPENINGS,
   AUDIT_ENTRIES,

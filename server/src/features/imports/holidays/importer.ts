@@ -1,10 +1,10 @@
+import { storeHolidays } from '../../../records/settings/store-holidays';
+import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { getOpenRange } from '../../../records/settlement/settle';
-import { storeHolidays } from '../../setup/holidays/store-holidays';
-import { requestRegionSettlement } from '../../setup/settlement';
 import { listUpdates, type Importer } from '../importer';
-import type { HolidayChange, StoredHoliday } from './plan-holidays';
+import type { PlannedHoliday, StoredHoliday } from './plan-holidays';
 
-export const holidayImporter: Importer<HolidayChange> = {
+export const holidayImporter: Importer<PlannedHoliday> = {
   entityType: 'holiday',
   async planChanges(db, { regency, chosenVillageId }, runPlan) {
     const holidays = await db.query<StoredHoliday>(

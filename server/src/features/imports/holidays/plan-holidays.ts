@@ -1,12 +1,12 @@
 import type { NewHoliday } from '@tapak/core/api/holidays';
 import type { RowLocation } from '@tapak/core/api/imports';
 import type { IsoDate } from '@tapak/core/time';
+import { formatDateWithWeekday } from '../../../date-format';
 import { decodeText } from '../files/decode-text';
 import { detectFormat } from '../files/read-sheets';
 import type { PlanInput } from '../plan';
 import { formatLocation, type ImportReport } from '../report';
 import { readDataRows } from '../tables/read-data-rows';
-import { localizeDateWithWeekday } from '../values/format-date';
 import { isSameText } from '../values/text';
 import { HOLIDAY_COLUMNS, HOLIDAY_LAYOUT } from './columns';
 import { readCalendar } from './read-calendar';
@@ -19,7 +19,7 @@ export interface StoredHoliday {
   isWithdrawn: boolean;
 }
 
-export interface HolidayChange {
+export interface PlannedHoliday {
   before: NewHoliday | null;
   after: NewHoliday;
 }
@@ -40,18 +40,18 @@ async function readHolidays(input: PlanInput, report: ImportReport): Promise<Lis
 export async function planHolidays(
   input: PlanInput<StoredHoliday[]>,
   report: ImportReport,
-): Promise<HolidayChange[]> {
+): Promise<PlannedHoliday[]> {
   const regionId = input.chosenVillageId ?? input.regency.id;
   const storedHolidays = new Map(input.stored.map((holiday) => [holiday.date, holiday]));
   const firstLocations = new Map<IsoDate, RowLocation>();
-  const changes: HolidayChange[] = [];
+  const changes: PlannedHoliday[] = [];
 
   for (const { location, name, dates, isDayOff } of await readHolidays(input, report)) {
     for (const date of dates) {
       const summary = {
         location,
         title: name,
-        subtitle: localizeDateWithWeekday(date)[report.language],
+        subtitle: formatDateWithWeekday(date, report.language),
       };
       const stored = storedHolidays.get(date);
       const firstLocation = firstLocations.get(date);

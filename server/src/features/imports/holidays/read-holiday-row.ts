@@ -1,6 +1,7 @@
 import { holidayNameSchema } from '@tapak/core/api/holidays';
 import type { RowLocation } from '@tapak/core/api/imports';
 import { getWeekday, type IsoDate } from '@tapak/core/time';
+import { formatDateWithWeekday } from '../../../date-format';
 import { RowError } from '../report';
 import {
   createDateError,
@@ -18,7 +19,6 @@ import {
   parseWeekday,
   type YearWindow,
 } from '../values/dates';
-import { localizeDateWithWeekday } from '../values/format-date';
 import { HOLIDAY_COLUMNS, type HolidayField } from './columns';
 
 export interface ListedHoliday {
@@ -77,7 +77,10 @@ export function readHolidayRow({
     const [weekdayName = ''] = weekdayText.split(/[ ,]/);
     throw new RowError('weekday_mismatch', {
       value,
-      date: localizeDateWithWeekday(startDate),
+      date: {
+        en: formatDateWithWeekday(startDate, 'en'),
+        id: formatDateWithWeekday(startDate, 'id'),
+      },
       weekday: weekdayName,
     });
   }

@@ -1,6 +1,10 @@
 import type { Office } from '@tapak/core/api/attendance';
-import { OFFICE_JSON, storeOffices, type OfficeWrite } from '../../setup/offices/store-offices';
-import { requestSettlement } from '../../setup/settlement';
+import {
+  OFFICE_JSON,
+  storeOffices,
+  type OfficeWrite,
+} from '../../../records/settings/store-offices';
+import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { listUpdates, type Importer } from '../importer';
 
 export const officeImporter: Importer<OfficeWrite> = {

@@ -2,7 +2,7 @@ import type { Office } from '@tapak/core/api/attendance';
 import { computeDistanceM } from '@tapak/core/rules/geofence';
 import { TIME_ZONES } from '@tapak/core/time';
 import { isDeepStrictEqual } from 'node:util';
-import type { OfficeWrite } from '../../setup/offices/store-offices';
+import type { OfficeWrite } from '../../../records/settings/store-offices';
 import type { PlanInput } from '../plan';
 import { RegionIndex } from '../regions/region-index';
 import { createVillageResolver } from '../regions/village-resolver';
@@ -10,12 +10,12 @@ import { formatLocation, type ImportReport, type RowSummary } from '../report';
 import { readDataRows } from '../tables/read-data-rows';
 import { OFFICE_COLUMNS, OFFICE_LAYOUT } from './columns';
 import { findMedianPin, isAcrossEquator, reportUnlikelyPins } from './pin-checks';
-import { readOffice, type ListedOffice } from './read-offices';
+import { readOffice, type ParsedOffice } from './read-offices';
 
 interface OfficeRow extends RowSummary {
   villageId: string;
   villageName: string;
-  office: ListedOffice;
+  office: ParsedOffice;
 }
 
 // A spreadsheet rounds coordinates, which moves a pin by less than this.
@@ -24,7 +24,7 @@ const MIN_MOVE_M = 1;
 function listChanges(
   report: ImportReport,
   stored: Office,
-  { pin, radiusM, timezone }: ListedOffice,
+  { pin, radiusM, timezone }: ParsedOffice,
 ): string[] {
   const changes: string[] = [];
   const distanceM = pin ? computeDistanceM(pin, stored) : 0;

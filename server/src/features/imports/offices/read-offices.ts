@@ -1,16 +1,17 @@
 import type { Office } from '@tapak/core/api/attendance';
 import { timeZoneInputSchema } from '@tapak/core/api/fields';
 import { radiusSchema } from '@tapak/core/api/offices';
+import { isWithinIndonesia } from '@tapak/core/coordinate-text';
 import type { Coordinates } from '@tapak/core/rules/geofence';
 import { RowError } from '../report';
 import { requireText, validateCell, type DataRow } from '../tables/data-row';
 import type { Column } from '../tables/layout';
-import { isInIndonesia, parseDegrees, splitCoordinatePair } from '../values/coordinates';
+import { parseDegrees, splitCoordinatePair } from '../values/coordinates';
 import { OFFICE_COLUMNS, type OfficeField } from './columns';
 
 type OfficeValues = DataRow<OfficeField>['values'];
 
-export interface ListedOffice extends Partial<Pick<Office, 'radiusM' | 'timezone'>> {
+export interface ParsedOffice extends Partial<Pick<Office, 'radiusM' | 'timezone'>> {
   pin: Coordinates | null;
 }
 
@@ -36,8 +37,8 @@ function readPin(values: OfficeValues): Coordinates | null {
     lat: requireDegrees(OFFICE_COLUMNS.lat, pair[0]),
     lng: requireDegrees(OFFICE_COLUMNS.lng, pair[1]),
   };
-  if (isInIndonesia(pin)) return pin;
-  const isSwapped = isInIndonesia({ lat: pin.lng, lng: pin.lat });
+  if (isWithinIndonesia(pin)) return pin;
+  const isSwapped = isWithinIndonesia({ lat: pin.lng, lng: pin.lat });
   throw new RowError(isSwapped ? 'swapped_coordinates' : 'outside_indonesia', {
     value: pair.join('; '),
   });
@@ -54,7 +55,7 @@ function readTimeZone(value: string): Office['timezone'] {
   return result.data;
 }
 
-export function readOffice(values: OfficeValues): ListedOffice {
+export function readOffice(values: OfficeValues): ParsedOffice {
   return {
     pin: readPin(values),
     radiusM: values.radiusM === undefined ? undefined : readRadius(values.radiusM),

@@ -1,8 +1,8 @@
-import { insertRegions, updateRegionIdentities } from '../../setup/regions/store-regions';
+import { insertRegions, updateRegionIdentities } from '../../../records/settings/store-regions';
 import { listUpdates, type Importer } from '../importer';
-import type { RegionChange } from './plan-regions';
+import type { PlannedRegion } from './plan-regions';
 
-export const regionImporter: Importer<RegionChange> = {
+export const regionImporter: Importer<PlannedRegion> = {
   entityType: 'region',
   planChanges: (_db, _target, runPlan) => runPlan('planRegionImport', null),
   async storeChanges(tx, { regency }, changes) {

@@ -6,9 +6,9 @@ import { REGION_COLUMNS, REGION_LAYOUT } from './columns';
 import { readRegionRow, type ListedRegion } from './read-regions';
 import { RegionIndex } from './region-index';
 import { readRegionName, removeNamePrefixes } from './region-names';
-import { selectOwnRegions, summarizeRegion } from './select-own-regions';
+import { selectOwnRegions, summarizeRegionRow } from './select-own-regions';
 
-export interface RegionChange {
+export interface PlannedRegion {
   before: StoredRegion | null;
   after: StoredRegion;
 }
@@ -50,10 +50,10 @@ function findStored(
   return stored;
 }
 
-function planRegion(planning: Planning, listed: ListedRegion): RegionChange | undefined {
+function planRegion(planning: Planning, listed: ListedRegion): PlannedRegion | undefined {
   const { index, report, firstListings } = planning;
   if (listed.isUrbanWard && !index.findByCode(listed.code?.code)) {
-    report.addSkip(summarizeRegion(listed), 'urban_ward');
+    report.addSkip(summarizeRegionRow(listed), 'urban_ward');
     return undefined;
   }
 
@@ -67,7 +67,7 @@ function planRegion(planning: Planning, listed: ListedRegion): RegionChange | un
     code: listed.code?.code ?? null,
     parentId: parent.id,
   };
-  const summary = summarizeRegion({ ...listed, name }, parent.name);
+  const summary = summarizeRegionRow({ ...listed, name }, parent.name);
   const before = findStored(planning, listed, region);
   if (!before) {
     firstListings.set(region.id, listed);
@@ -105,7 +105,10 @@ function planRegion(planning: Planning, listed: ListedRegion): RegionChange | un
   };
 }
 
-export async function planRegions(input: PlanInput, report: ImportReport): Promise<RegionChange[]> {
+export async function planRegions(
+  input: PlanInput,
+  report: ImportReport,
+): Promise<PlannedRegion[]> {
   const { regency } = input;
   const rows = await readDataRows(input, REGION_LAYOUT, report);
   const listedRegions = rows.flatMap(
@@ -124,7 +127,7 @@ export async function planRegions(input: PlanInput, report: ImportReport): Promi
     firstListings: new Map(),
   };
 
-  const changes: RegionChange[] = [];
+  const changes: PlannedRegion[] = [];
   if (regencyCode !== regency.code)
     changes.push({ before: regency, after: { ...regency, code: regencyCode } });
   for (const type of ['subdistrict', 'village']) {

@@ -58,11 +58,13 @@ export class RegionIndex {
   findOneByName(type: RegionType, name: string, parentId?: string): StoredRegion | undefined {
     const regions = this.findByName(type, name, parentId);
     if (regions.length <= 1) return regions[0];
-    const places = regions.map((region) => this.findById(region.parentId)?.name ?? region.code);
+    const parentNames = regions.map(
+      (region) => this.findById(region.parentId)?.name ?? region.code,
+    );
     throw new RowError('ambiguous_region', {
       value: name,
       count: regions.length,
-      places: places.join(', '),
+      parentNames: parentNames.join(', '),
     });
   }
 

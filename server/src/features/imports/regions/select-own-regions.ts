@@ -7,7 +7,7 @@ import type { ListedRegion } from './read-regions';
 
 const REGENCY_CODE_LENGTH = '35.24'.length;
 
-export function summarizeRegion(
+export function summarizeRegionRow(
   { location, name, code }: ListedRegion,
   parentName?: string,
 ): RowSummary {
@@ -44,14 +44,14 @@ export function selectOwnRegions(
   for (const region of regions) {
     if (region.type === 'province' || (region.code && getRegencyCode(region) !== regencyCode)) {
       otherCount += 1;
-      report.addSkip(summarizeRegion(region), 'other_regency');
+      report.addSkip(summarizeRegionRow(region), 'other_regency');
     } else if (region.type !== 'regency') {
       ownRegions.push(region);
     } else if (regencyCode && !regency.code) {
       const change = report.formatChange(REGION_COLUMNS.code, null, regencyCode);
-      report.addEntry('updated', summarizeRegion({ ...region, name: regency.name }), [change]);
+      report.addEntry('updated', summarizeRegionRow({ ...region, name: regency.name }), [change]);
     } else {
-      report.addEntry('unchanged', summarizeRegion({ ...region, name: regency.name }));
+      report.addEntry('unchanged', summarizeRegionRow({ ...region, name: regency.name }));
     }
   }
   if (otherCount > 0 && otherCount === regions.length && !report.hasProblem()) {

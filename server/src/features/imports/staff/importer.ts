@@ -3,12 +3,12 @@ import type { Transaction } from '../../../context';
 import { insertAccounts } from '../../../records/accounts';
 import { generateEmployeeIds } from '../../../records/employee-ids';
 import { updatePersonnelRecords } from '../../../records/personnel';
+import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { rerouteApplications } from '../../applications/reroute';
 import { changePositions } from '../../people/postings/change-positions';
-import { requestSettlement } from '../../setup/settlement';
 import type { Importer } from '../importer';
 import type { PersonValues } from './person';
-import type { StaffChange } from './plan-staff';
+import type { PlannedPerson } from './plan-staff';
 import {
   findForeignIdentifiers,
   listPostHolders,
@@ -21,7 +21,7 @@ const BATCH_SIZE = 1000;
 
 async function createAccounts(
   tx: Transaction,
-  changes: StaffChange[],
+  changes: PlannedPerson[],
   listedIds: string[],
 ): Promise<void> {
   const accounts = changes.flatMap(
@@ -42,7 +42,7 @@ async function createAccounts(
   );
 }
 
-async function updateAccounts(tx: Transaction, changes: StaffChange[]): Promise<void> {
+async function updateAccounts(tx: Transaction, changes: PlannedPerson[]): Promise<void> {
   const users = changes
     .filter(({ newAccount }) => !newAccount)
     .map(({ userId, values }) => ({ userId, ...values }));
@@ -57,7 +57,7 @@ function toAuditValues(userId: string, { name, ...values }: Partial<PersonValues
   return { userId, fullName: name, ...values };
 }
 
-export const staffImporter: Importer<StaffChange> = {
+export const staffImporter: Importer<PlannedPerson> = {
   entityType: 'user',
   async planChanges(db, { regency, now }, runPlan) {
     const people = await listStoredPeople(db, regency.id, now);

@@ -1,7 +1,7 @@
 import {
   createImportedRegency,
   importFile,
-  type FileContent,
+  type ImportContent,
   type ImportedRegency,
 } from '@tapak/dev/testing/imports';
 import writeExcelFile from 'write-excel-file/node';
@@ -30,7 +30,7 @@ const REGISTER_LINES = [
 ];
 const TWO_VILLAGES = ['Agus: Staf · Sukamaju, Lembah', 'Budi: Staf · Karang Anyar, Tanjung'];
 
-function importStaff(content: FileContent, villageCode?: string) {
+function importStaff(content: ImportContent, villageCode?: string) {
   return importFile(
     regency.admin,
     'staff',
@@ -39,7 +39,7 @@ function importStaff(content: FileContent, villageCode?: string) {
   );
 }
 
-async function describeImport(content: FileContent) {
+async function describeImport(content: ImportContent) {
   const { entries, problems } = await importStaff(content);
   return [
     ...problems.map(({ message }) => message),

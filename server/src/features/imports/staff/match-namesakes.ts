@@ -48,16 +48,16 @@ function reportIndistinctRows(
   report: ImportReport,
 ): void {
   for (const row of newRows) {
-    const twin = allRows.find(
+    const indistinctRow = allRows.find(
       (other) =>
         other !== row &&
         !report.hasProblem(other.location) &&
         !differInAny(DISTINGUISHING_FIELDS, row.values, other.values),
     );
-    if (!twin) continue;
+    if (!indistinctRow) continue;
     report.addProblem(row.location, 'indistinct_namesakes', {
       name: row.title,
-      otherRow: formatLocation(twin.location),
+      otherRow: formatLocation(indistinctRow.location),
     });
   }
 }
@@ -81,10 +81,10 @@ export function matchNamesakes(
     return;
   }
 
-  /** Pairs each row and person that fit only each other. */
-  function pairUniquely(isFit: (values: Values, person: StoredPerson) => boolean): void {
+  /** Pairs each row and person that match only each other. */
+  function pairUniquely(isMatch: (values: Values, person: StoredPerson) => boolean): void {
     const canPair = ({ values }: ListedPerson, person: StoredPerson): boolean =>
-      isFit(values, person) && !isOtherPerson(values, person);
+      isMatch(values, person) && !isOtherPerson(values, person);
     for (const row of rows) {
       const [person, ...otherPeople] = [...people].filter((candidate) => canPair(row, candidate));
       if (!person || otherPeople.length > 0) continue;

@@ -2,12 +2,15 @@ import type { ImportReport } from '../report';
 import { toPersonKey } from '../values/person-name';
 import { STAFF_COLUMNS } from './columns';
 import { matchNamesakes } from './match-namesakes';
-import type { ListedPerson, StoredPerson, StoredStaff } from './person';
+import {
+  IDENTIFIER_FIELDS,
+  type ListedPerson,
+  type StoredPerson,
+  type StoredStaff,
+} from './person';
 
-type Identifier = 'employeeId' | 'nik' | 'email';
+type Identifier = (typeof IDENTIFIER_FIELDS)[number];
 type OwnerFinder = (row: ListedPerson, field: Identifier) => StoredPerson | undefined;
-
-const IDENTIFIERS: Identifier[] = ['employeeId', 'nik', 'email'];
 
 function createOwnerFinder(people: StoredPerson[]): OwnerFinder {
   const owners = new Map<string, StoredPerson>();
@@ -15,7 +18,7 @@ function createOwnerFinder(people: StoredPerson[]): OwnerFinder {
   for (const person of people.toSorted(
     (first, second) => Number(first.active) - Number(second.active),
   )) {
-    for (const field of IDENTIFIERS) {
+    for (const field of IDENTIFIER_FIELDS) {
       if (person[field]) owners.set(`${field} ${person[field].toLowerCase()}`, person);
     }
   }
@@ -59,7 +62,7 @@ function reportIdentifierProblems(
   isTaken: (field: Identifier, value: string) => boolean,
   report: ImportReport,
 ): void {
-  for (const field of IDENTIFIERS) {
+  for (const field of IDENTIFIER_FIELDS) {
     const value = row.values[field];
     if (!value) continue;
     const column = STAFF_COLUMNS[field];

@@ -11,6 +11,9 @@ export interface PersonValues extends Personnel {
 }
 export type PersonField = keyof PersonValues;
 
+/** The fields whose value no two people share. */
+export const IDENTIFIER_FIELDS = ['employeeId', 'nik', 'email'] as const;
+
 /** A field is undefined where its cell is empty. */
 export type ListedValues = { [Field in PersonField]?: NonNullable<PersonValues[Field]> };
 

@@ -1,10 +1,10 @@
 import { inferRoleFromPosition, type PostTitles } from '@tapak/core/rules/positions';
 import type { Role } from '@tapak/core/rules/scope';
 import { randomUUID } from 'node:crypto';
+import { formatDate } from '../../../date-format';
 import type { PlanInput } from '../plan';
 import { RowError, type ImportReport } from '../report';
 import { requireText } from '../tables/data-row';
-import { localizeDate } from '../values/format-date';
 import { toPersonKey } from '../values/person-name';
 import { isSameText, toMatchKey } from '../values/text';
 import { STAFF_COLUMNS } from './columns';
@@ -20,7 +20,7 @@ import type {
 import { DATE_FIELDS, PERSON_FIELDS } from './read-person';
 import { readStaff } from './read-staff';
 
-export interface StaffChange {
+export interface PlannedPerson {
   userId: string;
   villageId: string;
   /** Null for a person who has an account. */
@@ -37,7 +37,7 @@ interface Planning {
   holderNames: Map<string, string>;
 }
 
-function planAccount({ report, titles, holderNames }: Planning, row: ListedPerson): StaffChange {
+function planAccount({ report, titles, holderNames }: Planning, row: ListedPerson): PlannedPerson {
   const { villageId, values } = row;
   const position = requireText(STAFF_COLUMNS.position, values.position);
   const role = inferRoleFromPosition(position, titles);
@@ -69,14 +69,14 @@ function isUnchanged(field: PersonField, storedValue: string | null, value: stri
 
 function formatValue(report: ImportReport, field: PersonField, value: string): string {
   if (field === 'gender') return report.formatNote(value === 'male' ? 'male' : 'female');
-  return DATE_FIELDS.includes(field) ? localizeDate(value)[report.language] : value;
+  return DATE_FIELDS.includes(field) ? formatDate(value, report.language) : value;
 }
 
 function planUpdate(
   { report, titles }: Planning,
   row: ListedPerson,
   person: StoredPerson,
-): StaffChange | undefined {
+): PlannedPerson | undefined {
   if (!person.active || person.villageId !== row.villageId) {
     report.addSkip(row, person.active ? 'posted_elsewhere' : 'deactivated');
     return undefined;
@@ -112,7 +112,7 @@ function planUpdate(
 export async function planStaff(
   input: PlanInput<StoredStaff>,
   report: ImportReport,
-): Promise<StaffChange[]> {
+): Promise<PlannedPerson[]> {
   const rows = await readStaff(input, report);
   const matches = matchPeople(rows, input.stored, report);
   const planning: Planning = {

@@ -6,17 +6,15 @@ import { formatLocation, type ImportReport } from '../report';
 import { readDataRows } from '../tables/read-data-rows';
 import { STAFF_COLUMNS, STAFF_LAYOUT } from './columns';
 import { splitCombinedCells } from './combined-cells';
-import type { ListedPerson } from './person';
+import { IDENTIFIER_FIELDS, type ListedPerson } from './person';
 import { readPersonValues, TRUNCATED_NIK } from './read-person';
 import { findSkipReason } from './skip-reason';
-
-const UNIQUE_FIELDS = ['employeeId', 'nik', 'email'] as const;
 
 /** Skips an exact repetition of a row that has an identifier, and reports any other reuse of one. */
 function removeRepeatedIdentifiers(people: ListedPerson[], report: ImportReport): ListedPerson[] {
   const firstListings = new Map<string, ListedPerson>();
   return people.filter((person) => {
-    for (const field of UNIQUE_FIELDS) {
+    for (const field of IDENTIFIER_FIELDS) {
       const value = person.values[field];
       if (!value) continue;
       const key = `${field} ${value.toLowerCase()}`;

@@ -4,7 +4,7 @@ import {
   importFile,
   type ImportedRegency,
 } from '@tapak/dev/testing/imports';
-import { downloadFile } from '@tapak/dev/testing/reports';
+import { fetchFileBytes } from '@tapak/dev/testing/reports';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { listStoredPeople } from './queries';
@@ -162,7 +162,7 @@ describe('a staff list', () => {
     ]);
     const { body } = await regency.admin.post('/exports/register', { format: 'xlsx' }).expect(200);
     await server.runPendingWork();
-    const register = await downloadFile(regency.admin, body.url);
+    const register = await fetchFileBytes(regency.admin, body.url);
     expect(await importFile(regency.admin, 'staff', register)).toMatchObject({
       created: 0,
       updated: 0,

@@ -1,7 +1,7 @@
 import type { ImportKind } from '@tapak/core/api/imports';
 import type { Language } from '@tapak/core/language';
 import writeExcelFile, { type Row } from 'write-excel-file/node';
-import { COLORS } from '../../reports/documents/colors';
+import { COLORS } from '../../../print/print-colors';
 import type { StoredRegion } from '../plan';
 import { GUIDE_NAME, GUIDE_TITLES, TEMPLATE_COLUMNS, TEMPLATE_NAMES } from './contents';
 

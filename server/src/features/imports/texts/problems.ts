@@ -66,8 +66,8 @@ export const PROBLEMS = {
     id: 'Desa “{{value}}” tidak ada di kabupaten Anda. Periksa ejaannya, atau impor daftar wilayah dahulu.',
   },
   ambiguous_region: {
-    en: '{{count}} places are called “{{value}}” ({{places}}). Add the sub-district or the code.',
-    id: 'Ada {{count}} wilayah bernama “{{value}}” ({{places}}). Tambahkan kecamatan atau kodenya.',
+    en: '{{count}} places are called “{{value}}” ({{parentNames}}). Add the sub-district or the code.',
+    id: 'Ada {{count}} wilayah bernama “{{value}}” ({{parentNames}}). Tambahkan kecamatan atau kodenya.',
   },
   code_name_mismatch: {
     en: 'The code {{code}} belongs to {{name}}, but the file says “{{value}}”.',

@@ -1,5 +1,3 @@
-import type { Coordinates } from '@tapak/core/rules/geofence';
-
 const NUMBER = String.raw`\d+(?:\.\d+)?(?:e[+-]\d+)?`;
 // LU, LS, BT and BB are the Indonesian abbreviations of north, south, east and west.
 const HEMISPHERE = 'lu|ls|bt|bb|[nsew]';
@@ -29,8 +27,4 @@ export function splitCoordinatePair(text: string): [lat: string, lng: string] | 
     if (lat && lng && rest.length === 0) return [lat, lng];
   }
   return null;
-}
-
-export function isInIndonesia({ lat, lng }: Coordinates): boolean {
-  return lat >= -11.2 && lat <= 6.2 && lng >= 94.7 && lng <= 141.1;
 }

@@ -1,9 +1,10 @@
 import { addDays } from '@tapak/core/time';
+import dayjs from 'dayjs';
+import 'dayjs/locale/id.js';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { parseDegrees } from './coordinates';
 import { parseDate, parseDates } from './dates';
-import { localizeDate } from './format-date';
 import { toPersonKey } from './person-name';
 
 describe('parseDate', () => {
@@ -24,7 +25,7 @@ describe('parseDate', () => {
     );
     fc.assert(
       fc.property(dates, patterns, fc.constantFrom('id', 'en'), (date, pattern, language) => {
-        expect(parseDate(localizeDate(date, pattern)[language])).toBe(date);
+        expect(parseDate(dayjs(date).locale(language).format(pattern))).toBe(date);
       }),
       { seed: 7, numRuns: 2000 },
     );

@@ -95,16 +95,11 @@ export async function closeProposals(
   return rows.length;
 }
 
-export function readProposalContext(
-  tx: Transaction,
-  regencyId: string,
-): Promise<{ allowedMockApps: string[]; adminIds: string[] }> {
-  return queryOne(
-    tx,
-    `SELECT allowed_mock_apps,
-       ARRAY(SELECT id::text FROM users_at($2) u
-         WHERE u.regency_id = $1 AND role = 'admin' AND active) AS admin_ids
-     FROM regency_settings WHERE regency_id = $1`,
-    [regencyId, tx.now()],
+export async function listAllowedMockApps(db: Queryable, regencyId: string): Promise<string[]> {
+  const { allowedMockApps } = await queryOne<{ allowedMockApps: string[] }>(
+    db,
+    'SELECT allowed_mock_apps FROM regency_settings WHERE regency_id = $1',
+    [regencyId],
   );
+  return allowedMockApps;
 }

@@ -6,22 +6,24 @@ import type {
   PinRejection,
 } from '@tapak/core/api/onboarding';
 import { findFixRefusal } from '@tapak/core/rules/pin-proposal';
-import { ApiError, createFieldError } from '../../../api-error';
+import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertDateNotPast } from '../../../input-checks';
+import { listAdminIds } from '../../../records/approvers';
 import { recordAudit } from '../../../records/audit';
 import { lockRegency, lockVillages } from '../../../records/locks';
 import { sendNotifications } from '../../../records/notifications';
 import { getActorRegionId } from '../../../records/scope';
 import { recordMockAttempt } from '../../../records/security-events';
 import { getActorToday, type Actor } from '../../../records/sessions';
-import { storeOffices } from '../../setup/offices/store-offices';
-import { requestSettlement } from '../../setup/settlement';
+import { storeOffices } from '../../../records/settings/store-offices';
+import { requestSettlement } from '../../../records/settlement/request-settlement';
 import {
   closeProposals,
   findLatestProposal,
   findProposals,
   insertProposal,
-  readProposalContext,
+  listAllowedMockApps,
 } from './queries';
 
 /** Returns a refusal instead of throwing it, so that a mock attempt's security event commits. */
@@ -32,7 +34,7 @@ export async function proposePin(
 ): Promise<PinProposal | ApiError> {
   const villageId = getActorRegionId(actor);
   await lockVillages(tx, [villageId]);
-  const { allowedMockApps, adminIds } = await readProposalContext(tx, actor.regencyId);
+  const allowedMockApps = await listAllowedMockApps(tx, actor.regencyId);
   const refusal = findFixRefusal(request, allowedMockApps);
   if (refusal?.code === 'mock') {
     await recordMockAttempt(tx, {
@@ -47,6 +49,7 @@ export async function proposePin(
   const previousProposal = await findLatestProposal(tx, villageId);
   const proposal = await insertProposal(tx, villageId, actor.id, request);
   if (previousProposal?.status !== 'pending') {
+    const adminIds = await listAdminIds(tx, actor.regencyId, tx.now());
     await sendNotifications(
       tx,
       adminIds.map((userId) => ({
@@ -91,7 +94,7 @@ export async function approveProposals(
   const today = getActorToday(actor);
   const startsOn = approval.startsOn ?? undefined;
   const radiusM = approval.radiusM ?? undefined;
-  if (startsOn && startsOn < today) throw createFieldError('startsOn', 'date_in_past');
+  if (startsOn) assertDateNotPast('startsOn', startsOn, today);
 
   const proposals = await decideProposals(tx, actor, approval.proposalIds, 'approved', null);
   const writes = proposals.map(({ villageId, lat, lng, office }) => {

@@ -51,7 +51,7 @@ const SORT_KEY = `subdistrict_name, coalesce(village_name, ''), name, id`;
 const nameKeySchema = createTextSchema(0, 200);
 const sortKeySchema = z.tuple([nameKeySchema, nameKeySchema, nameKeySchema, idSchema]);
 
-export function readReadiness(db: Queryable, actor: Actor): Promise<Readiness> {
+export function loadReadiness(db: Queryable, actor: Actor): Promise<Readiness> {
   const currentYear = Number(getActorToday(actor).slice(0, 4));
   return queryOne(
     db,

@@ -8,7 +8,7 @@ import {
 import { createPageSchema, pageQuerySchema } from '@tapak/core/api/paging';
 import { runTransaction } from '../../../context';
 import { defineRoute } from '../../../http/route';
-import { listGaps, readReadiness } from './queries';
+import { listGaps, loadReadiness } from './queries';
 import { startOffices } from './start-offices';
 
 export const readinessRoutes = [
@@ -18,7 +18,7 @@ export const readinessRoutes = [
     summary: 'Count what the regency still lacks before attendance can be taken',
     roles: ['admin'],
     result: readinessSchema,
-    handle: ({ context, actor }) => readReadiness(context.db, actor),
+    handle: ({ context, actor }) => loadReadiness(context.db, actor),
   }),
   defineRoute({
     method: 'get',

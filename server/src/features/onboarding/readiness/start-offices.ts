@@ -4,8 +4,8 @@ import { recordAudit } from '../../../records/audit';
 import { lockRegency } from '../../../records/locks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { storeOffices } from '../../setup/offices/store-offices';
-import { requestSettlement } from '../../setup/settlement';
+import { storeOffices } from '../../../records/settings/store-offices';
+import { requestSettlement } from '../../../records/settlement/request-settlement';
 
 export async function startOffices(
   tx: Transaction,

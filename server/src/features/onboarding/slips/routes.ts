@@ -5,7 +5,7 @@ import {
 } from '@tapak/core/api/onboarding';
 import { createPageSchema } from '@tapak/core/api/paging';
 import { defineRoute } from '../../../http/route';
-import { createFileName } from '../../reports/documents/format';
+import { createFileName } from '../../../print/file-name';
 import { listSlipAccounts } from './queries';
 import { prepareSlipOrder, printSlips, requireSlipRegion } from './service';
 

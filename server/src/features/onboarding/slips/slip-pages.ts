@@ -2,13 +2,13 @@
 import type { RegionTerms } from '@tapak/core/api/auth';
 import { splitIntoBatches } from '@tapak/core/batches';
 import type { TimeZone } from '@tapak/core/time';
+import { Canvas, HAIRLINE, type TextStyle } from '../../../print/canvas';
+import { createPdf } from '../../../print/create-pdf';
+import { COLORS } from '../../../print/print-colors';
+import { getRegionTitle } from '../../../print/region-titles';
+import { formatTimestamp } from '../../../print/timestamps';
+import { shrinkToFit } from '../../../print/wrap-text';
 import type { TemporaryPassword } from '../../../records/passwords';
-import { COLORS } from '../../reports/documents/colors';
-import { formatTimestamp } from '../../reports/documents/format';
-import { getRegionTitle } from '../../reports/documents/region-titles';
-import { Canvas, HAIRLINE, type TextStyle } from '../../reports/pdf/canvas';
-import { createPdf } from '../../reports/pdf/create-pdf';
-import { shrinkToFit } from '../../reports/pdf/wrap-text';
 import type { SlipAccount } from './queries';
 
 export interface Slip extends TemporaryPassword {

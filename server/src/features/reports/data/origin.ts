@@ -4,7 +4,7 @@ import { queryOne, type Queryable } from '../../../db/database';
 import { listApprovers, type VillageApprover } from '../../../records/approvers';
 import { readMediaBytes } from '../../../records/media';
 import { readPersonnelRecord } from '../../../records/personnel';
-import { getHeadTitle } from '../documents/region-titles';
+import { getHeadTitle } from '../documents/issuer-titles';
 import type { DocumentOrigin, Issuer, Signer, Signers } from './report-data';
 
 // About 320 dpi at the size that the letterhead prints it.

@@ -2,6 +2,7 @@
 // JSON and passed to a worker thread.
 import type { RegionTerms } from '@tapak/core/api/auth';
 import type { Personnel } from '@tapak/core/api/people';
+import type { Paper } from '@tapak/core/api/regency-settings';
 import type { OfficialFigures } from '@tapak/core/api/reports';
 import type { ExcusePart } from '@tapak/core/rules/day';
 import type { DateRange } from '@tapak/core/rules/facts';
@@ -13,7 +14,6 @@ import type { ReportState } from '@tapak/core/rules/report-state';
 import type { RegionType } from '@tapak/core/rules/scope';
 import type { TapFlag, TapKind } from '@tapak/core/rules/tap';
 import type { ClockTime, IsoDate, IsoMonth, TimeZone } from '@tapak/core/time';
-import type { Paper } from '../documents/document';
 
 /** The region whose letterhead a document has, with its regency's settings. */
 export interface Issuer {

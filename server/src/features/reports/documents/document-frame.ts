@@ -1,7 +1,8 @@
+import { getBareName } from '../../../print/region-titles';
+import { formatLocalDate, formatTimestamp } from '../../../print/timestamps';
 import type { DocumentOrigin, Issuer, Signer, VillageIdentity } from '../data/report-data';
 import type { Column, PrintDocument, Signature } from './document';
-import { formatLocalDate, formatTimestamp } from './format';
-import { getBareName, listLetterheadLines } from './region-titles';
+import { listLetterheadLines } from './issuer-titles';
 
 function createSignature(firstLine: string, { title, name, identifier }: Signer): Signature {
   return { lines: [firstLine, title], name, identifier };
@@ -13,7 +14,8 @@ export function createDocumentFrame({
   signers,
   createdAt,
 }: DocumentOrigin): Pick<PrintDocument, 'paper' | 'createdAt' | 'letterhead' | 'signatures'> {
-  const dateLine = `${getBareName(issuer)}, ${formatLocalDate(createdAt, issuer.timezone)}`;
+  const regionName = getBareName(issuer.type, issuer.name, issuer.terms);
+  const dateLine = `${regionName}, ${formatLocalDate(createdAt, issuer.timezone)}`;
   return {
     paper: issuer.paper,
     createdAt,

@@ -1,6 +1,6 @@
-// What the PDF and XLSX renderers take. Neither renderer knows any attendance rule.
+import type { Paper } from '@tapak/core/api/regency-settings';
 
-export type Paper = 'F4' | 'A4';
+// What the PDF and XLSX renderers take. Neither renderer knows any attendance rule.
 
 /** A `label` is text with no cell format. A `date` is `YYYY-MM-DD`, and a `time` is `HH:mm`. */
 export type ValueType =

@@ -2,11 +2,12 @@ import type { ExportFormat } from '@tapak/core/api/reports';
 import { countFinalVillages, isRegionFinal } from '@tapak/core/rules/report-state';
 import type { IsoMonth } from '@tapak/core/time';
 import { formatMonth } from '../../../date-format';
+import { createFileName } from '../../../print/file-name';
+import { getRegionTitle } from '../../../print/region-titles';
 import type { Issuer, RecapData, VillageContent } from '../data/report-data';
 import type { PrintDocument } from './document';
 import { createFooter } from './document-frame';
-import { createFileName } from './format';
-import { getIssuerTitle, getRegionTitle } from './region-titles';
+import { getIssuerTitle } from './issuer-titles';
 
 type VillageEdition = Pick<VillageContent, 'state' | 'revision'>;
 

@@ -4,11 +4,11 @@ import type { DeductionRates } from '@tapak/core/rules/recap';
 import { isAwaitingFinalisation } from '@tapak/core/rules/report-state';
 import { getLastDate, getLocalDate } from '@tapak/core/time';
 import { formatDate } from '../../../date-format';
+import { getRegionTitle } from '../../../print/region-titles';
 import type { RecapData, VillageContent } from '../data/report-data';
 import type { Note } from './document';
 import { formatNumber, formatPeriod } from './format';
 import { sumVillages } from './recap-columns';
-import { getRegionTitle } from './region-titles';
 
 // Each function returns no note where it has nothing to say.
 

@@ -3,7 +3,7 @@ import {
   AFTER_REPORT_MONTH,
   createReportedRegency,
   createTwoVillageRegency,
-  downloadFile,
+  fetchFileBytes,
   exportPdfPages,
   exportPdfText,
   finaliseReport,
@@ -20,7 +20,7 @@ afterAll(() => server.stop());
 
 async function exportPdfSource(user) {
   const { url } = await requestExport(user, 'pdf');
-  return (await downloadFile(user, url)).toString('latin1');
+  return (await fetchFileBytes(user, url)).toString('latin1');
 }
 
 describe("a village's draft", () => {

@@ -1,5 +1,6 @@
 import { getFirstDate } from '@tapak/core/time';
 import { formatDate } from '../../../date-format';
+import { getVillageTitle } from '../../../print/region-titles';
 import type { RecapData, ReportOfficial } from '../data/report-data';
 import {
   createRows,
@@ -37,7 +38,6 @@ import {
   createVillageSummaryTable,
   describeVillageState,
 } from './recap-tables';
-import { getVillageTitle } from './region-titles';
 
 const OFFICIAL_COLUMNS: Column<ReportOfficial>[] = [
   ORDINAL_COLUMN,

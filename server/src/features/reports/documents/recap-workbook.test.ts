@@ -1,6 +1,6 @@
 import {
   createReportedRegency,
-  downloadFile,
+  fetchFileBytes,
   exportWorkbook,
   readWorkbook,
   requestExport,
@@ -23,7 +23,7 @@ await server.db.query('UPDATE users SET full_name = $2 WHERE id = $1', [
   secretary.id,
   FORMULA_NAME,
 ]);
-const bytes = await downloadFile(head, (await requestExport(head, 'xlsx')).url);
+const bytes = await fetchFileBytes(head, (await requestExport(head, 'xlsx')).url);
 const workbook = await readWorkbook(bytes);
 const recapXml = strFromU8(unzipSync(bytes)['xl/worksheets/sheet1.xml']);
 

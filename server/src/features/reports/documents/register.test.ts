@@ -1,4 +1,4 @@
-import { downloadFile, readPdfPages, readWorkbook } from '@tapak/dev/testing/reports';
+import { fetchFileBytes, readPdfPages, readWorkbook } from '@tapak/dev/testing/reports';
 import { createEmptyRegency, createTestRegency } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
@@ -21,7 +21,7 @@ await admin.post(`/admin/users/${secretary.id}/deactivate`, {}).expect(200);
 
 async function exportRegister(user, format) {
   const response = await user.post('/exports/register', { format }).expect(200);
-  return downloadFile(user, response.body.url);
+  return fetchFileBytes(user, response.body.url);
 }
 
 async function exportRegisterText(user) {

@@ -2,6 +2,9 @@
 import type { ExportFormat } from '@tapak/core/api/reports';
 import type { IsoDate } from '@tapak/core/time';
 import { formatDate } from '../../../date-format';
+import { createFileName } from '../../../print/file-name';
+import { getRegionTitle, getVillageTitle } from '../../../print/region-titles';
+import { formatLocalDate } from '../../../print/timestamps';
 import type { Issuer, RegisterData, RegisterEntry, VillageIdentity } from '../data/report-data';
 import {
   createRows,
@@ -14,8 +17,7 @@ import {
   type Workbook,
 } from './document';
 import { createDocumentFrame, createFooter, createVillageColumns } from './document-frame';
-import { createFileName, formatLocalDate } from './format';
-import { getIssuerTitle, getRegionTitle, getVillageTitle } from './region-titles';
+import { getIssuerTitle } from './issuer-titles';
 
 const GENDER_LABELS = { male: 'Laki-laki', female: 'Perempuan' };
 const STATUS_LABELS = { active: null, transferred: 'Pindah tugas', deactivated: 'Tidak aktif' };

@@ -2,7 +2,7 @@ import { seedLargeRegency } from '@tapak/dev/testing/large-regency';
 import {
   AFTER_REPORT_MONTH,
   createTwoVillageRegency,
-  downloadFile,
+  fetchFileBytes,
   readPdfPages,
   readWorkbook,
   REPORT_MONTH,
@@ -127,7 +127,7 @@ describe('a large file', () => {
     const { url } = await requestExport(admin, 'pdf');
     await server.runPendingWork();
 
-    const pages = await readPdfPages(await downloadFile(admin, url));
+    const pages = await readPdfPages(await fetchFileBytes(admin, url));
 
     expect(pages.join(' ').match(/ 0,0 10,00/g)).toHaveLength(STAFF_COUNT);
   });
@@ -136,7 +136,7 @@ describe('a large file', () => {
     const { url } = await requestExport(admin, 'xlsx');
     await server.runPendingWork();
 
-    const workbook = await readWorkbook(await downloadFile(admin, url));
+    const workbook = await readWorkbook(await fetchFileBytes(admin, url));
 
     expect(workbook.Harian.slice(1)).toHaveLength(STAFF_COUNT);
   });

@@ -1,7 +1,7 @@
 import { createLeave, sendDecision, sendLeave } from '@tapak/dev/testing/applications';
 import {
   createReportedRegency,
-  downloadFile,
+  fetchFileBytes,
   exportPdfText,
   fetchVillageReport,
   finaliseReport,
@@ -118,8 +118,8 @@ describe('a final report', () => {
     );
     expect(records).toEqual([
       {
-        pdfSha256: computeSha256(await downloadFile(head, files.pdf.url)),
-        xlsxSha256: computeSha256(await downloadFile(head, files.xlsx.url)),
+        pdfSha256: computeSha256(await fetchFileBytes(head, files.pdf.url)),
+        xlsxSha256: computeSha256(await fetchFileBytes(head, files.xlsx.url)),
       },
     ]);
   });
@@ -129,14 +129,14 @@ describe('a final report', () => {
     async (format) => {
       const { admin, head, monitor, villageId } = await createReportedRegency(server);
       const { files } = await finaliseReport(head, villageId);
-      const originalBytes = await downloadFile(head, files[format].url);
+      const originalBytes = await fetchFileBytes(head, files[format].url);
       await admin.patch(`/admin/users/${head.id}`, { fullName: 'Agus Salim' }).expect(200);
       await admin.patch('/admin/settings', { paper: 'A4' }).expect(200);
       await server.advanceTo('2027-03-03 09:00');
 
       const { url } = await requestExport(monitor, format, villageId);
 
-      expect((await downloadFile(monitor, url)).equals(originalBytes)).toBe(true);
+      expect((await fetchFileBytes(monitor, url)).equals(originalBytes)).toBe(true);
     },
   );
 

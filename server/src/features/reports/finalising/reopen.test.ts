@@ -3,7 +3,7 @@ import { fetchNotifications } from '@tapak/dev/testing/notifications';
 import {
   AFTER_REPORT_MONTH,
   createReportedRegency,
-  downloadFile,
+  fetchFileBytes,
   exportPdfText,
   exportWorkbook,
   fetchVillageReport,
@@ -125,10 +125,10 @@ describe('reopening', () => {
     expect(new Set(response.body.villageIds)).toEqual(new Set([villageId, neighbor.villageId]));
   });
 
-  test('many villages applies a skipped holiday at the next close-out', async () => {
+  test('many villages applies a skipped holiday in a background job', async () => {
     server.setTime('2027-01-31 12:00');
     const { regencyId, villageIds } = await server.transact((tx) =>
-      seedLargeRegency(tx, { villageCount: 13, staffCount: 0 }),
+      seedLargeRegency(tx, { villageCount: 18, staffCount: 0 }),
     );
     const admin = await createTestUser(server, 'admin', regencyId);
     const heads = [];
@@ -138,6 +138,7 @@ describe('reopening', () => {
     await seedHoliday(server.db, regencyId, '2027-02-08', 'Pilkades');
 
     await sendReopen(admin, { regionId: regencyId }).expect(200);
+    expect((await fetchHistory(heads[0])).recap.workDays).toBe(28);
     await server.runPendingWork();
 
     // These villages work on all 28 days.
@@ -184,7 +185,7 @@ describe('the next final report', () => {
 
   test('leaves the first report with its old figures', async () => {
     const [page] = await readPdfPages(
-      await downloadFile(regency.head, regency.report.files.pdf.url),
+      await fetchFileBytes(regency.head, regency.report.files.pdf.url),
     );
 
     expect(page).toContain('Kaur Keuangan 20 18 0 0 0 2 3 1 0 90,0 6,00');

@@ -10,17 +10,13 @@ import { lockRegency, lockVillages } from '../../../records/locks';
 import { sendNotifications } from '../../../records/notifications';
 import { requireRegion, requireVillage, type ScopedRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { settleVillages } from '../../../records/settlement/settle';
-import { deferSettlement } from '../../close-out/service';
+import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { REPORT_REOPENINGS } from '../chained-tables';
 
 interface CurrentReport {
   id: string;
   villageId: string;
 }
-
-// More villages are left to the next close-out, so that their taps do not wait for this request.
-const MAX_INLINE_VILLAGE_COUNT = 12;
 
 function requireTargetRegion(
   { db }: ServerContext,
@@ -56,18 +52,6 @@ async function notifyApprovers(
     tx,
     [...userIds].map((userId) => ({ userId, kind: 'month_reopened', month })),
   );
-}
-
-/** Applies the changes, such as a dispensation, that skipped the month while it was final. */
-function settleReopenedMonth(
-  tx: Transaction,
-  villageIds: string[],
-  month: IsoMonth,
-): Promise<void> {
-  const startDate = getFirstDate(month);
-  if (villageIds.length > MAX_INLINE_VILLAGE_COUNT)
-    return deferSettlement(tx, villageIds, startDate);
-  return settleVillages(tx, villageIds, { startDate, endDate: getLastDate(month) });
 }
 
 export async function reopenMonth(
@@ -109,7 +93,11 @@ export async function reopenMonth(
       after: { month, reason, villageCount: villageIds.length },
     });
     await notifyApprovers(tx, villageIds, month);
-    await settleReopenedMonth(tx, villageIds, month);
+    // Applies the changes, such as a dispensation, that skipped the month while it was final.
+    await requestSettlement(tx, villageIds, {
+      startDate: getFirstDate(month),
+      endDate: getLastDate(month),
+    });
     return { month, villageIds };
   });
 }

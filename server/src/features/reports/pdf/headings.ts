@@ -1,8 +1,8 @@
-import { COLORS } from '../documents/colors';
+import { HAIRLINE, type Canvas, type TextStyle } from '../../../print/canvas';
+import { COLORS } from '../../../print/print-colors';
+import { shrinkToFit } from '../../../print/wrap-text';
 import type { PrintChapter, PrintDocument } from '../documents/document';
-import { HAIRLINE, type Canvas, type TextStyle } from './canvas';
 import type { Block } from './pagination';
-import { shrinkToFit } from './wrap-text';
 
 const LOGO_SIZE = 54;
 const LETTERHEAD_LINE_HEIGHT = 16;

@@ -1,7 +1,7 @@
+import type { Canvas, TextStyle } from '../../../print/canvas';
+import { shrinkToFit, wrapText } from '../../../print/wrap-text';
 import type { Note } from '../documents/document';
-import type { Canvas, TextStyle } from './canvas';
 import type { Block } from './pagination';
-import { shrinkToFit, wrapText } from './wrap-text';
 
 const LABEL_WIDTH = 76;
 const LINE_HEIGHT = 11.5;

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
+import { Canvas, HAIRLINE, PAGE_SIZES } from '../../../print/canvas';
+import { createPdf } from '../../../print/create-pdf';
 import type { PrintDocument } from '../documents/document';
-import { Canvas, HAIRLINE, PAGE_SIZES } from './canvas';
-import { createPdf } from './create-pdf';
 import {
   createChapterHeadingBlocks,
   createLetterheadBlock,

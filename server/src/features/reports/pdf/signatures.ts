@@ -1,9 +1,9 @@
 import QRCode from 'qrcode';
-import { COLORS } from '../documents/colors';
+import { STRONG_LINE, type Canvas, type TextStyle } from '../../../print/canvas';
+import { COLORS } from '../../../print/print-colors';
+import { shrinkToFit, wrapText } from '../../../print/wrap-text';
 import type { PrintDocument, Signature } from '../documents/document';
-import { STRONG_LINE, type Canvas, type TextStyle } from './canvas';
 import type { Block } from './pagination';
-import { shrinkToFit, wrapText } from './wrap-text';
 
 interface SignatureLines {
   centerX: number;

@@ -1,4 +1,6 @@
-import { COLORS, getMarkStyle } from '../documents/colors';
+import { HAIRLINE, STRONG_LINE, type Canvas, type TextStyle } from '../../../print/canvas';
+import { COLORS } from '../../../print/print-colors';
+import { shrinkToFit, wrapText } from '../../../print/wrap-text';
 import {
   LINE_SEPARATOR,
   type CellValue,
@@ -6,9 +8,8 @@ import {
   type ValueType,
 } from '../documents/document';
 import { formatCellValue } from '../documents/format';
-import { HAIRLINE, STRONG_LINE, type Canvas, type TextStyle } from './canvas';
+import { getMarkStyle } from '../documents/mark-styles';
 import type { Block } from './pagination';
-import { shrinkToFit, wrapText } from './wrap-text';
 
 export interface ColumnBox extends ColumnHeader {
   x: number;

@@ -1,9 +1,9 @@
-import { COLORS } from '../documents/colors';
+import { HAIRLINE, STRONG_LINE, type Canvas, type TextStyle } from '../../../print/canvas';
+import { COLORS } from '../../../print/print-colors';
+import { shrinkToFit } from '../../../print/wrap-text';
 import type { PrintChapter, Table, TableSection } from '../documents/document';
-import { HAIRLINE, STRONG_LINE, type Canvas, type TextStyle } from './canvas';
 import type { Block } from './pagination';
 import { createHeaderBlock, createRowBlock, type TableLayout } from './table-rows';
-import { shrinkToFit } from './wrap-text';
 
 const MIN_ROWS_AT_BREAK = 3;
 const DENSITIES = {

@@ -1,4 +1,4 @@
-import { COLORS } from '../documents/colors';
+import { COLORS } from '../../../print/print-colors';
 
 export const PAGE_CSS = `
 @font-face { font-family: Jakarta; font-weight: 400; font-display: swap; src: url(/verify/fonts/regular) }

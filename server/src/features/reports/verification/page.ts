@@ -3,8 +3,8 @@ import type { FinalReport } from '@tapak/core/api/reports';
 import { fillTemplate, type Language } from '@tapak/core/language';
 import { TIME_ZONES, type TimeZone } from '@tapak/core/time';
 import { formatMonth, LOCALES } from '../../../date-format';
-import { COLORS } from '../documents/colors';
-import { getRegionTitle, getVillageTitle } from '../documents/region-titles';
+import { COLORS } from '../../../print/print-colors';
+import { getRegionTitle, getVillageTitle } from '../../../print/region-titles';
 import { PAGE_CSS } from './page-css';
 import { PAGE_TEXTS, VERDICT_TEXTS, type Verdict } from './texts';
 

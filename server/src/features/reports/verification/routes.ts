@@ -5,8 +5,8 @@ import { z } from 'zod';
 import type { Queryable } from '../../../db/database';
 import { getRequestLanguage } from '../../../http/language';
 import { definePublicRoute, type Route } from '../../../http/route';
+import { FONT_PATHS } from '../../../print/fonts';
 import { REPORT_STATUS_SQL } from '../finalising/queries';
-import { FONT_PATHS } from '../pdf/fonts';
 import { renderVerificationPage, type PublicReport } from './page';
 
 async function findPublicReport(db: Queryable, id: string): Promise<PublicReport | null> {

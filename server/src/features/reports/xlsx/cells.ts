@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tapak/core/time';
 import type { Cell, CellObject } from 'write-excel-file/node';
-import { COLORS } from '../documents/colors';
+import { COLORS } from '../../../print/print-colors';
 import type { CellValue, ColumnHeader, ValueType } from '../documents/document';
 import { NO_VALUE } from '../documents/format';
 

@@ -1,6 +1,6 @@
+import type { Paper } from '@tapak/core/api/regency-settings';
 import type { Feature, FileContent } from 'write-excel-file/node';
 import { appendMarkupInsideElement, findElement } from 'write-excel-file/utility';
-import type { Paper } from '../documents/document';
 
 /** ECMA-376 paper codes. Folio, 8.5 × 13 in, is the size sold as F4. */
 const PAPER_SIZE_CODES: Record<Paper, number> = { F4: 14, A4: 9 };

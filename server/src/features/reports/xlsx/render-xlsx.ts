@@ -5,8 +5,9 @@ import writeXlsxFile, {
   type Row,
   type Sheet,
 } from 'write-excel-file/node';
-import { COLORS, MARK_STYLES } from '../documents/colors';
+import { COLORS } from '../../../print/print-colors';
 import type { CellValue, ColumnHeader, Workbook, Worksheet } from '../documents/document';
+import { MARK_STYLES } from '../documents/mark-styles';
 import { BASE_FONT, BOLD_FONT, createCell, createHeaderCell, createTotalCell } from './cells';
 import { estimateLineCount, listColumnWidths } from './column-widths';
 import { createPrintSetup } from './print-setup';

@@ -12,9 +12,9 @@ import { createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
+import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
 import { assertFieldUnchanged, loadRegionToday } from '../settings-change';
-import { requestRegionSettlement } from '../settlement';
 import { findRegionRuleId, insertRuleVersion, loadDeductionRule } from './queries';
 
 function resolveEffectiveMonth(

@@ -10,9 +10,9 @@ import type { Transaction } from '../../../context';
 import { requireValidInput } from '../../../input-checks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
+import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
 import { assertFieldUnchanged } from '../settings-change';
-import { requestRegionSettlement } from '../settlement';
 import { insertDispensation, loadDispensation, updateDispensationRow } from './queries';
 
 const auditDispensation = createAuditRecorder<Dispensation>({

@@ -4,9 +4,9 @@ import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
+import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
 import { assertFieldUnchanged, loadRegionToday } from '../settings-change';
-import { requestRegionSettlement } from '../settlement';
 import { insertHoliday, loadHoliday, updateHolidayRow } from './queries';
 
 const auditHoliday = createAuditRecorder<Holiday>({

@@ -3,13 +3,13 @@ import { getEarlierDate, getLocalDate } from '@tapak/core/time';
 import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import type { Actor } from '../../../records/sessions';
+import { storeOffices, type OfficeWrite } from '../../../records/settings/store-offices';
+import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { getOpenRange } from '../../../records/settlement/settle';
 import { createAuditRecorder } from '../audit-recorder';
 import { loadRegionDetail } from '../regions/queries';
 import { assertFieldUnchanged } from '../settings-change';
-import { requestSettlement } from '../settlement';
 import { loadOffice } from './queries';
-import { storeOffices, type OfficeWrite } from './store-offices';
 
 const auditOffice = createAuditRecorder<ListedOffice>({
   entityType: 'office',

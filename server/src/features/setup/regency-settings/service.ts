@@ -10,8 +10,8 @@ import { recordAudit } from '../../../records/audit';
 import { validateImage } from '../../../records/images';
 import { storeMedia } from '../../../records/media';
 import type { Actor } from '../../../records/sessions';
+import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { changeSettings } from '../settings-change';
-import { requestRegionSettlement } from '../settlement';
 
 // Every report embeds the logo. This is over 300 dpi at the size of a letterhead.
 const MAX_LOGO_SIDE_PX = 400;

@@ -12,8 +12,8 @@ import { ApiError } from '../../../api-error';
 import { toContainsPattern, type Queryable } from '../../../db/database';
 import { createPage, decodeCursor } from '../../../http/paging';
 import type { Actor } from '../../../records/sessions';
-import { findCountedVillageIds } from '../counted-days';
-import { OFFICE_JSON } from '../offices/store-offices';
+import { findCountedVillageIds } from '../../../records/settings/counted-days';
+import { OFFICE_JSON } from '../../../records/settings/store-offices';
 
 const SELECT_REGIONS = `
   SELECT r.id, r.type, r.name, r.code, r.parent_id, parent.name AS parent_name, r.timezone,

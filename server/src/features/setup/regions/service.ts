@@ -6,11 +6,11 @@ import { createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
+import { insertRegions } from '../../../records/settings/store-regions';
+import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
 import { assertFieldUnchanged } from '../settings-change';
-import { requestSettlement } from '../settlement';
 import { loadRegionDetail, updateRegionRow } from './queries';
-import { insertRegions } from './store-regions';
 
 const PARENT_TYPES: Record<RegionType, RegionType | undefined> = {
   regency: undefined,

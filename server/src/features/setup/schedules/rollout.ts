@@ -8,7 +8,7 @@ import { createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
 import { recordAudit } from '../../../records/audit';
 import type { Actor } from '../../../records/sessions';
-import { requestSettlement } from '../settlement';
+import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { parseScheduleTerms, planScheduleWrite } from './plan-write';
 import { loadSchedulesById } from './queries';
 import {

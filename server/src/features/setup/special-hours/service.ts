@@ -9,9 +9,9 @@ import type { Transaction } from '../../../context';
 import { assertDateNotPast } from '../../../input-checks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
+import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
 import { loadRegionToday } from '../settings-change';
-import { requestRegionSettlement } from '../settlement';
 import { insertSpecialHours, loadSpecialHours, setWithdrawalDate } from './queries';
 
 const auditSpecialHours = createAuditRecorder<SpecialHours>({

@@ -1,6 +1,6 @@
-import { COLORS } from '../documents/colors';
-import type { Paper } from '../documents/document';
+import type { Paper } from '@tapak/core/api/regency-settings';
 import { FONTS, type FontWeight } from './fonts';
+import { COLORS } from './print-colors';
 
 export interface TextStyle {
   size: number;

@@ -1,10 +1,10 @@
 import type { Office } from '@tapak/core/api/attendance';
 import { getLocalDate } from '@tapak/core/time';
 import { randomUUID } from 'node:crypto';
-import { ApiError, createFieldError } from '../../../api-error';
-import type { Transaction } from '../../../context';
-import { assertDateNotPast } from '../../../input-checks';
-import { findCountedVillageIds } from '../counted-days';
+import { ApiError, createFieldError } from '../../api-error';
+import type { Transaction } from '../../context';
+import { assertDateNotPast } from '../../input-checks';
+import { findCountedVillageIds } from './counted-days';
 
 /** An omitted field keeps its value. A new office needs `lat` and `lng`. */
 export type OfficeWrite = Pick<Office, 'villageId'> & Partial<Omit<Office, 'id'>>;

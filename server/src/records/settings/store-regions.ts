@@ -1,5 +1,5 @@
 import type { Region } from '@tapak/core/api/regions';
-import type { Transaction } from '../../../context';
+import type { Transaction } from '../../context';
 
 type LetterheadField = 'address' | 'signerName' | 'signerTitle' | 'signerNip';
 

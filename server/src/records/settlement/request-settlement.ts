@@ -1,14 +1,21 @@
 import { splitIntoBatches } from '@tapak/core/batches';
 import type { SkippedMonths } from '@tapak/core/api/regions';
 import type { DateRange } from '@tapak/core/rules/facts';
-import { countDays, getEarlierDate, getLaterDate, type IsoDate } from '@tapak/core/time';
+import {
+  countDays,
+  getEarlierDate,
+  getFirstDate,
+  getLaterDate,
+  getMonth,
+  type IsoDate,
+} from '@tapak/core/time';
 import { runTransaction, type Transaction } from '../../context';
 import { queryOne } from '../../db/database';
 import type { JobType } from '../../db/job-queue';
 import type { JobHandler } from '../../feature';
-import { listFinalMonths } from '../../records/final-months';
-import { listVillageIds } from '../../records/scope';
-import { getOpenRange, settleVillages } from '../../records/settlement/settle';
+import { listFinalMonths } from '../final-months';
+import { listVillageIds } from '../scope';
+import { getOpenRange, settleVillages } from './settle';
 
 interface SettlementJob {
   villageIds: string[];
@@ -49,8 +56,10 @@ export async function requestSettlement(
   );
   if (firstPostingDate === null) return;
 
+  // The month of a transfer includes the earlier days in the previous village.
+  const firstRecapDate = getFirstDate(getMonth(firstPostingDate));
   const range = {
-    startDate: getLaterDate(changedRange.startDate, firstPostingDate),
+    startDate: getLaterDate(changedRange.startDate, firstRecapDate),
     endDate: getEarlierDate(changedRange.endDate, getOpenRange(tx.now()).endDate),
   };
   const villageDayCount = villageIds.length * countDays(range.startDate, range.endDate);

@@ -1,5 +1,5 @@
 import type { NewHoliday } from '@tapak/core/api/holidays';
-import type { Transaction } from '../../../context';
+import type { Transaction } from '../../context';
 
 /**
  * Adds each holiday, or renames the one that its region already has on that date, and returns the

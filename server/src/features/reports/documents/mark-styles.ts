@@ -1,22 +1,5 @@
-import { EXCUSED_SUFFIX, type DayMark } from '@tapak/core/rules/day-mark';
-
-/** The app's light palette, with rules dark enough to survive a photocopy. */
-export const COLORS = {
-  text: '#0D2240',
-  secondary: '#55667F',
-  rule: '#B9C3D3',
-  headerFill: '#E9EEF6',
-  sectionFill: '#F2F4F9',
-  primary: '#1B62C4',
-  primaryTint: '#E6EFFC',
-  success: '#0B7358',
-  successTint: '#DFF5EC',
-  warning: '#8F5400',
-  warningTint: '#FFF0D4',
-  danger: '#B92A2A',
-  dangerTint: '#FDE7E7',
-  dayOffFill: '#DFE5EE',
-};
+import { parseDayMark, type DayMark } from '@tapak/core/rules/day-mark';
+import { COLORS } from '../../../print/print-colors';
 
 export interface MarkStyle {
   color: string;
@@ -43,6 +26,7 @@ export const MARK_STYLES: Record<DayMark | '', MarkStyle> = {
 
 /** `mark` is a result of `formatDayMark`. */
 export function getMarkStyle(mark: string): MarkStyle {
-  const style = MARK_STYLES[mark.replace(EXCUSED_SUFFIX, '') as DayMark | ''];
-  return mark.endsWith(EXCUSED_SUFFIX) ? { ...style, isBold: true } : style;
+  const parsedMark = parseDayMark(mark);
+  const style = MARK_STYLES[parsedMark?.mark ?? ''];
+  return parsedMark?.isExcused ? { ...style, isBold: true } : style;
 }
