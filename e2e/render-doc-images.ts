@@ -1,5 +1,4 @@
-// Regenerates docs/images from the sample regency, in a temporary database:
-//   npx tsx dev/export-app.ts && npx tsx e2e/render-doc-images.ts
+// `npm run docs:images` regenerates docs/images from the sample regency, in a temporary database.
 // It follows docs/panduan by the labels printed there, so a locator timeout means a stale guide.
 import { chromium, expect, type Browser, type Locator, type Page } from '@playwright/test';
 import type { Role } from '@tapak/core/rules/scope';
