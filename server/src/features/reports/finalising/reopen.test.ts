@@ -1,3 +1,4 @@
+import { sendUserChange } from '@tapak/dev/testing/accounts';
 import { approveAtBothTiers, createLeave } from '@tapak/dev/testing/applications';
 import { fetchNotifications } from '@tapak/dev/testing/notifications';
 import {
@@ -14,7 +15,7 @@ import {
 import { seedHoliday } from '@tapak/dev/sample/builders';
 import { seedLargeRegency } from '@tapak/dev/testing/large-regency';
 import { createTestUser } from '@tapak/dev/testing/test-user';
-import { fetchHistory } from '@tapak/dev/testing/taps';
+import { fetchDay, fetchHistory } from '@tapak/dev/testing/taps';
 import { createTestRegency, createTestVillage } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -81,6 +82,20 @@ describe('reopening', () => {
     expect((await fetchHistory(official)).recap.deductionPct).toBe(4);
   });
 
+  test("applies a skipped holiday that precedes the village's first posting", async () => {
+    const { admin, official, regencyId, subdistrictId } = await createTestRegency(server);
+    await server.advanceTo('2027-02-20 09:00');
+    const { head, villageId } = await createTestVillage(server, subdistrictId, { name: 'Baru' });
+    await sendUserChange(admin, official, { villageId }).expect(200);
+    await server.advanceTo(AFTER_REPORT_MONTH);
+    await finaliseReport(head, villageId);
+    await seedHoliday(server.db, regencyId, '2027-02-08', 'Pilkades');
+
+    await sendReopen(admin, { villageId }).expect(200);
+
+    expect((await fetchDay(official, '2027-02-08')).status).toBe('holiday');
+  });
+
   test('makes the export a draft again', async () => {
     const { admin, head, villageId } = await createFinalRegency();
 
@@ -104,7 +119,7 @@ describe('reopening', () => {
     const userId = previous.official.id;
     const term = { tier: 'head', userId, startDate: '2027-03-01', endDate: '2027-03-05' };
     await admin.post('/acting-approvers', { ...term, villageId: previous.villageId }).expect(200);
-    await admin.patch(`/admin/users/${userId}`, { villageId }).expect(200);
+    await sendUserChange(admin, previous.official, { villageId }).expect(200);
 
     await sendReopen(admin, { villageId }).expect(200);
 
