@@ -18,8 +18,13 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 
 export const searchTextSchema = createTextSchema(0, 100);
 export const idSchema = z.guid().toLowerCase();
+
+function getDateIssueMessage({ input }: { input?: unknown }): string {
+  return toIssueMessage(input === null || input === undefined ? 'required' : 'invalid_date');
+}
+
 export const dateSchema = z.iso
-  .date({ message: toIssueMessage('invalid_date'), abort: true })
+  .date({ error: getDateIssueMessage, abort: true })
   .regex(SUPPORTED_YEAR, { message: toIssueMessage('invalid_date'), abort: true });
 export const monthSchema = z
   .string(toIssueMessage('invalid_month'))

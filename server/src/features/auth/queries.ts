@@ -16,7 +16,7 @@ export async function findCredentials(
   identifier: string,
   installHash: Buffer | null,
   now: Date,
-): Promise<Credentials | undefined> {
+): Promise<Credentials | null> {
   const [credentials] = await db.query<Credentials>(
     `SELECT u.id AS user_id, u.password_hash,
        coalesce(u.password_expires_at <= $3, false) AS is_password_expired,
@@ -26,7 +26,7 @@ export async function findCredentials(
      WHERE lower(u.employee_id) = lower($1) OR lower(u.email) = lower($1)`,
     [identifier, installHash, now],
   );
-  return credentials;
+  return credentials ?? null;
 }
 
 export async function readPasswordHash(db: Queryable, userId: string): Promise<string | null> {

@@ -3,7 +3,7 @@ import { fillTemplate } from '@tapak/core/language';
 import type { MailMessage, ServerContext } from '../../context';
 import type { NotificationMailJob } from '../../records/mail-job';
 import { composeNotificationText } from './compose-text';
-import { findMailRecipient, selectNotificationsByIds, type MailRecipient } from './queries';
+import { findMailRecipient, listNotificationRowsByIds, type MailRecipient } from './queries';
 
 const MAIL_TEMPLATES = {
   en: {
@@ -52,7 +52,7 @@ export async function sendNotificationMail(
   if (!mailer) return;
   const recipient = await findMailRecipient(db, job.userId, clock.now());
   if (!recipient) return;
-  const rows = await selectNotificationsByIds(db, job.notificationIds);
+  const rows = await listNotificationRowsByIds(db, job.notificationIds);
   const events = rows.map((row) => row.event);
   await mailer.sendMail(composeMail(events, recipient, config.publicUrl));
 }

@@ -8,7 +8,7 @@ const COLUMNS = `id, sequence, user_id, application_id AS leave_id, read, at,
   params || jsonb_build_object('kind', kind) AS event`;
 
 /** Newest first. */
-export function selectNotifications(
+export function listNotificationRows(
   db: Queryable,
   userId: string,
   filter: { limit: number; beforeSequence?: number | null },
@@ -36,17 +36,17 @@ export function countNotifications(
   );
 }
 
-/** Returns undefined if `id` is not a notification of `userId`. */
+/** Returns null if `id` is not a notification of `userId`. */
 export async function setReadFlag(
   db: Queryable,
   userId: string,
   id: string,
-): Promise<NotificationRow | undefined> {
+): Promise<NotificationRow | null> {
   const [row] = await db.query<NotificationRow>(
     `UPDATE notifications SET read = true WHERE id = $2 AND user_id = $1 RETURNING ${COLUMNS}`,
     [userId, id],
   );
-  return row;
+  return row ?? null;
 }
 
 /** A null `throughSequence` marks all of the user's notifications. */
@@ -63,7 +63,10 @@ export async function setReadFlagsThrough(
 }
 
 /** Oldest first. */
-export function selectNotificationsByIds(db: Queryable, ids: string[]): Promise<NotificationRow[]> {
+export function listNotificationRowsByIds(
+  db: Queryable,
+  ids: string[],
+): Promise<NotificationRow[]> {
   return db.query<NotificationRow>(
     `SELECT ${COLUMNS} FROM notifications WHERE id = ANY($1) ORDER BY sequence`,
     [ids],
@@ -75,12 +78,12 @@ export interface MailRecipient extends ReaderLocale {
   fullName: string;
 }
 
-/** Returns undefined for a user who is deactivated, has no address, or has the toggle off. */
+/** Returns null for a user who is deactivated, has no address, or has the toggle off. */
 export async function findMailRecipient(
   db: Queryable,
   userId: string,
   now: Date,
-): Promise<MailRecipient | undefined> {
+): Promise<MailRecipient | null> {
   const [recipient] = await db.query<MailRecipient>(
     {
       name: 'find-mail-recipient',
@@ -92,5 +95,5 @@ export async function findMailRecipient(
     },
     [userId, now],
   );
-  return recipient;
+  return recipient ?? null;
 }

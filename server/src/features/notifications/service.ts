@@ -9,7 +9,7 @@ import {
   countNotifications,
   setReadFlag,
   setReadFlagsThrough,
-  selectNotifications,
+  listNotificationRows,
   type NotificationRow,
 } from './queries';
 
@@ -27,7 +27,7 @@ export async function listNotifications(
   reader: Reader,
   query: PageQuery,
 ): Promise<Page<Notification>> {
-  const rows = await selectNotifications(db, reader.id, {
+  const rows = await listNotificationRows(db, reader.id, {
     limit: query.limit + 1,
     beforeSequence: decodeCursor(query.cursor, z.int()),
   });
@@ -37,7 +37,7 @@ export async function listNotifications(
 
 export async function loadInboxSummary(db: Queryable, reader: Reader): Promise<InboxSummary> {
   const counts = await countNotifications(db, reader.id);
-  const [latestRow] = await selectNotifications(db, reader.id, { limit: 1 });
+  const [latestRow] = await listNotificationRows(db, reader.id, { limit: 1 });
   return { ...counts, latest: latestRow ? toNotification(latestRow, reader) : null };
 }
 
@@ -56,7 +56,7 @@ export async function markAllNotificationsRead(
   reader: Reader,
   throughId?: string,
 ): Promise<InboxSummary> {
-  const newestRow = throughId ? await setReadFlag(db, reader.id, throughId) : undefined;
+  const newestRow = throughId ? await setReadFlag(db, reader.id, throughId) : null;
   if (throughId && !newestRow) throw new ApiError('not_found');
   await setReadFlagsThrough(db, reader.id, newestRow?.sequence ?? null);
   return loadInboxSummary(db, reader);

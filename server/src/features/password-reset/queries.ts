@@ -28,18 +28,18 @@ export function matchIdentifier(db: Queryable, identifier: string): Promise<Iden
   );
 }
 
-/** Returns undefined unless the account is active and has an address. */
+/** Returns null unless the account is active and has an address. */
 export async function findResettableAccount(
   db: Queryable,
   userId: string,
   now: Date,
-): Promise<ResettableAccount | undefined> {
+): Promise<ResettableAccount | null> {
   const [account] = await db.query<ResettableAccount>(
     `SELECT id, regency_id, full_name, email, language, password_hash FROM users
      WHERE id = $1 AND email IS NOT NULL AND (SELECT active FROM users_at($2) WHERE id = $1)`,
     [userId, now],
   );
-  return account;
+  return account ?? null;
 }
 
 /** Replaces the account's previous code. */
