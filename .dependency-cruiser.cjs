@@ -14,7 +14,11 @@ module.exports = {
     forbidImport('web-imports-only-mobile-and-core', '^web/', '^(server|dev|e2e|bench)/'),
     forbidImport('dev-imports-no-tests', '^dev/', '^(e2e|bench)/'),
     forbidImport('db-is-lowest', '^server/src/db/', '^server/src/(records|features|http)/'),
-    forbidImport('records-below-features', '^server/src/(records|http)/', '^server/src/features/'),
+    forbidImport(
+      'records-below-features',
+      '^server/src/(records|http|print)/',
+      '^server/src/features/',
+    ),
     forbidImport('store-is-lowest', '^mobile/src/store/', '^mobile/src/(shared|features|app)/'),
     forbidImport('shared-below-features', '^mobile/src/shared/', '^mobile/src/(features|app)/'),
     forbidImport('features-below-app', '^mobile/src/features/', '^mobile/src/app/'),
