@@ -22,8 +22,6 @@ export interface WorkerPool {
 // Two threads let a short task pass a long one, and bound the memory of exports and imports.
 const MAX_THREAD_COUNT = 2;
 const IDLE_TIMEOUT_MS = 30_000;
-// Far above any task's need. Under V8's larger default, a heap may quadruple between collections.
-const MAX_HEAP_MB = 1024;
 
 export function createWorkerPool(workerUrl: URL): WorkerPool {
   const pool = new Piscina({
@@ -31,7 +29,6 @@ export function createWorkerPool(workerUrl: URL): WorkerPool {
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
     // With a limit, V8 collects garbage sooner instead of growing the heap.
     resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 },
   });
