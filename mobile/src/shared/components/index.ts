@@ -21,6 +21,7 @@ export * from './inputs/SearchField';
 export * from './inputs/SelectField';
 export * from './inputs/TextField';
 export * from './inputs/ToggleRow';
+export * from './LabelledProgress';
 export * from './lists/DataTable';
 export * from './lists/PagedList';
 export * from './lists/TableRow';

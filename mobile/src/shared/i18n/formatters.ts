@@ -64,6 +64,8 @@ export interface Formatters {
   formatNumber(value: number, maxDecimals?: number): string;
   /** `90,0%` or `5,25%`, and a dash for null. */
   formatPercent(value: number | null | undefined): string;
+  /** `0,125%`: unlike `formatPercent`, keeps every decimal that a deduction rate can have. */
+  formatRate(rate: number): string;
   formatDistance(distanceM: number): string;
   formatFileSize(byteCount: number): string;
 }
@@ -120,6 +122,7 @@ export function createFormatters(language: Language, defaultZone: TimeZone): For
     formatNumber: (value, maxDecimals = 4) => formatDecimal(value, 0, maxDecimals),
     formatPercent: (value) =>
       typeof value === 'number' ? `${formatDecimal(value, 1, 2)}%` : NO_VALUE,
+    formatRate: (rate) => `${formatters.formatNumber(rate)}%`,
     formatDistance: (distanceM) => `${formatDecimal(distanceM, 0, 0)} m`,
     formatFileSize(byteCount) {
       if (byteCount < MEGABYTE) return `${Math.ceil(byteCount / KILOBYTE)} KB`;

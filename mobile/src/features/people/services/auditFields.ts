@@ -26,7 +26,7 @@ const formatDay: ValueFormatter<IsoDate> = (date, { formatDate }) => formatDate(
 const formatMonthName: ValueFormatter<string> = (month, { formatMonth }) => formatMonth(month);
 const formatHour: ValueFormatter<ClockTime> = (time, { formatClockTime }) => formatClockTime(time);
 const formatInstant: ValueFormatter<string> = (at, { formatDateTime }) => formatDateTime(at);
-const formatRate: ValueFormatter<number> = (rate, { formatNumber }) => `${formatNumber(rate)}%`;
+const formatRate: ValueFormatter<number> = (rate, context) => context.formatRate(rate);
 const formatRadius: ValueFormatter<number> = (radiusM, context) => context.formatDistance(radiusM);
 const formatZone: ValueFormatter<TimeZone> = (timezone) => TIME_ZONES[timezone].abbreviation;
 const formatBoolean: ValueFormatter<boolean> = (value, { t }) =>

@@ -12,7 +12,7 @@ import {
 import { useFormatters, useRegionLabels, useRouteSearch, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { SettingsList } from '../components/SettingsList';
-import { RATE_FIELDS, useRateFormatters } from '../hooks/useRateFormatters';
+import { RATE_FIELDS, useRatesFormatter } from '../hooks/useRatesFormatter';
 import { useListDeductionRulesInfiniteQuery } from '../services/deductionRuleEndpoints';
 
 function RuleStatusPill({ rule }: { rule: DeductionRule }): ReactElement {
@@ -34,7 +34,8 @@ function RuleStatusPill({ rule }: { rule: DeductionRule }): ReactElement {
 
 export function DeductionRulesScreen({ navigation }: ScreenProps<'DeductionRules'>): ReactElement {
   const { t } = useTranslation('setup');
-  const { formatRate, formatRates } = useRateFormatters();
+  const { formatRate } = useFormatters();
+  const formatRates = useRatesFormatter();
   const { formatSettingRegion } = useRegionLabels();
   const search = useRouteSearch();
   const query = useListDeductionRulesInfiniteQuery({ search: search.debouncedText });

@@ -9,11 +9,10 @@ import {
   FailureNotice,
   FilePreview,
   FlexColumn,
-  FlexRow,
+  LabelledProgress,
   MenuRow,
-  ProgressMeter,
 } from '../../../../shared/components';
-import { useFormatters, usePorts, usePrivateFile } from '../../../../shared/hooks';
+import { usePorts, usePrivateFile } from '../../../../shared/hooks';
 import type { ExportState } from '../../hooks/useFileExport';
 
 function ReadyFile({ file }: { file: LocalFile }): ReactElement {
@@ -46,14 +45,9 @@ function ReadyFile({ file }: { file: LocalFile }): ReactElement {
 
 function RenderProgress({ fraction }: { fraction: number }): ReactElement {
   const { t } = useTranslation('reports');
-  const { formatNumber } = useFormatters();
   return (
     <FlexColumn gap="sm">
-      <FlexRow justify="space-between">
-        <AppText weight="semibold">{t('export.making')}</AppText>
-        <AppText weight="bold" color="primary">{`${formatNumber(fraction * 100, 0)}%`}</AppText>
-      </FlexRow>
-      <ProgressMeter fraction={fraction} label={t('export.making')} />
+      <LabelledProgress label={t('export.making')} fraction={fraction} />
       <AppText variant="small" color="secondary">
         {t('export.makingHint')}
       </AppText>

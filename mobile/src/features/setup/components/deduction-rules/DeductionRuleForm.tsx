@@ -20,7 +20,7 @@ import {
 } from '../../../../shared/forms';
 import { useFormatters, useRegionLabels, useToday } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
-import { useRateFormatters } from '../../hooks/useRateFormatters';
+import { useRatesFormatter } from '../../hooks/useRatesFormatter';
 import { useSaveDeductionRuleMutation } from '../../services/deductionRuleEndpoints';
 import { FormRegion } from '../RegionField';
 import { VersionHistory } from '../VersionHistory';
@@ -53,7 +53,7 @@ export function DeductionRuleForm({ rule }: { rule?: DeductionRule }): ReactElem
   const { t } = useTranslation('setup');
   const { regencyId } = useCurrentUser();
   const { formatMonth } = useFormatters();
-  const { formatRates } = useRateFormatters();
+  const formatRates = useRatesFormatter();
   const { formatSettingRegion } = useRegionLabels();
   const today = useToday();
   const closeSavedForm = useCloseSavedForm();

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { AppText, Divider, FlexRow, Panel } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { NO_VALUE } from '../../../../shared/i18n/formatters';
-import { useRateFormatters } from '../../hooks/useRateFormatters';
 
 const EXAMPLE_COUNTS = { lateCount: 3, earlyCount: 2, absentDays: 1 };
 const EXAMPLE_LINES = [
@@ -22,8 +21,7 @@ function isExampleCapped(rates: DeductionRates): boolean {
 /** `rates` is null while any of them is invalid. */
 export function WorkedExample({ rates }: { rates: DeductionRates | null }): ReactElement {
   const { t } = useTranslation('setup');
-  const { formatPercent } = useFormatters();
-  const { formatRate } = useRateFormatters();
+  const { formatPercent, formatRate } = useFormatters();
   return (
     <Panel title={t('rule.example.title')}>
       <AppText variant="small" color="secondary">
