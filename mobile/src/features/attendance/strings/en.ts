@@ -137,6 +137,7 @@ export const en = {
   },
   day: {
     title: 'Day detail',
+    onTimeUntil: 'On time until',
     noRecord: 'There is no record for this date',
     openSelfie: 'View the {{kind}} selfie',
     missingOutHint: 'A day without an out-tap counts as one early leave.',

@@ -138,6 +138,7 @@ export const id: Translation<typeof en> = {
   },
   day: {
     title: 'Rincian hari',
+    onTimeUntil: 'Toleransi sampai',
     noRecord: 'Tidak ada catatan untuk tanggal ini',
     openSelfie: 'Lihat swafoto {{kind}}',
     missingOutHint: 'Hari tanpa absen pulang dihitung satu kali pulang cepat.',

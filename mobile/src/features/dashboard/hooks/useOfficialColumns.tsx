@@ -37,7 +37,7 @@ export function useOfficialColumns({ includesCounts = true } = {}): OfficialColu
   const nameColumn: OfficialColumn = {
     key: 'name',
     title: t('column.name'),
-    flex: 2,
+    flex: 1.7,
     getSortValue: (official) => official.fullName,
     renderCell: ({ fullName, position, hasStarted, deductionPct }) => (
       <>
@@ -72,6 +72,8 @@ export function useOfficialColumns({ includesCounts = true } = {}): OfficialColu
   const countColumns = COUNT_FIELDS.map((field): OfficialColumn => ({
     key: field,
     title: t(`column.${field}`),
+    // "Terlambat" is the longest title that cannot wrap.
+    flex: field === 'lateCount' ? 1.3 : 1,
     align: 'right',
     getSortValue: (official) => official[field],
     renderCell: (official) => official[field],

@@ -59,7 +59,7 @@ export const id: Translation<typeof en> = {
     presentDays: 'Hadir',
     leaveDays: 'Izin',
     absentDays: 'Tanpa ket.',
-    lateCount: 'Telat',
+    lateCount: 'Terlambat',
     earlyCount: 'Pulang cepat',
     excusedDays: 'Koreksi',
   },

@@ -9,7 +9,7 @@ import { DayStatusPill } from '../DayStatusPill';
 export function DaySummaryPanel({ day }: { day: DayRecord }): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
   const formatters = useFormatters();
-  const { formatDate, formatDuration } = formatters;
+  const { formatDate, formatDuration, formatTime } = formatters;
   return (
     <Panel divided>
       <MenuRow
@@ -25,6 +25,12 @@ export function DaySummaryPanel({ day }: { day: DayRecord }): ReactElement {
       )}
       {day.leaveType && (
         <DetailRow label={t('week.approvedLeave')} value={t(`common:leaveType.${day.leaveType}`)} />
+      )}
+      {day.shift && day.lateMin > 0 && (
+        <DetailRow
+          label={t('day.onTimeUntil')}
+          value={formatTime(day.shift.lateAfter, day.timezone)}
+        />
       )}
       {day.lateMin > 0 && (
         <DetailRow label={t('common:dayStatus.late')} value={formatDuration(day.lateMin)} />
