@@ -41,6 +41,7 @@ export function useAccountColumns(): TableColumn<Account>[] {
     {
       key: 'status',
       title: t('fields.status'),
+      width: 180,
       renderCell: (account) => <AccountStatusPill account={account} />,
     },
   ];
