@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   BrandMark,
@@ -27,6 +28,7 @@ interface SideRailProps {
 export function SideRail({ selectedTab }: SideRailProps): ReactElement {
   const { t } = useTranslation();
   const { palette, textScale } = useAppearance();
+  const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const tabs = filterByRole(TAB_DEFINITIONS, user);
@@ -41,6 +43,7 @@ export function SideRail({ selectedTab }: SideRailProps): ReactElement {
       style={[
         styles.rail,
         { width: RAIL_WIDTH * textScale, backgroundColor: palette.card, borderColor: palette.line },
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
       <ScrollView contentContainerStyle={styles.content}>
