@@ -10,7 +10,10 @@ import type { CellValue, ColumnHeader, Workbook, Worksheet } from '../documents/
 import { MARK_STYLES } from '../documents/mark-styles';
 import { BASE_FONT, BOLD_FONT, createCell, createHeaderCell, createTotalCell } from './cells';
 import { estimateLineCount, listColumnWidths } from './column-widths';
+import { createCellExpansion, listDistinctCells } from './distinct-cells';
 import { createPrintSetup } from './print-setup';
+
+type RowSheet = Extract<Sheet<FileContent>, { data: unknown }>;
 
 /** The three title rows and the header row. */
 const FROZEN_ROW_COUNT = 4;
@@ -54,18 +57,39 @@ function createMarkShading(
     }));
 }
 
-function createTableSheet(workbook: Workbook, { name, table }: Worksheet): Sheet<FileContent> {
+/** LibreOffice does not fit rows to their wrapped text. */
+function addRowHeight(cell: Cell, value: CellValue, { type, width }: ColumnHeader): Cell {
+  const lineCount = type === 'text' ? estimateLineCount(value, width) : 1;
+  return lineCount > 1 ? { ...(cell as CellObject), height: lineCount * LINE_HEIGHT_PT } : cell;
+}
+
+/** Equal values in a column share one cell, so that `listDistinctCells` lists it once. */
+function createRows(
+  valueRows: CellValue[][],
+  columns: ColumnHeader[],
+  toCell: typeof createCell,
+): Row[] {
+  const caches = columns.map((column) => ({ column, cellsByValue: new Map<CellValue, Cell>() }));
+  return valueRows.map((values) =>
+    caches.map(({ column, cellsByValue }, index) => {
+      const value = values[index] ?? null;
+      if (!cellsByValue.has(value)) {
+        cellsByValue.set(value, addRowHeight(toCell(value, column.type), value, column));
+      }
+      return cellsByValue.get(value);
+    }),
+  );
+}
+
+function createTableSheet(workbook: Workbook, { name, table }: Worksheet): RowSheet {
   const { columns, totalRow } = table;
   const widths = listColumnWidths(table);
-  const createRow = (values: CellValue[], toCell = createCell): Cell[] =>
-    columns.map(({ type, width }, index) => {
-      const value = values[index] ?? null;
-      const cell = toCell(value, type);
-      const lineCount = type === 'text' ? estimateLineCount(value, widths[index] ?? width) : 1;
-      // LibreOffice does not fit these rows to their wrapped text.
-      return lineCount > 1 ? { ...(cell as CellObject), height: lineCount * LINE_HEIGHT_PT } : cell;
-    });
-  const bodyRows = table.sections.flatMap((section) => section.rows.map((row) => createRow(row)));
+  const sizedColumns = columns.map((column, index) => ({
+    ...column,
+    width: widths[index] ?? column.width,
+  }));
+  const bodyValues = table.sections.flatMap((section) => section.rows);
+  const bodyRows = createRows(bodyValues, sizedColumns, createCell);
   return {
     sheet: name,
     columns: widths.map((width) => ({ width })),
@@ -76,12 +100,12 @@ function createTableSheet(workbook: Workbook, { name, table }: Worksheet): Sheet
       ...createTitleRows(workbook),
       columns.map(createHeaderCell),
       ...bodyRows,
-      ...(totalRow ? [createRow(totalRow, createTotalCell)] : []),
+      ...createRows(totalRow ? [totalRow] : [], sizedColumns, createTotalCell),
     ],
   };
 }
 
-function createNotesSheet(workbook: Workbook): Sheet<FileContent> {
+function createNotesSheet(workbook: Workbook): RowSheet {
   const noteRows = workbook.notes.flatMap(({ label, paragraphs }) =>
     paragraphs.map((paragraph, index): Row => [
       index === 0 ? { value: label, ...BOLD_FONT, alignVertical: 'top' } : null,
@@ -99,6 +123,13 @@ function createNotesSheet(workbook: Workbook): Sheet<FileContent> {
 export function renderXlsx(workbook: Workbook): Promise<Buffer> {
   const sheets = workbook.sheets.map((sheet) => createTableSheet(workbook, sheet));
   if (workbook.notes.length > 0) sheets.push(createNotesSheet(workbook));
-  const features = [createPrintSetup(workbook.paper, FROZEN_ROW_COUNT)];
-  return writeXlsxFile(sheets, { features }).toBuffer();
+  const compactSheets = sheets.map((sheet) => ({
+    ...sheet,
+    data: [listDistinctCells(sheet.data)],
+  }));
+  const features = [
+    createPrintSetup(workbook.paper, FROZEN_ROW_COUNT),
+    createCellExpansion(sheets.map((sheet) => sheet.data)),
+  ];
+  return writeXlsxFile(compactSheets, { features }).toBuffer();
 }
