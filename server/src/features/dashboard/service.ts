@@ -74,9 +74,14 @@ async function summarizeChildren(
 function selectPriorityVillages(villages: VillageState[]): RegionSummary[] {
   return villages
     .filter((village) => village.attentionReason !== null)
-    .map(summarizeVillage)
+    .map((village) => {
+      const { name, attendancePct } = village.totals;
+      const { attentionReason } = village;
+      return { village, name, attendancePct, attentionReason, attentionVillageCount: 1 };
+    })
     .sort(compareByAttention)
-    .slice(0, PRIORITY_VILLAGE_COUNT);
+    .slice(0, PRIORITY_VILLAGE_COUNT)
+    .map(({ village }) => summarizeVillage(village));
 }
 
 export async function loadRegionOverview(

@@ -13,7 +13,7 @@ import { getActorToday, type Actor } from '../../../records/sessions';
 
 // $1 is the regency and $2 the current instant. Each subject has the columns of a ReadinessGap.
 const SUBJECTS = `
-  WITH person AS (
+  WITH person AS NOT MATERIALIZED (
     SELECT u.id, u.full_name AS name, u.village_id, u.village_name, u.subdistrict_name,
       u.subdistrict_id, u.role, u.schedule_id
     FROM users_at($2) u WHERE u.regency_id = $1 AND u.active

@@ -44,6 +44,8 @@ export async function listAccounts(
   const searchedColumns = filter.searchesIdentifiers
     ? `${DIRECTORY_COLUMNS}, u.employee_id, u.email`
     : DIRECTORY_COLUMNS;
+  // The C collation folds only ASCII letters, and does so much faster.
+  const collation = /^\p{ASCII}*$/u.test(filter.search ?? '') ? 'COLLATE "C"' : '';
   // Only ids are filtered and sorted; the other columns are read for one page of them.
   const rows = await db.query<Account>(
     `${SELECT_ACCOUNTS} WHERE u.id = ANY(ARRAY(
@@ -53,7 +55,7 @@ export async function listAccounts(
          AND ($4::uuid IS NULL OR u.village_id = $4)
          AND ($5::user_role[] IS NULL OR u.role = ANY($5))
          AND ($6::boolean IS NULL OR u.active = $6)
-         AND ($7::text[] IS NULL OR concat_ws(' ', ${searchedColumns}) ILIKE ALL($7))
+         AND ($7::text[] IS NULL OR concat_ws(' ', ${searchedColumns}) ${collation} ILIKE ALL($7))
          AND ($8::text IS NULL OR (u.full_name, u.id) > ($8, $9::uuid))
        ORDER BY u.full_name, u.id LIMIT $10
      )) ORDER BY u.full_name, u.id`,
