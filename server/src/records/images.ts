@@ -16,33 +16,24 @@ sharp.cache(false);
 
 const DECODER_OPTIONS = { limitInputPixels: MAX_MEGAPIXELS * 1_000_000, failOn: 'error' } as const;
 
-/** The small target makes the decoder work at 1/8 scale, and random access makes it read all rows. */
-function decodeJpeg(bytes: Buffer): Promise<Buffer> {
-  const image = sharp(bytes, { ...DECODER_OPTIONS, sequentialRead: false });
-  return image.resize(1, 1, { fit: 'fill', kernel: 'nearest' }).raw().toBuffer();
-}
-
-/** A PNG has no reduced scale, so it is streamed through a kernel that needs all rows. */
-function decodePng(bytes: Buffer): Promise<Buffer> {
-  const image = sharp(bytes, DECODER_OPTIONS);
-  return image.resize(16, 16, { fit: 'fill', kernel: 'linear' }).raw().toBuffer();
-}
-
 /**
  * Decodes the whole picture, since a header check would accept a truncated file.
  * Throws `invalid_image` or `image_too_large`.
  */
 export async function validateImage(bytes: Buffer): Promise<ImageContentType> {
-  const isJpeg = bytes[0] === JPEG_FIRST_BYTE;
   try {
-    await (isJpeg ? decodeJpeg(bytes) : decodePng(bytes));
+    // The last row depends on all others. For a selfie, this costs less than any resize operation.
+    const image = sharp(bytes, DECODER_OPTIONS);
+    const { height } = await image.metadata();
+    const lastRowPixel = { left: 0, top: height - 1, width: 1, height: 1 };
+    await image.extract(lastRowPixel).raw().toBuffer();
   } catch (error) {
     const isTooLarge = error instanceof Error && error.message.includes('pixel limit');
     throw isTooLarge
       ? new ApiError('image_too_large', { maxMegapixels: MAX_MEGAPIXELS })
       : new ApiError('invalid_image');
   }
-  return isJpeg ? 'image/jpeg' : 'image/png';
+  return bytes[0] === JPEG_FIRST_BYTE ? 'image/jpeg' : 'image/png';
 }
 
 export function createThumbnail(bytes: Buffer): Promise<Buffer> {

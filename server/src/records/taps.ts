@@ -26,8 +26,8 @@ export const TAPS = defineChainedTable({
   ],
 });
 
-/** A SQL subquery that gives the tap `idExpression` as the API's `Tap`, or NULL. */
-export function createTapJsonSql(idExpression: string): string {
+/** A SQL subquery that gives the one row `tap` that meets `condition` as the API's `Tap`, or NULL. */
+export function createTapJsonSql(condition: string): string {
   return `(
     SELECT json_build_object(
       'id', tap.id, 'userId', tap.user_id, 'clientId', tap.client_id, 'date', tap.date,
@@ -39,5 +39,5 @@ export function createTapJsonSql(idExpression: string): string {
       'flags', ARRAY(SELECT flag FROM tap_flags WHERE tap_id = tap.id ORDER BY flag),
       'disallowed', disallowal.id IS NOT NULL, 'disallowedReason', disallowal.note)
     FROM taps tap LEFT JOIN disallowed_taps disallowal ON disallowal.tap_id = tap.id
-    WHERE tap.id = ${idExpression})`;
+    WHERE ${condition})`;
 }

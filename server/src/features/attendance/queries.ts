@@ -2,6 +2,7 @@ import type { DayRecord, Recap } from '@tapak/core/api/attendance';
 import type { Tap } from '@tapak/core/api/taps';
 import type { DateRange } from '@tapak/core/rules/facts';
 import { sumMonth } from '@tapak/core/rules/recap';
+import type { TapKind } from '@tapak/core/rules/tap';
 import type { IsoDate, IsoMonth } from '@tapak/core/time';
 import type { Queryable } from '../../db/database';
 import { toIsoSql } from '../../db/sql-fragments';
@@ -46,6 +47,11 @@ export async function loadMonthSummary(
   return { recap, villageId: null, isFinal: false };
 }
 
+/** A user's month is on one page of this index, and on a page for each tap in the index of ids. */
+function createDayTapSql(kind: TapKind): string {
+  return createTapJsonSql(`(tap.user_id, tap.date, tap.kind) = (d.user_id, d.date, '${kind}')`);
+}
+
 export function listDayRecords(
   db: Queryable,
   userId: string,
@@ -59,8 +65,8 @@ export function listDayRecords(
           CASE WHEN d.starts_at IS NOT NULL THEN json_build_object(
             'startsAt', ${toIsoSql('d.starts_at')}, 'lateAfter', ${toIsoSql('d.late_after')},
             'endsAt', ${toIsoSql('d.ends_at')}) END AS shift,
-          ${createTapJsonSql('d.in_tap_id')} AS in_tap,
-          ${createTapJsonSql('d.out_tap_id')} AS out_tap
+          ${createDayTapSql('in')} AS in_tap,
+          ${createDayTapSql('out')} AS out_tap
         FROM daily_records d WHERE d.user_id = $1 AND d.date BETWEEN $2 AND $3 ORDER BY d.date`,
     },
     [userId, range.startDate, range.endDate],
@@ -76,7 +82,7 @@ export async function listLatestTaps(
   const rows = await db.query<{ tap: Tap }>(
     {
       name: 'list-latest-taps',
-      text: `SELECT ${createTapJsonSql('t.id')} AS tap FROM taps t
+      text: `SELECT ${createTapJsonSql('tap.id = t.id')} AS tap FROM taps t
         WHERE t.user_id = $1 AND t.date <= $2 ORDER BY t.date DESC, t.kind DESC LIMIT 4`,
     },
     [userId, endDate],

@@ -17,7 +17,7 @@ const cursorSchema = z.tuple([
 /** Selects the API's `PersonTap` for each row of `tapsQuery`, which takes the alias `t`. */
 export function createPersonTapSql(tapsQuery: string): string {
   return `
-    SELECT label.*, ${createTapJsonSql('t.id')} AS tap,
+    SELECT label.*, ${createTapJsonSql('tap.id = t.id')} AS tap,
       (SELECT count(*) > 0 FROM unchecked_tap_flags WHERE tap_id = t.id) AS needs_check
     FROM (${tapsQuery}) t
     CROSS JOIN ${createPersonLabelSql('t.user_id', 't.village_id', 't.server_time')}`;

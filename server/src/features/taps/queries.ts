@@ -29,7 +29,7 @@ export async function listTapsByClientIds(
     {
       name: 'list-taps-by-client-ids',
       // LIMIT keeps the subquery an index lookup, even in a plan made while `taps` was small.
-      text: `SELECT ${createTapJsonSql('t.id')} AS tap
+      text: `SELECT ${createTapJsonSql('tap.id = t.id')} AS tap
         FROM json_to_recordset($1) AS attempt("userId" uuid, "clientId" text), LATERAL (
           SELECT id FROM taps WHERE user_id = "userId" AND client_id = "clientId" LIMIT 1
         ) t`,
