@@ -25,8 +25,16 @@ function getUtcOffsetMs(timezone: TimeZone): number {
   return TIME_ZONES[timezone].utcOffsetMin * MINUTE_MS;
 }
 
+function padDigits(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
+/** Several times faster than `toISOString`, which matters in a close-out of 30,000 days. */
 function formatUtcDate(instant: Instant): IsoDate {
-  return new Date(instant).toISOString().slice(0, 10);
+  const date = new Date(instant);
+  if (Number.isNaN(date.getTime())) throw new RangeError(`instant ${instant} is not a valid time`);
+  const year = padDigits(date.getUTCFullYear(), 4);
+  return `${year}-${padDigits(date.getUTCMonth() + 1, 2)}-${padDigits(date.getUTCDate(), 2)}`;
 }
 
 export function getLocalDate(instant: Instant, timezone: TimeZone): IsoDate {

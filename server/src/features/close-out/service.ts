@@ -11,8 +11,8 @@ interface DueVillage {
 }
 
 // A tap waits for its village's lock, so each transaction holds few villages and ends soon.
-const VILLAGES_PER_TRANSACTION = 12;
-const CONCURRENT_TRANSACTIONS = 3;
+const VILLAGES_PER_TRANSACTION = 8;
+const CONCURRENT_TRANSACTIONS = 4;
 
 /** The villages whose date has changed since their last close-out, or that have a day to close. */
 function findDueVillages(

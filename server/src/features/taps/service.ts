@@ -28,8 +28,11 @@ function createTapQueue(context: ServerContext): TapQueue {
     getKey: (submission) => submission.villageId,
     processBatch: (submissions) =>
       runTransaction(context, async (tx) => {
-        await tx.query(`SET LOCAL lock_timeout = ${BATCH_LOCK_TIMEOUT_MS}`);
-        return processTaps(tx, submissions);
+        const [, outcomes] = await Promise.all([
+          tx.query(`SET LOCAL lock_timeout = ${BATCH_LOCK_TIMEOUT_MS}`),
+          processTaps(tx, submissions),
+        ]);
+        return outcomes;
       }),
   });
 }

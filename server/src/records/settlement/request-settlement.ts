@@ -24,7 +24,9 @@ interface SettlementJob {
 
 // A tap waits for its village's lock. These limits, in villages times days, bound that wait.
 const MAX_INLINE_VILLAGE_DAYS = 500;
-const JOB_BATCH_VILLAGE_DAYS = 30;
+const JOB_BATCH_VILLAGE_DAYS = 16;
+// A change to more villages would make too many taps wait, however few its days.
+const MAX_INLINE_VILLAGE_COUNT = 16;
 
 const SETTLEMENT_JOB: JobType<SettlementJob> = {
   name: 'settle-villages',
@@ -63,7 +65,9 @@ export async function requestSettlement(
     endDate: getEarlierDate(changedRange.endDate, getOpenRange(tx.now()).endDate),
   };
   const villageDayCount = villageIds.length * countDays(range.startDate, range.endDate);
-  if (villageDayCount <= MAX_INLINE_VILLAGE_DAYS) await settleVillages(tx, villageIds, range);
+  const isSmall =
+    villageIds.length <= MAX_INLINE_VILLAGE_COUNT && villageDayCount <= MAX_INLINE_VILLAGE_DAYS;
+  if (isSmall) await settleVillages(tx, villageIds, range);
   else await tx.enqueueJobs(SETTLEMENT_JOB, [{ villageIds, range }]);
 }
 
