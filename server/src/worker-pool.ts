@@ -30,7 +30,7 @@ export function createWorkerPool(workerUrl: URL): WorkerPool {
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
     // With a limit, V8 collects garbage sooner instead of growing the heap.
-    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 },
+    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 },
   });
   return {
     runTask: (name, input, transferList) => pool.run({ name, input }, { transferList }),

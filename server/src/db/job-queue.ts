@@ -29,6 +29,8 @@ export interface JobQueue {
   ): Promise<void>;
   /** Polls for jobs until `stop`. */
   startWorkers(workers: JobWorker[]): Promise<void>;
+  /** Makes this server's workers poll now, for a committed job that a user is waiting for. */
+  wakeWorkers(): void;
   /** Runs every queued job once, without waiting for its retry delay. */
   drain(workers: JobWorker[]): Promise<void>;
   stop(): Promise<void>;
@@ -67,6 +69,7 @@ export async function openJobQueue(
   const runningBatches = new Set<Promise<unknown>>();
   let pollingLoops: Promise<void>[] = [];
   let isStopping = false;
+  let wakeController = new AbortController();
 
   /** Resolves to whether the job succeeded. */
   async function runJob(worker: JobWorker, job: PgBoss.Job<object>): Promise<boolean> {
@@ -99,7 +102,8 @@ export async function openJobQueue(
     while (!isStopping) {
       const jobs = await boss.fetch<object>(name, { batchSize: concurrency });
       const hasProgressed = await runBatch(worker, jobs);
-      if (!hasProgressed) await sleep(POLLING_INTERVAL_MS);
+      if (hasProgressed) continue;
+      await sleep(POLLING_INTERVAL_MS, null, { signal: wakeController.signal }).catch(() => null);
     }
   }
 
@@ -118,6 +122,10 @@ export async function openJobQueue(
     },
     async startWorkers(workers) {
       pollingLoops = workers.map(pollQueue);
+    },
+    wakeWorkers() {
+      wakeController.abort();
+      wakeController = new AbortController();
     },
     async drain(workers) {
       for (const worker of workers) {

@@ -6,16 +6,24 @@ interface PdfOptions {
   size: string | [number, number];
   title: string;
   createdAt: Date;
+  /** pdfkit keeps each word's layout until the document ends, unless this is false. */
+  fontLayoutCache?: boolean;
 }
 
 /** A document with no pages and no margins, set in `FONTS.regular`. */
-export function createPdf({ size, title, createdAt }: PdfOptions): PDFKit.PDFDocument {
+export function createPdf({
+  size,
+  title,
+  createdAt,
+  fontLayoutCache,
+}: PdfOptions): PDFKit.PDFDocument {
   const pdf = new PDFDocument({
     size,
     margin: 0,
     autoFirstPage: false,
     // An empty name skips loading pdfkit's default font.
     font: '',
+    fontLayoutCache,
     pdfVersion: '1.4',
     lang: 'id-ID',
     displayTitle: true,

@@ -1,10 +1,11 @@
 import type { Recap } from '@tapak/core/api/attendance';
+import { groupByKey } from '@tapak/core/grouping';
 import type { MatrixDay } from '@tapak/core/rules/day-mark';
 import { compareByReportOrder } from '@tapak/core/rules/positions';
 import { computeAttendancePct } from '@tapak/core/rules/recap';
 import type { RegionTotals } from '@tapak/core/rules/region-totals';
 import type { Role } from '@tapak/core/rules/scope';
-import { getFirstDate, getLastDate, type IsoMonth } from '@tapak/core/time';
+import { getFirstDate, getLastDate, type IsoDate, type IsoMonth } from '@tapak/core/time';
 import type { Queryable } from '../db/database';
 import { DAY_COUNT_COLUMNS } from './settlement/recap-queries';
 
@@ -35,7 +36,7 @@ export interface VillageTotals extends RegionTotals {
   revision: number | null;
 }
 
-/** In report order. Grouping the result by `villageId` keeps that order within each village. */
+/** Grouped by village, and in report order within each. */
 export async function listOfficialRecaps(
   db: Queryable,
   regionId: string,
@@ -58,7 +59,9 @@ export async function listOfficialRecaps(
      ORDER BY r.user_id`,
     [regionId, month, getLastDate(month), getFirstDate(month)],
   );
-  return recaps.sort(compareByReportOrder);
+  return [...groupByKey(recaps, (recap) => recap.villageId).values()].flatMap((villageRecaps) =>
+    villageRecaps.sort(compareByReportOrder),
+  );
 }
 
 /** Every village, by sub-district and name. Pass any of them to `sumRegionTotals` for a total. */
@@ -85,6 +88,19 @@ export async function listVillageTotals(
   return villages.map((village) => ({ ...village, attendancePct: computeAttendancePct(village) }));
 }
 
+/** Equal days are transferred as one group, which is several times less JSON. */
+interface MatrixDayGroup extends Omit<MatrixDay, 'date'> {
+  dates: IsoDate[];
+}
+
+function expandDayGroups(groups: MatrixDayGroup[]): MatrixDay[] {
+  const days: MatrixDay[] = [];
+  for (const { dates, status, leaveType, excused, closed } of groups) {
+    for (const date of dates) days.push({ date, status, leaveType, excused, closed });
+  }
+  return days.sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
 /**
  * The days of each person in `listOfficialRecaps`, by user id and oldest first. After a transfer
  * they include the days in the previous village. A date outside every posting has no entry.
@@ -94,15 +110,16 @@ export async function loadDayMatrix(
   regionId: string,
   month: IsoMonth,
 ): Promise<Map<string, MatrixDay[]>> {
-  const rows = await db.query<{ userId: string; days: MatrixDay[] }>(
+  const rows = await db.query<{ userId: string; dayGroups: MatrixDayGroup[] }>(
     `SELECT r.user_id, (
-       SELECT coalesce(json_agg(day), '[]') FROM (
-         SELECT date, status, leave_type AS "leaveType", excused, closed FROM daily_records
-         WHERE user_id = r.user_id AND date BETWEEN $3 AND $4 ORDER BY date
-       ) day
-     ) AS days
+       SELECT coalesce(json_agg(day_group), '[]') FROM (
+         SELECT status, leave_type AS "leaveType", excused, closed, array_agg(date) AS dates
+         FROM daily_records WHERE user_id = r.user_id AND date BETWEEN $3 AND $4
+         GROUP BY status, leave_type, excused, closed
+       ) day_group
+     ) AS day_groups
      FROM villages_in($1) v JOIN recaps r ON r.village_id = v.id AND r.month = $2`,
     [regionId, month, getFirstDate(month), getLastDate(month)],
   );
-  return new Map(rows.map((row) => [row.userId, row.days]));
+  return new Map(rows.map((row) => [row.userId, expandDayGroups(row.dayGroups)]));
 }

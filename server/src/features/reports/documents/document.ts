@@ -81,6 +81,8 @@ export interface PrintDocument {
   signatures: { left: Signature | null; right: Signature };
   footer: { edition: string; timestamp: string };
   verification: { url: string; chainHead: string } | null;
+  /** Too many to keep the layout of each in memory. */
+  hasManyDistinctWords?: boolean;
 }
 
 export interface Worksheet {

@@ -123,6 +123,7 @@ export function createRegisterPrint(data: RegisterData): PrintDocument {
       },
     ],
     verification: null,
+    hasManyDistinctWords: data.issuer.type === 'regency',
   };
 }
 

@@ -105,5 +105,6 @@ export async function createExport(
       { exportId: file.id, regionId, authorId: actor.id, options },
     ]);
   });
+  context.jobs.wakeWorkers();
   return toExportStatus({ ...file, status: 'pending', progress: 0 });
 }

@@ -46,6 +46,7 @@ export function renderPdf(
     size: PAGE_SIZES[document.paper],
     title: `${document.title} – ${document.subject}`,
     createdAt: document.createdAt,
+    fontLayoutCache: !document.hasManyDistinctWords,
   });
   const canvas = new Canvas(pdf, document.paper);
   const pages = paginateBlocks(createBlocks(canvas, document), canvas.top, canvas.bottom);
