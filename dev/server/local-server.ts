@@ -2,7 +2,6 @@ import { createServer, type TapakServer } from '@tapak/server/app';
 import type { ServerConfig, ServerDependencies } from '@tapak/server/context';
 import { migrateDatabase } from '@tapak/server/db/migrate';
 import { createStaticApp } from '@tapak/server/http/static-app';
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Router } from 'express';
 import { once } from 'node:events';
@@ -40,7 +39,7 @@ export async function createLocalServer(
       const listener = express()
         .disable('x-powered-by')
         .use(cors({ origin: LOOPBACK_ORIGIN, exposedHeaders: '*', maxAge: 3600 }))
-        .use('/dev/app', compression(), createStaticApp(DEV_APP_DIRECTORY))
+        .use('/dev/app', createStaticApp(DEV_APP_DIRECTORY))
         .use('/dev', devRouter)
         .use(server.app)
         .listen(port, '127.0.0.1');
