@@ -4,7 +4,7 @@ import { createTestRegency } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { createTestUser } from '@tapak/dev/testing/test-user';
 import { afterAll, expect, test } from 'vitest';
-import { settleRegion } from '../../records/settlement/settle';
+import { settleVillages } from '../../records/settlement/settle';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -96,12 +96,12 @@ test('a month is compiled only after its last overnight shift has closed', async
 });
 
 test('a later change adds a version of the recap and keeps the old one', async () => {
-  const { official, regencyId } = await createTestRegency(server);
+  const { official, regencyId, villageId } = await createTestRegency(server);
   await server.advanceTo('2027-03-02 08:00');
 
   await seedHoliday(server.db, regencyId, '2027-02-10', 'Hari Jadi');
   await server.transact((tx) =>
-    settleRegion(tx, regencyId, { startDate: '2027-02-10', endDate: '2027-02-10' }),
+    settleVillages(tx, [villageId], { startDate: '2027-02-10', endDate: '2027-02-10' }),
   );
 
   const versions = await server.db.query(

@@ -17,7 +17,6 @@ import {
 import type { Transaction } from '../../context';
 import { lockUserVillages, lockVillages } from '../locks';
 import { sendNotifications, type NewNotification } from '../notifications';
-import { listVillageIds } from '../scope';
 import { loadFacts, type LoadedPerson } from './load-facts';
 import { storeDays, type ClosedDayChange, type PersonDate } from './store-days';
 import { storeRecaps } from './store-recaps';
@@ -114,12 +113,4 @@ export async function settleVillages(
     staff.map((person) => person.userId),
     range,
   );
-}
-
-export async function settleRegion(
-  tx: Transaction,
-  regionId: string,
-  range?: DateRange,
-): Promise<void> {
-  await settleVillages(tx, await listVillageIds(tx, regionId), range);
 }
