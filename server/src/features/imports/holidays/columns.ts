@@ -1,5 +1,6 @@
 import type { Column, TableLayout } from '../tables/layout';
-import { parseDates, parseWeekday } from '../values/dates';
+import { parseDates } from '../values/date-lists';
+import { parseWeekday } from '../values/dates';
 
 export const HOLIDAY_COLUMNS = {
   date: {

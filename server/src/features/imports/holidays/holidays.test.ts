@@ -43,6 +43,7 @@ describe('importing holidays', () => {
         '2;11/03/2027;Kamis;Idulfitri',
       ],
     ],
+    ['day-first dates with no weekday', ['Tanggal;Nama', '10/3/27;Idulfitri', '11/3/27;Idulfitri']],
     ['a written-out range', ['Tanggal;Nama', '10-11 Maret 2027;Idulfitri']],
     [
       'the year in the title',
@@ -96,6 +97,16 @@ describe('importing holidays', () => {
       'a weekday that contradicts the date',
       ['tanggal,hari,nama', '03/10/2027,Rabu,Idulfitri'],
       'Sunday, 3 October 2027',
+    ],
+    [
+      'a month-first fixed holiday',
+      ['tanggal,nama', '06/01/2027,Hari Lahir Pancasila'],
+      'month first',
+    ],
+    [
+      'a month-first Hijri holiday',
+      ['tanggal,nama', '3/9/27,Cuti Bersama Idul Fitri'],
+      'month first',
     ],
     [
       'a repeating event',

@@ -1,7 +1,6 @@
 import { holidayNameSchema } from '@tapak/core/api/holidays';
 import type { RowLocation } from '@tapak/core/api/imports';
-import { getWeekday, type IsoDate } from '@tapak/core/time';
-import { formatDateWithWeekday } from '../../../date-format';
+import type { IsoDate } from '@tapak/core/time';
 import { RowError } from '../report';
 import {
   createDateError,
@@ -10,16 +9,10 @@ import {
   validateCell,
   type DataRow,
 } from '../tables/data-row';
-import {
-  expandRange,
-  expandShortYear,
-  isMonthName,
-  MAX_RANGE_DAYS,
-  parseDates,
-  parseWeekday,
-  type YearWindow,
-} from '../values/dates';
+import { expandRange, MAX_RANGE_DAYS, parseDates } from '../values/date-lists';
+import { expandShortYear, isMonthName, type YearWindow } from '../values/dates';
 import { HOLIDAY_COLUMNS, type HolidayField } from './columns';
+import { assertSeasonMatches, assertWeekdayMatches } from './date-checks';
 
 export interface ListedHoliday {
   location: RowLocation;
@@ -65,32 +58,21 @@ export function readHolidayRow({
     throw new RowError('not_a_name', { column: HOLIDAY_COLUMNS.name, value: values.name });
   }
   const year = values.year ?? heading.year;
-  const value = readDateText(values, year);
-  const dates = parseDates(value, year) ?? [];
+  const dateText = readDateText(values, year);
+  const dates = parseDates(dateText, year) ?? [];
   const [startDate] = dates;
-  if (!startDate) throw createDateError(HOLIDAY_COLUMNS.date, value);
+  if (!startDate) throw createDateError(HOLIDAY_COLUMNS.date, dateText);
 
-  // The weekday exposes a file that was saved with the month first, or under the wrong year.
-  const weekdayText = values.weekday ?? value;
-  const weekday = parseWeekday(weekdayText);
-  if (weekday && weekday !== getWeekday(startDate)) {
-    const [weekdayName = ''] = weekdayText.split(/[ ,]/);
-    throw new RowError('weekday_mismatch', {
-      value,
-      date: {
-        en: formatDateWithWeekday(startDate, 'en'),
-        id: formatDateWithWeekday(startDate, 'id'),
-      },
-      weekday: weekdayName,
-    });
-  }
+  const name = validateCell(HOLIDAY_COLUMNS.name, holidayNameSchema, values.name);
+  assertWeekdayMatches(startDate, dateText, values.weekday ?? dateText);
+  assertSeasonMatches(startDate, dateText, name);
 
   const endDate =
     values.endDate &&
     requireDate(HOLIDAY_COLUMNS.endDate, expandShortYear(values.endDate, HOLIDAY_YEARS), year);
   return {
     location,
-    name: validateCell(HOLIDAY_COLUMNS.name, holidayNameSchema, values.name),
+    name,
     dates: endDate ? requireRange(startDate, endDate) : dates,
     isDayOff: !WORK_DAY_CATEGORY.test(values.category ?? ''),
   };

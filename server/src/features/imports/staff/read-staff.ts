@@ -4,6 +4,7 @@ import { RegionIndex } from '../regions/region-index';
 import { createVillageResolver } from '../regions/village-resolver';
 import { formatLocation, type ImportReport } from '../report';
 import { readDataRows } from '../tables/read-data-rows';
+import { assertBirthDateIsDayFirst } from './birth-date-check';
 import { STAFF_COLUMNS, STAFF_LAYOUT } from './columns';
 import { splitCombinedCells } from './combined-cells';
 import { IDENTIFIER_FIELDS, type ListedPerson } from './person';
@@ -64,6 +65,9 @@ export async function readStaff(input: PlanInput, report: ImportReport): Promise
     if (!row.values.name)
       report.addProblem(location, 'missing_value', { column: STAFF_COLUMNS.name });
     const { name, ...values } = readPersonValues(row, report, { hasTruncatedNiks });
+    report.attemptRow(location, () =>
+      assertBirthDateIsDayFirst(values, row.values.birthDate ?? ''),
+    );
     if (!village || !name || report.hasProblem(location)) continue;
     people.push({
       ...summary,

@@ -90,6 +90,34 @@ describe('new staff', () => {
   });
 });
 
+describe('a date of birth with no number above 12', () => {
+  function importBirthDate(birthDate, { nik = '', nip = '' }) {
+    return importFile(regency.admin, 'staff', [
+      'Kode Desa;Nama;Jabatan;Tanggal Lahir;NIK;NIP',
+      `33.90.01.2001;Dwi;Staf;${birthDate};${nik};${nip}`,
+    ]);
+  }
+
+  test.each([
+    ['nothing', '05/02/1980', {}],
+    ['a NIK that agrees', '05/02/1980', { nik: '3390010502800001' }],
+    ['a NIK with an unrelated date', '05/02/1980', { nik: '3390010107790001' }],
+    ['a transposed NIK, if the month is named', '5 Februari 1980', { nik: '3390010205800001' }],
+  ])('is read day first beside %s', async (_case, birthDate, identifiers) => {
+    await importBirthDate(birthDate, identifiers);
+    expect(await listStaff()).toMatchObject([{ birthDate: '1980-02-05' }]);
+  });
+
+  test.each([
+    ["a man's NIK", { nik: '3390010502800001' }],
+    ["a woman's NIK", { nik: '3390014502800001' }],
+    ['a NIP', { nip: '19800205 200906 2 001' }],
+  ])('is reported where %s shows that the month is first', async (_case, identifiers) => {
+    const { problems } = await importBirthDate('2/5/80', identifiers);
+    expect(problems).toMatchObject([{ row: 2, message: expect.stringContaining('month first') }]);
+  });
+});
+
 describe('staff who have an account', () => {
   test('updates a changed phone number', async () => {
     await importStaff(['Agus;Staf;081111111111']);

@@ -3,7 +3,7 @@ import { formatFieldIssue, validateInput } from '@tapak/core/errors/field-issues
 import type { IsoDate } from '@tapak/core/time';
 import type { z } from 'zod';
 import { RowError } from '../report';
-import { isMonthFirstDate, parseDate } from '../values/dates';
+import { parseDate, parseMonthFirstDate } from '../values/dates';
 import type { Heading } from './heading';
 import type { Column } from './layout';
 
@@ -33,8 +33,9 @@ export function validateCell<Value>(
   throw new RowError('invalid_value', { column, value: String(input), reason });
 }
 
+/** The error for a `value` that `parseDate` refuses. */
 export function createDateError(column: Column, value: string): RowError {
-  return new RowError(isMonthFirstDate(value) ? 'month_first_date' : 'invalid_date', {
+  return new RowError(parseMonthFirstDate(value) ? 'month_first_date' : 'invalid_date', {
     column,
     value,
   });

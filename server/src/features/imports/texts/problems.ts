@@ -119,11 +119,19 @@ export const PROBLEMS = {
     en: '“{{value}}” is read as {{date}}, but the file says {{weekday}}. Write the day before the month.',
     id: '“{{value}}” terbaca sebagai {{date}}, tetapi di berkas tertulis {{weekday}}. Tulis tanggal sebelum bulan.',
   },
+  month_first_holiday: {
+    en: '“{{value}}” is read as {{date}}, but fits {{name}} only with the month first. Write the day first in the whole column, or write the month’s name.',
+    id: '“{{value}}” terbaca sebagai {{date}}, tetapi hanya cocok dengan {{name}} jika bulannya di depan. Tulis tanggal di depan pada seluruh kolom, atau tulis nama bulannya.',
+  },
   recurring_event: {
     en: '“{{value}}” is a repeating event. List each of its dates as a separate event.',
     id: '“{{value}}” adalah acara berulang. Cantumkan setiap tanggalnya sebagai acara tersendiri.',
   },
 
+  month_first_birth_date: {
+    en: '{{column}} “{{value}}” matches the {{identifier}} only with the month first, so the other dates may have it first too. Write the day first in every date. If this one is right, write its month’s name.',
+    id: '{{column}} “{{value}}” hanya cocok dengan {{identifier}} jika bulannya di depan, dan tanggal lainnya mungkin juga begitu. Tulis tanggal di depan pada semuanya. Jika yang ini sudah benar, tulis nama bulannya.',
+  },
   invalid_gender: {
     en: 'Gender “{{value}}” is not known. Write L (male) or P (female).',
     id: 'Jenis kelamin “{{value}}” tidak dikenal. Tulis L atau P.',

@@ -1,5 +1,5 @@
 import { dateSchema } from '@tapak/core/api/fields';
-import { addDays, countDays, listDates, type IsoDate } from '@tapak/core/time';
+import { addDays, type IsoDate } from '@tapak/core/time';
 
 /** The plausible years of a kind of date. It spans at most 100 years. */
 export interface YearWindow {
@@ -31,14 +31,13 @@ const WEEKDAY_PATTERNS = [
   'sabtu|sab|saturday|sat',
   'minggu|ahad|min|sunday|sun',
 ];
-const LEADING_WEEKDAYS = new RegExp(`^((${WEEKDAY_PATTERNS.join('|')})\\b[ ,./–-]*)+`, 'i');
+export const LEADING_WEEKDAYS = new RegExp(`^((${WEEKDAY_PATTERNS.join('|')})\\b[ ,./–-]*)+`, 'i');
 // A time in UTC is left out, except midnight: its date can differ from the office's.
 const TRAILING_TIME =
   /[ t](\d{1,2}[:.]\d\d([:.]\d\d(\.\d+)?)?( ?[ap]m|\+0[789]:?00)?|00:00:00(\.0+)?(z|\+00:00))$/;
-const RANGE_SEPARATOR = / ?(?:s[./]d\.?|sampai(?: dengan)?|hingga|–|—) ?| (?:-|to|sd) /;
 const SHORT_YEAR = /(?<=^\D*\d\d?[ ./-](?:\d\d?|[a-z]{3,9})[ ./-])\d\d$/i;
+const NUMERIC_DAY_AND_MONTH = /^(\d\d?)([ ./-])(\d\d?)\b/;
 const EXCEL_EPOCH = '1899-12-30';
-export const MAX_RANGE_DAYS = 31;
 
 function parseMonth(text: string): number {
   if (/^\d{1,2}$/.test(text)) return Number(text);
@@ -50,7 +49,7 @@ export function isMonthName(text: string): boolean {
   return MONTH_NAMES.flat().includes(text.toLowerCase());
 }
 
-function createDate(year: string, month: string, day: string): IsoDate | null {
+export function createDate(year: string, month: string, day: string): IsoDate | null {
   const date = `${year}-${String(parseMonth(month)).padStart(2, '0')}-${day.padStart(2, '0')}`;
   return dateSchema.safeParse(date).success ? date : null;
 }
@@ -85,37 +84,8 @@ export function expandShortYear(text: string, { firstYear, lastYear }: YearWindo
   });
 }
 
-/** Whether `text` is a date only with the month first, as `8/17/2027` is. */
-export function isMonthFirstDate(text: string): boolean {
-  const swappedText = text.replace(/^(\d\d?)([./-])(\d\d?)\b/, '$3$2$1');
-  return parseDate(text) === null && parseDate(swappedText) !== null;
-}
-
-/** Null if the range is reversed or longer than `MAX_RANGE_DAYS`. */
-export function expandRange(startDate: IsoDate | null, endDate: IsoDate | null): IsoDate[] | null {
-  if (!startDate || !endDate || endDate < startDate) return null;
-  return countDays(startDate, endDate) > MAX_RANGE_DAYS ? null : listDates(startDate, endDate);
-}
-
-/** Parses one date, a range (`10–11 Maret 2027`) or a list (`9, 12 dan 15 Maret 2027`). */
-export function parseDates(text: string, defaultYear = ''): IsoDate[] | null {
-  const singleDate = parseDate(text, defaultYear);
-  if (singleDate) return [singleDate];
-
-  const bareText = text
-    .toLowerCase()
-    .replace(LEADING_WEEKDAYS, '')
-    .replace(/^(\d{1,2})-(?=\d{1,2} [a-z])/, '$1–');
-  const isRange = RANGE_SEPARATOR.test(bareText);
-  const parts = bareText.split(isRange ? RANGE_SEPARATOR : /,? (?:dan|and|&) |, ?/);
-  const lastDate = parseDate(parts.at(-1) ?? '', defaultYear);
-  if (!lastDate) return null;
-
-  // Earlier parts take the month and the year that they omit from the last part.
-  const [year = '', month = ''] = lastDate.split('-');
-  const dates = parts.map((part) =>
-    /^\d{1,2}$/.test(part) ? createDate(year, month, part) : parseDate(part, year),
-  );
-  if (isRange) return dates.length === 2 ? expandRange(dates[0] ?? null, lastDate) : null;
-  return dates.every((date) => date !== null) ? dates : null;
+/** Parses a numeric date as an American spreadsheet saves it, such as `8/17/2027`. */
+export function parseMonthFirstDate(text: string): IsoDate | null {
+  if (!NUMERIC_DAY_AND_MONTH.test(text)) return null;
+  return parseDate(text.replace(NUMERIC_DAY_AND_MONTH, '$3$2$1'));
 }

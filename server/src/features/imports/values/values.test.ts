@@ -4,7 +4,8 @@ import 'dayjs/locale/id.js';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { parseDegrees } from './coordinates';
-import { parseDate, parseDates } from './dates';
+import { parseDates } from './date-lists';
+import { parseDate } from './dates';
 import { toPersonKey } from './person-name';
 
 describe('parseDate', () => {
