@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatCoordinateText, isWithinIndonesia, parseCoordinateText } from './coordinate-text';
+import {
+  formatCoordinateText,
+  isWithinIndonesia,
+  parseCoordinateText,
+  parseDegrees,
+} from './coordinate-text';
 
 test.each([
   '-7.1203, 112.4156',
@@ -10,6 +15,8 @@ test.each([
   '−7.1203 112.4156',
   '-7,1203, 112,4156',
   '-7,1203; 112,4156',
+  '7.1203° S, 112.4156° E',
+  'S7.1203 E112.4156',
   `7°07'13.08"S 112°24'56.16"E`,
   '7° 7′ 13,08″ LS, 112° 24′ 56,16″ BT',
   'https://www.google.com/maps?q=-7.1203,112.4156',
@@ -24,6 +31,16 @@ test.each(['', '-7.1203', '-7,1203', 'Balai Desa', 'https://maps.app.goo.gl/a1B2
     expect(parseCoordinateText(text)).toBeNull();
   },
 );
+
+test.each([
+  ['−7,5', -7.5],
+  ['7.5 S', -7.5],
+  ['112°30\'36"E', 112.51],
+  ["7°75'", null],
+  ['1.120.831', null],
+])('parseDegrees(%s) is %s', (text, expected) => {
+  expect(parseDegrees(text)).toBe(expected);
+});
 
 test('formatted coordinates are parsed back to the same point', () => {
   const degrees = (min, max) =>

@@ -4,50 +4,63 @@ import type { Coordinates } from './rules/geofence';
 const COORDINATE_DECIMALS = 6;
 const INDONESIA_BOUNDS = { south: -11.2, north: 6.2, west: 94.7, east: 141.1 };
 
-// In a Google Maps address, `!3d…!4d…` is the marked point and `@…` only the center of the view.
-const DECIMAL_PATTERNS = [
-  /!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/,
-  /^https?:.*?[@=/](-?\d+\.\d+)(?:,|%2C)\+?(-?\d+\.\d+)/i,
-  /^\(?(-?\d+,\d+)[\s,;]+(-?\d+,\d+)\)?$/,
-  /^\(?(-?\d+(?:\.\d+)?)[\s,;]+(-?\d+\.\d+)\)?$/,
-  /^(-?\d+(?:\.\d+)?)[,;]?\s+(-?\d+)$/,
+// In order of preference, since a comma is also a decimal mark and a space can follow the degrees.
+const PAIR_PATTERNS = [
+  /!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/, // The marked point of a Google Maps URL.
+  /^https?:.*?[@=/](-?\d+\.\d+)(?:,|%2C)\+?(-?\d+\.\d+)/i, // Its query or the center of its view.
+  /^([^;/]+)[;/]([^;/]+)$/, // -7,33;112,08
+  /^(.+), (.+)$/, // -7,33, 112,08
+  /^(\d.*?(?:[ns]|lu)),?(.+)$/i, // 7° 20' S 112° 5' E
+  /^([^,]+),([^,.]+\.[^,]+)$/, // -7.33,112.08
+  /^(\S+) (\S+)$/, // -7,33 112,08
 ];
-const ANGLE = String.raw`(\d+)\s*°\s*([0-5]?\d)\s*['′’]\s*([0-5]?\d(?:[.,]\d+)?)\s*(?:["″”]|'')\s*`;
-// LU, LS and BT are Indonesian for north, south and east.
-const DMS_PATTERN = new RegExp(String.raw`^${ANGLE}(N|S|LU|LS)[\s,;]*${ANGLE}(?:E|BT)$`, 'i');
 
-function parseDecimal(text: string | undefined): number {
-  return Number(text?.replace(',', '.'));
-}
+const NUMBER = String.raw`\d+(?:\.\d+)?(?:e[+-]\d+)?`;
+// LU, LS, BT and BB are the Indonesian abbreviations of north, south, east and west.
+const HEMISPHERE = 'lu|ls|bt|bb|[nsew]';
+const ANGLE = new RegExp(
+  `^([+-]|${HEMISPHERE})? ?(${NUMBER})` +
+    `(?: ?[°º˚](?: ?(${NUMBER}) ?['’′](?: ?(${NUMBER}) ?(?:["”″]|['’]{2})?)?)?)?` +
+    ` ?(${HEMISPHERE})?$`,
+);
+const NEGATIVE_SIGNS = ['-', 's', 'ls', 'w', 'bb'];
 
-function toDegrees([degrees, minutes, seconds]: string[]): number {
-  return parseDecimal(degrees) + parseDecimal(minutes) / 60 + parseDecimal(seconds) / 3600;
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(COORDINATE_DECIMALS));
 }
 
 export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
-  return {
-    lat: Number(lat.toFixed(COORDINATE_DECIMALS)),
-    lng: Number(lng.toFixed(COORDINATE_DECIMALS)),
-  };
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
-function parseDmsCoordinates(text: string): Coordinates | null {
-  const match = DMS_PATTERN.exec(text);
+/** Parses decimal degrees with a point or a comma, or degrees, minutes and seconds. */
+export function parseDegrees(text: string): number | null {
+  const match = ANGLE.exec(text.toLowerCase().replace(/[−–]/, '-').replace(',', '.'));
   if (!match) return null;
-  const isSouth = match[4]?.toUpperCase().endsWith('S');
-  const absoluteLat = toDegrees(match.slice(1, 4));
-  return roundCoordinates({
-    lat: isSouth ? -absoluteLat : absoluteLat,
-    lng: toDegrees(match.slice(5, 8)),
-  });
+
+  const [, prefix = '', degrees, minutes = 0, seconds = 0, suffix = ''] = match;
+  if (Number(minutes) >= 60 || Number(seconds) >= 60) return null;
+  const magnitude = minutes
+    ? roundDegrees(Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600)
+    : Number(degrees);
+  const isNegative = NEGATIVE_SIGNS.includes(prefix) || NEGATIVE_SIGNS.includes(suffix);
+  return isNegative ? -magnitude : magnitude;
 }
 
-/** Reads latitude then longitude from decimals, degrees-minutes-seconds or a Google Maps URL. */
+/** The two parts of a coordinate pair or of a Google Maps URL, each for `parseDegrees`. */
+export function splitCoordinatePair(text: string): [lat: string, lng: string] | null {
+  const bareText = text
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(/^[([](.*)[)\]]$/, '$1');
+  const [, lat, lng] = PAIR_PATTERNS.map((pattern) => pattern.exec(bareText)).find(Boolean) ?? [];
+  return lat && lng ? [lat.trim(), lng.trim()] : null;
+}
+
+/** Reads latitude, then longitude. */
 export function parseCoordinateText(text: string): Coordinates | null {
-  const normalizedText = text.trim().replace(/[−–]/g, '-');
-  const match = DECIMAL_PATTERNS.map((pattern) => pattern.exec(normalizedText)).find(Boolean);
-  if (!match) return parseDmsCoordinates(normalizedText);
-  return { lat: parseDecimal(match[1]), lng: parseDecimal(match[2]) };
+  const [lat = null, lng = null] = splitCoordinatePair(text)?.map(parseDegrees) ?? [];
+  return lat === null || lng === null ? null : { lat, lng };
 }
 
 export function formatCoordinateText({ lat, lng }: Coordinates): string {

@@ -28,6 +28,10 @@ describe('importing offices', () => {
   test.each([
     ['decimal commas', ['Bujur;Lintang;Desa;Kecamatan', '112,5;-7,25;SUKAMAJU;Kec. Lembah']],
     ['one coordinate column', ['Kode Desa;Koordinat', '3390022001;-7.25, 112.5']],
+    [
+      'a Google Maps link',
+      ['Kode;Koordinat', '3390022001;https://www.google.com/maps?q=-7.25,112.5'],
+    ],
     ['degrees and minutes', ['kode;lat;lng', "33.90.02.2001;7°15' LS;112°30' BT"]],
     ['no header', ['3390022001,339002,SUKAMAJU,-7.2500,112.5000,62276']],
   ])('reads %s', async (_case, lines) => {

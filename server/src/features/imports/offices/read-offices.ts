@@ -1,12 +1,11 @@
 import type { Office } from '@tapak/core/api/attendance';
 import { timeZoneInputSchema } from '@tapak/core/api/fields';
 import { radiusSchema } from '@tapak/core/api/offices';
-import { isWithinIndonesia } from '@tapak/core/coordinate-text';
+import { isWithinIndonesia, parseDegrees, splitCoordinatePair } from '@tapak/core/coordinate-text';
 import type { Coordinates } from '@tapak/core/rules/geofence';
 import { RowError } from '../report';
 import { requireText, validateCell, type DataRow } from '../tables/data-row';
 import type { Column } from '../tables/layout';
-import { parseDegrees, splitCoordinatePair } from '../values/coordinates';
 import { OFFICE_COLUMNS, type OfficeField } from './columns';
 
 type OfficeValues = DataRow<OfficeField>['values'];

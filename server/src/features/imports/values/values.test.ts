@@ -3,7 +3,6 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/id.js';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { parseDegrees } from './coordinates';
 import { parseDates } from './date-lists';
 import { parseDate } from './dates';
 import { toPersonKey } from './person-name';
@@ -52,18 +51,6 @@ describe('parseDates', () => {
     ['11-10 Maret 2027', null],
   ])('reads %s', (text, expected) => {
     expect(parseDates(text)).toEqual(expected);
-  });
-});
-
-describe('parseDegrees', () => {
-  test.each([
-    ['−7,5', -7.5],
-    ['7.5 S', -7.5],
-    ['112°30\'36"E', 112.51],
-    ["7°75'", null],
-    ['1.120.831', null],
-  ])('reads %s', (text, expected) => {
-    expect(parseDegrees(text)).toBe(expected);
   });
 });
 
