@@ -13,6 +13,8 @@ test.each([
   ['Sekertaris Desa', 'secretary'],
   ['Sekretaris', 'secretary'],
   ['Plt. Sekretaris Desa', 'official'],
+  ['Kepala Desa (Plt.)', 'official'],
+  ['Sekdes (Plt. Kepala Desa)', 'secretary'],
   ['Sekretaris BPD', 'official'],
   ['Kepala Dusun', 'official'],
   ['Staf Kepala Desa', 'official'],

@@ -107,6 +107,7 @@ export function inferRoleFromPosition(
   titles: PostTitles,
 ): (typeof VILLAGE_ROLES)[number] {
   const title = normalizePosition(position).replace(/^(pjs?|penjabat) /, '');
+  if (/ pl[ht]$/.test(title)) return 'official';
   if (startsWithTitle(title, [titles.head, ...HEAD_TITLES])) return 'head';
   const isSecretary =
     title === 'sekretaris' || startsWithTitle(title, [titles.secretary, ...SECRETARY_TITLES]);

@@ -1,4 +1,4 @@
-import { expandShortYear, parseDate, type YearWindow } from '../values/dates';
+import { expandShortYear, parseDate, parseWeekday, type YearWindow } from '../values/dates';
 import { removeListNumber } from '../values/text';
 import type { StaffValues } from './columns';
 
@@ -14,6 +14,11 @@ function splitName(cell: string | undefined): StaffValues {
   return { name: removeListNumber(name), ...(number && { [field]: number }) };
 }
 
+/** A bare number is a decree's number, and a weekday is part of a name such as Pasar Minggu. */
+function isWrittenDate(text: string): boolean {
+  return /\D/.test(text) && parseDate(text) !== null && parseWeekday(text) === null;
+}
+
 /** Splits `LAMONGAN, 03-01-1968` or `141/01/2020 tanggal 2 Maret 2020` before its date. */
 function splitTrailingDate(cell: string | undefined): { text?: string; date?: string } {
   if (!cell) return {};
@@ -23,7 +28,7 @@ function splitTrailingDate(cell: string | undefined): { text?: string; date?: st
   ];
   // After the last comma, a malformed date is still the date, so that it is reported.
   const dateIndex =
-    starts.find((start) => /\D/.test(cell.slice(start)) && parseDate(cell.slice(start))) ??
+    starts.find((start) => isWrittenDate(cell.slice(start))) ??
     /(?<=, ?)\d[^,]*$/.exec(cell)?.index ??
     cell.length;
   const text = cell

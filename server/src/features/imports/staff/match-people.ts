@@ -1,3 +1,4 @@
+import { groupByKey } from '@tapak/core/grouping';
 import type { ImportReport } from '../report';
 import { toPersonKey } from '../values/person-name';
 import { STAFF_COLUMNS } from './columns';
@@ -25,21 +26,8 @@ function createOwnerFinder(people: StoredPerson[]): OwnerFinder {
   return ({ values }, field) => owners.get(`${field} ${values[field]?.toLowerCase() ?? ''}`);
 }
 
-function groupByVillageAndName<Item>(
-  items: Item[],
-  getKeyParts: (item: Item) => [villageIds: string[], name: string],
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const [villageIds, name] = getKeyParts(item);
-    for (const villageId of villageIds) {
-      const key = `${villageId} ${toPersonKey(name)}`;
-      const group = groups.get(key) ?? [];
-      group.push(item);
-      groups.set(key, group);
-    }
-  }
-  return groups;
+function toNamesakeKey(villageId: string, name: string): string {
+  return `${villageId} ${toPersonKey(name)}`;
 }
 
 /** A corrected or extended name keeps a word. With none in common, the identifier is someone else's. */
@@ -94,15 +82,14 @@ export function matchPeople(
 
   const unclaimedPeople = stored.people.filter((person) => !claimedPeople.has(person));
   // Former villages count too, so that an old list does not duplicate someone who has transferred.
-  const candidates = groupByVillageAndName(unclaimedPeople, (person) => [
-    person.villageIds,
-    person.name,
-  ]);
-  for (const [key, namesakes] of groupByVillageAndName(rows, (row) => [
-    [row.villageId],
-    row.values.name,
-  ])) {
-    matchNamesakes(namesakes, candidates.get(key) ?? [], matches, report);
+  const candidates = unclaimedPeople.flatMap((person) =>
+    person.villageIds.map((villageId) => ({ person, key: toNamesakeKey(villageId, person.name) })),
+  );
+  const candidatesByKey = groupByKey(candidates, ({ key }) => key);
+  const rowsByKey = groupByKey(rows, (row) => toNamesakeKey(row.villageId, row.values.name));
+  for (const [key, namesakes] of rowsByKey) {
+    const people = candidatesByKey.get(key)?.map(({ person }) => person) ?? [];
+    matchNamesakes(namesakes, people, matches, report);
   }
 
   const foreignIdentifiers = new Set(stored.foreignIdentifiers);

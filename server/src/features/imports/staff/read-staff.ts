@@ -47,11 +47,11 @@ export async function readStaff(input: PlanInput, report: ImportReport): Promise
   const dataRows = await readDataRows(input, STAFF_LAYOUT, report);
   const hasTruncatedNiks = dataRows.some(({ values }) => TRUNCATED_NIK.test(values.nik ?? ''));
 
-  for (const dataRow of dataRows) {
+  for (const [rowIndex, dataRow] of dataRows.entries()) {
     const row = { ...dataRow, values: splitCombinedCells(dataRow.values) };
     const { location } = row;
     const summary = { location, title: row.values.name ?? '', subtitle: row.values.position ?? '' };
-    const skipReason = findSkipReason(row.values, input.today);
+    const skipReason = findSkipReason(row.values, dataRows[rowIndex - 1]?.values, input.today);
     if (skipReason) {
       report.addSkip(summary, skipReason);
       continue;

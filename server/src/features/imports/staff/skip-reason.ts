@@ -3,6 +3,7 @@ import type { NoteCode } from '../texts/notes';
 import { parseDate } from '../values/dates';
 import { toMatchKey } from '../values/text';
 import type { StaffValues } from './columns';
+import { isOtherInstitutionPosition } from './other-institutions';
 
 const VACANT_NAME = /^(jabatan|masih)?(kosong|lowong|vacant|belumterisi|belumdiisi)$/;
 const FORMER_POSITION = /^(mantan|eks|ex|former)\b/i;
@@ -37,9 +38,14 @@ function isPastDeparture(text: string | undefined, today: IsoDate): boolean {
 }
 
 /** Why the row is not a serving official, or null if it is one. */
-export function findSkipReason(values: StaffValues, today: IsoDate): NoteCode | null {
+export function findSkipReason(
+  values: StaffValues,
+  previousValues: StaffValues | undefined,
+  today: IsoDate,
+): NoteCode | null {
   const { name = '', position = '', status = '', notes } = values;
   if (name === '-' || VACANT_NAME.test(toMatchKey(name))) return 'vacant_post';
+  if (isOtherInstitutionPosition(position, previousValues?.position)) return 'other_institution';
   if (FORMER_POSITION.test(position) || NEGATIVE_ANSWER.test(status)) return 'dismissed';
   if (isPastDeparture(status, today) || isPastDeparture(notes, today)) return 'dismissed';
   if (!values.dismissalDate) return values.dismissalNumber ? 'dismissed' : null;

@@ -119,6 +119,10 @@ describe('a staff list', () => {
   test.each([
     ['Tgl. Lahir', '03/01/68', { birthDate: '1968-01-03' }],
     ['TTL', 'Tegal, 3-Jan-01', { birthPlace: 'Tegal', birthDate: '2001-01-03' }],
+    ['TTL', 'Pasar Minggu, 03-01-1968', { birthPlace: 'Pasar Minggu' }],
+    ['Jabatan', 'Kadus RW 02', { active: true }],
+    ['Jabatan', 'Staf Administrasi BPD', { active: true }],
+    ['Jabatan', 'Sekretaris', { role: 'secretary' }],
     ['Tanggal Berhenti', '03/01/45', { dismissalDate: '2045-01-03' }],
     ['No. Telp/HP', '081234567890 / 085712345678', { phone: '081234567890' }],
     ['NIP', 'Non PNS', { nip: null }],
@@ -134,10 +138,29 @@ describe('a staff list', () => {
     ['Keterangan', 'Sudah pensiun per 01/02/2026'],
     ['Status', 'Mengundurkan Diri'],
     ['Jabatan', 'Mantan Kepala Desa'],
+    ['Jabatan', 'Wakil Ketua BPD'],
+    ['Jabatan', 'Anggota Badan Permusyawaratan Desa'],
+    ['Jabatan', 'KETUA RT.01/RW.02'],
+    ['Jabatan', 'RW03'],
+    ['Jabatan', 'Ketua TP-PKK'],
     ['Nama', '-'],
     ['Nama', 'Jabatan kosong'],
   ])('creates no account for %s “%s”', async (title, cell) => {
     expect(await importPerson(title, cell)).toBeUndefined();
+  });
+
+  test('does not make the Sekretaris under a council’s Ketua the Village Secretary', async () => {
+    const lines = [
+      'Desa Karang Anyar',
+      'Nama;Jabatan',
+      'Agus;Ketua',
+      'Budi;Sekretaris',
+      'Citra;Anggota',
+    ];
+    expect(await importFile(regency.admin, 'staff', lines)).toMatchObject({
+      created: 0,
+      skipped: 3,
+    });
   });
 
   test('reports every NIK that ends in 0 once one is known to be truncated', async () => {

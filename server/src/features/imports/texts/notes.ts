@@ -31,6 +31,10 @@ export const NOTES = {
     id: 'Berkas menandainya sebagai batal atau bukan hari libur.',
   },
   vacant_post: { en: 'The post is vacant.', id: 'Jabatan ini kosong.' },
+  other_institution: {
+    en: 'Members of the BPD, RT, RW and similar bodies are not village officials. If this person should tap in, add them in Users.',
+    id: 'Pengurus BPD, RT, RW, dan lembaga sejenis bukan perangkat desa. Jika orang ini perlu absen, tambahkan di menu Pengguna.',
+  },
   dismissed: {
     en: 'No longer in office. No account is made or deactivated.',
     id: 'Sudah tidak menjabat. Tidak ada akun yang dibuat atau dinonaktifkan.',
