@@ -29,7 +29,7 @@ export const applicationErrors = {
   awaiting_secretary: {
     status: 403,
     en: 'The Secretary must decide this application first.',
-    id: 'Pengajuan ini harus diputuskan Sekdes lebih dahulu.',
+    id: 'Pengajuan ini harus diputuskan sekretaris lebih dahulu.',
   },
   invalid_resume_date: {
     status: 422,
@@ -54,7 +54,7 @@ export const applicationFieldIssues = {
   },
   not_village_staff: {
     en: 'Choose an active official of this village',
-    id: 'Pilih perangkat yang masih aktif di desa ini',
+    id: 'Pilih perangkat yang masih aktif di wilayah ini',
   },
   already_holder: {
     en: 'This person already holds that post',

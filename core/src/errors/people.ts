@@ -42,7 +42,7 @@ export const peopleFieldIssues = {
   },
   schedule_outside_village: {
     en: 'Choose a schedule of this person’s village',
-    id: 'Pilih jadwal milik desa orang ini',
+    id: 'Pilih jadwal dari tempat tugas orang ini',
   },
   after_last_day: {
     en: 'This is after the person’s last day',

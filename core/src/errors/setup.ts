@@ -4,7 +4,7 @@ export const setupErrors = {
   office_exists: {
     status: 409,
     en: 'This village already has an office. Change that one instead.',
-    id: 'Desa ini sudah memiliki kantor. Ubah kantor yang sudah ada.',
+    id: 'Wilayah ini sudah memiliki kantor. Ubah kantor yang sudah ada.',
   },
   holiday_started: {
     status: 409,
@@ -33,6 +33,10 @@ export const setupFieldIssues = {
     en: 'The code must begin with the code of the region above',
     id: 'Kode harus diawali kode wilayah di atasnya',
   },
+  region_code_not_prefix: {
+    en: 'The codes of the regions below do not begin with this code. Correct this one or those',
+    id: 'Kode wilayah di bawahnya tidak diawali kode ini. Perbaiki kode ini atau kode-kode tersebut',
+  },
   region_code_taken: {
     en: 'Another region already has this code',
     id: 'Kode ini sudah dipakai wilayah lain',
@@ -43,7 +47,7 @@ export const setupFieldIssues = {
   },
   attendance_already_counted: {
     en: 'Attendance has already been counted in this village, so this cannot be changed',
-    id: 'Kehadiran di desa ini sudah dihitung, jadi isian ini tidak dapat diubah',
+    id: 'Kehadiran di wilayah ini sudah dihitung, jadi isian ini tidak dapat diubah',
   },
   unreadable_coordinates: {
     en: 'Enter latitude and longitude, such as -7.1203, 112.4156',

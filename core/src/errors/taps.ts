@@ -5,7 +5,7 @@ export const tapErrors = {
   no_office: {
     status: 422,
     en: 'Your village has no office pin yet. Contact your administrator.',
-    id: 'Titik kantor desa Anda belum diatur. Hubungi admin.',
+    id: 'Titik kantor Anda belum diatur. Hubungi admin.',
   },
   weak_gps: {
     status: 422,

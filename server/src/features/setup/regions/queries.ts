@@ -80,6 +80,18 @@ export async function loadRegionDetail(
   return { ...region, hasCountedDays: countedIds.has(regionId) };
 }
 
+/** The regions below `regionId` that have a code. */
+export function listCodedDescendants(
+  db: Queryable,
+  regionId: string,
+): Promise<{ id: string; name: string; code: string }[]> {
+  return db.query(
+    `SELECT id, name, code FROM regions
+     WHERE $1 IN (parent_id, regency_id) AND id <> $1 AND code IS NOT NULL ORDER BY code`,
+    [regionId],
+  );
+}
+
 export async function updateRegionRow(db: Queryable, region: Region): Promise<void> {
   await db.query(
     `UPDATE regions SET name = $2, code = $3, parent_id = $4, address = $5, signer_name = $6,

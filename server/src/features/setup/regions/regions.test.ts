@@ -1,4 +1,5 @@
 import { fetchFieldIssues } from '@tapak/dev/testing/field-issues';
+import { createImportedRegency } from '@tapak/dev/testing/imports';
 import { createEmptyRegency, createTestRegency } from '@tapak/dev/testing/test-regency';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
@@ -30,6 +31,38 @@ test.each([
   const request = admin.post('/admin/regions', { type: 'subdistrict', name: 'Modo', code });
 
   expect(await fetchFieldIssues(request)).toEqual({ code: expectedIssue });
+});
+
+test.each([
+  ['33.90.01', '33.90.07', ['33.90.02.2001', '33.90.07.2001', '33.90.07.2002']],
+  ['33.90', '34.05', ['34.05.01.2001', '34.05.01.2002', '34.05.02.2001']],
+])('changing %s to %s changes the codes of its villages', async (oldCode, code, expectedCodes) => {
+  const { admin, getRegionId } = await createImportedRegency(server);
+
+  await admin.patch(`/admin/regions/${getRegionId(oldCode)}`, { code }).expect(200);
+
+  const { body } = await admin.get('/admin/regions?type=village');
+  expect(body.items.map((village) => village.code).sort()).toEqual(expectedCodes);
+});
+
+test("the audit trail keeps a village's code from before its sub-district's changed", async () => {
+  const { admin, getRegionId } = await createImportedRegency(server);
+
+  await admin.patch(`/admin/regions/${getRegionId('33.90.02')}`, { code: '33.90.07' }).expect(200);
+
+  expect((await admin.get('/admin/audit')).body.items[0]).toMatchObject({
+    before: { records: [{ code: '33.90.02.2001' }] },
+    after: { records: [{ code: '33.90.07.2001' }] },
+  });
+});
+
+test("a sub-district's first code must agree with the codes of its villages", async () => {
+  const { admin, subdistrictId, villageId } = await createTestRegency(server);
+  await admin.patch(`/admin/regions/${villageId}`, { code: '35.24.01.2001' }).expect(200);
+
+  const request = admin.patch(`/admin/regions/${subdistrictId}`, { code: '35.24.02' });
+
+  expect(await fetchFieldIssues(request)).toEqual({ code: 'region_code_not_prefix' });
 });
 
 test('a village cannot be placed directly under the regency', async () => {

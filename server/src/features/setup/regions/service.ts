@@ -10,6 +10,7 @@ import { insertRegions } from '../../../records/settings/store-regions';
 import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
 import { assertFieldUnchanged } from '../settings-change';
+import { updateDescendantCodes } from './descendant-codes';
 import { loadRegionDetail, updateRegionRow } from './queries';
 
 const PARENT_TYPES: Record<RegionType, RegionType | undefined> = {
@@ -74,11 +75,13 @@ export async function updateRegion(
   // A village inherits its sub-district's holidays and rules, so a move would alter counted days.
   if (isMoved && before.hasCountedDays)
     throw createFieldError('parentId', 'attendance_already_counted');
-  if (isMoved || merged.code !== before.code) await assertValidHierarchy(tx, actor, merged);
+  const isCodeChanged = merged.code !== before.code;
+  if (isMoved || isCodeChanged) await assertValidHierarchy(tx, actor, merged);
   await updateRegionRow(tx, merged);
 
   const after = await loadRegionDetail(tx, actor, regionId);
   await auditRegion(tx, actor, before, after);
+  if (isCodeChanged && after.code) await updateDescendantCodes(tx, actor, before, after.code);
   if (isMoved) await requestSettlement(tx, [regionId]);
   return after;
 }
