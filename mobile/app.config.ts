@@ -10,8 +10,7 @@ import {
 } from './config/permissions';
 import { version } from './package.json';
 import type { EmbeddedSettings, OptionalServices } from './src/device/embeddedSettings';
-
-type Plugins = NonNullable<ExpoConfig['plugins']>;
+import { DARK_PALETTE, LIGHT_PALETTE } from './src/shared/theme/palette';
 
 const settings = parseBuildSettings(process.env);
 
@@ -28,17 +27,8 @@ const extra: EmbeddedSettings = {
   ios: toOptionalServices(settings.ios),
 };
 
-// These plugins fail without a Firebase config file.
-const firebasePlugins: Plugins =
-  extra.android.hasCrashReports || extra.ios.hasCrashReports
-    ? [
-        // Firebase's Swift packages cannot be linked into static frameworks; its pods can.
-        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
-        '@react-native-firebase/crashlytics',
-      ]
-    : [];
-
-const plugins: Plugins = [
+const plugins: ExpoConfig['plugins'] = [
+  ['./plugins/withAccentColor.ts', { light: LIGHT_PALETTE.primary, dark: DARK_PALETTE.primary }],
   './plugins/withLauncherQuery.ts',
   './plugins/withoutRemotePush.ts',
   [
@@ -54,16 +44,16 @@ const plugins: Plugins = [
     'expo-camera',
     { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
   ],
-  'expo-localization',
+  // Otherwise a phone set to Arabic mirrors the layout around Indonesian text.
+  ['expo-localization', { supportsRTL: false }],
   [
     'expo-location',
     {
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
     },
   ],
-  ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1B62C4' }],
+  ['expo-notifications', { icon: './assets/notification-icon.png', color: LIGHT_PALETTE.primary }],
   ['expo-secure-store', { faceIDPermission: false }],
   [
     'expo-splash-screen',
@@ -82,7 +72,7 @@ const plugins: Plugins = [
     },
   ],
   '@react-native-vector-icons/material-design-icons',
-  ...firebasePlugins,
+  './plugins/withCrashlytics.ts',
 ];
 
 const config: ExpoConfig = {
@@ -92,7 +82,7 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  primaryColor: '#1B62C4',
+  primaryColor: LIGHT_PALETTE.primary,
   icon: './assets/icon.png',
   locales: { id: { ios: IOS_PERMISSION_TEXTS.id }, en: { ios: IOS_PERMISSION_TEXTS.en } },
   android: {

@@ -3,7 +3,11 @@ import { checkEqual, type CheckResult } from './check-result';
 import type { BuildEnv } from './commands';
 import { isLinked, type NativeProject } from './native-project';
 
-const EXPECTED_USAGE_KEYS = ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'];
+const EXPECTED_USAGE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+];
 /** expo-dev-client adds this key, and a build phase that removes it from release builds. */
 const DEV_CLIENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';
 
@@ -24,7 +28,7 @@ export function checkIos(project: NativeProject, env: BuildEnv): CheckResult[] {
 
   return [
     checkEqual(
-      'requests only the permissions in use',
+      'has only the permission texts that it needs',
       listUsageKeys(infoPlist),
       EXPECTED_USAGE_KEYS,
     ),

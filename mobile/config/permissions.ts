@@ -1,16 +1,21 @@
-/** The texts of iOS's permission prompts. Android's prompts take no text from the app. */
+/**
+ * The texts of iOS's permission prompts. Android's prompts take no text from the app. The motion
+ * prompt is never shown, but expo-location links Core Motion, so the App Store requires its text.
+ */
 export const IOS_PERMISSION_TEXTS = {
   id: {
     NSLocationWhenInUseUsageDescription:
       'Tapak membaca lokasi hanya saat Anda absen atau menentukan titik kantor, untuk memastikan Anda berada di kantor.',
     NSCameraUsageDescription:
       'Tapak memakai kamera untuk swafoto saat absen dan untuk memotret dokumen pendukung.',
+    NSMotionUsageDescription: 'Tapak tidak membaca data gerakan atau kebugaran Anda.',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
       'Tapak reads your location only while you tap or set an office pin, to confirm that you are at the office.',
     NSCameraUsageDescription:
       'Tapak uses the camera for your selfie at each tap and to photograph supporting documents.',
+    NSMotionUsageDescription: 'Tapak does not read your motion or fitness data.',
   },
 };
 
@@ -25,7 +30,6 @@ export const ANDROID_PERMISSIONS = [
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.SCHEDULE_EXACT_ALARM',
-  'android.permission.WAKE_LOCK',
 ];
 
 /** Declared by Expo's template or by a library, for features that Tapak does not use. */
@@ -35,6 +39,7 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WAKE_LOCK',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
