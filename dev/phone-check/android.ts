@@ -56,6 +56,7 @@ export async function checkAndroid(project: NativeProject, env: BuildEnv): Promi
       'false',
     ),
     checkEqual('links the mock-apps module', isLinked(project, 'android', 'mock-apps'), true),
+    checkEqual('links the exact-alarms module', isLinked(project, 'android', 'exact-alarms'), true),
     checkEqual('can see launcher apps', queriesLauncherApps, true),
     checkEqual(
       'has the Maps key only if it is set',

@@ -154,16 +154,21 @@ export interface PushGateway {
 export interface Reminder {
   /** By the device's own clock. */
   at: Instant;
+  /** Where timing is inexact, the reminder is then delivered before `at` instead of after it. */
+  allowsEarlyDelivery: boolean;
   title: string;
   body: string;
 }
 
-export type ReminderAccess = 'granted' | 'denied';
+/** With `inexact`, the system shows reminders but can delay them by up to an hour. */
+export type ReminderAccess = 'granted' | 'inexact' | 'denied';
 
 export interface ReminderScheduler {
   /** Shows the system prompt at most once for each launch of the app. */
   requestAccess(): Promise<ReminderAccess>;
   checkAccess(): Promise<ReminderAccess>;
+  /** Opens the setting that turns `inexact` into `granted`, on a system that has one. */
+  openTimingSettings?(): Promise<void>;
   /** Cancels every scheduled reminder, then schedules `reminders`. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
 }

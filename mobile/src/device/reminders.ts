@@ -1,12 +1,12 @@
 import type { Language, LocalizedText } from '@tapak/core/language';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { canScheduleExactAlarms, openExactAlarmSettings } from '../../modules/exact-alarms';
 import type { Reminder, ReminderAccess, ReminderScheduler } from '../ports';
+import { planReminders } from './planReminders';
 
 const CHANNEL_ID = 'reminders';
 const CHANNEL_NAME: LocalizedText = { id: 'Pengingat absen', en: 'Attendance reminders' };
-/** iOS keeps at most this many pending notifications for an app. */
-const MAX_REMINDER_COUNT = 64;
 /** On iOS a trigger is truncated to whole seconds, and is rejected if it is then in the past. */
 const MIN_LEAD_MS = 2000;
 
@@ -24,11 +24,17 @@ async function isChannelBlocked(): Promise<boolean> {
   return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
+/** Without exact alarms, expo-notifications falls back to inexact ones and does not report it. */
+async function checkExactTiming(): Promise<boolean> {
+  return Platform.OS !== 'android' || canScheduleExactAlarms();
+}
+
 async function checkAccess(): Promise<ReminderAccess> {
   // From Android 13, only `status`, and not `granted`, reflects `areNotificationsEnabled`.
   const { status } = await Notifications.getPermissionsAsync();
   const isGranted = status === Notifications.PermissionStatus.GRANTED;
-  return isGranted && !(await isChannelBlocked()) ? 'granted' : 'denied';
+  if (!isGranted || (await isChannelBlocked())) return 'denied';
+  return (await checkExactTiming()) ? 'granted' : 'inexact';
 }
 
 async function showPermissionPrompt(language: Language): Promise<void> {
@@ -38,8 +44,8 @@ async function showPermissionPrompt(language: Language): Promise<void> {
 }
 
 async function scheduleReminders(reminders: Reminder[]): Promise<void> {
-  const earliestFirst = [...reminders].sort((first, second) => first.at - second.at);
-  for (const { at, title, body } of earliestFirst.slice(0, MAX_REMINDER_COUNT)) {
+  const isTimingExact = await checkExactTiming();
+  for (const { at, title, body } of planReminders(reminders, { now: Date.now(), isTimingExact })) {
     if (at < Date.now() + MIN_LEAD_MS) continue;
     await Notifications.scheduleNotificationAsync({
       content: { title, body, sound: true },
@@ -75,6 +81,7 @@ export function createReminderScheduler(language: Language): ReminderScheduler {
       return checkAccess();
     },
     checkAccess,
+    openTimingSettings: Platform.OS === 'android' ? openExactAlarmSettings : undefined,
     replaceReminders(reminders) {
       const replacement = previousReplacement.then(async () => {
         await createChannel(language);

@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@tapak/core/time';
+import { AppState } from 'react-native';
 import { replyWithJson, replyWithNetworkError } from '../../../../dev/app/testing/fakeApi';
 import {
   advanceTime,
   createSignedInPlatform,
+  pressButton,
   renderApp,
 } from '../../../../dev/app/testing/renderApp';
 import { createCurrentUser } from '../../../../dev/app/testing/responses';
@@ -79,4 +81,57 @@ test('Profile reports a denied notification permission', async () => {
   await advanceTime();
 
   expect(screen.getByText('Reminders are blocked')).toBeVisible();
+});
+
+test('only the in-tap reminder allows early delivery', async () => {
+  const platform = createReminderPlatform();
+  const items = [{ ...OUT_REMINDER, kind: 'in' }, OUT_REMINDER];
+  platform.api.setReplies('GET /reminders', replyWithJson({ items, next: null }));
+
+  await renderApp(platform);
+
+  expect(platform.device.reminders).toMatchObject([
+    { title: 'Time to tap in', allowsEarlyDelivery: true },
+    { title: 'Time to tap out', allowsEarlyDelivery: false },
+  ]);
+});
+
+describe('with inexact timing', () => {
+  async function renderWithInexactTiming() {
+    const platform = createReminderPlatform();
+    platform.device.reminderAccess = 'inexact';
+    platform.ports.reminders.openTimingSettings = jest.fn(async () => undefined);
+    await renderApp(platform);
+    return platform;
+  }
+
+  test('reminders are still scheduled', async () => {
+    const { device } = await renderWithInexactTiming();
+
+    expect(device.reminders).toMatchObject([{ title: 'Time to tap out' }]);
+  });
+
+  test('Profile opens the timing settings', async () => {
+    const { ports } = await renderWithInexactTiming();
+    fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+    await advanceTime();
+
+    await pressButton('Open Settings');
+
+    expect(ports.reminders.openTimingSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('reminders are scheduled again once timing is exact', async () => {
+    AppState.addEventListener.mockClear();
+    const { device } = await renderWithInexactTiming();
+    device.reminders = [];
+
+    device.reminderAccess = 'granted';
+    act(() => {
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+    });
+    await advanceTime();
+
+    expect(device.reminders).toMatchObject([{ title: 'Time to tap out' }]);
+  });
 });

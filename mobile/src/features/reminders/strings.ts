@@ -9,9 +9,13 @@ const en = {
     title: 'Time to tap out',
     body: 'Your shift ended at {{time}}. Tap out before you leave the office.',
   },
-  blocked: {
+  denied: {
     title: 'Reminders are blocked',
     message: 'Allow notifications for Tapak in your phone’s settings.',
+  },
+  inexact: {
+    title: 'Reminders may not be on time',
+    message: 'They can be up to an hour early or late. Allow “Alarms & reminders” for Tapak.',
   },
 } as const;
 
@@ -24,9 +28,14 @@ const id: Translation<typeof en> = {
     title: 'Waktunya absen pulang',
     body: 'Jam pulang Anda pukul {{time}}. Absen pulang sebelum meninggalkan kantor.',
   },
-  blocked: {
+  denied: {
     title: 'Pengingat diblokir',
     message: 'Izinkan notifikasi Tapak di pengaturan HP Anda.',
+  },
+  inexact: {
+    title: 'Pengingat bisa tidak tepat waktu',
+    message:
+      'Bisa lebih awal atau terlambat hingga satu jam. Izinkan “Alarm & pengingat” untuk Tapak.',
   },
 };
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReminderScheduler } from '../../../ports';
 import { Notice } from '../../../shared/components';
-import { usePermission, usePorts } from '../../../shared/hooks';
+import { useFailureToast, usePermission, usePorts } from '../../../shared/hooks';
 import { SPACE } from '../../../shared/theme';
 
-/** Shown while the system denies the app's notifications. */
+/** Shown while the system blocks or delays the app's reminders. */
 export function ReminderAccessNotice({
   scheduler,
 }: {
@@ -15,16 +15,18 @@ export function ReminderAccessNotice({
   const { t } = useTranslation(['reminders', 'common']);
   const { openSettings } = usePorts();
   const { access } = usePermission(scheduler);
-  if (access !== 'denied') return null;
+  const showFailure = useFailureToast();
+  if (access === null || access === 'granted') return null;
+
+  const onPress =
+    access === 'inexact' ? () => scheduler.openTimingSettings?.().catch(showFailure) : openSettings;
   return (
     <View style={styles.container}>
       <Notice
         tone="warning"
-        title={t('blocked.title')}
-        message={t('blocked.message')}
-        action={
-          openSettings ? { label: t('common:openSettings'), onPress: openSettings } : undefined
-        }
+        title={t(`${access}.title`)}
+        message={t(`${access}.message`)}
+        action={onPress ? { label: t('common:openSettings'), onPress } : undefined}
       />
     </View>
   );

@@ -40,13 +40,16 @@ function ShiftReminders({ scheduler }: { scheduler: ReminderScheduler }): ReactE
     () =>
       page?.items.map(({ kind, at, dueAt, timezone }) => ({
         at: Date.parse(at) - clockOffsetMs,
+        allowsEarlyDelivery: kind === 'in',
         title: t(`${kind}.title`),
         body: t(`${kind}.body`, { time: formatZonedTime(dueAt, timezone) }),
       })),
     [page, clockOffsetMs, t, formatZonedTime],
   );
   // Until the server answers, the reminders from the previous launch stay scheduled.
-  return reminders && access === 'granted' ? <DeviceReminders reminders={reminders} /> : null;
+  if (!reminders || access === null || access === 'denied') return null;
+  // The key schedules inexact reminders again once the user allows exact ones.
+  return <DeviceReminders key={access} reminders={reminders} />;
 }
 
 /** Mounted while a user is signed in. Keeps the device's reminders equal to the server's. */
