@@ -17,10 +17,19 @@ describe('picker values', () => {
 
   it('includes both limit dates in the range', () => {
     const date = '2027-02-01';
-    const { minimumDate, maximumDate } = toPickerLimits({ minDate: date, maxDate: date });
+    const { minimumDate, maximumDate } = toPickerLimits({
+      mode: 'date',
+      minDate: date,
+      maxDate: date,
+    });
     const instant = parsePickerValue('date', date).getTime();
     expect(instant).toBeGreaterThan(minimumDate.getTime());
     expect(instant).toBeLessThan(maximumDate.getTime());
+  });
+
+  it('includes a birth date before 1970 if only maxDate is given', () => {
+    const { minimumDate } = toPickerLimits({ mode: 'date', maxDate: '2027-02-01' });
+    expect(minimumDate.getTime()).toBeLessThan(Date.parse('1950-01-01'));
   });
 
   it('moves a value before minDate to minDate', () => {

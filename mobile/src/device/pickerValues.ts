@@ -5,6 +5,8 @@ type PickerMode = DateTimeDialogProps['mode'];
 
 /** Any date without a daylight saving change serves to carry a time of day. */
 const TIME_MODE_DATE = '2001-01-10';
+/** Given only a maximum, Android's dialog resets any date before 1970, such as a birth date. */
+const DEFAULT_MIN_DATE = '1900-01-01';
 
 /** Native pickers work in the device's time zone, so both conversions use local time. */
 export function parsePickerValue(mode: PickerMode, value: string): Date {
@@ -26,12 +28,17 @@ export function clampPickerValue({
   return value;
 }
 
-export function toPickerLimits({ minDate, maxDate }: DateTimeDialogProps): {
+export function toPickerLimits({
+  mode,
+  minDate = DEFAULT_MIN_DATE,
+  maxDate,
+}: DateTimeDialogProps): {
   minimumDate?: Date;
   maximumDate?: Date;
 } {
+  if (mode === 'time') return {};
   return {
-    minimumDate: minDate ? dayjs(minDate).startOf('day').toDate() : undefined,
+    minimumDate: dayjs(minDate).startOf('day').toDate(),
     maximumDate: maxDate ? dayjs(maxDate).endOf('day').toDate() : undefined,
   };
 }
