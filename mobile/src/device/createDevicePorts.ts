@@ -16,6 +16,7 @@ import { IosDateTimeDialog } from './IosDateTimeDialog';
 import { deviceLocation } from './location';
 import { NativePdfPreview } from './NativePdfPreview';
 import { createReminderScheduler } from './reminders';
+import { scopeToInstallation } from './scopeToInstallation';
 import { toSupportedLanguage } from './toSupportedLanguage';
 import type { DeviceSettings } from './embeddedSettings';
 import { createPreferenceStorage, createSecureTokenStorage } from './storage';
@@ -29,15 +30,21 @@ const HAPTIC_TYPES = {
 export function createDevicePorts({ apiUrl, hasMaps, hasCrashReports }: DeviceSettings): Ports {
   void SplashScreen.preventAutoHideAsync();
   const deviceLanguage = toSupportedLanguage(getLocales()[0].languageTag);
+  const preferenceStorage = createPreferenceStorage();
+  const reportError = hasCrashReports ? createCrashReporter() : () => undefined;
+  // Nothing refers to the photos and downloads of an earlier launch.
+  deviceFiles.clearTemporaryFiles().catch((cause: unknown) => {
+    reportError(new Error('clearTemporaryFiles rejected at launch', { cause }));
+  });
 
   return {
     apiUrl,
     appVersion: nativeApplicationVersion,
     basePath: null,
     deviceLanguage,
-    tokenStorage: createSecureTokenStorage('tapak.token'),
+    tokenStorage: scopeToInstallation(createSecureTokenStorage('tapak.token'), preferenceStorage),
     pendingSignOutStorage: createSecureTokenStorage('tapak.pendingSignOut'),
-    preferenceStorage: createPreferenceStorage(),
+    preferenceStorage,
     connectivity: createConnectivity(),
     location: deviceLocation,
     integrity: deviceIntegrity,
@@ -59,7 +66,7 @@ export function createDevicePorts({ apiUrl, hasMaps, hasCrashReports }: DeviceSe
     getDeviceTime: () => Date.now(),
     createId: randomUUID,
     playHaptic: (kind) => void Haptics.notificationAsync(HAPTIC_TYPES[kind]),
-    reportError: hasCrashReports ? createCrashReporter() : () => undefined,
+    reportError,
     hideSplash: () => SplashScreen.hide(),
   };
 }

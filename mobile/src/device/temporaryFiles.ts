@@ -21,7 +21,7 @@ export function toLocalFile(file: File, { name, mimeType }: FileDescription): Lo
   return { uri: file.uri, name, mimeType, byteCount: file.size };
 }
 
-/** Takes over a file that a library wrote to its own cache, so that sign-out deletes it too. */
+/** Takes over a file that a library wrote to its own cache, so that it is deleted with the rest. */
 export async function moveToTemporaryFiles(
   uri: string,
   description: FileDescription,
