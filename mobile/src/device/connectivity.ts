@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import type { Connectivity } from '../ports';
 
 export function createConnectivity(): Connectivity {
@@ -6,8 +6,8 @@ export function createConnectivity(): Connectivity {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    // `isConnected` is null while unknown, which must not block a tap.
+    // Not `isConnected`: it is also false for a network of unknown type, which must not block a tap.
     watchConnection: (listener) =>
-      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+      NetInfo.addEventListener(({ type }) => listener(type !== NetInfoStateType.none)),
   };
 }
