@@ -132,6 +132,32 @@ describe('ending leave of 8 to 12 February on the 10th', () => {
   });
 });
 
+describe('an approved correction of a day that was on time', () => {
+  beforeEach(async () => {
+    await seedAttendance(server, official, '2027-02-01');
+    await server.advanceTo('2027-02-02 07:00');
+    const { body } = await sendCorrection(official, '2027-02-01', 'out').expect(200);
+    await approveAtBothTiers(regency, body.id);
+  });
+
+  test('is not counted as an excused day', async () => {
+    expect(await fetchRecap()).toMatchObject({ presentDays: 1, excusedDays: 0 });
+  });
+
+  test('covers its part once the tap is disallowed', async () => {
+    const { outTap } = await fetchDay(official, '2027-02-01');
+
+    await head
+      .post(`/taps/${outTap.id}/reviews`, { action: 'disallowed', note: 'No face' })
+      .expect(200);
+
+    expect(await fetchDay(official, '2027-02-01')).toMatchObject({
+      status: 'present',
+      excused: 'out',
+    });
+  });
+});
+
 describe('a correction of one of 3 late arrivals, with 2 early departures and 1 absence', () => {
   async function approveCorrection() {
     const response = await sendCorrection(official, '2027-02-01', 'in').expect(200);
