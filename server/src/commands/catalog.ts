@@ -46,7 +46,7 @@ export const COMMANDS: Command[] = [
   },
   {
     name: 'verify',
-    summary: 'Check every hash chain against the stored records and media',
+    summary: 'Check the hash chains, the stored files and the recaps',
     options: [['--head LENGTH:HASH', 'Also check a head printed on a final report. Repeatable']],
     run: runVerifyCommand,
   },

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import type { Database } from '../db/database';
 import { verifyChains, type Difference, type DifferenceKind } from '../features/verify/service';
 import { formatChainHead, parseChainHead } from '../records/chain';
+import { UsageError } from './options';
 
 const DIFFERENCE_TEXTS: Record<DifferenceKind, string> = {
   record_changed: 'was changed',
@@ -10,6 +11,7 @@ const DIFFERENCE_TEXTS: Record<DifferenceKind, string> = {
   link_missing: 'follows a link that was removed',
   media_changed: 'has a file that was replaced or removed',
   state_changed: 'has a status, village or end date that its decisions do not give',
+  figures_changed: 'has figures that its daily records do not give',
   head_changed: 'does not end at its stored head',
 };
 
@@ -20,7 +22,7 @@ function formatDifference(difference: Difference): string {
   return `${location}${subject} ${DIFFERENCE_TEXTS[kind]}`;
 }
 
-/** `verify [--head LENGTH:HASH]…`. Returns 0 if all is intact, 1 if not, and 2 for a bad head. */
+/** `verify [--head LENGTH:HASH]…`. Returns 0 if all is intact, and 1 if not. */
 export async function runVerifyCommand(db: Database, args: string[]): Promise<number> {
   const { values } = parseArgs({
     args,
@@ -28,10 +30,9 @@ export async function runVerifyCommand(db: Database, args: string[]): Promise<nu
   });
   const heads = values.head.flatMap((text) => parseChainHead(text) ?? []);
   if (heads.length < values.head.length) {
-    process.stderr.write(
-      '--head must be as printed on the report: a number, a colon and 64 hexadecimal digits\n',
+    throw new UsageError(
+      '--head must be as printed on the report: a number, a colon and 64 hexadecimal digits',
     );
-    return 2;
   }
 
   const { chainCount, recordCount, differences, unmatchedHeads } = await verifyChains(db, heads);

@@ -3,6 +3,7 @@ import { readSnapshot } from '../../db/read-snapshot';
 import { createDigestSql, type ChainHead } from '../../records/chain';
 import { findInconsistentApplications } from '../applications/chained-tables';
 import { CHAINED_TABLES, MEDIA_REFERENCES_SQL } from './chained-tables';
+import { findInconsistentRecaps } from './recap-check';
 
 export type DifferenceKind =
   | 'record_changed'
@@ -11,6 +12,7 @@ export type DifferenceKind =
   | 'link_missing'
   | 'media_changed'
   | 'state_changed'
+  | 'figures_changed'
   | 'head_changed';
 
 export interface Difference {
@@ -20,10 +22,11 @@ export interface Difference {
   regionName: string | null;
   position: number | null;
   recordTable: string | null;
+  /** For a recap, the employee ID and the month. */
   recordId: string | null;
 }
 
-export interface Verification {
+interface Verification {
   chainCount: number;
   recordCount: number;
   /** The first difference of each chain, then those that are at no link. */
@@ -79,17 +82,25 @@ async function isHeadStored(db: Queryable, head: ChainHead): Promise<boolean> {
   return isStored;
 }
 
-/** An application's status is not chained itself, but must follow from its chained events. */
-async function findStateDifferences(db: Queryable): Promise<Difference[]> {
+/** An application's status and a recap are not chained, but must follow from events and days. */
+async function findDerivedDifferences(db: Queryable): Promise<Difference[]> {
   const applications = await findInconsistentApplications(db);
-  return applications.map((application) => ({
-    kind: 'state_changed',
-    regionId: null,
-    regionName: null,
-    position: null,
-    recordTable: 'applications',
-    recordId: application.id,
-  }));
+  const recaps = await findInconsistentRecaps(db);
+  const noLink = { regionId: null, regionName: null, position: null };
+  return [
+    ...applications.map(({ id }): Difference => ({
+      ...noLink,
+      kind: 'state_changed',
+      recordTable: 'applications',
+      recordId: id,
+    })),
+    ...recaps.map(({ employeeId, month }): Difference => ({
+      ...noLink,
+      kind: 'figures_changed',
+      recordTable: 'recaps',
+      recordId: `${employeeId} ${month}`,
+    })),
+  ];
 }
 
 export async function findDifferences(
@@ -102,7 +113,7 @@ export async function findDifferences(
   );
   const differences = [
     ...(await db.query<Difference>(FIND_DIFFERENCES)),
-    ...(await findStateDifferences(db)),
+    ...(await findDerivedDifferences(db)),
   ];
   const unmatchedHeads: ChainHead[] = [];
   for (const head of printedHeads) {

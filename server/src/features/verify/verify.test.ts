@@ -102,6 +102,17 @@ test.each([
   expect((await verifyAfter(sql)).differences).toMatchObject([{ kind }]);
 });
 
+test.each([
+  ['a changed deduction', 'UPDATE recaps SET deduction_pct = 0 WHERE deduction_pct > 0'],
+  ['a changed daily status', `UPDATE daily_records SET status = 'present' WHERE status = 'absent'`],
+])('%s is named by employee ID and month', async (_name, update) => {
+  const { differences } = await verifyAfter(`${update} AND user_id = '${official.id}'`);
+
+  expect(differences).toMatchObject([
+    { kind: 'figures_changed', recordId: `${official.employeeId} 2027-02` },
+  ]);
+});
+
 describe('only the printed head reveals', () => {
   const REMOVE_REPORT = `DELETE FROM final_reports; DELETE FROM chain_links WHERE record_table = 'final_reports'`;
   const RESET_HEAD = `UPDATE chain_heads h SET (length, hash) = (
