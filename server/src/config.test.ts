@@ -18,6 +18,8 @@ test.each([
   ['TRUST_PROXY', 'false'],
   ['TLS_KEY_FILE', 'key.pem'],
   ['SMTP_URL', 'mail.example.org'],
+  ['SMTP_URL', 'smtp://tapak:100%@mail.example.org'],
+  ['SMTP_URL', 'smtp://tapak:2027#desa@mail.example.org'],
   ['MIN_APP_VERSION', 'latest'],
 ])('%s=%j stops the start with an error that names it', (name, value) => {
   expect(() => readSettings({ ...ENVIRONMENT, [name]: value })).toThrow(name);

@@ -27,6 +27,10 @@ export interface Settings {
 
 type Environment = Record<string, string | undefined>;
 
+// A raw `#`, `/` or `?` in a password can parse as another host, and a raw `%` cannot be decoded.
+const UNENCODED_LOGIN = /:\/\/.*([#/?]|%(?![\da-f]{2})).*@/i;
+const SMTP_URL_MESSAGE =
+  "must be smtp://USER:PASSWORD@HOST:587 or smtps://…, with the password's symbols percent-encoded (# as %23)";
 const PROXY_SUBNET_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
 
 /** Whether `host` is this machine: a loopback address or a Unix socket's directory. */
@@ -95,7 +99,8 @@ const serverSchema = databaseSchema.extend({
   TLS_KEY_FILE: z.string().optional(),
   TRUST_PROXY: z.string().transform(parseTrustProxy).optional(),
   SMTP_URL: z
-    .url({ protocol: /^smtps?$/, error: 'must be smtp://USER:PASSWORD@HOST:587 or smtps://…' })
+    .url({ protocol: /^smtps?$/, abort: true, error: SMTP_URL_MESSAGE })
+    .refine((text) => !UNENCODED_LOGIN.test(text), SMTP_URL_MESSAGE)
     .optional(),
   MAIL_FROM: z.email('must be an e-mail address').optional(),
   MIN_APP_VERSION: z

@@ -25,7 +25,8 @@ export function createSmtpMailer(settings: { url: string; from: string }): Maile
     port: Number(url.port) || undefined,
     secure: url.protocol === 'smtps:',
     requireTLS: !isLocal,
-    ignoreTLS: isLocal,
+    // A local server can require TLS before a login, and its certificate rarely names `localhost`.
+    tls: { rejectUnauthorized: !isLocal },
     auth: url.username
       ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
       : undefined,
