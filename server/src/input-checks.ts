@@ -13,3 +13,14 @@ export function requireValidInput<Value>(schema: z.ZodType<Value>, input: unknow
 export function assertDateNotPast(field: string, date: IsoDate, today: IsoDate): void {
   if (date < today) throw createFieldError(field, 'date_in_past');
 }
+
+/** A PATCH body may repeat an immutable field, but not give it another value. */
+export function assertFieldUnchanged<Field extends string>(
+  field: Field,
+  change: Partial<Record<Field, unknown>>,
+  stored: Record<Field, unknown>,
+): void {
+  if (change[field] !== undefined && change[field] !== stored[field]) {
+    throw createFieldError(field, 'immutable_field');
+  }
+}

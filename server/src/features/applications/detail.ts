@@ -6,17 +6,14 @@ import type {
 } from '@tapak/core/api/applications';
 import { applyCommand } from '@tapak/core/rules/application-flow';
 import { getCoveredRange, listDeciders } from '@tapak/core/rules/application-state';
-import type { DateRange } from '@tapak/core/rules/facts';
-import { resolveDayFacts } from '@tapak/core/rules/resolve-facts';
 import { getRecordAccess } from '@tapak/core/rules/scope';
-import { listDates } from '@tapak/core/time';
 import { ApiError } from '../../api-error';
 import type { Queryable } from '../../db/database';
 import { assertAccess } from '../../records/scope';
 import type { Actor } from '../../records/sessions';
-import { loadPersonFacts } from '../../records/settlement/load-facts';
 import { findApplication, listAttachments, listTimeline, type StoredApplication } from './queries';
 import { loadVillage, type LoadedVillage } from './villages';
+import { countWorkDays } from './work-days';
 
 type Permissions = Pick<
   ApplicationDetail,
@@ -47,18 +44,6 @@ export function toApplication(stored: StoredApplication): Application {
     ...application
   } = stored;
   return application;
-}
-
-export async function countWorkDays(
-  db: Queryable,
-  userId: string,
-  range: DateRange,
-): Promise<number> {
-  const dates = listDates(range.startDate, range.endDate);
-  if (dates.length === 0) return 0;
-  const person = await loadPersonFacts(db, userId, range);
-  const days = dates.map((date) => resolveDayFacts(person, date));
-  return days.filter((day) => day.shift !== null && day.holidayName === null).length;
 }
 
 /** Runs each command through the state machine without storing its events. */

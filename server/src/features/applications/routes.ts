@@ -16,9 +16,10 @@ import { pageQuerySchema } from '@tapak/core/api/paging';
 import { ROLES, TIERS, VILLAGE_ROLES } from '@tapak/core/rules/scope';
 import { defineRoute, type Route } from '../../http/route';
 import { changeApplication } from './change';
-import { countWorkDays, loadApplicationDetail } from './detail';
+import { loadApplicationDetail } from './detail';
 import { listApprovalQueue, listBlockedApplications, listApplications } from './lists';
 import { submitCorrection, submitLeave } from './submit';
+import { countWorkDays } from './work-days';
 
 const ATTACHMENT_LIMITS = {
   fieldName: 'attachments',

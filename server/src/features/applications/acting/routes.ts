@@ -9,14 +9,14 @@ import { TIERS } from '@tapak/core/rules/scope';
 import { defineRoute } from '../../../http/route';
 import { createActingTerm, endActingTerm, loadVillageTerms } from './service';
 
-const roles = [...TIERS, 'admin'] as const;
+const APPOINTER_ROLES = [...TIERS, 'admin'] as const;
 
 export const actingApproverRoutes = [
   defineRoute({
     method: 'get',
     path: '/acting-approvers',
     summary: "List a village's active and upcoming acting terms, and who can be named",
-    roles,
+    roles: APPOINTER_ROLES,
     query: actingTermQuerySchema,
     result: villageTermsSchema,
     handle: ({ context, actor, query, now }) =>
@@ -26,7 +26,7 @@ export const actingApproverRoutes = [
     method: 'post',
     path: '/acting-approvers',
     summary: "Name an acting approver, as the post's holder or the Administrator",
-    roles,
+    roles: APPOINTER_ROLES,
     body: newActingTermSchema,
     result: actingTermSchema,
     handle: ({ context, actor, body }) => createActingTerm(context, actor, body),
@@ -35,7 +35,7 @@ export const actingApproverRoutes = [
     method: 'post',
     path: '/acting-approvers/:id/end',
     summary: 'End an acting term now',
-    roles,
+    roles: APPOINTER_ROLES,
     params: idParamsSchema,
     result: actingTermSchema,
     handle: ({ context, actor, params }) => endActingTerm(context, actor, params.id),

@@ -3,9 +3,9 @@ import {
   importFile,
   type ImportedRegency,
 } from '@tapak/dev/testing/imports';
-import { listStoredPeople } from './queries';
 import { startTestServer } from '@tapak/dev/testing/test-server';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { listStoredPeople } from './queries';
 
 const server = await startTestServer();
 let regency: ImportedRegency;

@@ -1,5 +1,6 @@
 import type { SlipRequest } from '@tapak/core/api/onboarding';
 import { splitIntoBatches } from '@tapak/core/batches';
+import { groupByKey } from '@tapak/core/grouping';
 import type { Writable } from 'node:stream';
 import { ApiError, createFieldError } from '../../../api-error';
 import { runTransaction, type ServerContext, type Transaction } from '../../../context';
@@ -97,11 +98,8 @@ export async function printSlips(
   canvas.pdf.pipe(output);
 
   const slips: Slip[] = [];
-  for (const villageId of new Set(order.accounts.map((account) => account.villageId))) {
-    const villageSlips = await createSlips(
-      order.accounts.filter((account) => account.villageId === villageId),
-      now,
-    );
+  for (const accounts of groupByKey(order.accounts, ({ villageId }) => villageId).values()) {
+    const villageSlips = await createSlips(accounts, now);
     if (output.destroyed) return;
     drawVillageSlips(canvas, villageSlips, { terms: actor.terms, timezone: order.region.timezone });
     slips.push(...villageSlips);

@@ -10,11 +10,12 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertFieldUnchanged } from '../../../input-checks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
-import { assertFieldUnchanged, loadRegionToday } from '../settings-change';
+import { loadRegionToday } from '../regions/queries';
 import { findRegionRuleId, insertRuleVersion, loadDeductionRule } from './queries';
 
 function resolveEffectiveMonth(

@@ -7,12 +7,11 @@ import {
 } from '@tapak/core/api/dispensations';
 import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
-import { requireValidInput } from '../../../input-checks';
+import { assertFieldUnchanged, requireValidInput } from '../../../input-checks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
-import { assertFieldUnchanged } from '../settings-change';
 import { insertDispensation, loadDispensation, updateDispensationRow } from './queries';
 
 const auditDispensation = createAuditRecorder<Dispensation>({

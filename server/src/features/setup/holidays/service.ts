@@ -2,11 +2,12 @@ import type { Holiday, HolidayChange, NewHoliday, SavedHoliday } from '@tapak/co
 import type { DateRange } from '@tapak/core/rules/facts';
 import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertFieldUnchanged } from '../../../input-checks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
-import { assertFieldUnchanged, loadRegionToday } from '../settings-change';
+import { loadRegionToday } from '../regions/queries';
 import { insertHoliday, loadHoliday, updateHolidayRow } from './queries';
 
 const auditHoliday = createAuditRecorder<Holiday>({

@@ -2,13 +2,13 @@ import type { ListedOffice, NewOffice, OfficeChange } from '@tapak/core/api/offi
 import { getEarlierDate, getLocalDate } from '@tapak/core/time';
 import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertFieldUnchanged } from '../../../input-checks';
 import type { Actor } from '../../../records/sessions';
 import { storeOffices, type OfficeWrite } from '../../../records/settings/store-offices';
 import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { getOpenRange } from '../../../records/settlement/settle';
 import { createAuditRecorder } from '../audit-recorder';
 import { loadRegionDetail } from '../regions/queries';
-import { assertFieldUnchanged } from '../settings-change';
 import { loadOffice } from './queries';
 
 const auditOffice = createAuditRecorder<ListedOffice>({

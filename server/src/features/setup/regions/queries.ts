@@ -7,9 +7,11 @@ import {
   type RegionListQuery,
 } from '@tapak/core/api/regions';
 import { REGION_TYPES } from '@tapak/core/rules/scope';
+import type { IsoDate } from '@tapak/core/time';
 import { z } from 'zod';
 import { ApiError } from '../../../api-error';
-import { toContainsPattern, type Queryable } from '../../../db/database';
+import type { Transaction } from '../../../context';
+import { queryOne, toContainsPattern, type Queryable } from '../../../db/database';
 import { createPage, decodeCursor } from '../../../http/paging';
 import type { Actor } from '../../../records/sessions';
 import { findCountedVillageIds } from '../../../records/settings/counted-days';
@@ -108,4 +110,29 @@ export async function updateRegionRow(db: Queryable, region: Region): Promise<vo
       region.signerNip,
     ],
   );
+}
+
+/** The latest current date in the region's time zones: no village has that date in its past. */
+export async function loadRegionToday(tx: Transaction, regionId: string): Promise<IsoDate> {
+  const { today } = await queryOne<{ today: IsoDate }>(
+    tx,
+    `SELECT max(($2::timestamptz AT TIME ZONE timezone)::date) AS today
+     FROM zoned_regions WHERE $1 IN (id, parent_id, regency_id)`,
+    [regionId, tx.now()],
+  );
+  return today;
+}
+
+/** Throws `not_found` unless every region is in the actor's regency. */
+export async function loadRegionNames(
+  tx: Transaction,
+  actor: Actor,
+  regionIds: string[],
+): Promise<string[]> {
+  const regions = await tx.query<{ name: string }>(
+    'SELECT name FROM regions WHERE regency_id = $1 AND id = ANY($2) ORDER BY type, name',
+    [actor.regencyId, regionIds],
+  );
+  if (regions.length < new Set(regionIds).size) throw new ApiError('not_found');
+  return regions.map((region) => region.name);
 }

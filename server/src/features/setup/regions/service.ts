@@ -4,12 +4,12 @@ import type { RegionType } from '@tapak/core/rules/scope';
 import { randomUUID } from 'node:crypto';
 import { createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertFieldUnchanged } from '../../../input-checks';
 import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { insertRegions } from '../../../records/settings/store-regions';
 import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
-import { assertFieldUnchanged } from '../settings-change';
 import { updateDescendantCodes } from './descendant-codes';
 import { loadRegionDetail, updateRegionRow } from './queries';
 

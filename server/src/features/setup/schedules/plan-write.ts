@@ -6,7 +6,8 @@ import type { IsoDate } from '@tapak/core/time';
 import { randomUUID } from 'node:crypto';
 import { createFieldError } from '../../../api-error';
 import { assertDateNotPast, requireValidInput } from '../../../input-checks';
-import type { ScheduleTarget, ScheduleWrite } from './store-schedules';
+import type { ScheduleWrite } from './store-schedules';
+import type { ScheduleTarget } from './targets';
 
 type WriteOptions = Pick<ScheduleDraft, 'isDefault' | 'effectiveFrom'>;
 

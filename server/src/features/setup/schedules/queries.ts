@@ -10,9 +10,12 @@ import { ApiError } from '../../../api-error';
 import { toContainsPattern, type Queryable } from '../../../db/database';
 import { createPage, decodeCursor } from '../../../http/paging';
 import type { Actor } from '../../../records/sessions';
-import { LATEST_DEFAULTS } from './store-schedules';
 
 type ScheduleRow = Omit<Schedule, keyof ScheduleVersion> & { today: IsoDate };
+
+/** Each village's most recent choice of default schedule. */
+export const LATEST_DEFAULTS = `SELECT DISTINCT ON (village_id) * FROM default_schedule_versions
+  ORDER BY village_id, sequence DESC`;
 
 // $1 is the regency's id and $2 the current time.
 const SELECT_SCHEDULES = `

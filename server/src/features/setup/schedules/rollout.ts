@@ -9,14 +9,11 @@ import type { Transaction } from '../../../context';
 import { recordAudit } from '../../../records/audit';
 import type { Actor } from '../../../records/sessions';
 import { requestSettlement } from '../../../records/settlement/request-settlement';
+import { loadRegionNames } from '../regions/queries';
 import { parseScheduleTerms, planScheduleWrite } from './plan-write';
 import { loadSchedulesById } from './queries';
-import {
-  listScheduleTargets,
-  loadRegionNames,
-  storeSchedules,
-  type ScheduleTarget,
-} from './store-schedules';
+import { storeSchedules } from './store-schedules';
+import { listScheduleTargets, type ScheduleTarget } from './targets';
 
 /** For each target, the audit fields of the schedule that the rollout replaces, or null. */
 async function loadReplacedSchedules(

@@ -8,14 +8,15 @@ import {
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError, createFieldError } from '../../../api-error';
 import type { Transaction } from '../../../context';
+import { assertFieldUnchanged } from '../../../input-checks';
 import { requireVillage } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { requestSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
-import { assertFieldUnchanged } from '../settings-change';
 import { parseScheduleTerms, planScheduleWrite } from './plan-write';
 import { loadSchedule } from './queries';
-import { listScheduleTargets, storeSchedules, type ScheduleTarget } from './store-schedules';
+import { storeSchedules } from './store-schedules';
+import { listScheduleTargets, type ScheduleTarget } from './targets';
 
 async function loadTarget(
   tx: Transaction,

@@ -1,19 +1,6 @@
 import type { ScheduleTerms } from '@tapak/core/rules/shift';
 import type { IsoDate } from '@tapak/core/time';
-import { ApiError } from '../../../api-error';
 import type { Transaction } from '../../../context';
-import type { Actor } from '../../../records/sessions';
-
-/** A village to which a schedule is about to be written. */
-export interface ScheduleTarget {
-  villageId: string;
-  today: IsoDate;
-  /** Null until the village has a schedule. */
-  defaultScheduleId: string | null;
-  defaultFrom: IsoDate | null;
-  /** The schedule to change, or null to add one. */
-  scheduleId: string | null;
-}
 
 export interface ScheduleWrite {
   id: string;
@@ -22,41 +9,6 @@ export interface ScheduleWrite {
   effectiveFrom: IsoDate | null;
   /** Null leaves the village's default schedule unchanged. */
   defaultFrom: IsoDate | null;
-}
-
-/** Each village's most recent choice of default schedule. */
-export const LATEST_DEFAULTS = `SELECT DISTINCT ON (village_id) * FROM default_schedule_versions
-  ORDER BY village_id, sequence DESC`;
-
-/** Throws `not_found` unless every region is in the actor's regency. */
-export async function loadRegionNames(
-  tx: Transaction,
-  actor: Actor,
-  regionIds: string[],
-): Promise<string[]> {
-  const regions = await tx.query<{ name: string }>(
-    'SELECT name FROM regions WHERE regency_id = $1 AND id = ANY($2) ORDER BY type, name',
-    [actor.regencyId, regionIds],
-  );
-  if (regions.length < new Set(regionIds).size) throw new ApiError('not_found');
-  return regions.map((region) => region.name);
-}
-
-/** The villages in `regionIds`, each with its schedule named `scheduleName`, if it has one. */
-export function listScheduleTargets(
-  tx: Transaction,
-  regionIds: string[],
-  scheduleName: string | null,
-): Promise<ScheduleTarget[]> {
-  return tx.query<ScheduleTarget>(
-    `SELECT v.id AS village_id, ($3::timestamptz AT TIME ZONE v.timezone)::date AS today,
-       chosen.schedule_id AS default_schedule_id, chosen.effective_from AS default_from,
-       (SELECT id FROM schedules WHERE village_id = v.id AND lower(name) = lower($2)
-        ORDER BY id = chosen.schedule_id DESC, id LIMIT 1) AS schedule_id
-     FROM zoned_regions v LEFT JOIN (${LATEST_DEFAULTS}) chosen ON chosen.village_id = v.id
-     WHERE v.type = 'village' AND ARRAY[v.id, v.parent_id, v.regency_id] && $1`,
-    [regionIds, scheduleName, tx.now()],
-  );
 }
 
 export async function storeSchedules(

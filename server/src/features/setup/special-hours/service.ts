@@ -11,7 +11,7 @@ import { requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
 import { requestRegionSettlement } from '../../../records/settlement/request-settlement';
 import { createAuditRecorder } from '../audit-recorder';
-import { loadRegionToday } from '../settings-change';
+import { loadRegionToday } from '../regions/queries';
 import { insertSpecialHours, loadSpecialHours, setWithdrawalDate } from './queries';
 
 const auditSpecialHours = createAuditRecorder<SpecialHours>({
