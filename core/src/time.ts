@@ -92,6 +92,10 @@ export function getWeekday(date: IsoDate): number {
   return new Date(date).getUTCDay() || 7;
 }
 
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
+}
+
 export function getMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }

@@ -30,12 +30,6 @@ CREATE TABLE regions (
 CREATE INDEX ON regions (parent_id);
 CALL forbid_deletion('regions');
 
--- The villages at or below a region.
-CREATE FUNCTION villages_in(region_id uuid) RETURNS SETOF regions LANGUAGE sql STABLE AS $$
-  SELECT * FROM regions r
-  WHERE r.type = 'village' AND (r.id = $1 OR r.parent_id = $1 OR r.regency_id = $1)
-$$;
-
 CREATE TABLE regency_settings (
   regency_id uuid PRIMARY KEY REFERENCES regions,
   default_timezone time_zone_name NOT NULL DEFAULT 'Asia/Jakarta',

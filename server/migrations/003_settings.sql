@@ -16,11 +16,23 @@ CREATE TABLE offices (
 CALL forbid_deletion('offices');
 
 -- Each region with its time zone: its office's, or else the regency's default.
+-- The planner removes both outer joins from a query that does not read the zone.
 CREATE VIEW zoned_regions AS
   SELECT r.*, coalesce(o.timezone, s.default_timezone)::text AS timezone
   FROM regions r
-  JOIN regency_settings s ON s.regency_id = r.regency_id
+  LEFT JOIN regency_settings s ON s.regency_id = r.regency_id
   LEFT JOIN offices o ON o.village_id = r.id;
+
+-- The villages at or below a region. A constant known_type tells the planner how many to expect.
+CREATE FUNCTION villages_in(region_id uuid, known_type region_type DEFAULT NULL)
+RETURNS SETOF zoned_regions LANGUAGE sql STABLE AS $$
+  SELECT * FROM zoned_regions r
+  WHERE r.type = 'village' AND CASE $2
+    WHEN 'village' THEN r.id = $1
+    WHEN 'subdistrict' THEN r.parent_id = $1
+    WHEN 'regency' THEN r.regency_id = $1
+    ELSE r.id = $1 OR r.parent_id = $1 OR r.regency_id = $1 END
+$$;
 
 CREATE TABLE schedules (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

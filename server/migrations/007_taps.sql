@@ -25,9 +25,12 @@ CREATE TABLE taps (
   selfie_sha256 bytea NOT NULL,
   late_min integer NOT NULL,
   early_min integer NOT NULL,
-  CONSTRAINT taps_one_per_kind UNIQUE (user_id, date, kind),
+  -- A person's month is on one page of this index, but on a page for each tap in the table.
+  CONSTRAINT taps_one_per_kind UNIQUE (user_id, date, kind)
+    INCLUDE (late_min, id, server_time, distance_m, early_min, timezone),
   UNIQUE (user_id, client_id)
-);
+  -- A query can skip the table only for vacuumed rows, so vacuum about once a day.
+) WITH (autovacuum_vacuum_insert_scale_factor = 0.002);
 -- The date comes first, so that a morning's taps write to the same few pages.
 CREATE INDEX ON taps (date, village_id);
 -- One index for each flag that compares a tap with earlier taps.

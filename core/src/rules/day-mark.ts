@@ -28,13 +28,13 @@ const STATUS_MARKS: Record<Exclude<DayStatus, 'leave'>, DayMark> = {
 };
 const LEAVE_MARKS: Record<LeaveType, DayMark> = { permission: 'I', sick: 'S', duty: 'DL' };
 
-export function getDayMark({ status, leaveType }: MatrixDay): DayMark | null {
+export function getDayMark({ status, leaveType }: Omit<MatrixDay, 'date'>): DayMark | null {
   if (status === 'leave') return leaveType && LEAVE_MARKS[leaveType];
   return status && STATUS_MARKS[status];
 }
 
 /** A report cell, such as `H*`. Empty for an open day, because the recap does not count it yet. */
-export function formatDayMark(day: MatrixDay | undefined): string {
+export function formatDayMark(day: Omit<MatrixDay, 'date'> | undefined): string {
   if (!day?.closed) return '';
   return `${getDayMark(day) ?? ''}${day.excused ? EXCUSED_SUFFIX : ''}`;
 }

@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import { typeParsers } from './type-parsers';
 
-/** SQL text, or named SQL that each connection parses and plans only once. */
+/** SQL text, or the result of `prepareStatement`. */
 export type Statement = string | { name: string; text: string };
 
 export interface Queryable {
@@ -35,6 +35,18 @@ const SESSION_SETTINGS = [
 // For a URL with no user, `pg` reads $USER, which services and containers often do not set.
 pg.defaults.user ??= userInfo().username;
 
+const statementsByText = new Map<string, Statement>();
+
+/**
+ * Makes each connection parse `text` once and keep its plan. Use it for frequent SQL whose best
+ * plan does not depend on the values. `text` must be one of a fixed number of strings.
+ */
+export function prepareStatement(text: string): Statement {
+  const statement = statementsByText.get(text) ?? { name: `tapak_${statementsByText.size}`, text };
+  statementsByText.set(text, statement);
+  return statement;
+}
+
 function toCamelCase(name: string): string {
   return name.replace(/_(.)/g, (_match, character: string) => character.toUpperCase());
 }
@@ -46,8 +58,10 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
         typeof statement === 'string' ? { name: undefined, text: statement } : statement;
       const result = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
       const keys = result.fields.map((field) => toCamelCase(field.name));
+      // V8 turns an object into a slow dictionary if many keys are added to it one by one.
+      const emptyRow = Object.fromEntries(keys.map((key) => [key, null]));
       return result.rows.map((cells) => {
-        const row: Record<string, unknown> = {};
+        const row: Record<string, unknown> = { ...emptyRow };
         keys.forEach((key, index) => (row[key] = cells[index]));
         return row as Row;
       });

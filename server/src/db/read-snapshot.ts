@@ -6,7 +6,10 @@ export function readSnapshot<Result>(
   read: (connection: Queryable) => Promise<Result>,
 ): Promise<Result> {
   return db.transact(async (connection) => {
-    await connection.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
-    return read(connection);
+    const [, result] = await Promise.all([
+      connection.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY'),
+      read(connection),
+    ]);
+    return result;
   });
 }

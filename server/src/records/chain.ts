@@ -1,5 +1,5 @@
 import type { Transaction } from '../context';
-import { queryOne } from '../db/database';
+import { prepareStatement, queryOne } from '../db/database';
 import { qualifyColumns } from '../db/sql-fragments';
 
 /** A table whose every row has a link in a region's hash chain. */
@@ -46,10 +46,7 @@ export async function appendRecord<Column extends string>(
     )
     INSERT INTO chain_links (region_id, position, record_table, record_id, hash)
     SELECT $1, head.length, '${table.name}', record.id, head.hash FROM record LEFT JOIN head ON true`;
-  await tx.query({ name: `append-${table.name}`, text }, [
-    regionId,
-    ...columns.map((column) => row[column]),
-  ]);
+  await tx.query(prepareStatement(text), [regionId, ...columns.map((column) => row[column])]);
 }
 
 /** The end of a chain. The hash commits to every record up to `length`. */

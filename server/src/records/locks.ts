@@ -1,4 +1,5 @@
 import type { Transaction } from '../context';
+import { prepareStatement } from '../db/database';
 import { toOpaqueIdsSql } from '../db/sql-fragments';
 
 // A village's lock is its row in chain_heads, held until the transaction ends. Take it before
@@ -15,13 +16,10 @@ export async function lockVillages(tx: Transaction, villageIds: string[]): Promi
 /** Locks every village in which one of the users has or had a posting. */
 export async function lockUserVillages(tx: Transaction, userIds: string[]): Promise<void> {
   await tx.query(
-    {
-      name: 'lock-user-villages',
-      text: `SELECT FROM chain_heads
+    prepareStatement(`SELECT FROM chain_heads
         WHERE region_id = ANY(ARRAY(
           SELECT village_id FROM postings WHERE user_id = ANY(${toOpaqueIdsSql('$1')})))
-        ORDER BY region_id FOR NO KEY UPDATE`,
-    },
+        ORDER BY region_id FOR NO KEY UPDATE`),
     [userIds],
   );
 }

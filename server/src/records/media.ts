@@ -1,5 +1,5 @@
 import type { Transaction } from '../context';
-import { queryOne, type Queryable } from '../db/database';
+import { prepareStatement, queryOne, type Queryable } from '../db/database';
 import { computeSha256 } from './digest';
 import { createTimeOrderedId } from './ids';
 
@@ -20,16 +20,13 @@ export interface StoredMedia {
   sha256: Buffer;
 }
 
-const INSERT_MEDIA = {
-  name: 'insert-media',
-  text: `
-    WITH description AS (
-      INSERT INTO media (key, purpose, owner_id, region_id, file_name, content_type, byte_count,
-        sha256, created_at)
-      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-    )
-    INSERT INTO media_contents (key, bytes) VALUES ($1, $10)`,
-};
+const INSERT_MEDIA = prepareStatement(`
+  WITH description AS (
+    INSERT INTO media (key, purpose, owner_id, region_id, file_name, content_type, byte_count,
+      sha256, created_at)
+    VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+  )
+  INSERT INTO media_contents (key, bytes) VALUES ($1, $10)`);
 
 /** Stores a file in the transaction of the record that refers to it. */
 export async function storeMedia(tx: Transaction, media: NewMedia): Promise<StoredMedia> {

@@ -6,11 +6,12 @@ import { computeAttendancePct } from '@tapak/core/rules/recap';
 import type { RegionTotals } from '@tapak/core/rules/region-totals';
 import type { Role } from '@tapak/core/rules/scope';
 import { getFirstDate, getLastDate, type IsoDate, type IsoMonth } from '@tapak/core/time';
-import type { Queryable } from '../db/database';
+import { prepareStatement, type Queryable } from '../db/database';
+import { createVillagesSql, type RegionKey } from './region-villages';
 import { DAY_COUNT_COLUMNS } from './settlement/recap-queries';
 
 // The Dashboard, the PDF and the workbook all read a month through these functions.
-// `regionId` is a village, a sub-district or a regency. The caller checks the scope.
+// The caller checks the scope.
 
 export interface OfficialRecap extends Recap {
   villageId: string;
@@ -39,14 +40,14 @@ export interface VillageTotals extends RegionTotals {
 /** Grouped by village, and in report order within each. */
 export async function listOfficialRecaps(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   month: IsoMonth,
 ): Promise<OfficialRecap[]> {
   const recaps = await db.query<OfficialRecap>(
-    `SELECT r.*, u.employee_id, u.full_name, posting.position, posting.role,
+    prepareStatement(`SELECT r.*, u.employee_id, u.full_name, posting.position, posting.role,
        r.work_days > 0 OR coalesce(u.starts_on, u.first_sign_in_at::date, 'infinity') <= $3
          AS has_started
-     FROM villages_in($1) v
+     FROM ${createVillagesSql(region)} v
      JOIN recaps r ON r.village_id = v.id AND r.month = $2
      JOIN users u ON u.id = r.user_id
      CROSS JOIN LATERAL (
@@ -56,8 +57,8 @@ export async function listOfficialRecaps(
          p.replaced_at DESC
        LIMIT 1
      ) posting
-     ORDER BY r.user_id`,
-    [regionId, month, getLastDate(month), getFirstDate(month)],
+     ORDER BY r.user_id`),
+    [region.id, month, getLastDate(month), getFirstDate(month)],
   );
   return [...groupByKey(recaps, (recap) => recap.villageId).values()].flatMap((villageRecaps) =>
     villageRecaps.sort(compareByReportOrder),
@@ -67,29 +68,29 @@ export async function listOfficialRecaps(
 /** Every village, by sub-district and name. Pass any of them to `sumRegionTotals` for a total. */
 export async function listVillageTotals(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   month: IsoMonth,
 ): Promise<VillageTotals[]> {
   const counts = ['official_count', ...DAY_COUNT_COLUMNS].map(
     (column) => `coalesce(t.${column}, 0) AS ${column}`,
   );
   const villages = await db.query<Omit<VillageTotals, 'attendancePct'>>(
-    `SELECT v.id, v.name, v.code, v.subdistrict_id, s.name AS subdistrict_name,
+    prepareStatement(`SELECT v.id, v.name, v.code, v.subdistrict_id, s.name AS subdistrict_name,
        coalesce(o.starts_on <= $3, false) AS has_started, coalesce(m.is_final, false) AS is_final,
        m.revision, t.through_date, ${counts.join(', ')}
-     FROM villages_in($1) v
+     FROM ${createVillagesSql(region)} v
      JOIN regions s ON s.id = v.parent_id
      LEFT JOIN offices o ON o.village_id = v.id
      LEFT JOIN village_month_totals t ON t.village_id = v.id AND t.month = $2
      LEFT JOIN village_months m ON m.village_id = v.id AND m.month = $2
-     ORDER BY s.name, s.id, v.name, v.id`,
-    [regionId, month, getLastDate(month)],
+     ORDER BY s.name, s.id, v.name, v.id`),
+    [region.id, month, getLastDate(month)],
   );
   return villages.map((village) => ({ ...village, attendancePct: computeAttendancePct(village) }));
 }
 
 /** Equal days are transferred as one group, which is several times less JSON. */
-interface MatrixDayGroup extends Omit<MatrixDay, 'date'> {
+export interface MatrixDayGroup extends Omit<MatrixDay, 'date'> {
   dates: IsoDate[];
 }
 
@@ -102,24 +103,34 @@ function expandDayGroups(groups: MatrixDayGroup[]): MatrixDay[] {
 }
 
 /**
- * The days of each person in `listOfficialRecaps`, by user id and oldest first. After a transfer
- * they include the days in the previous village. A date outside every posting has no entry.
+ * The days of each person in `listOfficialRecaps`, by user id. After a transfer they include the
+ * days in the previous village. A date outside every posting is in no group.
  */
-export async function loadDayMatrix(
+export async function loadDayGroups(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   month: IsoMonth,
-): Promise<Map<string, MatrixDay[]>> {
+): Promise<Map<string, MatrixDayGroup[]>> {
   const rows = await db.query<{ userId: string; dayGroups: MatrixDayGroup[] }>(
-    `SELECT r.user_id, (
+    prepareStatement(`SELECT r.user_id, (
        SELECT coalesce(json_agg(day_group), '[]') FROM (
          SELECT status, leave_type AS "leaveType", excused, closed, array_agg(date) AS dates
          FROM daily_records WHERE user_id = r.user_id AND date BETWEEN $3 AND $4
          GROUP BY status, leave_type, excused, closed
        ) day_group
      ) AS day_groups
-     FROM villages_in($1) v JOIN recaps r ON r.village_id = v.id AND r.month = $2`,
-    [regionId, month, getFirstDate(month), getLastDate(month)],
+     FROM ${createVillagesSql(region)} v JOIN recaps r ON r.village_id = v.id AND r.month = $2`),
+    [region.id, month, getFirstDate(month), getLastDate(month)],
   );
-  return new Map(rows.map((row) => [row.userId, expandDayGroups(row.dayGroups)]));
+  return new Map(rows.map((row) => [row.userId, row.dayGroups]));
+}
+
+/** The result of `loadDayGroups`, with one entry for each day, oldest first. */
+export async function loadDayMatrix(
+  db: Queryable,
+  region: RegionKey,
+  month: IsoMonth,
+): Promise<Map<string, MatrixDay[]>> {
+  const groupsByUserId = await loadDayGroups(db, region, month);
+  return new Map([...groupsByUserId].map(([userId, groups]) => [userId, expandDayGroups(groups)]));
 }

@@ -1,5 +1,5 @@
 import type { Personnel } from '@tapak/core/api/people';
-import { queryOne, type Queryable } from '../db/database';
+import { prepareStatement, queryOne, type Queryable } from '../db/database';
 
 /** The columns of `personnel_records` that make a `Personnel`. */
 export const PERSONNEL_COLUMNS = [
@@ -36,7 +36,11 @@ function toColumnValues(update: PersonnelUpdate): Record<string, unknown> {
 }
 
 export function readPersonnelRecord(db: Queryable, userId: string): Promise<Personnel> {
-  return queryOne(db, `SELECT ${COLUMN_LIST} FROM personnel_records WHERE user_id = $1`, [userId]);
+  return queryOne(
+    db,
+    prepareStatement(`SELECT ${COLUMN_LIST} FROM personnel_records WHERE user_id = $1`),
+    [userId],
+  );
 }
 
 /** An undefined field keeps its value, and null clears it. Pass each `userId` at most once. */

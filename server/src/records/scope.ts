@@ -9,7 +9,7 @@ import {
 } from '@tapak/core/rules/scope';
 import type { TimeZone } from '@tapak/core/time';
 import { ApiError } from '../api-error';
-import type { Queryable } from '../db/database';
+import { prepareStatement, type Queryable } from '../db/database';
 import type { Actor } from './sessions';
 
 export interface ScopedRegion extends RegionPath {
@@ -33,11 +33,8 @@ export function getActorRegionId(actor: Actor): string {
 
 export async function findRegion(db: Queryable, regionId: string): Promise<ScopedRegion | null> {
   const [region] = await db.query<ScopedRegion>(
-    {
-      name: 'find-region',
-      text: `SELECT id, type, name, code, parent_id, regency_id, subdistrict_id, village_id, timezone
-        FROM zoned_regions WHERE id = $1`,
-    },
+    prepareStatement(`SELECT id, type, name, code, parent_id, regency_id, subdistrict_id, village_id, timezone
+        FROM zoned_regions WHERE id = $1`),
     [regionId],
   );
   return region ?? null;
@@ -72,7 +69,7 @@ export async function findUser(
   at: Date | string,
 ): Promise<User | null> {
   const [user] = await db.query<User>(
-    { name: 'find-user', text: 'SELECT * FROM users_at($2) WHERE id = $1' },
+    prepareStatement('SELECT * FROM users_at($2) WHERE id = $1'),
     [userId, at],
   );
   return user ?? null;

@@ -2,7 +2,7 @@ import type { CurrentUser } from '@tapak/core/api/auth';
 import { DAY_MS, getLocalDate, HOUR_MS, type IsoDate } from '@tapak/core/time';
 import { randomBytes } from 'node:crypto';
 import type { Transaction } from '../context';
-import type { Queryable } from '../db/database';
+import { prepareStatement, type Queryable } from '../db/database';
 import { computeSha256 } from './digest';
 
 /** The signed-in user who makes a request, as of its arrival. */
@@ -13,24 +13,21 @@ const MAX_AGE_MS = 180 * DAY_MS;
 // Most requests then write nothing to the sessions table.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
-const FIND_SESSION_ACTOR = {
-  name: 'find-session-actor',
-  text: `
-    SELECT u.*, s.last_used_at, regency.name AS regency_name, settings.terms,
-      coalesce((SELECT timezone FROM offices WHERE village_id = u.village_id),
-        settings.default_timezone) AS timezone,
-      account.language, account.notifications_enabled, account.push_token,
-      account.privacy_acknowledged_at IS NOT NULL AS privacy_acknowledged,
-      ARRAY(SELECT DISTINCT a.tier::text FROM acting_approvers_at($2) a
-        WHERE a.village_id = u.village_id AND a.user_id = u.id) AS acting_tiers
-    FROM sessions s
-    JOIN users_at($2) u ON u.id = s.user_id
-    JOIN users account ON account.id = s.user_id
-    JOIN regions regency ON regency.id = u.regency_id
-    JOIN regency_settings settings ON settings.regency_id = u.regency_id
-    WHERE s.token_hash = $1 AND s.last_used_at > $3 AND s.created_at > $4 AND u.active
-      AND (account.password_expires_at IS NULL OR account.password_expires_at > $2)`,
-};
+const FIND_SESSION_ACTOR = prepareStatement(`
+  SELECT u.*, s.last_used_at, regency.name AS regency_name, settings.terms,
+    coalesce((SELECT timezone FROM offices WHERE village_id = u.village_id),
+      settings.default_timezone) AS timezone,
+    account.language, account.notifications_enabled, account.push_token,
+    account.privacy_acknowledged_at IS NOT NULL AS privacy_acknowledged,
+    ARRAY(SELECT DISTINCT a.tier::text FROM acting_approvers_at($2) a
+      WHERE a.village_id = u.village_id AND a.user_id = u.id) AS acting_tiers
+  FROM sessions s
+  JOIN users_at($2) u ON u.id = s.user_id
+  JOIN users account ON account.id = s.user_id
+  JOIN regions regency ON regency.id = u.regency_id
+  JOIN regency_settings settings ON settings.regency_id = u.regency_id
+  WHERE s.token_hash = $1 AND s.last_used_at > $3 AND s.created_at > $4 AND u.active
+    AND (account.password_expires_at IS NULL OR account.password_expires_at > $2)`);
 
 function getExpiryCutoffs(now: Date): [lastUsedAfter: Date, createdAfter: Date] {
   return [new Date(now.getTime() - MAX_IDLE_MS), new Date(now.getTime() - MAX_AGE_MS)];
@@ -52,10 +49,7 @@ export async function findSessionActor(
   const { lastUsedAt, ...actor } = row;
   if (now.getTime() - Date.parse(lastUsedAt) > LAST_USED_RESOLUTION_MS) {
     await db.query(
-      {
-        name: 'touch-session',
-        text: 'UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1',
-      },
+      prepareStatement('UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1'),
       [tokenHash, now],
     );
   }

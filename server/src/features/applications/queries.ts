@@ -1,6 +1,6 @@
 import type { Application, Attachment, TimelineEntry } from '@tapak/core/api/applications';
 import type { ApplicationState } from '@tapak/core/rules/application-state';
-import type { Queryable } from '../../db/database';
+import { prepareStatement, type Queryable } from '../../db/database';
 
 export interface StoredApplication extends Application, ApplicationState {
   sequence: number;
@@ -42,7 +42,10 @@ export function selectApplications(
   clauses: string,
   values: unknown[],
 ): Promise<StoredApplication[]> {
-  return db.query<StoredApplication>(`${SELECT_APPLICATIONS} ${clauses}`, [now, ...values]);
+  return db.query<StoredApplication>(prepareStatement(`${SELECT_APPLICATIONS} ${clauses}`), [
+    now,
+    ...values,
+  ]);
 }
 
 export async function findApplication(

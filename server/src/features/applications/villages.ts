@@ -1,7 +1,7 @@
 import { groupByKey } from '@tapak/core/grouping';
 import type { DecidingVillage } from '@tapak/core/rules/application-flow';
 import { getLocalDate, type TimeZone } from '@tapak/core/time';
-import type { Queryable } from '../../db/database';
+import { prepareStatement, type Queryable } from '../../db/database';
 import { listApprovers, type VillageApprover } from '../../records/approvers';
 
 export interface LoadedVillage extends DecidingVillage {
@@ -14,10 +14,7 @@ export async function loadVillages(
   now: Date,
 ): Promise<LoadedVillage[]> {
   const villages = await db.query<{ id: string; timezone: TimeZone }>(
-    {
-      name: 'list-village-zones',
-      text: 'SELECT id, timezone FROM zoned_regions WHERE id = ANY($1)',
-    },
+    prepareStatement('SELECT id, timezone FROM zoned_regions WHERE id = ANY($1)'),
     [villageIds],
   );
   const approvers = await listApprovers(db, villageIds, now);

@@ -4,7 +4,7 @@ import type { DateRange } from '@tapak/core/rules/facts';
 import { sumMonth } from '@tapak/core/rules/recap';
 import type { TapKind } from '@tapak/core/rules/tap';
 import type { IsoDate, IsoMonth } from '@tapak/core/time';
-import type { Queryable } from '../../db/database';
+import { prepareStatement, type Queryable } from '../../db/database';
 import { toIsoSql } from '../../db/sql-fragments';
 import { createTapJsonSql } from '../../records/taps';
 
@@ -23,12 +23,9 @@ export async function loadMonthSummary(
   now: Date,
 ): Promise<MonthSummary> {
   const [row] = await db.query<Recap & Omit<MonthSummary, 'recap'>>(
-    {
-      name: 'load-month-summary',
-      text: `SELECT r.*, coalesce(m.is_final, false) AS is_final
+    prepareStatement(`SELECT r.*, coalesce(m.is_final, false) AS is_final
         FROM recaps r LEFT JOIN village_months m USING (village_id, month)
-        WHERE r.user_id = $1 AND r.month = $2`,
-    },
+        WHERE r.user_id = $1 AND r.month = $2`),
     [userId, month],
   );
   if (row) {
@@ -58,17 +55,14 @@ export function listDayRecords(
   range: DateRange,
 ): Promise<DayRecord[]> {
   return db.query<DayRecord>(
-    {
-      name: 'list-day-records',
-      text: `SELECT d.date, d.timezone, d.holiday_name, d.leave_type, d.status, d.closed, d.late_min,
+    prepareStatement(`SELECT d.date, d.timezone, d.holiday_name, d.leave_type, d.status, d.closed, d.late_min,
           d.early_min, d.missing_out, d.excused,
           CASE WHEN d.starts_at IS NOT NULL THEN json_build_object(
             'startsAt', ${toIsoSql('d.starts_at')}, 'lateAfter', ${toIsoSql('d.late_after')},
             'endsAt', ${toIsoSql('d.ends_at')}) END AS shift,
           ${createDayTapSql('in')} AS in_tap,
           ${createDayTapSql('out')} AS out_tap
-        FROM daily_records d WHERE d.user_id = $1 AND d.date BETWEEN $2 AND $3 ORDER BY d.date`,
-    },
+        FROM daily_records d WHERE d.user_id = $1 AND d.date BETWEEN $2 AND $3 ORDER BY d.date`),
     [userId, range.startDate, range.endDate],
   );
 }
@@ -80,11 +74,8 @@ export async function listLatestTaps(
   endDate: IsoDate,
 ): Promise<Tap[]> {
   const rows = await db.query<{ tap: Tap }>(
-    {
-      name: 'list-latest-taps',
-      text: `SELECT ${createTapJsonSql('tap.id = t.id')} AS tap FROM taps t
-        WHERE t.user_id = $1 AND t.date <= $2 ORDER BY t.date DESC, t.kind DESC LIMIT 4`,
-    },
+    prepareStatement(`SELECT ${createTapJsonSql('tap.id = t.id')} AS tap FROM taps t
+        WHERE t.user_id = $1 AND t.date <= $2 ORDER BY t.date DESC, t.kind DESC LIMIT 4`),
     [userId, endDate],
   );
   return rows.map((row) => row.tap);

@@ -4,8 +4,9 @@ import type { Page } from '@tapak/core/api/paging';
 import { computeAttendancePct, type DayCounts } from '@tapak/core/rules/recap';
 import type { IsoMonth } from '@tapak/core/time';
 import { z } from 'zod';
-import { toContainsPattern, type Queryable } from '../../db/database';
+import { prepareStatement, toContainsPattern, type Queryable } from '../../db/database';
 import { createPage, decodeCursor } from '../../http/paging';
+import { createVillagesSql, type RegionKey } from '../../records/region-villages';
 
 type MonthSum = Pick<DayCounts, 'workDays' | 'presentDays' | 'leaveDays'> & { month: IsoMonth };
 
@@ -13,15 +14,15 @@ const cursorSchema = z.tuple([createTextSchema(0, 500), idSchema]);
 
 export async function listMonthPoints(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   months: IsoMonth[],
 ): Promise<MonthPoint[]> {
   const sums = await db.query<MonthSum>(
-    `SELECT t.month, sum(t.work_days) AS work_days, sum(t.present_days) AS present_days,
-       sum(t.leave_days) AS leave_days
-     FROM villages_in($1) v JOIN village_month_totals t ON t.village_id = v.id
-     WHERE t.month = ANY($2) GROUP BY t.month`,
-    [regionId, months],
+    prepareStatement(`SELECT t.month, sum(t.work_days) AS work_days,
+       sum(t.present_days) AS present_days, sum(t.leave_days) AS leave_days
+     FROM ${createVillagesSql(region)} v JOIN village_month_totals t ON t.village_id = v.id
+     WHERE t.month = ANY($2) GROUP BY t.month`),
+    [region.id, months],
   );
   return months.map((month) => {
     const sum = sums.find((candidate) => candidate.month === month);

@@ -39,7 +39,7 @@ export const dashboardRoutes: Route[] = [
     result: createPageSchema(todayEntrySchema),
     async handle({ context: { db }, actor, query, now }) {
       const region = await requireSupervisedRegion(db, actor, query.regionId);
-      return listTodayEntries(db, region.id, query, now);
+      return listTodayEntries(db, region, query, now);
     },
   }),
   defineRoute({

@@ -37,9 +37,9 @@ async function loadVillageStates(
   now: Date,
 ): Promise<VillageState[]> {
   const [villageTotals, statusesByVillage, mockCountsByVillage] = await Promise.all([
-    listVillageTotals(db, region.id, month),
-    countLiveStatusesByVillage(db, region.id, now),
-    countUncheckedAttemptsByVillage(db, region.id, month),
+    listVillageTotals(db, region, month),
+    countLiveStatusesByVillage(db, region, now),
+    countUncheckedAttemptsByVillage(db, region, month),
   ]);
   const isRunningMonth = month === getRunningMonth(region, now);
   return villageTotals.map((totals) => {
@@ -92,9 +92,9 @@ export async function loadRegionOverview(
 ): Promise<RegionOverview> {
   const [villages, trend, parent, officials] = await Promise.all([
     loadVillageStates(db, region, month, now),
-    listMonthPoints(db, region.id, listTrendMonths(month, getRunningMonth(region, now))),
+    listMonthPoints(db, region, listTrendMonths(month, getRunningMonth(region, now))),
     region.parentId ? findRegion(db, region.parentId) : null,
-    region.type === 'village' ? listOfficialRecaps(db, region.id, month) : [],
+    region.type === 'village' ? listOfficialRecaps(db, region, month) : [],
   ]);
   const summary = summarizeRegion({ ...region, parentName: parent?.name ?? null }, villages);
   const children = await summarizeChildren(db, region, villages);
@@ -119,8 +119,8 @@ export async function loadVillageMatrix(
   now: Date,
 ): Promise<DayMatrix> {
   const [officials, daysByUser] = await Promise.all([
-    listOfficialRecaps(db, village.id, month),
-    loadDayMatrix(db, village.id, month),
+    listOfficialRecaps(db, village, month),
+    loadDayMatrix(db, village, month),
   ]);
   const today = getLocalDate(now.getTime(), village.timezone);
   const rows = officials.map(({ userId, fullName, position }) => {

@@ -5,17 +5,19 @@ import { groupByKey } from '@tapak/core/grouping';
 import { CATEGORY_STATUSES, type LiveStatusGroup } from '@tapak/core/rules/today-counts';
 import { truncateToMinute } from '@tapak/core/time';
 import { z } from 'zod';
-import type { Queryable } from '../../db/database';
+import { prepareStatement, type Queryable } from '../../db/database';
 import { createPage, decodeCursor } from '../../http/paging';
 import { createPersonLabelSql } from '../../records/person-label';
+import { createVillagesSql, type RegionKey } from '../../records/region-villages';
 
 // Each person's current day in region $1 at minute $2: last night's shift until it ends, and
 // otherwise the date at their office. An in-tap made at $2 would belong to the same day.
 // OFFSET 0 keeps each lateral subquery an index lookup. As a plain join, it is several times slower.
-const CURRENT_DAYS = `
+function createCurrentDaysSql(region: RegionKey): string {
+  return `
   WITH village AS (
-    SELECT id, ($2::timestamptz AT TIME ZONE z.timezone)::date AS today
-    FROM villages_in($1) JOIN zoned_regions z USING (id)
+    SELECT id, ($2::timestamptz AT TIME ZONE timezone)::date AS today
+    FROM ${createVillagesSql(region)}
   ), overnight AS (
     SELECT d.* FROM village v, LATERAL (
       SELECT * FROM daily_records
@@ -32,6 +34,7 @@ const CURRENT_DAYS = `
   SELECT *, coalesce(status::text, CASE WHEN late_after < $2 THEN 'absent' ELSE 'not_yet' END)
     AS live_status
   FROM current_day`;
+}
 
 const cursorSchema = z.tuple([createTextSchema(0, 500), idSchema]);
 
@@ -41,20 +44,20 @@ function getCurrentMinute(now: Date): Date {
 
 export async function countLiveStatusesByVillage(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   now: Date,
 ): Promise<Map<string, LiveStatusGroup[]>> {
   const groups = await db.query<LiveStatusGroup & { villageId: string }>(
-    `SELECT village_id, live_status, count(*) AS person_count
-     FROM (${CURRENT_DAYS}) day GROUP BY village_id, live_status`,
-    [regionId, getCurrentMinute(now)],
+    prepareStatement(`SELECT village_id, live_status, count(*) AS person_count
+     FROM (${createCurrentDaysSql(region)}) day GROUP BY village_id, live_status`),
+    [region.id, getCurrentMinute(now)],
   );
   return groupByKey(groups, (group) => group.villageId);
 }
 
 export async function listTodayEntries(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   { category, cursor, limit }: TodayListQuery,
   now: Date,
 ): Promise<Page<TodayEntry>> {
@@ -63,7 +66,7 @@ export async function listTodayEntries(
     `SELECT label.*, page.date, page.timezone, page.late_min, page.leave_type, page.excused,
        page.starts_at, tap.server_time AS in_at, tap.selfie_key
      FROM (
-       SELECT day.* FROM (${CURRENT_DAYS}) day JOIN users u ON u.id = day.user_id
+       SELECT day.* FROM (${createCurrentDaysSql(region)}) day JOIN users u ON u.id = day.user_id
        WHERE day.live_status = ANY($3) AND ($4::text IS NULL OR (u.full_name, u.id) > ($4, $5))
        ORDER BY u.full_name, u.id LIMIT $6
      ) page
@@ -71,7 +74,7 @@ export async function listTodayEntries(
      LEFT JOIN taps tap ON tap.id = page.in_tap_id
        AND NOT EXISTS (SELECT FROM disallowed_taps WHERE tap_id = page.in_tap_id)
      ORDER BY label.full_name, label.user_id`,
-    [regionId, getCurrentMinute(now), CATEGORY_STATUSES[category], lastName, lastId, limit + 1],
+    [region.id, getCurrentMinute(now), CATEGORY_STATUSES[category], lastName, lastId, limit + 1],
   );
   return createPage(entries, limit, (entry) => [entry.fullName, entry.userId]);
 }

@@ -1,6 +1,6 @@
 import { getRecordAccess, includesAccess, type RegionPath } from '@tapak/core/rules/scope';
 import { ApiError } from '../../api-error';
-import type { Queryable } from '../../db/database';
+import { prepareStatement, type Queryable } from '../../db/database';
 import type { FileContent } from '../../http/send-file';
 import { createThumbnail } from '../../records/images';
 import { readMediaBytes, type MediaPurpose } from '../../records/media';
@@ -16,23 +16,20 @@ interface MediaDescription {
 
 // After a transfer, a selfie is also in the scope of the village that has its month.
 // An attachment is only in the scope of the village that has its application.
-const FIND_MEDIA = {
-  name: 'find-media',
-  text: `
-    SELECT m.purpose, m.owner_id, m.file_name, m.content_type, (
-      SELECT json_agg(json_build_object(
-        'regencyId', r.regency_id, 'subdistrictId', r.subdistrict_id, 'villageId', r.village_id))
-      FROM regions r WHERE r.id = ANY(ARRAY[
-        CASE WHEN m.purpose <> 'attachment' THEN m.region_id END,
-        (SELECT recap.village_id FROM taps t
-         JOIN recaps recap ON recap.user_id = t.user_id AND recap.month = to_char(t.date, 'YYYY-MM')
-         WHERE t.user_id = m.owner_id AND t.selfie_key = m.key
-           AND t.date BETWEEN m.created_at::date - 1 AND m.created_at::date + 1 LIMIT 1),
-        (SELECT a.village_id FROM applications a
-         WHERE a.user_id = m.owner_id AND m.key = ANY(a.attachment_keys) LIMIT 1)])
-    ) AS regions
-    FROM media m WHERE m.key = $1`,
-};
+const FIND_MEDIA = prepareStatement(`
+  SELECT m.purpose, m.owner_id, m.file_name, m.content_type, (
+    SELECT json_agg(json_build_object(
+      'regencyId', r.regency_id, 'subdistrictId', r.subdistrict_id, 'villageId', r.village_id))
+    FROM regions r WHERE r.id = ANY(ARRAY[
+      CASE WHEN m.purpose <> 'attachment' THEN m.region_id END,
+      (SELECT recap.village_id FROM taps t
+       JOIN recaps recap ON recap.user_id = t.user_id AND recap.month = to_char(t.date, 'YYYY-MM')
+       WHERE t.user_id = m.owner_id AND t.selfie_key = m.key
+         AND t.date BETWEEN m.created_at::date - 1 AND m.created_at::date + 1 LIMIT 1),
+      (SELECT a.village_id FROM applications a
+       WHERE a.user_id = m.owner_id AND m.key = ANY(a.attachment_keys) LIMIT 1)])
+  ) AS regions
+  FROM media m WHERE m.key = $1`);
 
 function canReadMedia(actor: Actor, media: MediaDescription, region: RegionPath): boolean {
   const access = getRecordAccess(actor, media.ownerId, region);

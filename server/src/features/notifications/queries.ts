@@ -1,5 +1,5 @@
 import type { InboxSummary, Notification } from '@tapak/core/api/notifications';
-import { queryOne, type Queryable } from '../../db/database';
+import { prepareStatement, queryOne, type Queryable } from '../../db/database';
 import type { ReaderLocale } from './compose-text';
 
 export type NotificationRow = Omit<Notification, 'title' | 'body'> & { sequence: number };
@@ -27,11 +27,8 @@ export function countNotifications(
 ): Promise<Omit<InboxSummary, 'latest'>> {
   return queryOne(
     db,
-    {
-      name: 'count-notifications',
-      text: `SELECT count(*) AS total_count, count(*) FILTER (WHERE NOT read) AS unread_count
-             FROM notifications WHERE user_id = $1`,
-    },
+    prepareStatement(`SELECT count(*) AS total_count, count(*) FILTER (WHERE NOT read) AS unread_count
+             FROM notifications WHERE user_id = $1`),
     [userId],
   );
 }
@@ -85,14 +82,11 @@ export async function findMailRecipient(
   now: Date,
 ): Promise<MailRecipient | null> {
   const [recipient] = await db.query<MailRecipient>(
-    {
-      name: 'find-mail-recipient',
-      text: `SELECT u.email, u.full_name, account.language, settings.terms
+    prepareStatement(`SELECT u.email, u.full_name, account.language, settings.terms
              FROM users_at($2) u
              JOIN users account ON account.id = u.id
              JOIN regency_settings settings ON settings.regency_id = u.regency_id
-             WHERE u.id = $1 AND u.active AND u.email IS NOT NULL AND account.notifications_enabled`,
-    },
+             WHERE u.id = $1 AND u.active AND u.email IS NOT NULL AND account.notifications_enabled`),
     [userId, now],
   );
   return recipient ?? null;

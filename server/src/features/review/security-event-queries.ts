@@ -9,23 +9,24 @@ import type {
 import type { CheckTarget } from '@tapak/core/rules/review';
 import { getFirstDate, type IsoMonth } from '@tapak/core/time';
 import { z } from 'zod';
-import type { Queryable } from '../../db/database';
+import { prepareStatement, type Queryable } from '../../db/database';
 import { toIsoSql } from '../../db/sql-fragments';
 import { createPage, decodeCursor } from '../../http/paging';
 import { createPersonLabelSql } from '../../records/person-label';
+import { createVillagesSql, type RegionKey } from '../../records/region-villages';
 
 // The events of region $1 in the office's month that begins on date $2. A null $2 is every month.
 // The BETWEEN range holds that month in every zone, and is the part that an index can serve.
-const REGION_EVENTS = `
-  SELECT e.*, z.timezone, r.id AS review_id
-  FROM villages_in($1) v
-  JOIN zoned_regions z USING (id)
-  JOIN security_events e ON e.village_id = v.id
-  LEFT JOIN security_event_reviews r ON r.security_event_id = e.id
-  WHERE $2::timestamp IS NULL OR (
-    e.at BETWEEN $2::timestamp - interval '1 day' AND $2::timestamp + interval '1 month'
-    AND e.at >= $2::timestamp AT TIME ZONE z.timezone
-    AND e.at < ($2::timestamp + interval '1 month') AT TIME ZONE z.timezone)`;
+function createEventsSql(villagesSql = 'villages_in($1)'): string {
+  return `
+    SELECT e.*, v.timezone, r.id AS review_id
+    FROM ${villagesSql} v
+    JOIN security_events e ON e.village_id = v.id
+    LEFT JOIN security_event_reviews r ON r.security_event_id = e.id
+    WHERE e.at BETWEEN coalesce($2::timestamp - interval '1 day', '-infinity')
+        AND coalesce($2 + interval '1 month', 'infinity')
+      AND ($2 IS NULL OR date_trunc('month', e.at AT TIME ZONE v.timezone) = $2)`;
+}
 
 const instantSchema = timestampSchema.transform((timestamp) => new Date(timestamp));
 const eventCursorSchema = z.tuple([instantSchema, idSchema]);
@@ -46,7 +47,7 @@ export async function listSecurityEvents(
          WHERE r.id = page.review_id
        ) AS review
      FROM (
-       SELECT * FROM (${REGION_EVENTS}) event
+       SELECT * FROM (${createEventsSql()}) event
        WHERE ($3::uuid IS NULL OR user_id = $3) AND ($4::timestamptz IS NULL OR (at, id) < ($4, $5))
        ORDER BY at DESC, id DESC LIMIT $6
      ) page
@@ -69,7 +70,7 @@ export async function listMockAttemptGroups(
        SELECT * FROM (
          SELECT user_id, village_id, timezone, max(at) AS last_at, count(*) AS attempt_count,
            count(*) FILTER (WHERE review_id IS NULL) AS unchecked_count
-         FROM (${REGION_EVENTS}) event GROUP BY user_id, village_id, timezone
+         FROM (${createEventsSql()}) event GROUP BY user_id, village_id, timezone
        ) attempts
        WHERE (NOT $3 OR unchecked_count > 0)
          AND ($4::timestamptz IS NULL OR (last_at, user_id, village_id) < ($4, $5, $6))
@@ -84,13 +85,14 @@ export async function listMockAttemptGroups(
 
 export async function countUncheckedAttemptsByVillage(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   month: IsoMonth,
 ): Promise<Map<string, number>> {
   const rows = await db.query<{ villageId: string; attemptCount: number }>(
-    `SELECT village_id, count(*) AS attempt_count FROM (${REGION_EVENTS}) event
-     WHERE review_id IS NULL GROUP BY village_id`,
-    [regionId, getFirstDate(month)],
+    prepareStatement(`SELECT village_id, count(*) AS attempt_count
+     FROM (${createEventsSql(createVillagesSql(region))}) event
+     WHERE review_id IS NULL GROUP BY village_id`),
+    [region.id, getFirstDate(month)],
   );
   return new Map(rows.map((row) => [row.villageId, row.attemptCount]));
 }
@@ -103,7 +105,7 @@ export async function findCheckTarget(
 ): Promise<(CheckTarget & { villageId: string }) | undefined> {
   const [target] = await db.query<CheckTarget & { villageId: string }>(
     `SELECT user_id, village_id, review_id IS NULL AS needs_check
-     FROM (${REGION_EVENTS}) event WHERE id = $3`,
+     FROM (${createEventsSql()}) event WHERE id = $3`,
     [regionId, null, eventId],
   );
   return target;

@@ -58,7 +58,7 @@ export async function loadReviewSummary(
 ): Promise<ReviewSummary> {
   const [uncheckedTapCount, mockCounts] = await Promise.all([
     countUncheckedTaps(db, id, month),
-    countUncheckedAttemptsByVillage(db, id, month),
+    countUncheckedAttemptsByVillage(db, { id, type }, month),
   ]);
   const uncheckedMockCount = [...mockCounts.values()].reduce((total, count) => total + count, 0);
   return { region: { id, type, name }, uncheckedTapCount, uncheckedMockCount };

@@ -1,7 +1,7 @@
 import type { Tap, TapRequest } from '@tapak/core/api/taps';
 import type { FlagEvidence } from '@tapak/core/rules/tap';
 import type { Transaction } from '../../context';
-import { queryOne } from '../../db/database';
+import { prepareStatement, queryOne } from '../../db/database';
 import { appendRecord } from '../../records/chain';
 import { createTapJsonSql, TAPS } from '../../records/taps';
 
@@ -26,14 +26,11 @@ export async function listTapsByClientIds(
   attempts: { userId: string; request: TapRequest }[],
 ): Promise<Tap[]> {
   const rows = await tx.query<{ tap: Tap }>(
-    {
-      name: 'list-taps-by-client-ids',
-      // LIMIT keeps the subquery an index lookup, even in a plan made while `taps` was small.
-      text: `SELECT ${createTapJsonSql('tap.id = t.id')} AS tap
+    // LIMIT keeps the subquery an index lookup, even in a plan made while `taps` was small.
+    prepareStatement(`SELECT ${createTapJsonSql('tap.id = t.id')} AS tap
         FROM json_to_recordset($1) AS attempt("userId" uuid, "clientId" text), LATERAL (
           SELECT id FROM taps WHERE user_id = "userId" AND client_id = "clientId" LIMIT 1
-        ) t`,
-    },
+        ) t`),
     [
       JSON.stringify(
         attempts.map(({ userId, request }) => ({ userId, clientId: request.clientId })),
@@ -53,15 +50,12 @@ export function findReuseEvidence(
   // The index serves `<` and `>`. With `<>`, each of the user's own taps would be read.
   return queryOne<ReuseEvidence>(
     tx,
-    {
-      name: 'find-reuse-evidence',
-      text: `SELECT
+    prepareStatement(`SELECT
         EXISTS (${deviceTapsSql} AND user_id < $1) OR EXISTS (${deviceTapsSql} AND user_id > $1)
           AS is_device_shared,
         EXISTS (SELECT FROM taps WHERE selfie_sha256 = $6) AS is_selfie_reused,
         EXISTS (SELECT FROM taps WHERE lat = $3 AND lng = $4 AND user_id = $1 AND date < $2)
-          AS are_coordinates_reused`,
-    },
+          AS are_coordinates_reused`),
     [tap.userId, tap.date, tap.lat, tap.lng, origin.deviceId, origin.selfieSha256],
   );
 }

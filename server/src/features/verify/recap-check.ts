@@ -1,15 +1,19 @@
-import type { MatrixDay } from '@tapak/core/rules/day-mark';
 import { sumMonth } from '@tapak/core/rules/recap';
 import type { IsoMonth } from '@tapak/core/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../../db/database';
-import { listOfficialRecaps, loadDayMatrix, type OfficialRecap } from '../../records/month-figures';
+import {
+  listOfficialRecaps,
+  loadDayGroups,
+  type MatrixDayGroup,
+  type OfficialRecap,
+} from '../../records/month-figures';
 
-function isSumOfDays(recap: OfficialRecap, days: MatrixDay[]): boolean {
-  const closedDays = days.flatMap(({ closed, status, leaveType, excused }) =>
-    closed && status ? [{ status, leaveType, excused, dayCount: 1 }] : [],
+function isSumOfDays(recap: OfficialRecap, groups: MatrixDayGroup[]): boolean {
+  const closedGroups = groups.flatMap(({ closed, status, leaveType, excused, dates }) =>
+    closed && status ? [{ status, leaveType, excused, dayCount: dates.length }] : [],
   );
-  return isDeepStrictEqual(recap, { ...recap, ...sumMonth(closedDays, recap.rates) });
+  return isDeepStrictEqual(recap, { ...recap, ...sumMonth(closedGroups, recap.rates) });
 }
 
 /** The recaps that are not the sum of their daily records, as reports read the two. */
@@ -21,8 +25,9 @@ export async function findInconsistentRecaps(db: Queryable): Promise<OfficialRec
   );
   const inconsistentRecaps: OfficialRecap[] = [];
   for (const { month, subdistrictId } of batches) {
-    const daysByUserId = await loadDayMatrix(db, subdistrictId, month);
-    for (const recap of await listOfficialRecaps(db, subdistrictId, month)) {
+    const subdistrict = { id: subdistrictId, type: 'subdistrict' } as const;
+    const daysByUserId = await loadDayGroups(db, subdistrict, month);
+    for (const recap of await listOfficialRecaps(db, subdistrict, month)) {
       if (!isSumOfDays(recap, daysByUserId.get(recap.userId) ?? [])) inconsistentRecaps.push(recap);
     }
   }

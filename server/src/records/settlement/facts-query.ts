@@ -1,3 +1,4 @@
+import { prepareStatement } from '../../db/database';
 import { toInstantSql, toOpaqueIdsSql } from '../../db/sql-fragments';
 
 // $1 is the user ids, and $2 and $3 the first and last date. `v` is a village and `u` a user.
@@ -79,12 +80,10 @@ const PERSON_JSON = `json_build_object(
     WHERE r.user_id = u.id AND r.month BETWEEN left($2::text, 7) AND left($3::text, 7)))`;
 
 /** One statement, so that a tap pays for one round trip and every fact is from one snapshot. */
-export const FACTS_QUERY = {
-  name: 'load-facts',
-  text: `SELECT
-    array_to_json(ARRAY(
-      SELECT ${VILLAGE_JSON} FROM zoned_regions v
-      WHERE v.id = ANY(ARRAY(SELECT village_id FROM postings WHERE user_id = ANY(${USER_IDS})))
-    )) AS villages,
-    array_to_json(ARRAY(SELECT ${PERSON_JSON} FROM users u WHERE u.id = ANY(${USER_IDS}))) AS people`,
-};
+export const FACTS_QUERY = prepareStatement(`
+  SELECT
+  array_to_json(ARRAY(
+    SELECT ${VILLAGE_JSON} FROM zoned_regions v
+    WHERE v.id = ANY(ARRAY(SELECT village_id FROM postings WHERE user_id = ANY(${USER_IDS})))
+  )) AS villages,
+  array_to_json(ARRAY(SELECT ${PERSON_JSON} FROM users u WHERE u.id = ANY(${USER_IDS}))) AS people`);

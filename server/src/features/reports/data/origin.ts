@@ -1,6 +1,6 @@
 import type { Tier } from '@tapak/core/rules/scope';
 import sharp from 'sharp';
-import { queryOne, type Queryable } from '../../../db/database';
+import { prepareStatement, queryOne, type Queryable } from '../../../db/database';
 import { listApprovers, type VillageApprover } from '../../../records/approvers';
 import { readMediaBytes } from '../../../records/media';
 import { readPersonnelRecord } from '../../../records/personnel';
@@ -12,17 +12,15 @@ const LOGO_SIZE_PX = 240;
 // Media never change, and a regency replaces its logo a few times at most.
 const logoJpegsByKey = new Map<string, Buffer>();
 
-const FIND_ISSUER = {
-  name: 'find-report-issuer',
-  text: `SELECT r.id, r.type, r.name, r.code, r.address, r.timezone, r.signer_name, r.signer_title,
-      r.signer_nip, subdistrict.name AS subdistrict_name, regency.name AS regency_name,
-      s.letterhead, s.agency_name, s.paper, s.terms, s.logo_key
-    FROM zoned_regions r
-    JOIN regions regency ON regency.id = r.regency_id
-    JOIN regency_settings s ON s.regency_id = r.regency_id
-    LEFT JOIN regions subdistrict ON subdistrict.id = r.subdistrict_id
-    WHERE r.id = $1`,
-};
+const FIND_ISSUER = prepareStatement(`
+  SELECT r.id, r.type, r.name, r.code, r.address, r.timezone, r.signer_name, r.signer_title,
+    r.signer_nip, subdistrict.name AS subdistrict_name, regency.name AS regency_name,
+    s.letterhead, s.agency_name, s.paper, s.terms, s.logo_key
+  FROM zoned_regions r
+  JOIN regions regency ON regency.id = r.regency_id
+  JOIN regency_settings s ON s.regency_id = r.regency_id
+  LEFT JOIN regions subdistrict ON subdistrict.id = r.subdistrict_id
+  WHERE r.id = $1`);
 
 /** pdfkit embeds a JPEG as it is, whereas it decodes a transparent PNG for every document. */
 async function loadLogoJpeg(db: Queryable, key: string): Promise<Buffer> {
@@ -86,15 +84,11 @@ async function loadSigners(
   const approvers = await listApprovers(db, [issuer.id], now);
   const filterByTier = (tier: Tier): VillageApprover[] =>
     approvers.filter((approver) => approver.tier === tier);
-  return {
-    head: await loadPostSigner(db, filterByTier('head'), headTitle, authorId),
-    secretary: await loadPostSigner(
-      db,
-      filterByTier('secretary'),
-      issuer.terms.secretary,
-      authorId,
-    ),
-  };
+  const [head, secretary] = await Promise.all([
+    loadPostSigner(db, filterByTier('head'), headTitle, authorId),
+    loadPostSigner(db, filterByTier('secretary'), issuer.terms.secretary, authorId),
+  ]);
+  return { head, secretary };
 }
 
 export async function loadDocumentOrigin(

@@ -1,6 +1,6 @@
 import { listReportChanges } from '@tapak/core/rules/report-changes';
 import { getFirstDate, getLastDate, type IsoMonth } from '@tapak/core/time';
-import { queryOne, type Queryable } from '../../../db/database';
+import { prepareStatement, queryOne, type Queryable } from '../../../db/database';
 import type {
   DocumentOrigin,
   RecapData,
@@ -9,27 +9,25 @@ import type {
   VillageContent,
 } from './report-data';
 
-const LIST_HOLIDAYS = {
-  name: 'list-report-holidays',
-  text: `SELECT DISTINCT ON (h.date) h.date, h.name
-    FROM regions r JOIN holidays h ON h.region_id IN (r.id, r.parent_id, r.regency_id)
-    WHERE r.id = $1 AND h.date BETWEEN $2 AND $3 AND h.withdrawn_at IS NULL
-    ORDER BY h.date, h.name`,
-};
+const LIST_HOLIDAYS = prepareStatement(`
+  SELECT DISTINCT ON (h.date) h.date, h.name
+  FROM regions r JOIN holidays h ON h.region_id IN (r.id, r.parent_id, r.regency_id)
+  WHERE r.id = $1 AND h.date BETWEEN $2 AND $3 AND h.withdrawn_at IS NULL
+  ORDER BY h.date, h.name`);
 
-const LIST_TAPS = {
-  name: 'list-report-taps',
-  text: `SELECT u.full_name, u.employee_id, t.date, t.kind, t.timezone, t.late_min, t.early_min,
-      to_char(t.server_time AT TIME ZONE t.timezone, 'HH24:MI') AS time,
-      round(t.distance_m) AS distance_m,
-      ARRAY(SELECT flag FROM tap_flags WHERE tap_id = t.id ORDER BY flag) AS flags,
-      (SELECT true FROM disallowed_taps WHERE tap_id = t.id) IS NOT NULL AS is_disallowed
-    FROM recaps r
-    JOIN users u ON u.id = r.user_id
-    JOIN taps t ON t.user_id = r.user_id AND t.date BETWEEN $3 AND $4
-    WHERE r.village_id = $1 AND r.month = $2
-    ORDER BY t.date, u.full_name, u.id, t.kind`,
-};
+// Reads only the columns of `taps` that the index `taps_one_per_kind` includes.
+const LIST_TAPS = prepareStatement(`
+  WITH person AS (
+    SELECT u.id, u.full_name, u.employee_id, rank() OVER (ORDER BY u.full_name, u.id) AS name_rank
+    FROM recaps r JOIN users u ON u.id = r.user_id WHERE r.village_id = $1 AND r.month = $2
+  )
+  SELECT p.full_name, p.employee_id, t.date, t.kind, t.timezone, t.late_min, t.early_min,
+    to_char(t.server_time AT TIME ZONE t.timezone, 'HH24:MI') AS time,
+    round(t.distance_m) AS distance_m,
+    ARRAY(SELECT flag FROM tap_flags WHERE tap_id = t.id ORDER BY flag) AS flags,
+    (SELECT true FROM disallowed_taps WHERE tap_id = t.id) IS NOT NULL AS is_disallowed
+  FROM person p JOIN taps t ON t.user_id = p.id AND t.date BETWEEN $3 AND $4
+  ORDER BY t.date, p.name_rank, t.kind`);
 
 export function loadTapLog(
   db: Queryable,

@@ -1,71 +1,84 @@
 import { groupByKey } from '@tapak/core/grouping';
 import { officialFiguresSchema } from '@tapak/core/api/reports';
-import { formatDayMark, type MatrixDay } from '@tapak/core/rules/day-mark';
+import { formatDayMark } from '@tapak/core/rules/day-mark';
 import { sumRegionTotals } from '@tapak/core/rules/region-totals';
 import { getReportState } from '@tapak/core/rules/report-state';
-import {
-  getFirstDate,
-  getLastDate,
-  listMonthDates,
-  type IsoDate,
-  type IsoMonth,
-} from '@tapak/core/time';
-import type { Queryable } from '../../../db/database';
+import { getDayOfMonth, getFirstDate, getLastDate, type IsoMonth } from '@tapak/core/time';
+import { prepareStatement, type Queryable } from '../../../db/database';
 import {
   listOfficialRecaps,
   listVillageTotals,
-  loadDayMatrix,
+  loadDayGroups,
+  type MatrixDayGroup,
   type OfficialRecap,
   type VillageTotals,
 } from '../../../records/month-figures';
+import { createVillagesSql, type RegionKey } from '../../../records/region-villages';
 import type { ReportDispensation, ReportOfficial, VillageContent } from './report-data';
 
 type Identifiers = Pick<ReportOfficial, 'userId' | 'nip' | 'nipd'>;
 
-const LIST_IDENTIFIERS = {
-  name: 'list-report-identifiers',
-  text: 'SELECT user_id, nip, nipd FROM personnel_records WHERE user_id = ANY($1)',
-};
+function listIdentifiers(
+  db: Queryable,
+  region: RegionKey,
+  month: IsoMonth,
+): Promise<Identifiers[]> {
+  return db.query(
+    prepareStatement(`SELECT p.user_id, p.nip, p.nipd
+      FROM ${createVillagesSql(region)} v
+      JOIN recaps r ON r.village_id = v.id AND r.month = $2
+      JOIN personnel_records p ON p.user_id = r.user_id`),
+    [region.id, month],
+  );
+}
 
-// A transferred person brings the dispensations of their days in the previous village.
-const LIST_DISPENSATIONS = {
-  name: 'list-report-dispensations',
-  text: `SELECT DISTINCT r.village_id, d.id, region.type AS region_type, region.name AS region_name,
-      d.start_date, d.end_date, d.part, d.reason
-    FROM recaps r
-    JOIN postings p ON p.user_id = r.user_id
-    JOIN regions posted ON posted.id = p.village_id
-    JOIN dispensations d ON d.region_id IN (posted.id, posted.parent_id, posted.regency_id)
-    JOIN regions region ON region.id = d.region_id
-    WHERE r.village_id = ANY($1) AND r.month = $2 AND d.withdrawn_at IS NULL
-      AND d.end_date >= greatest(p.start_date, $3) AND d.start_date <= least(p.end_date, $4)
-    ORDER BY d.start_date, d.id`,
-};
+/** A transferred person brings the dispensations of their days in the previous village. */
+function listDispensations(
+  db: Queryable,
+  region: RegionKey,
+  month: IsoMonth,
+): Promise<(ReportDispensation & { villageId: string })[]> {
+  return db.query(
+    prepareStatement(`SELECT DISTINCT r.village_id, d.id, region.type AS region_type,
+        region.name AS region_name, d.start_date, d.end_date, d.part, d.reason
+      FROM ${createVillagesSql(region)} v
+      JOIN recaps r ON r.village_id = v.id AND r.month = $2
+      JOIN postings p ON p.user_id = r.user_id
+      JOIN regions posted ON posted.id = p.village_id
+      JOIN dispensations d ON d.region_id IN (posted.id, posted.parent_id, posted.regency_id)
+      JOIN regions region ON region.id = d.region_id
+      WHERE d.withdrawn_at IS NULL
+        AND d.end_date >= greatest(p.start_date, $3) AND d.start_date <= least(p.end_date, $4)
+      ORDER BY d.start_date, d.id`),
+    [region.id, month, getFirstDate(month), getLastDate(month)],
+  );
+}
 
-function listMarks(dates: IsoDate[], days: MatrixDay[]): string[] {
-  const daysByDate = new Map(days.map((day) => [day.date, day]));
-  return dates.map((date) => formatDayMark(daysByDate.get(date)));
+function listMarks(dayCount: number, groups: MatrixDayGroup[]): string[] {
+  const marks = Array<string>(dayCount).fill('');
+  for (const group of groups) {
+    const mark = formatDayMark(group);
+    for (const date of group.dates) marks[getDayOfMonth(date) - 1] = mark;
+  }
+  return marks;
 }
 
 async function loadLiveContents(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   month: IsoMonth,
   villages: VillageTotals[],
   includesDays: boolean,
 ): Promise<VillageContent[]> {
   if (villages.length === 0) return [];
-  const dates = listMonthDates(month);
-  const recaps = await listOfficialRecaps(db, regionId, month);
-  const daysByUserId = includesDays ? await loadDayMatrix(db, regionId, month) : null;
-  const identifiers = await db.query<Identifiers>(LIST_IDENTIFIERS, [
-    recaps.map((recap) => recap.userId),
+  const [recaps, identifiers, dispensations, daysByUserId] = await Promise.all([
+    listOfficialRecaps(db, region, month),
+    listIdentifiers(db, region, month),
+    listDispensations(db, region, month),
+    includesDays ? loadDayGroups(db, region, month) : null,
   ]);
-  const dispensations = await db.query<ReportDispensation & { villageId: string }>(
-    LIST_DISPENSATIONS,
-    [villages.map((village) => village.id), month, getFirstDate(month), getLastDate(month)],
-  );
 
+  const dayCount = getDayOfMonth(getLastDate(month));
   const identifiersByUserId = new Map(identifiers.map((row) => [row.userId, row]));
   const recapsByVillageId = groupByKey(recaps, (recap) => recap.villageId);
   const dispensationsByVillageId = groupByKey(dispensations, (row) => row.villageId);
@@ -76,7 +89,7 @@ async function loadLiveContents(
     nip: identifiersByUserId.get(recap.userId)?.nip ?? null,
     nipd: identifiersByUserId.get(recap.userId)?.nipd ?? null,
     hasStarted: recap.workDays > 0 || (recap.hasStarted && village.hasStarted),
-    marks: daysByUserId ? listMarks(dates, daysByUserId.get(recap.userId) ?? []) : [],
+    marks: daysByUserId ? listMarks(dayCount, daysByUserId.get(recap.userId) ?? []) : [],
   });
 
   return villages.map((village) => {
@@ -118,15 +131,15 @@ async function loadFinalContents(
  */
 export async function loadVillageContents(
   db: Queryable,
-  regionId: string,
+  region: RegionKey,
   month: IsoMonth,
   { includesDays = true } = {},
 ): Promise<VillageContent[]> {
-  const villages = await listVillageTotals(db, regionId, month);
+  const villages = await listVillageTotals(db, region, month);
   const liveVillages = villages.filter((village) => !village.isFinal);
   const finalVillages = villages.filter((village) => village.isFinal);
   const contents = [
-    ...(await loadLiveContents(db, regionId, month, liveVillages, includesDays)),
+    ...(await loadLiveContents(db, region, month, liveVillages, includesDays)),
     ...(await loadFinalContents(db, month, finalVillages)),
   ];
   const contentsById = new Map(contents.map((content) => [content.id, content]));
@@ -142,7 +155,7 @@ export async function loadVillageContent(
   villageId: string,
   month: IsoMonth,
 ): Promise<VillageContent> {
-  const [content] = await loadVillageContents(db, villageId, month);
-  if (content?.id !== villageId) throw new Error(`villageId ${villageId} is not a village`);
+  const [content] = await loadVillageContents(db, { id: villageId, type: 'village' }, month);
+  if (!content) throw new Error(`villageId ${villageId} is not a village`);
   return content;
 }

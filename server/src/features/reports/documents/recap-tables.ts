@@ -2,6 +2,7 @@ import { groupByKey } from '@tapak/core/grouping';
 import type { RegionTotals } from '@tapak/core/rules/region-totals';
 import type { OfficialChange } from '@tapak/core/rules/report-changes';
 import { countFinalVillages, type ReportState } from '@tapak/core/rules/report-state';
+import { getDayOfMonth } from '@tapak/core/time';
 import type { RecapData, VillageContent } from '../data/report-data';
 import { createTable, ORDINAL_COLUMN, type Column, type Table } from './document';
 import { formatCellValue, NO_VALUE } from './format';
@@ -94,7 +95,7 @@ function describeFieldChanges({ kind, fields }: OfficialChange): string | null {
 function describeDayChanges({ days }: OfficialChange): string | null {
   const descriptions = days.map(
     ({ date, before, after }) =>
-      `Tgl. ${Number(date.slice(8))}: ${before || NO_VALUE} → ${after || NO_VALUE}`,
+      `Tgl. ${getDayOfMonth(date)}: ${before || NO_VALUE} → ${after || NO_VALUE}`,
   );
   return descriptions.join('; ') || null;
 }

@@ -1,6 +1,6 @@
 import { groupByKey } from '@tapak/core/grouping';
 import type { TapFlag, TapKind } from '@tapak/core/rules/tap';
-import { TIME_ZONES } from '@tapak/core/time';
+import { getDayOfMonth, TIME_ZONES } from '@tapak/core/time';
 import type { RecapData, TapLogEntry } from '../data/report-data';
 import { createTable, type Column, type Table } from './document';
 
@@ -85,7 +85,7 @@ export function createTapLogTable({ taps, villages }: RecapData): Table {
   const officials = villages.flatMap((village) => village.officials);
   const marksByEmployeeId = new Map(officials.map(({ employeeId, marks }) => [employeeId, marks]));
   const getMark = ({ employeeId, date }: TapLogEntry): string =>
-    marksByEmployeeId.get(employeeId)?.[Number(date.slice(8)) - 1] ?? '';
+    marksByEmployeeId.get(employeeId)?.[getDayOfMonth(date) - 1] ?? '';
 
   const tapsByDay = groupByKey(taps, (tap) => `${tap.date} ${tap.employeeId}`);
   const days = [...tapsByDay.values()].map(([inTap, outTap]) => ({

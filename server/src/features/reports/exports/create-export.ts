@@ -49,7 +49,7 @@ async function summarizeExport(
     return { officialCount, fileName: getRegisterFileName(issuer, options.format) };
   }
 
-  const villages = await listVillageTotals(db, issuer.id, options.month);
+  const villages = await listVillageTotals(db, issuer, options.month);
   const { officialCount } = sumRegionTotals(villages);
   if (officialCount === 0) throw new ApiError('report_empty');
   const stamp = getStamp(
@@ -68,12 +68,12 @@ async function planExport(
   options: ExportOptions,
   now: Date,
 ): Promise<ExportPlan> {
-  const finalFile =
-    options.kind === 'recap' &&
-    (await findCurrentReportFile(db, regionId, options.month, options.format));
+  const [finalFile, origin] = await Promise.all([
+    options.kind === 'recap' && findCurrentReportFile(db, regionId, options.month, options.format),
+    loadDocumentOrigin(db, regionId, actor.id, now),
+  ]);
   if (finalFile) return { method: 'stored', status: { ...finalFile, ready: true, progress: 1 } };
 
-  const origin = await loadDocumentOrigin(db, regionId, actor.id, now);
   const { fileName, officialCount } = await summarizeExport(db, origin.issuer, options);
   if (officialCount > MAX_INLINE_OFFICIAL_COUNT) return { method: 'job', fileName };
   return { method: 'inline', fileName, data: await loadExportData(db, origin, options) };

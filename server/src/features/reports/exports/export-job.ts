@@ -5,6 +5,7 @@ import type { Queryable } from '../../../db/database';
 import type { JobType } from '../../../db/job-queue';
 import { readSnapshot } from '../../../db/read-snapshot';
 import type { JobHandler } from '../../../feature';
+import type { RegionKey } from '../../../records/region-villages';
 import { loadDocumentOrigin } from '../data/origin';
 import type { ExportData } from '../render';
 import type { renderLargeExport, startRenderThread } from '../worker-tasks';
@@ -35,31 +36,29 @@ export const EXPORT_JOB: JobType<ExportJobData> = {
 const LOADING_SHARE = 0.4;
 const PROGRESS_INTERVAL_MS = 400;
 
-async function listSubdistrictIds(db: Queryable, regionId: string): Promise<string[]> {
-  const subdistricts = await db.query<{ id: string }>(
-    'SELECT id FROM regions WHERE parent_id = $1 ORDER BY name, id',
-    [regionId],
-  );
-  return subdistricts.map((subdistrict) => subdistrict.id);
+function listSubdistricts(db: Queryable, regencyId: string): Promise<RegionKey[]> {
+  return db.query('SELECT id, type FROM regions WHERE parent_id = $1 ORDER BY name, id', [
+    regencyId,
+  ]);
 }
 
 /** Loads a regency one sub-district at a time, so that taps are served in between. */
 function loadInBatches({ db, clock }: ServerContext, job: ExportJobData): Promise<BatchedData> {
   return readSnapshot(db, async (connection) => {
     const origin = await loadDocumentOrigin(connection, job.regionId, job.authorId, clock.now());
-    const regionIds =
+    const regions =
       origin.issuer.type === 'regency'
-        ? await listSubdistrictIds(connection, job.regionId)
-        : [job.regionId];
+        ? await listSubdistricts(connection, job.regionId)
+        : [origin.issuer];
     const villageBatches: Uint8Array[] = [];
     let data: ExportData | undefined;
-    for (const regionId of regionIds) {
-      data = await loadExportData(connection, origin, job.options, regionId);
+    for (const region of regions) {
+      data = await loadExportData(connection, origin, job.options, region);
       villageBatches.push(serialize(data.villages));
       await updateExportProgress(
         db,
         job.exportId,
-        (LOADING_SHARE * villageBatches.length) / regionIds.length,
+        (LOADING_SHARE * villageBatches.length) / regions.length,
       );
     }
     if (!data) throw new Error(`regionId ${job.regionId} has no sub-districts`);

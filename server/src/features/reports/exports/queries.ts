@@ -1,7 +1,7 @@
 import type { ExportFormat } from '@tapak/core/api/reports';
 import { HOUR_MS } from '@tapak/core/time';
 import type { ServerContext } from '../../../context';
-import type { Queryable } from '../../../db/database';
+import { prepareStatement, type Queryable } from '../../../db/database';
 
 export const EXPORT_LIFETIME_MS = 24 * HOUR_MS;
 
@@ -22,11 +22,8 @@ export interface StoredExport extends NewExport {
 
 export async function insertExport(db: Queryable, file: NewExport, now: Date): Promise<void> {
   await db.query(
-    {
-      name: 'insert-export',
-      text: `INSERT INTO exports (id, region_id, format, file_name, status, bytes, created_at)
-        VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    },
+    prepareStatement(`INSERT INTO exports (id, region_id, format, file_name, status, bytes, created_at)
+        VALUES ($1, $2, $3, $4, $5, $6, $7)`),
     [
       file.id,
       file.regionId,
@@ -45,12 +42,9 @@ export async function findExport(
   { includesBytes = false } = {},
 ): Promise<StoredExport | null> {
   const [file] = await db.query<StoredExport>(
-    {
-      name: 'find-export',
-      text: `SELECT id, region_id, format, file_name, status, progress, created_at,
+    prepareStatement(`SELECT id, region_id, format, file_name, status, progress, created_at,
           CASE WHEN $2 THEN bytes END AS bytes
-        FROM exports WHERE id = $1`,
-    },
+        FROM exports WHERE id = $1`),
     [id, includesBytes],
   );
   return file ?? null;

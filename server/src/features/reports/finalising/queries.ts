@@ -1,6 +1,6 @@
 import type { ExportFormat, FileLink, FinalReport } from '@tapak/core/api/reports';
 import type { IsoMonth } from '@tapak/core/time';
-import { queryOne, type Queryable } from '../../../db/database';
+import { prepareStatement, queryOne, type Queryable } from '../../../db/database';
 import { toIsoSql } from '../../../db/sql-fragments';
 import type { FileContent } from '../../../http/send-file';
 
@@ -66,10 +66,9 @@ export async function listRevisions(
   publicUrl: string,
 ): Promise<FinalReport[]> {
   const rows = await db.query<FinalReportRow>(
-    {
-      name: 'list-report-revisions',
-      text: `${SELECT_FINAL_REPORTS} WHERE f.village_id = $1 AND f.month = $2 ORDER BY f.revision DESC`,
-    },
+    prepareStatement(
+      `${SELECT_FINAL_REPORTS} WHERE f.village_id = $1 AND f.month = $2 ORDER BY f.revision DESC`,
+    ),
     [villageId, month],
   );
   return rows.map((row) => toFinalReport(row, publicUrl));
@@ -83,12 +82,9 @@ export async function findCurrentReportFile(
   format: ExportFormat,
 ): Promise<(FileLink & { id: string }) | null> {
   const [file] = await db.query<{ id: string; fileName: string }>(
-    {
-      name: 'find-current-report-file',
-      text: `SELECT f.id, media.file_name
+    prepareStatement(`SELECT f.id, media.file_name
         FROM village_months m JOIN final_reports f USING (village_id, month, revision) ${FILE_JOIN}
-        WHERE m.village_id = $2 AND m.month = $3 AND m.is_final`,
-    },
+        WHERE m.village_id = $2 AND m.month = $3 AND m.is_final`),
     [format, regionId, month],
   );
   return file ? { id: file.id, ...createFileLink(file.id, format, file.fileName) } : null;

@@ -13,7 +13,7 @@ export async function loadReportProgress(
   { regionId, month }: ReportProgressQuery,
 ): Promise<ReportProgress> {
   const { id, type, name } = await requireSupervisedRegion(db, actor, regionId);
-  const totals = await listVillageTotals(db, id, month);
+  const totals = await listVillageTotals(db, { id, type }, month);
   const villages = totals.map((village) => ({
     id: village.id,
     name: village.name,

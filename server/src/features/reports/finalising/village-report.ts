@@ -9,7 +9,7 @@ import { countUnchecked } from '@tapak/core/rules/review';
 import { getFirstDate, getLastDate, type IsoMonth } from '@tapak/core/time';
 import { ApiError } from '../../../api-error';
 import type { ServerContext } from '../../../context';
-import type { Queryable } from '../../../db/database';
+import { prepareStatement, type Queryable } from '../../../db/database';
 import { readSnapshot } from '../../../db/read-snapshot';
 import { computeSha256 } from '../../../records/digest';
 import { requireVillage } from '../../../records/scope';
@@ -24,19 +24,17 @@ import { findFinalReport, isMonthClosed, listRevisions } from './queries';
 // Officials have had the least time to ask for a correction of these days.
 const RECENT_WORK_DAY_COUNT = 3;
 
-const LIST_RECENT_UNEXCUSED_DAYS = {
-  name: 'list-recent-unexcused-days',
-  text: `SELECT d.user_id, u.full_name, d.date,
-      CASE WHEN d.status = 'absent' THEN 'absent' ELSE 'missing_out' END AS kind
-    FROM (
-      SELECT d.*, dense_rank() OVER (ORDER BY d.date DESC) AS recency
-      FROM recaps r JOIN daily_records d ON d.user_id = r.user_id AND d.date BETWEEN $3 AND $4
-      WHERE r.village_id = $1 AND r.month = $2 AND d.closed AND d.status NOT IN ('off', 'holiday')
-    ) d
-    JOIN users u ON u.id = d.user_id
-    WHERE d.recency <= ${RECENT_WORK_DAY_COUNT} AND (d.status = 'absent' OR d.missing_out)
-    ORDER BY d.date, u.full_name`,
-};
+const LIST_RECENT_UNEXCUSED_DAYS = prepareStatement(`
+  SELECT d.user_id, u.full_name, d.date,
+    CASE WHEN d.status = 'absent' THEN 'absent' ELSE 'missing_out' END AS kind
+  FROM (
+    SELECT d.*, dense_rank() OVER (ORDER BY d.date DESC) AS recency
+    FROM recaps r JOIN daily_records d ON d.user_id = r.user_id AND d.date BETWEEN $3 AND $4
+    WHERE r.village_id = $1 AND r.month = $2 AND d.closed AND d.status NOT IN ('off', 'holiday')
+  ) d
+  JOIN users u ON u.id = d.user_id
+  WHERE d.recency <= ${RECENT_WORK_DAY_COUNT} AND (d.status = 'absent' OR d.missing_out)
+  ORDER BY d.date, u.full_name`);
 
 function listRecentUnexcusedDays(
   db: Queryable,
