@@ -1,5 +1,6 @@
 import type { RegionTerms } from '@tapak/core/api/auth';
 import type { i18n as Translator } from 'i18next';
+import { shallowEqual } from 'react-redux';
 import type { AppStore } from '../../store/createAppStore';
 import { selectUser } from '../../store/sessionSlice';
 
@@ -30,7 +31,7 @@ export function syncRegionTerms(translator: Translator, appStore: AppStore): voi
 
   function applyTerms(): void {
     const terms = selectUser(appStore.getState())?.terms ?? STANDARD_TERMS;
-    if (terms === appliedTerms) return;
+    if (shallowEqual(terms, appliedTerms)) return;
     appliedTerms = terms;
     translator.options.interpolation = {
       ...translator.options.interpolation,
