@@ -8,7 +8,7 @@ import { BUILT_WORKER_URL } from './paths';
 /** Its message has one line for each invalid environment variable. */
 export class SettingsError extends Error {}
 
-export interface TlsFiles {
+interface TlsFiles {
   certFile: string;
   keyFile: string;
 }

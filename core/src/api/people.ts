@@ -90,7 +90,7 @@ export const accountSchema = userSchema.extend({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const postingEntrySchema = z.object({
+const postingEntrySchema = z.object({
   id: idSchema,
   state: z.enum(['past', 'current', 'planned']),
   role: z.enum(ROLES),

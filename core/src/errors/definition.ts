@@ -1,7 +1,7 @@
 import type { LocalizedText } from '../language';
 
 /** An error's HTTP status and its user-facing text. Placeholders name keys of its details. */
-export interface ErrorDefinition extends LocalizedText {
+interface ErrorDefinition extends LocalizedText {
   status: number;
 }
 

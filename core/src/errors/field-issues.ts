@@ -73,7 +73,7 @@ function classifyIssue(issue: z.core.$ZodIssue): Omit<FieldIssue, 'field'> {
   }
 }
 
-export type ValidationResult<Value> =
+type ValidationResult<Value> =
   { success: true; value: Value } | { success: false; issues: FieldIssue[] };
 
 /** Parses `input` with `schema` and reports each problem as a translatable field issue. */

@@ -6,14 +6,14 @@ export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
 export const LOW_ATTENDANCE_PCT = 90;
 
-export interface AttentionEvidence {
+interface AttentionEvidence {
   /** Null unless the selected month is the running one. */
   today: TodayCounts | null;
   uncheckedMockCount: number;
   attendancePct: number | null;
 }
 
-export interface RankedRegion {
+interface RankedRegion {
   name: string;
   attendancePct: number | null;
   attentionReason: AttentionReason | null;

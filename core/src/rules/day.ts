@@ -50,7 +50,7 @@ export interface DayFacts {
   accessEndsAt: Instant | null;
 }
 
-export interface DayJudgement {
+interface DayJudgement {
   /** Null while an open work day has no in-tap. */
   status: DayStatus | null;
   lateMin: number;

@@ -11,7 +11,7 @@ export interface DateRange {
   endDate: IsoDate;
 }
 
-export interface OfficeFact extends Geofence {
+interface OfficeFact extends Geofence {
   id: string;
   startsOn: IsoDate | null;
   enteredOn: IsoDate;
@@ -54,7 +54,7 @@ export interface PostingFact {
 }
 
 /** Approved leave, which has a `type`, or an approved correction, which has a `part`. */
-export interface ApprovedApplicationFact extends DateRange {
+interface ApprovedApplicationFact extends DateRange {
   type: LeaveType | null;
   part: ExcusePart | null;
 }

@@ -11,7 +11,7 @@ import {
 import { hasSameTerms, type PostingStage, type PostingTerms } from './posting-terms';
 
 /** Set by deactivation. */
-export interface ServiceEnd {
+interface ServiceEnd {
   lastDay: IsoDate;
   accessEndsAt: Instant;
 }

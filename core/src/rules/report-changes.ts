@@ -19,7 +19,7 @@ export const COMPARED_FIELDS = [
 export type ComparedField = (typeof COMPARED_FIELDS)[number];
 export type ComparedValue = string | number | null;
 
-export interface ComparedOfficial extends Record<ComparedField, ComparedValue> {
+interface ComparedOfficial extends Record<ComparedField, ComparedValue> {
   userId: string;
   fullName: string;
   /** One day mark for each date of the month. */

@@ -7,10 +7,9 @@ export type ReviewAction = (typeof REVIEW_ACTIONS)[number];
 export const REVIEWER_ROLES = ['secretary', 'head', 'admin'] as const satisfies Role[];
 const DISALLOWING_ROLES = ['head', 'admin'] as const satisfies Role[];
 
-export type Reviewer = Pick<Viewer, 'id' | 'role' | 'actingTiers'>;
+type Reviewer = Pick<Viewer, 'id' | 'role' | 'actingTiers'>;
 
-export type ReviewRefusal =
-  'forbidden' | 'own_review' | 'tap_not_flagged' | 'month_final' | 'conflict';
+type ReviewRefusal = 'forbidden' | 'own_review' | 'tap_not_flagged' | 'month_final' | 'conflict';
 
 /** A flagged tap or a mock attempt. */
 export interface CheckTarget {

@@ -20,7 +20,7 @@ export const TAP_FLAGS = [
 ] as const;
 export type TapFlag = (typeof TAP_FLAGS)[number];
 
-export interface DayRefusal {
+interface DayRefusal {
   code: 'leave_or_holiday' | 'duplicate' | 'no_in_tap';
 }
 

@@ -5,7 +5,7 @@ export type TodayCategory = (typeof TODAY_CATEGORIES)[number];
 export type TodayCounts = Record<TodayCategory, number>;
 
 /** An open work day with no in-tap is `not_yet` through the grace period, and then `absent`. */
-export type LiveStatus = DayStatus | 'not_yet';
+type LiveStatus = DayStatus | 'not_yet';
 
 /** `personCount` people whose current day has the same status. */
 export interface LiveStatusGroup {

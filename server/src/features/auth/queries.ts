@@ -2,7 +2,7 @@ import type { AccountChange } from '@tapak/core/api/auth';
 import type { Transaction } from '../../context';
 import { queryOne, type Queryable } from '../../db/database';
 
-export interface Credentials {
+interface Credentials {
   userId: string;
   passwordHash: string | null;
   isPasswordExpired: boolean;

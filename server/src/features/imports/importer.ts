@@ -15,7 +15,7 @@ export type PlanRunner = <Name extends keyof PlanTasks>(
 
 export type ImportTarget = Pick<PlanInput, 'regency' | 'chosenVillageId'> & { now: Date };
 
-export interface StoredChanges {
+interface StoredChanges {
   /** The overwritten values and their replacements, for the audit trail. */
   updates: { before: object; after: object }[];
   finalMonths?: FinalMonth[];

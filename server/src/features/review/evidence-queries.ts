@@ -11,7 +11,7 @@ import { createPersonTapSql } from './tap-queries';
 const EARLIER_TAP_COUNT = 3;
 const MAX_SHARED_DEVICE_TAPS = 11;
 
-export interface StoredTapTarget extends TapReviewTarget {
+interface StoredTapTarget extends TapReviewTarget {
   villageId: string;
   date: IsoDate;
   flags: TapFlag[];

@@ -1,7 +1,7 @@
 import { queryOne, type Database, type Queryable } from '../../db/database';
 import { readSnapshot } from '../../db/read-snapshot';
 import { createDigestSql, type ChainHead } from '../../records/chain';
-import { findInconsistentApplications } from '../applications/chained-tables';
+import { findInconsistentApplicationIds } from './application-check';
 import { CHAINED_TABLES, MEDIA_REFERENCES_SQL } from './chained-tables';
 import { findInconsistentRecaps } from './recap-check';
 
@@ -84,11 +84,11 @@ async function isHeadStored(db: Queryable, head: ChainHead): Promise<boolean> {
 
 /** An application's status and a recap are not chained, but must follow from events and days. */
 async function findDerivedDifferences(db: Queryable): Promise<Difference[]> {
-  const applications = await findInconsistentApplications(db);
+  const applicationIds = await findInconsistentApplicationIds(db);
   const recaps = await findInconsistentRecaps(db);
   const noLink = { regionId: null, regionName: null, position: null };
   return [
-    ...applications.map(({ id }): Difference => ({
+    ...applicationIds.map((id): Difference => ({
       ...noLink,
       kind: 'state_changed',
       recordTable: 'applications',

@@ -13,7 +13,7 @@ export interface MergedRange {
   end: CellAddress;
 }
 
-export interface SheetProperties {
+interface SheetProperties {
   isHidden: boolean;
   mergedRanges: MergedRange[];
 }

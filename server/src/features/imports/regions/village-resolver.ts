@@ -16,7 +16,7 @@ import type { RegionIndex } from './region-index';
 import { requireRegionCode } from './require-code';
 
 /** Returns undefined after it has reported a problem. */
-export type VillageResolver = (row: DataRow<VillageField>) => VillageMatch | undefined;
+type VillageResolver = (row: DataRow<VillageField>) => VillageMatch | undefined;
 
 function matchByCode(index: RegionIndex, value: string, name: string | undefined): VillageMatch {
   const { code, isUrbanWard } = requireRegionCode(value);

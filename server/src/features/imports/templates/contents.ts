@@ -6,7 +6,7 @@ import { REGION_COLUMNS, VILLAGE_COLUMNS } from '../regions/columns';
 import { STAFF_COLUMNS } from '../staff/columns';
 import type { Column } from '../tables/layout';
 
-export type TemplateColumn = [column: Column, example: string, advice: LocalizedText];
+type TemplateColumn = [column: Column, example: string, advice: LocalizedText];
 
 export const TEMPLATE_NAMES: Record<ImportKind, LocalizedText> = {
   regions: { en: 'Regions', id: 'Wilayah' },

@@ -13,7 +13,7 @@ import type { Actor } from '../../../records/sessions';
 import { listSlipAccounts, lockUnchangedAccounts, type SlipAccount } from './queries';
 import { createSlipCanvas, drawVillageSlips, type Slip } from './slip-pages';
 
-export interface SlipOrder {
+interface SlipOrder {
   region: ScopedRegion;
   accounts: SlipAccount[];
 }

@@ -19,7 +19,7 @@ const SELECT_ACCOUNTS = `
 const DIRECTORY_COLUMNS = 'u.full_name, u.position, u.village_name, u.subdistrict_name';
 const sortKeySchema = z.tuple([createTextSchema(0, 1000), idSchema]);
 
-export interface AccountFilter extends PageQuery {
+interface AccountFilter extends PageQuery {
   region: RegionPath;
   roles?: readonly Role[];
   status?: AccountStatus;
