@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { toIssueMessage } from '../errors/field-issues';
-import { ROLES, type Role } from '../rules/scope';
+import { ROLES } from '../rules/scope';
 import { userSchema } from './auth';
 import {
   createTextSchema,
@@ -16,9 +16,6 @@ export type Gender = (typeof GENDERS)[number];
 
 export const ACCOUNT_STATUSES = ['active', 'inactive'] as const;
 export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
-
-/** The roles that edit personnel details and reset passwords, each within its scope. */
-export const PERSONNEL_EDITOR_ROLES: readonly Role[] = ['secretary', 'head', 'admin'];
 
 export const fullNameSchema = createTextSchema(1, 120);
 export const positionSchema = createTextSchema(1, 100);

@@ -6,6 +6,9 @@ export const VILLAGE_ROLES = ['official', 'secretary', 'head'] as const satisfie
 /** The roles that see other people's taps. */
 export const SUPERVISOR_ROLES = ['secretary', 'head', 'monitor', 'admin'] as const satisfies Role[];
 
+/** The roles that edit personnel details and reset passwords, each within its scope. */
+export const PERSONNEL_EDITOR_ROLES: readonly Role[] = ['secretary', 'head', 'admin'];
+
 /** The two posts that decide applications. */
 export const TIERS = ['secretary', 'head'] as const satisfies Role[];
 export type Tier = (typeof TIERS)[number];

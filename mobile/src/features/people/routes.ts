@@ -1,4 +1,4 @@
-import { PERSONNEL_EDITOR_ROLES } from '@tapak/core/api/people';
+import { PERSONNEL_EDITOR_ROLES } from '@tapak/core/rules/scope';
 import type { RouteDefinition } from '../../shared/navigation/routeTypes';
 import { AuditTrailScreen } from './screens/AuditTrailScreen';
 import { PersonnelFormScreen } from './screens/PersonnelFormScreen';

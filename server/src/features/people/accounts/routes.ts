@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@tapak/core/api/fields';
 import { createPageSchema } from '@tapak/core/api/paging';
-import { accountSchema, issuedAccountSchema, PERSONNEL_EDITOR_ROLES } from '@tapak/core/api/people';
+import { accountSchema, issuedAccountSchema } from '@tapak/core/api/people';
+import { PERSONNEL_EDITOR_ROLES } from '@tapak/core/rules/scope';
 import {
   deactivatedAccountSchema,
   deactivationSchema,

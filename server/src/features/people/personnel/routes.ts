@@ -3,11 +3,10 @@ import { createPageSchema } from '@tapak/core/api/paging';
 import {
   directoryEntrySchema,
   directoryQuerySchema,
-  PERSONNEL_EDITOR_ROLES,
   personnelChangeSchema,
   personSchema,
 } from '@tapak/core/api/people';
-import { ROLES } from '@tapak/core/rules/scope';
+import { PERSONNEL_EDITOR_ROLES, ROLES } from '@tapak/core/rules/scope';
 import { defineRoute, type Route } from '../../../http/route';
 import { listDirectory, loadPerson, updatePerson } from './service';
 

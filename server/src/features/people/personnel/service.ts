@@ -1,14 +1,18 @@
 import type { Page } from '@tapak/core/api/paging';
 import {
   directoryEntrySchema,
-  PERSONNEL_EDITOR_ROLES,
   type DirectoryEntry,
   type DirectoryQuery,
   type Person,
   type PersonnelChange,
 } from '@tapak/core/api/people';
 import { compareByReportOrder } from '@tapak/core/rules/positions';
-import { getRecordAccess, hasRole, VILLAGE_ROLES } from '@tapak/core/rules/scope';
+import {
+  getRecordAccess,
+  hasRole,
+  PERSONNEL_EDITOR_ROLES,
+  VILLAGE_ROLES,
+} from '@tapak/core/rules/scope';
 import { runTransaction, type ServerContext } from '../../../context';
 import type { Queryable } from '../../../db/database';
 import { readPersonnelRecord, updatePersonnelRecords } from '../../../records/personnel';
