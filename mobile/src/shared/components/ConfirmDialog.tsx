@@ -1,7 +1,8 @@
 import { createTextSchema } from '@tapak/core/api/fields';
 import { formatFieldIssue, validateInput } from '@tapak/core/errors/field-issues';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useLanguage } from '../hooks';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -50,6 +51,12 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const issue =
     submission.status === 'invalid' && !validation.success ? validation.issues[0] : undefined;
 
+  // On a small screen, the comment's error can lie below the visible part of the sheet.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (submission.status === 'invalid') scrollRef.current?.scrollToEnd();
+  }, [submission]);
+
   async function submitConfirmation(): Promise<void> {
     if (!validation.success) return setSubmission({ status: 'invalid' });
     setSubmission({ status: 'pending' });
@@ -66,16 +73,20 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
       title={title}
       onClose={onClose}
       closeOnBackdrop={text === ''}
+      scrollRef={scrollRef}
       footer={
-        <ButtonRow>
-          <Button variant="tonal" label={cancelLabel ?? t('cancel')} onPress={onClose} />
-          <Button
-            variant={destructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            loading={submission.status === 'pending'}
-            onPress={submitConfirmation}
-          />
-        </ButtonRow>
+        <>
+          {submission.status === 'failed' && <FailureNotice error={submission.error} />}
+          <ButtonRow>
+            <Button variant="tonal" label={cancelLabel ?? t('cancel')} onPress={onClose} />
+            <Button
+              variant={destructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              loading={submission.status === 'pending'}
+              onPress={submitConfirmation}
+            />
+          </ButtonRow>
+        </>
       }
     >
       {message ? <AppText color="secondary">{message}</AppText> : null}
@@ -91,7 +102,6 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
           onChangeText={setText}
         />
       )}
-      {submission.status === 'failed' && <FailureNotice error={submission.error} />}
     </Sheet>
   );
 }

@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: '20%',
-
     alignItems: 'center',
     paddingHorizontal: 3,
     paddingVertical: 10,

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });

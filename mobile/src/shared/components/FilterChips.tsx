@@ -2,20 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET, useIsDesk, usePalette } from '../theme';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
-
-export interface ChoiceOption<Value> {
-  value: Value;
-  label: string;
-}
-
-export interface ChoiceProps<Value> {
-  /** The accessible name of the group. */
-  label: string;
-  options: readonly ChoiceOption<Value>[];
-  value: Value | null;
-  onChange(value: NoInfer<Value>): void;
-}
+import { RadioGroup, RadioOption, type ChoiceProps } from './RadioGroup';
 
 interface ChipProps {
   label: string;
@@ -29,13 +16,13 @@ function Chip({ label, selected, onPress }: ChipProps): ReactElement {
     ? { backgroundColor: palette.primary, borderColor: palette.primary }
     : { backgroundColor: palette.card, borderColor: palette.line };
   return (
-    <Touchable role="radio" aria-checked={selected} onPress={onPress} style={styles.target}>
+    <RadioOption checked={selected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, chipColors]}>
         <AppText variant="small" weight="semibold" color={selected ? 'onPrimary' : 'text'}>
           {label}
         </AppText>
       </View>
-    </Touchable>
+    </RadioOption>
   );
 }
 
@@ -54,9 +41,9 @@ export function FilterChips<Value extends string>({
 }: FilterChipsProps<Value>): ReactElement {
   const isWrapped = useIsDesk() || wrap;
   const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      label={label}
+      hasSelection={options.some((option) => option.value === value)}
       style={[styles.group, isWrapped ? styles.wrapped : styles.padded]}
     >
       {options.map((option) => (
@@ -67,7 +54,7 @@ export function FilterChips<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </RadioGroup>
   );
   if (isWrapped) return group;
   return (

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     rowGap: SPACE.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  compactText: { flexBasis: 120 },
+  // Sized by its content, the text never narrows for `trailing`, which would break a long word.
+  compactText: { flexBasis: 'auto' },
   card: { paddingHorizontal: SPACE.lg, borderRadius: RADIUS.card },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toApiFailure } from '../../store/apiFailure';
 import { useFailureFormatter } from '../hooks';
-import { SPACE, type Tone } from '../theme';
+import { SPACE, useIsCompact, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { IconBadge, type IconName } from './Icon';
@@ -27,9 +27,10 @@ export function MessageView({
   action,
   children,
 }: MessageViewProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size={72} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconBadge icon={icon} tone={tone} size={isCompact ? 56 : 72} />
       <View aria-live="polite" style={styles.text}>
         <AppText variant="subheading" align="center">
           {title}
@@ -81,6 +82,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xxxl,
   },
+  // Keeps the action above the fold of a small screen.
+  compactContainer: { gap: SPACE.md, paddingHorizontal: 0, paddingVertical: SPACE.sm },
   text: { width: '100%', maxWidth: 360, gap: SPACE.xs },
   action: { minWidth: 180, maxWidth: '100%' },
 });

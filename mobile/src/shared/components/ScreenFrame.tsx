@@ -12,10 +12,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset, useHardwareBack } from '../hooks';
 import { CONTENT_MAX_WIDTHS, RADIUS, SPACE, useAppearance, useIsDesk } from '../theme';
 import { Button, type ButtonAction } from './Button';
+import { HeaderBar, type HeaderProps } from './HeaderBar';
+import { HeroHeader } from './HeroHeader';
 import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
-import { Hero, ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { ScreenLayoutContext } from './screenLayout';
+import { useScrollTabStop } from './useScrollTabStop';
 
 const FLOATING_BUTTON_CLEARANCE = 72;
 
@@ -56,6 +58,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const isDesk = useIsDesk();
   const isFocused = useIsFocused();
   const goBack = useStackEntry(title);
+  const tabStopProps = useScrollTabStop();
   useHardwareBack(props.onBack);
 
   const hasFloatingButton = floatingAction !== undefined && !isDesk;
@@ -70,9 +73,9 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   );
   const headerProps = { title, subtitle, actions, onBack: props.onBack ?? goBack };
   const heroHeader = hero && (
-    <Hero {...headerProps} eyebrow={hero.eyebrow} maxWidth={maxWidth}>
+    <HeroHeader {...headerProps} eyebrow={hero.eyebrow} maxWidth={maxWidth}>
       {hero.content}
-    </Hero>
+    </HeroHeader>
   );
 
   return (
@@ -90,12 +93,11 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           backgroundColor: hero ? palette.heroGradient[0] : palette.card,
         }}
       />
-      {!hero && <ScreenHeader {...headerProps} />}
+      {!hero && <HeaderBar {...headerProps} />}
       <OfflineBanner />
       {scroll ? (
         <ScrollView
-          // Lets a keyboard scroll a screen that has only text.
-          tabIndex={0}
+          {...tabStopProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, { backgroundColor: palette.page }]}
           refreshControl={

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../theme';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACE, TOUCH_TARGET, useIsCompact, usePalette } from '../theme';
 import { AppText } from './AppText';
-import type { ChoiceProps } from './FilterChips';
-import { Touchable } from './Touchable';
+import { RadioGroup, RadioOption, type ChoiceProps } from './RadioGroup';
 
 /** A single choice among two to four short options. */
 export function SegmentedControl<Value extends string>({
@@ -13,21 +12,25 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const palette = usePalette();
+  const isTwoByTwo = useIsCompact() && options.length === 4;
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      label={label}
+      hasSelection={options.some((option) => option.value === value)}
       style={[styles.track, { backgroundColor: palette.page, borderColor: palette.line }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
+            checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: palette.primary }]}
+            style={[
+              styles.segment,
+              isTwoByTwo && styles.halfWidth,
+              isSelected && { backgroundColor: palette.primary },
+            ]}
           >
             <AppText
               variant="small"
@@ -37,10 +40,10 @@ export function SegmentedControl<Value extends string>({
             >
               {option.label}
             </AppText>
-          </Touchable>
+          </RadioOption>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.field + 3,
   },
+  halfWidth: { flexBasis: '45%' },
   segment: {
     flexGrow: 1,
     minWidth: 72,

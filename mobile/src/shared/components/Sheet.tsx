@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,7 @@ interface SheetProps {
   scroll?: boolean;
   /** False where a stray touch outside the sheet would discard typed text. */
   closeOnBackdrop?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function Sheet({
   footer,
   scroll = true,
   closeOnBackdrop = true,
+  scrollRef,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -73,13 +75,17 @@ export function Sheet({
             <IconButton icon="close" variant="filled" label={t('close')} onPress={onClose} />
           </View>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, footer ? styles.aboveFooter : null]}
+            >
               {children}
             </ScrollView>
           ) : (
             children
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -115,4 +121,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl },
+  aboveFooter: { paddingBottom: SPACE.sm },
+  footer: { paddingTop: SPACE.md },
 });

@@ -9,19 +9,24 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   ref?: Ref<View>;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** A pressable area with hover, press and disabled feedback. Its role defaults to `button`. */
-export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactElement {
+/** A pressable area with hover, press and disabled feedback. */
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const [isHovered, setIsHovered] = useState(false);
-  const isChoice = pressableProps.role === 'checkbox' || pressableProps.role === 'radio';
-
   // In a browser, Pressable handles the space bar only for the `button` role.
+  const needsKeyHandler = Platform.OS === 'web' && role !== 'button' && !pressableProps.disabled;
+
   function handleKeyDown(event: KeyboardEvent): void {
     if (event.key !== ' ') return;
     event.preventDefault();
@@ -30,11 +35,9 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
 
   return (
     <Pressable
-      role="button"
+      role={role}
       {...pressableProps}
-      {...(isChoice &&
-        Platform.OS === 'web' &&
-        !pressableProps.disabled && { onKeyDown: handleKeyDown })}
+      {...(needsKeyHandler && { onKeyDown: handleKeyDown })}
       onPress={() => onPress()}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}

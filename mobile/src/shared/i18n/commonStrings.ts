@@ -108,7 +108,7 @@ const id: Translation<typeof en> = {
   loading: 'Memuat',
   noMatches: 'Tidak ada yang cocok dengan pencarian',
   openSettings: 'Buka Pengaturan',
-  optional: 'tidak wajib',
+  optional: 'tidak\u00A0wajib',
   retry: 'Coba lagi',
   save: 'Simpan',
   saved: 'Tersimpan',

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, usePalette } from '../../theme';
 import { AppText } from '../AppText';
-import type { ChoiceOption } from '../FilterChips';
 import { Icon } from '../Icon';
 import { MessageView } from '../MessageView';
 import { QueryFallback, type QueryResult } from '../QueryView';
+import { RadioGroup, RadioOption, type ChoiceOption } from '../RadioGroup';
 import { Sheet } from '../Sheet';
-import { Touchable } from '../Touchable';
 import { SearchField } from './SearchField';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
@@ -50,17 +49,16 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   function renderOption(option: SelectOption<Value>): ReactElement {
     const isSelected = option.value === value;
     return (
-      <Touchable
+      <RadioOption
         key={option.value}
-        role="radio"
-        aria-checked={isSelected}
+        checked={isSelected}
         onPress={() => onSelect(option)}
         style={[
           styles.option,
           { backgroundColor: isSelected ? palette.tints.primary : palette.card },
         ]}
       >
-        <View style={styles.optionText}>
+        <View style={styles.fill}>
           <AppText weight={isSelected ? 'bold' : 'medium'}>{option.label}</AppText>
           {option.description ? (
             <AppText variant="small" color="secondary">
@@ -69,7 +67,7 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
           ) : null}
         </View>
         {isSelected && <Icon name="check" color="primary" />}
-      </Touchable>
+      </RadioOption>
     );
   }
 
@@ -86,7 +84,9 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
         {options.length === 0 ? (
           emptyView
         ) : (
-          <View role="radiogroup">{options.map(renderOption)}</View>
+          <RadioGroup label={title} selectOnFocus={false}>
+            {options.map(renderOption)}
+          </RadioGroup>
         )}
       </Sheet>
     );
@@ -103,15 +103,16 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
           }}
         />
       </View>
-      <FlatList
-        role="radiogroup"
-        data={onSearch ? options : options.filter((option) => matchesSearch(option, search))}
-        keyExtractor={(option) => option.value}
-        renderItem={({ item }) => renderOption(item)}
-        ListEmptyComponent={emptyView}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.section}
-      />
+      <RadioGroup label={title} selectOnFocus={false} style={styles.fill}>
+        <FlatList
+          data={onSearch ? options : options.filter((option) => matchesSearch(option, search))}
+          keyExtractor={(option) => option.value}
+          renderItem={({ item }) => renderOption(item)}
+          ListEmptyComponent={emptyView}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.section}
+        />
+      </RadioGroup>
     </Sheet>
   );
 }
@@ -127,5 +128,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.field,
   },
-  optionText: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { TableHeader, TableRow, type TableColumn, type TableSort } from './TableRow';
+import { useIsCompact } from '../../theme';
+import type { TableColumn, TableSort } from './tableColumn';
+import { TableHeader } from './TableHeader';
+import { TableRow } from './TableRow';
 
 interface DataTableProps<Item> {
   items: readonly Item[];
@@ -34,6 +37,7 @@ export function DataTable<Item>({
   onPressRow,
 }: DataTableProps<Item>): ReactElement {
   const [sort, setSort] = useState<TableSort>();
+  const isCompact = useIsCompact();
 
   function toggleSort(key: string): void {
     const isAscending = sort?.key === key && sort.direction === 'ascending';
@@ -42,9 +46,15 @@ export function DataTable<Item>({
 
   return (
     <View>
-      <TableHeader columns={columns} sort={sort} onSort={toggleSort} />
+      <TableHeader columns={columns} sort={sort} onSort={toggleSort} stacked={isCompact} />
       {sortItems(items, columns, sort).map((item) => (
-        <TableRow key={getKey(item)} columns={columns} item={item} onPress={onPressRow} />
+        <TableRow
+          key={getKey(item)}
+          columns={columns}
+          item={item}
+          onPress={onPressRow}
+          stacked={isCompact}
+        />
       ))}
     </View>
   );

@@ -11,7 +11,9 @@ import { FailureNotice } from '../Notice';
 import { PullToRefresh } from '../PullToRefresh';
 import { QueryFallback, StaleDataNotice, type QueryResult } from '../QueryView';
 import { ScreenLayoutContext } from '../screenLayout';
-import { TableHeader, TableRow, type TableColumn } from './TableRow';
+import type { TableColumn } from './tableColumn';
+import { TableHeader } from './TableHeader';
+import { TableRow } from './TableRow';
 
 /** The part of an infinite query hook's result that the list needs. */
 export interface PagedQuery<Item> extends QueryResult<{ pages: Page<Item>[] }> {
@@ -30,12 +32,14 @@ interface PagedListProps<Item> {
   onPressRow?(item: Item): void;
   /** Filters and search. It scrolls with the list and stays mounted while the list reloads. */
   header?: ReactNode;
+  /** Reloads what `header` shows when the list is pulled down. */
+  onRefreshHeader?(): unknown;
   empty: MessageViewProps;
 }
 
 /** A list that loads pages as it scrolls. Put it in a `ScreenFrame` with `scroll={false}`. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-  const { query, getKey, renderItem, onPressRow, header, empty } = props;
+  const { query, getKey, renderItem, onPressRow, header, onRefreshHeader, empty } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const { maxWidth, paddingBottom } = useContext(ScreenLayoutContext);
@@ -67,7 +71,9 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       // Otherwise an item added at the top would appear above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      refreshControl={
+        <PullToRefresh onRefresh={() => Promise.all([query.refetch(), onRefreshHeader?.()])} />
+      }
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
       }}

@@ -1,101 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SPACE, TOUCH_TARGET, usePalette } from '../../theme';
+import { SPACE, useAppearance } from '../../theme';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-
-export interface TableColumn<Item> {
-  key: string;
-  title: string;
-  /** The share of the free width; 1 by default. */
-  flex?: number;
-  /** A fixed width, in place of `flex`. */
-  width?: number;
-  align?: 'left' | 'right';
-  /** A string or a number is wrapped in text. */
-  renderCell(item: Item): ReactNode;
-  /** Makes the column sortable in a `DataTable`. Null sorts last. */
-  getSortValue?(item: Item): string | number | null;
-}
-
-export interface TableSort {
-  key: string;
-  direction: 'ascending' | 'descending';
-}
-
-function getCellStyle<Item>({ flex = 1, width, align }: TableColumn<Item>): ViewStyle {
-  return {
-    ...(width === undefined ? { flex } : { width }),
-    alignItems: align === 'right' ? 'flex-end' : 'stretch',
-    justifyContent: 'center',
-  };
-}
-
-interface TableHeaderProps<Item> {
-  columns: readonly TableColumn<Item>[];
-  sort?: TableSort;
-  onSort?(key: string): void;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function TableHeader<Item>({
-  columns,
-  sort,
-  onSort,
-  style,
-}: TableHeaderProps<Item>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={[styles.header, style]}>
-      {columns.map((column) => {
-        const isSortable = onSort !== undefined && column.getSortValue !== undefined;
-        const isSorted = sort?.key === column.key;
-        const title = (
-          <View style={styles.title}>
-            <AppText
-              variant="caption"
-              weight="semibold"
-              color={isSorted ? 'primary' : 'secondary'}
-              align={column.align}
-              style={styles.titleText}
-            >
-              {column.title}
-            </AppText>
-            {isSortable && !isSorted && <Icon name="unfold-more-horizontal" size={14} />}
-            {isSorted && (
-              <Icon
-                name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
-                color="primary"
-                size={14}
-              />
-            )}
-          </View>
-        );
-        return isSortable ? (
-          <Touchable
-            key={column.key}
-            aria-label={t('sortBy', { column: column.title })}
-            onPress={() => onSort(column.key)}
-            style={getCellStyle(column)}
-          >
-            {title}
-          </Touchable>
-        ) : (
-          <View key={column.key} style={getCellStyle(column)}>
-            {title}
-          </View>
-        );
-      })}
-    </View>
-  );
-}
+import { getCellStyle, type TableColumn } from './tableColumn';
 
 interface TableRowProps<Item> {
   columns: readonly TableColumn<Item>[];
   item: Item;
   onPress?(item: Item): void;
+  /** Gives the first column the full width, and puts the others below it, with their titles. */
+  stacked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -103,19 +18,31 @@ export function TableRow<Item>({
   columns,
   item,
   onPress,
+  stacked = false,
   style,
 }: TableRowProps<Item>): ReactElement {
-  const palette = usePalette();
+  const { palette, textScale } = useAppearance();
   const rowStyle = [
     styles.row,
+    stacked && styles.stackedRow,
     { backgroundColor: palette.card, borderColor: palette.line },
     style,
   ];
   const cells = columns.map((column, index) => {
     const content = column.renderCell(item);
     const isText = typeof content === 'string' || typeof content === 'number';
+    const hasTitle = stacked && index > 0;
+
     return (
-      <View key={column.key} style={getCellStyle(column)}>
+      <View
+        key={column.key}
+        style={[!stacked && getCellStyle(column, textScale), hasTitle && styles.titledCell]}
+      >
+        {hasTitle && (
+          <AppText variant="caption" color="secondary">
+            {column.title}
+          </AppText>
+        )}
         {isText ? (
           <AppText
             variant="small"
@@ -139,32 +66,7 @@ export function TableRow<Item>({
   );
 }
 
-/** A cell with a second line, such as a name above a position. */
-export function TwoLineCell({
-  title,
-  subtitle,
-}: {
-  title: string;
-  subtitle?: string | null;
-}): ReactElement {
-  return (
-    <>
-      <AppText variant="small" weight="bold">
-        {title}
-      </AppText>
-      {subtitle ? (
-        <AppText variant="caption" color="secondary">
-          {subtitle}
-        </AppText>
-      ) : null}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  header: { minHeight: TOUCH_TARGET, flexDirection: 'row', gap: SPACE.md },
-  title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
-  titleText: { flexShrink: 1 },
   row: {
     minHeight: 56,
     flexDirection: 'row',
@@ -172,4 +74,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderTopWidth: 1,
   },
+  stackedRow: { flexDirection: 'column', gap: 2 },
+  titledCell: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -8,6 +8,7 @@ import { IconButton } from '../IconButton';
 import { MessageView } from '../MessageView';
 import { FailureNotice } from '../Notice';
 import { FullScreenModal } from './FullScreenModal';
+import { PinchZoom } from './PinchZoom';
 
 function FileContent({ file }: { file: LocalFile }): ReactElement {
   const { t } = useTranslation();
@@ -17,14 +18,17 @@ function FileContent({ file }: { file: LocalFile }): ReactElement {
 
   if (!hasFailed && file.mimeType.startsWith('image/')) {
     return (
-      <Image
-        source={file.uri}
-        cachePolicy="none"
-        contentFit="contain"
-        accessibilityLabel={file.name}
-        onError={handleError}
-        style={StyleSheet.absoluteFill}
-      />
+      <PinchZoom>
+        <Image
+          allowDownscaling={false}
+          source={file.uri}
+          cachePolicy="none"
+          contentFit="contain"
+          accessibilityLabel={file.name}
+          onError={handleError}
+          style={StyleSheet.absoluteFill}
+        />
+      </PinchZoom>
     );
   }
   if (!hasFailed && PdfPreview) return <PdfPreview file={file} onError={handleError} />;

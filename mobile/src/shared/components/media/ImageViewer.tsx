@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FullScreenModal } from './FullScreenModal';
+import { PinchZoom } from './PinchZoom';
 import { PrivateImage } from './PrivateImage';
 
 interface ImageViewerProps {
@@ -13,12 +14,14 @@ interface ImageViewerProps {
 export function ImageViewer({ mediaKey, title, onClose }: ImageViewerProps): ReactElement {
   return (
     <FullScreenModal title={title} onClose={onClose}>
-      <PrivateImage
-        mediaKey={mediaKey}
-        label={title}
-        fit="contain"
-        style={StyleSheet.absoluteFill}
-      />
+      <PinchZoom>
+        <PrivateImage
+          mediaKey={mediaKey}
+          label={title}
+          fit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      </PinchZoom>
     </FullScreenModal>
   );
 }
