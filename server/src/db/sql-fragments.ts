@@ -5,9 +5,9 @@ export function toIsoSql(column: string): string {
   return `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-/** A timestamp as milliseconds since the Unix epoch. */
+/** A timestamp as milliseconds since the Unix epoch. `extract` would use slow `numeric` values. */
 export function toInstantSql(column: string): string {
-  return `(extract(epoch FROM ${column}) * 1000)::bigint`;
+  return `(date_part('epoch', ${column}) * 1000)::bigint`;
 }
 
 /** `alias.first, alias.second, …` */

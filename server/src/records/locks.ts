@@ -8,7 +8,8 @@ import { toOpaqueIdsSql } from '../db/sql-fragments';
 
 export async function lockVillages(tx: Transaction, villageIds: string[]): Promise<void> {
   await tx.query(
-    'SELECT FROM chain_heads WHERE region_id = ANY($1) ORDER BY region_id FOR NO KEY UPDATE',
+    prepareStatement(`SELECT FROM chain_heads WHERE region_id = ANY(${toOpaqueIdsSql('$1')})
+      ORDER BY region_id FOR NO KEY UPDATE`),
     [villageIds],
   );
 }

@@ -1,5 +1,6 @@
 import type { NotificationEvent } from '@tapak/core/api/notifications';
 import type { Transaction } from '../context';
+import { prepareStatement } from '../db/database';
 import { NOTIFICATION_MAIL_JOB, type NotificationMailJob } from './mail-job';
 
 export type NewNotification = NotificationEvent & { userId: string };
@@ -14,7 +15,7 @@ export async function sendNotifications(
 ): Promise<void> {
   if (notifications.length === 0) return;
   const mailJobs = await tx.query<NotificationMailJob>(
-    `WITH stored AS (
+    prepareStatement(`WITH stored AS (
        INSERT INTO notifications (user_id, kind, params, application_id, date, at)
        SELECT (n->>'userId')::uuid, n->>'kind', n - 'userId' - 'kind', (n->>'applicationId')::uuid,
          (n->>'date')::date, $2
@@ -22,8 +23,8 @@ export async function sendNotifications(
        RETURNING id, user_id
      )
      SELECT stored.user_id, json_agg(stored.id) AS notification_ids
-     FROM stored JOIN users u ON u.id = stored.user_id
-     WHERE u.email IS NOT NULL GROUP BY stored.user_id`,
+     FROM stored WHERE (SELECT email FROM users WHERE id = stored.user_id) IS NOT NULL
+     GROUP BY stored.user_id`),
     [JSON.stringify(notifications), tx.now()],
   );
   await tx.enqueueJobs(NOTIFICATION_MAIL_JOB, mailJobs);

@@ -1,6 +1,7 @@
+import { splitIntoBatches } from '@tapak/core/batches';
 import type { DateRange, PersonFacts, PostingFact, VillageFacts } from '@tapak/core/rules/facts';
 import type { DeductionRates } from '@tapak/core/rules/recap';
-import type { IsoMonth } from '@tapak/core/time';
+import { countDays, getMonth, type IsoDate, type IsoMonth } from '@tapak/core/time';
 import { queryOne, type Queryable } from '../../db/database';
 import { FACTS_QUERY } from './facts-query';
 
@@ -20,6 +21,9 @@ export interface LoadedPerson extends PersonFacts {
 interface PersonRow extends Omit<LoadedPerson, 'postings'> {
   postings: (Omit<PostingFact, 'village'> & { villageId: string })[];
 }
+
+// Bounds memory, and how long one batch keeps the event loop from serving taps.
+const MAX_DAYS_PER_BATCH = 1500;
 
 /** The facts over `range` of those users who have, or once had, a posting in a village. */
 export async function loadFacts(
@@ -41,6 +45,21 @@ export async function loadFacts(
     });
     return latest ? [{ ...person, postings: [latest, ...earlier] }] : [];
   });
+}
+
+export async function* loadFactsInBatches(
+  db: Queryable,
+  userIds: string[],
+  range: DateRange,
+): AsyncGenerator<LoadedPerson[]> {
+  const batchSize = Math.ceil(MAX_DAYS_PER_BATCH / countDays(range.startDate, range.endDate));
+  for (const batch of splitIntoBatches(userIds, batchSize)) yield await loadFacts(db, batch, range);
+}
+
+/** Those of `dates` that are in no final month of the person's. */
+export function excludeFinalDates(person: LoadedPerson, dates: IsoDate[]): IsoDate[] {
+  const finalMonths = person.recaps.filter((recap) => recap.isFinal).map((recap) => recap.month);
+  return dates.filter((date) => !finalMonths.includes(getMonth(date)));
 }
 
 export function getLoadedPerson(people: LoadedPerson[], userId: string): LoadedPerson {

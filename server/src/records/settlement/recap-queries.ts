@@ -1,7 +1,8 @@
 import type { DayGroup, DeductionRates, MonthFigures } from '@tapak/core/rules/recap';
 import { getFirstDate, getLastDate, type IsoDate, type IsoMonth } from '@tapak/core/time';
 import type { Transaction } from '../../context';
-import { qualifyColumns } from '../../db/sql-fragments';
+import { prepareStatement } from '../../db/database';
+import { qualifyColumns, toOpaqueIdsSql } from '../../db/sql-fragments';
 
 export interface MonthDays {
   userId: string;
@@ -49,7 +50,8 @@ export function loadMonthDays(
   month: IsoMonth,
 ): Promise<MonthDays[]> {
   return tx.query<MonthDays>(
-    `SELECT person.user_id, days.* FROM unnest($1::uuid[]) AS person(user_id), LATERAL (
+    prepareStatement(`SELECT person.user_id, days.*
+     FROM unnest(${toOpaqueIdsSql('$1')}) AS person(user_id), LATERAL (
        SELECT max(last_date) FILTER (WHERE closed) AS through_date,
          coalesce(bool_or(NOT closed), false) AS has_open_day,
          coalesce(json_agg(json_build_object('status', status, 'leaveType', leave_type,
@@ -59,7 +61,7 @@ export function loadMonthDays(
          FROM daily_records WHERE user_id = person.user_id AND date BETWEEN $2 AND $3
          GROUP BY closed, status, leave_type, excused
        ) day_groups
-     ) days`,
+     ) days`),
     [userIds, getFirstDate(month), getLastDate(month)],
   );
 }
@@ -84,7 +86,7 @@ export async function upsertRecaps(
   rows: RecapRow[],
 ): Promise<void> {
   await tx.query(
-    `WITH changed AS (
+    prepareStatement(`WITH changed AS (
        INSERT INTO recaps AS stored (user_id, month, version, generated_at, ${RECAP_COLUMNS.join(', ')})
        SELECT "userId", $2, "isComplete"::integer, $3, "workDays", "presentDays", "leaveDays",
          "permissionDays", "sickDays", "dutyDays", "absentDays", "lateCount", "earlyCount",
@@ -102,7 +104,7 @@ export async function upsertRecaps(
            IS DISTINCT FROM (${qualifyColumns('excluded', RECAP_COLUMNS)})
        RETURNING *
      )
-     INSERT INTO recap_versions SELECT * FROM changed WHERE version > 0`,
+     INSERT INTO recap_versions SELECT * FROM changed WHERE version > 0`),
     [JSON.stringify(rows), month, tx.now()],
   );
 }
@@ -114,13 +116,14 @@ export async function refreshVillageTotals(
 ): Promise<void> {
   const sums = DAY_COUNT_COLUMNS.map((column) => `coalesce(sum(${column}), 0)`);
   await tx.query(
-    `INSERT INTO village_month_totals (village_id, month, ${TOTAL_COLUMNS.join(', ')})
-     SELECT village.id, $2, totals.* FROM unnest($1::uuid[]) AS village(id), LATERAL (
+    prepareStatement(`INSERT INTO village_month_totals (village_id, month, ${TOTAL_COLUMNS.join(', ')})
+     SELECT village.id, $2, totals.*
+     FROM unnest(${toOpaqueIdsSql('$1')}) AS village(id), LATERAL (
        SELECT count(*), max(through_date), ${sums.join(', ')}
        FROM recaps WHERE village_id = village.id AND month = $2
      ) totals
      ON CONFLICT (village_id, month) DO UPDATE
-       SET (${TOTAL_COLUMNS.join(', ')}) = (${qualifyColumns('excluded', TOTAL_COLUMNS)})`,
+       SET (${TOTAL_COLUMNS.join(', ')}) = (${qualifyColumns('excluded', TOTAL_COLUMNS)})`),
     [villageIds, month],
   );
 }

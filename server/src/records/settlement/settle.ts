@@ -1,9 +1,7 @@
-import { splitIntoBatches } from '@tapak/core/batches';
 import type { DateRange } from '@tapak/core/rules/facts';
 import { getPersonToday } from '@tapak/core/rules/resolve-facts';
 import {
   addDays,
-  countDays,
   getEarlierDate,
   getFirstDate,
   getLastDate,
@@ -13,16 +11,26 @@ import {
   listMonths,
   type Instant,
   type IsoDate,
+  type IsoMonth,
 } from '@tapak/core/time';
 import type { Transaction } from '../../context';
+import { prepareStatement } from '../../db/database';
+import { toOpaqueIdsSql } from '../../db/sql-fragments';
 import { lockUserVillages, lockVillages } from '../locks';
 import { sendNotifications, type NewNotification } from '../notifications';
-import { loadFacts, type LoadedPerson } from './load-facts';
+import { excludeFinalDates, loadFactsInBatches, type LoadedPerson } from './load-facts';
 import { storeDays, type ClosedDayChange, type PersonDate } from './store-days';
 import { storeRecaps } from './store-recaps';
 
-// Bounds memory, and how long one batch keeps the event loop from serving taps.
-const MAX_DAYS_PER_BATCH = 1500;
+const LIST_STAFF = prepareStatement(`
+  SELECT user_id FROM (
+    SELECT user_id, village_id FROM postings
+    WHERE (end_date IS NULL OR end_date >= $2) AND start_date <= $3
+    UNION ALL
+    SELECT user_id, village_id FROM recaps WHERE month BETWEEN $4 AND $5
+  ) staff
+  WHERE village_id = ANY(${toOpaqueIdsSql('$1')})
+  GROUP BY user_id ORDER BY min(village_id::text)`);
 
 /** Yesterday to tomorrow in every Indonesian time zone: the days that can still be open. */
 export function getOpenRange(now: Date): DateRange {
@@ -34,10 +42,21 @@ export function getOpenRange(now: Date): DateRange {
 
 function listSettledDays(person: LoadedPerson, dates: IsoDate[], now: Instant): PersonDate[] {
   const tomorrow = addDays(getPersonToday(person, now), 1);
-  const finalMonths = person.recaps.filter((recap) => recap.isFinal).map((recap) => recap.month);
-  return dates
-    .filter((date) => date <= tomorrow && !finalMonths.includes(getMonth(date)))
+  return excludeFinalDates(person, dates)
+    .filter((date) => date <= tomorrow)
     .map((date) => ({ person, date }));
+}
+
+/** Settling a whole month, as finalising does, sums everyone's days, whatever their recap holds. */
+function listUserIdsToSum(
+  people: LoadedPerson[],
+  changes: ClosedDayChange[],
+  month: IsoMonth,
+  range: DateRange,
+): Set<string> {
+  const coversMonth = range.startDate <= getFirstDate(month) && getLastDate(month) <= range.endDate;
+  const subjects = coversMonth ? people : changes.filter(({ date }) => getMonth(date) === month);
+  return new Set(subjects.map(({ userId }) => userId));
 }
 
 function createClosingNotices({ userId, date, ...day }: ClosedDayChange): NewNotification[] {
@@ -60,7 +79,7 @@ export async function settleFacts(
   const days = people.flatMap((person) => listSettledDays(person, dates, now));
   const changes = await storeDays(tx, days, now);
   for (const month of listMonths(range.startDate, range.endDate)) {
-    await storeRecaps(tx, people, month, changes, now);
+    await storeRecaps(tx, people, month, listUserIdsToSum(people, changes, month, range), now);
   }
   await sendNotifications(tx, changes.flatMap(createClosingNotices));
 }
@@ -79,9 +98,7 @@ export async function settleUsers(
   if (startDate > endDate) return;
 
   await lockUserVillages(tx, userIds);
-  const batchSize = Math.ceil(MAX_DAYS_PER_BATCH / countDays(startDate, endDate));
-  for (const batch of splitIntoBatches(userIds, batchSize)) {
-    const people = await loadFacts(tx, batch, { startDate, endDate });
+  for await (const people of loadFactsInBatches(tx, userIds, { startDate, endDate })) {
     await settleFacts(tx, people, { startDate, endDate });
   }
 }
@@ -95,19 +112,19 @@ export async function settleVillages(
   villageIds: string[],
   range: DateRange = getOpenRange(tx.now()),
 ): Promise<void> {
-  await lockVillages(tx, villageIds);
   const firstMonth = getMonth(range.startDate);
   const lastMonth = getMonth(range.endDate);
-  const staff = await tx.query<{ userId: string }>(
-    `SELECT user_id FROM (
-       SELECT user_id, village_id FROM postings
-       WHERE village_id = ANY($1) AND (end_date IS NULL OR end_date >= $2) AND start_date <= $3
-       UNION ALL
-       SELECT user_id, village_id FROM recaps WHERE village_id = ANY($1) AND month BETWEEN $4 AND $5
-     ) staff
-     GROUP BY user_id ORDER BY min(village_id::text)`,
-    [villageIds, getFirstDate(firstMonth), getLastDate(lastMonth), firstMonth, lastMonth],
-  );
+  // The statements run in order, so the staff are read under the locks.
+  const [, staff] = await Promise.all([
+    lockVillages(tx, villageIds),
+    tx.query<{ userId: string }>(LIST_STAFF, [
+      villageIds,
+      getFirstDate(firstMonth),
+      getLastDate(lastMonth),
+      firstMonth,
+      lastMonth,
+    ]),
+  ]);
   await settleUsers(
     tx,
     staff.map((person) => person.userId),

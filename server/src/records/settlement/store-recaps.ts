@@ -16,7 +16,6 @@ import {
   type MonthDays,
   type RecapRow,
 } from './recap-queries';
-import type { ClosedDayChange } from './store-days';
 
 /** The inputs of one person's recap other than its days, beside what is stored. */
 interface RecapPlan {
@@ -84,20 +83,17 @@ function createRecapRow(plan: RecapPlan, days: MonthDays): RecapRow {
   };
 }
 
-/** Sums `month` again for each person whose closed days, village or rates have changed. */
+/** Sums `month` again for `requiredUserIds`, and for everyone whose village or rates have changed. */
 export async function storeRecaps(
   tx: Transaction,
   people: LoadedPerson[],
   month: IsoMonth,
-  changes: ClosedDayChange[],
+  requiredUserIds: Set<string>,
   now: Instant,
 ): Promise<void> {
-  const changedUserIds = new Set(
-    changes.filter((change) => getMonth(change.date) === month).map((change) => change.userId),
-  );
   const outdatedPlans = people
     .flatMap((person) => planRecap(person, month, now) ?? [])
-    .filter((plan) => changedUserIds.has(plan.userId) || isOutdated(plan));
+    .filter((plan) => requiredUserIds.has(plan.userId) || isOutdated(plan));
   if (outdatedPlans.length === 0) return;
 
   const plans = await excludeFinalVillages(tx, outdatedPlans, month);

@@ -277,3 +277,13 @@ describe('at the same moment as', () => {
     expect(results).toEqual(['ok', 'month_final']);
   });
 });
+
+test('finalising sums the days again instead of trusting a stored recap', async () => {
+  const { head, villageId } = await createReportedRegency(server);
+  const draft = await fetchVillageReport(head, villageId);
+  await server.db.query('UPDATE recaps SET deduction_pct = 77 WHERE village_id = $1', [villageId]);
+
+  await finaliseReport(head, villageId);
+
+  expect((await fetchVillageReport(head, villageId)).officials).toEqual(draft.officials);
+});

@@ -1,23 +1,22 @@
 import type { DispensationCoverage, DispensationPreview } from '@tapak/core/api/dispensations';
-import { splitIntoBatches } from '@tapak/core/batches';
 import { judgeDay, type DayFacts, type DayStatus, type ExcusePart } from '@tapak/core/rules/day';
 import { resolveDayFacts } from '@tapak/core/rules/resolve-facts';
-import { getMonth, listDates, type Instant, type IsoDate } from '@tapak/core/time';
+import { listDates, type Instant, type IsoDate } from '@tapak/core/time';
 import type { Queryable } from '../../../db/database';
 import { listFinalMonths } from '../../../records/final-months';
 import { listVillageIds, requireRegion } from '../../../records/scope';
 import type { Actor } from '../../../records/sessions';
-import { loadFacts, type LoadedPerson } from '../../../records/settlement/load-facts';
+import {
+  excludeFinalDates,
+  loadFactsInBatches,
+  type LoadedPerson,
+} from '../../../records/settlement/load-facts';
 
-// Bounds how long one batch keeps the event loop from serving taps.
-const MAX_DAYS_PER_BATCH = 1500;
 const STATUSES_WITHOUT_TAPS_DUE: (DayStatus | null)[] = ['holiday', 'off', 'leave'];
 
 /** The days outside final months on which the person had, or will have, to tap. */
 function listDueDays(person: LoadedPerson, dates: IsoDate[], now: Instant): DayFacts[] {
-  const finalMonths = person.recaps.filter((recap) => recap.isFinal).map((recap) => recap.month);
-  return dates
-    .filter((date) => !finalMonths.includes(getMonth(date)))
+  return excludeFinalDates(person, dates)
     .map((date) => resolveDayFacts(person, date))
     .filter((day) => !STATUSES_WITHOUT_TAPS_DUE.includes(judgeDay(day, now).status));
 }
@@ -48,8 +47,8 @@ export async function previewDispensation(
   const now = Date.parse(actor.serverTime);
 
   const counts = { personCount: 0, dayCount: 0, excusedDayCount: 0 };
-  for (const batch of splitIntoBatches(userIds, Math.ceil(MAX_DAYS_PER_BATCH / dates.length))) {
-    for (const person of await loadFacts(db, batch, coverage)) {
+  for await (const people of loadFactsInBatches(db, userIds, coverage)) {
+    for (const person of people) {
       const days = listDueDays(person, dates, now).filter((day) => villageIds.has(day.villageId));
       if (days.length > 0) counts.personCount += 1;
       counts.dayCount += days.length;
