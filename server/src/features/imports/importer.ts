@@ -5,7 +5,7 @@ import type { FinalMonth } from '../../records/final-months';
 import type { Plan, PlanInput } from './plan';
 import type * as workerTasks from './worker-tasks';
 
-type PlanTasks = Omit<typeof workerTasks, 'renderImportTemplate'>;
+type PlanTasks = typeof workerTasks;
 
 /** Parses the file and compares it with `stored` on a worker thread. */
 export type PlanRunner = <Name extends keyof PlanTasks>(

@@ -9,6 +9,7 @@ import { createTestRegency } from '@tapak/dev/testing/test-regency';
 import { zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/node';
 import { startTestServer } from '@tapak/dev/testing/test-server';
+import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
@@ -109,6 +110,21 @@ describe('the import call', () => {
 });
 
 describe('a template', () => {
+  test('gives whole columns the Text style of its first data row', async () => {
+    const files = unzipSync(await downloadTemplate('staff'));
+    const sheetXml = strFromU8(files['xl/worksheets/sheet1.xml']);
+    const styles = strFromU8(files['xl/styles.xml'])
+      .split('<cellXfs')[1]
+      .match(/<xf [^>]*>/g);
+
+    const columnStyles = sheetXml
+      .match(/<col [^>]*>/g)
+      .map((column) => styles[/style="(\d+)"/.exec(column)[1]]);
+
+    // 49 is the built-in number format "@".
+    expect([...new Set(columnStyles)]).toEqual([expect.stringContaining('numFmtId="49"')]);
+  });
+
   test.each(IMPORT_KINDS)(
     'of %s has only columns that the import reads, and no example rows',
     async (kind) => {

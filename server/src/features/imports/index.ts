@@ -11,7 +11,7 @@ import { defineRoute } from '../../http/route';
 import { sendFile } from '../../http/send-file';
 import { listStoredRegions } from './queries';
 import { importFile } from './service';
-import type { renderImportTemplate } from './worker-tasks';
+import { renderImportTemplate } from './templates/render-template';
 
 const importRoute = defineRoute({
   method: 'post',
@@ -37,14 +37,10 @@ const templateRoute = defineRoute({
   produces: [EXPORT_MIME_TYPES.xlsx],
   async handle({ context, actor, language, params: { kind }, response }) {
     const regions = await listStoredRegions(context.db, actor.regencyId);
-    const bytes = await context.workers.runTask<typeof renderImportTemplate>(
-      'renderImportTemplate',
-      { kind, language, regions },
-    );
     sendFile(response, {
       fileName: `tapak-${kind}.xlsx`,
       contentType: EXPORT_MIME_TYPES.xlsx,
-      bytes: Buffer.from(bytes),
+      bytes: await renderImportTemplate({ kind, language, regions }),
     });
   },
 });

@@ -8,4 +8,3 @@ export const planRegionImport = createPlanTask(planRegions);
 export const planOfficeImport = createPlanTask(planOffices);
 export const planStaffImport = createPlanTask(planStaff);
 export const planHolidayImport = createPlanTask(planHolidays);
-export { renderImportTemplate } from './templates/render-template';

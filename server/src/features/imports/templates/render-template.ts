@@ -1,6 +1,6 @@
 import type { ImportKind } from '@tapak/core/api/imports';
 import type { Language } from '@tapak/core/language';
-import writeExcelFile, { type Row } from 'write-excel-file/node';
+import writeExcelFile, { type Feature, type FileContent, type Row } from 'write-excel-file/node';
 import { COLORS } from '../../../print/print-colors';
 import type { StoredRegion } from '../plan';
 import { GUIDE_NAME, GUIDE_TITLES, TEMPLATE_COLUMNS, TEMPLATE_NAMES } from './contents';
@@ -11,9 +11,19 @@ interface TemplateRequest {
   regions: StoredRegion[];
 }
 
-// Empty cells formatted as Text keep Excel from turning typed codes and NIKs into numbers.
-const FORMATTED_ROW_COUNT = 1000;
 const MIN_COLUMN_WIDTH = 20;
+
+/** The library styles only cells, so each column takes the Text style of the first data cell. */
+function formatColumnsAsText(sheetXml: string): string {
+  const styleIndex = /<c r="A2"[^>]* s="(\d+)"/.exec(sheetXml)?.[1];
+  if (!styleIndex) throw new Error('sheetXml has no styled cell A2');
+  return sheetXml.replaceAll('<col ', `<col style="${styleIndex}" `);
+}
+
+/** Keeps Excel from turning typed codes and NIKs into numbers, in every row. */
+const TEXT_COLUMNS: Feature<string | FileContent> = {
+  files: { transform: { 'xl/worksheets/sheet{id}.xml': { transform: formatColumnsAsText } } },
+};
 
 function createHeaderRow(titles: string[]): Row {
   return titles.map((value) => ({
@@ -48,14 +58,10 @@ export function renderImportTemplate({
 }: TemplateRequest): Promise<Buffer> {
   const columns = TEMPLATE_COLUMNS[kind];
   const filledRows = kind === 'offices' ? listVillageCells(regions) : [];
-  const dataRows = Array.from(
-    { length: Math.max(FORMATTED_ROW_COUNT, filledRows.length) },
-    (_, rowIndex) =>
-      createTextRow(
-        columns.map((_column, columnIndex) => filledRows[rowIndex]?.[columnIndex] ?? ''),
-      ),
+  const dataRows = Array.from({ length: Math.max(1, filledRows.length) }, (_, rowIndex) =>
+    createTextRow(columns.map((_column, columnIndex) => filledRows[rowIndex]?.[columnIndex] ?? '')),
   );
-  return writeExcelFile([
+  const sheets = [
     {
       sheet: TEMPLATE_NAMES[kind][language],
       stickyRowsCount: 1,
@@ -74,5 +80,6 @@ export function renderImportTemplate({
         ),
       ],
     },
-  ]).toBuffer();
+  ];
+  return writeExcelFile(sheets, { features: [TEXT_COLUMNS] }).toBuffer();
 }
