@@ -11,9 +11,17 @@ CREATE TABLE media (
   sha256 bytea NOT NULL,
   created_at timestamptz NOT NULL
 );
--- Lets the Administrator's status page sum sizes from the index alone.
-CREATE INDEX ON media (region_id, created_at) INCLUDE (byte_count);
 CALL make_append_only('media');
+
+-- The files stored on each UTC date. The Administrator's status page sums these instead of media.
+CREATE TABLE media_totals (
+  date date NOT NULL,
+  region_id uuid NOT NULL,
+  file_count integer NOT NULL,
+  byte_count bigint NOT NULL,
+  PRIMARY KEY (date, region_id)
+) WITH (fillfactor = 80);
+CALL forbid_deletion('media_totals');
 
 -- The bytes have a table of their own, so that an operator can move it to another tablespace.
 CREATE TABLE media_contents (

@@ -25,6 +25,10 @@ const INSERT_MEDIA = prepareStatement(`
     INSERT INTO media (key, purpose, owner_id, region_id, file_name, content_type, byte_count,
       sha256, created_at)
     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+  ), total AS (
+    INSERT INTO media_totals AS stored VALUES ($9::timestamptz::date, $4, 1, $7::integer)
+    ON CONFLICT (date, region_id) DO UPDATE
+      SET file_count = stored.file_count + 1, byte_count = stored.byte_count + excluded.byte_count
   )
   INSERT INTO media_contents (key, bytes) VALUES ($1, $10)`);
 

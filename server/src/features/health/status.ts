@@ -15,9 +15,9 @@ export async function loadSystemStatus(
   const [media, closeOut, mail] = await Promise.all([
     queryOne<Omit<SystemStatus['media'], 'projectedYearlyByteCount'>>(
       db,
-      `SELECT count(*) AS file_count, coalesce(sum(m.byte_count), 0) AS byte_count,
-         coalesce(sum(m.byte_count) FILTER (WHERE m.created_at > $2), 0) AS recent_byte_count
-       FROM regions r JOIN media m ON m.region_id = r.id WHERE r.regency_id = $1`,
+      `SELECT coalesce(sum(file_count), 0) AS file_count, coalesce(sum(byte_count), 0) AS byte_count,
+         coalesce(sum(byte_count) FILTER (WHERE date > $2::timestamptz::date), 0) AS recent_byte_count
+       FROM regions r JOIN media_totals ON region_id = r.id WHERE r.regency_id = $1`,
       [regencyId, new Date(now.getTime() - GROWTH_WINDOW_DAYS * DAY_MS)],
     ),
     queryOne<Pick<SystemStatus, 'lastCloseOutAt' | 'overdueVillageCount'>>(
