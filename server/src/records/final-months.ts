@@ -1,15 +1,11 @@
+import type { SkippedMonths } from '@tapak/core/api/regions';
 import type { DateRange } from '@tapak/core/rules/facts';
 import { getMonth, type IsoMonth } from '@tapak/core/time';
 import { ApiError } from '../api-error';
 import type { Transaction } from '../context';
 import type { Queryable } from '../db/database';
 
-export interface FinalMonth {
-  villageId: string;
-  villageName: string;
-  subdistrictName: string;
-  month: IsoMonth;
-}
+export type FinalMonth = SkippedMonths['finalMonths'][number];
 
 /**
  * Throws `month_final` if `range` touches a month of the user's that is in a final report.

@@ -52,6 +52,15 @@ export async function requireRegion(
   return region;
 }
 
+/** A region whose taps and figures the actor may see. `regionId` defaults to the actor's own. */
+export function requireSupervisedRegion(
+  db: Queryable,
+  actor: Actor,
+  regionId: string = getActorRegionId(actor),
+): Promise<ScopedRegion> {
+  return requireRegion(db, actor, regionId, 'monitor');
+}
+
 export async function requireVillage(
   db: Queryable,
   actor: Actor,

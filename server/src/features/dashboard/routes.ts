@@ -11,8 +11,7 @@ import {
 import { createPageSchema } from '@tapak/core/api/paging';
 import { SUPERVISOR_ROLES } from '@tapak/core/rules/scope';
 import { defineRoute, type Route } from '../../http/route';
-import { requireVillage } from '../../records/scope';
-import { requireSupervisedRegion } from '../../records/supervised-region';
+import { requireSupervisedRegion, requireVillage } from '../../records/scope';
 import { searchVillages } from './queries';
 import { loadRegionOverview, loadVillageMatrix } from './service';
 import { listTodayEntries } from './today-queries';

@@ -13,7 +13,7 @@ import { runTransaction, type Transaction } from '../../context';
 import { queryOne } from '../../db/database';
 import type { JobType } from '../../db/job-queue';
 import type { JobHandler } from '../../feature';
-import { listFinalMonths } from '../final-months';
+import { listFinalMonths, type FinalMonth } from '../final-months';
 import { listVillageIds } from '../scope';
 import { getOpenRange, settleVillages } from './settle';
 
@@ -78,7 +78,7 @@ export async function requestRegionSettlement(
   ranges: DateRange[] = [getOpenRange(tx.now())],
 ): Promise<SkippedMonths> {
   const villageIds = await listVillageIds(tx, regionId);
-  const finalMonths = new Map<string, SkippedMonths['finalMonths'][number]>();
+  const finalMonths = new Map<string, FinalMonth>();
   for (const range of ranges) {
     await requestSettlement(tx, villageIds, range);
     for (const finalMonth of await listFinalMonths(tx, regionId, range)) {

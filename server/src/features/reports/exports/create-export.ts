@@ -8,7 +8,7 @@ import { queryOne, type Queryable } from '../../../db/database';
 import { readSnapshot } from '../../../db/read-snapshot';
 import { listVillageTotals } from '../../../records/month-figures';
 import type { Actor } from '../../../records/sessions';
-import { requireSupervisedRegion } from '../../../records/supervised-region';
+import { requireSupervisedRegion } from '../../../records/scope';
 import { loadDocumentOrigin } from '../data/origin';
 import type { Issuer } from '../data/report-data';
 import { getRecapFileName, getStamp } from '../documents/recap-identity';

@@ -5,7 +5,7 @@ import { countFinalVillages, getReportState, isRegionFinal } from '@tapak/core/r
 import type { Queryable } from '../../../db/database';
 import { listVillageTotals } from '../../../records/month-figures';
 import type { Actor } from '../../../records/sessions';
-import { requireSupervisedRegion } from '../../../records/supervised-region';
+import { requireSupervisedRegion } from '../../../records/scope';
 
 export async function loadReportProgress(
   db: Queryable,
