@@ -38,6 +38,15 @@ export function PhoneSection(): ReactElement {
         ]}
       />
       <SettingChoices
+        title="Reminders"
+        name="reminders"
+        choices={[
+          ['granted', 'Exact'],
+          ['inexact', 'Inexact'],
+          ['denied', 'Blocked'],
+        ]}
+      />
+      <SettingChoices
         title="Network"
         name="offline"
         choices={[

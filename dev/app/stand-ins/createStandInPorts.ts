@@ -22,6 +22,7 @@ async function grantPermissions(): Promise<void> {
     updateSettings({ position: 'at_office' });
   }
   if ((await standInCamera.checkAccess()) !== 'granted') updateSettings({ camera: 'drawn' });
+  updateSettings({ reminders: 'granted' });
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
@@ -41,8 +42,9 @@ export function createStandInPorts(): Ports {
     files: createStandInFiles(),
     pushGateway: createPollingPushGateway(gatewayClient, browserPorts.tokenStorage),
     reminders: {
-      requestAccess: async () => 'granted',
-      checkAccess: async () => 'granted',
+      requestAccess: async () => settingsStore.getValue().reminders,
+      checkAccess: async () => settingsStore.getValue().reminders,
+      openTimingSettings: grantPermissions,
       replaceReminders: async (reminders) => remindersStore.setValue(reminders),
     },
     openSettings: grantPermissions,

@@ -1,4 +1,4 @@
-import type { Reminder } from '@tapak/mobile/src/ports';
+import type { Reminder, ReminderAccess } from '@tapak/mobile/src/ports';
 
 export const SETTINGS_KEY = 'tapak.dev.settings';
 
@@ -15,6 +15,7 @@ export interface StandInSettings {
   camera: 'drawn' | 'webcam' | 'denied';
   /** `own` gives each user a device id of their own; `shared` gives all users the same one. */
   device: 'own' | 'shared' | 'rooted';
+  reminders: ReminderAccess;
   offline: boolean;
   /** `app_only` hides the dev panel. */
   layout: 'phone' | 'full_width' | 'app_only';
@@ -24,6 +25,7 @@ export const DEFAULT_SETTINGS: StandInSettings = {
   position: 'at_office',
   camera: 'drawn',
   device: 'own',
+  reminders: 'granted',
   offline: false,
   layout: 'phone',
 };
