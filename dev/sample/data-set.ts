@@ -58,6 +58,14 @@ async function backdateNotifications(
        AND n.kind IN ('absence', 'missing_out_tap')`,
     [startDate, today],
   );
+  // The inbox is ordered by `sequence`, so that column must follow the new times.
+  await context.db.query(
+    `DO $$ DECLARE notification_id uuid; BEGIN
+       FOR notification_id IN SELECT id FROM notifications ORDER BY at, sequence LOOP
+         UPDATE notifications SET sequence = DEFAULT WHERE id = notification_id;
+       END LOOP;
+     END $$`,
+  );
 }
 
 async function createSample(
