@@ -39,6 +39,7 @@ export * from './Panel';
 export * from './ProgressMeter';
 export * from './QueryView';
 export * from './RadioGroup';
+export * from './Remark';
 export * from './ScreenFrame';
 export * from './SegmentedControl';
 export * from './Sheet';

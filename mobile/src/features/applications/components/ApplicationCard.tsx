@@ -1,12 +1,12 @@
 import type { Application } from '@tapak/core/api/applications';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FlexRow, IconBadge, Panel, Touchable } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { RADIUS } from '../../../shared/theme';
 import { useApplicationLabels } from '../hooks/useApplicationLabels';
 import { getApplicationIcon } from './applicationIcons';
+import { ApplicationRemark } from './ApplicationRemark';
 
 interface ApplicationCardProps {
   application: Application;
@@ -22,15 +22,9 @@ export function ApplicationCard({
   pill,
   onPress,
 }: ApplicationCardProps): ReactElement {
-  const { t } = useTranslation('applications');
   const { formatTitle, formatPeriod } = useApplicationLabels();
-  const title = formatTitle(application);
   const { formatDateRange } = useFormatters();
-  // Non-breaking spaces keep each date on one line.
-  const dates = formatDateRange(application.startDate, application.endDate).replace(
-    /\b \b/g,
-    '\u00A0',
-  );
+  const title = formatTitle(application);
   return (
     <Touchable onPress={onPress} style={styles.target}>
       <Panel>
@@ -38,22 +32,23 @@ export function ApplicationCard({
           <IconBadge icon={getApplicationIcon(application)} />
           <View style={styles.body}>
             <FlexRow wrap gap="xs" justify="space-between">
-              <AppText weight="semibold" style={styles.title}>
+              <AppText weight="semibold" style={styles.shrink}>
                 {showApplicant ? application.applicantName : title}
               </AppText>
               {pill}
             </FlexRow>
-            <AppText variant="small" weight="medium">
-              {showApplicant ? `${title} · ${dates}` : formatPeriod(application)}
-            </AppText>
+            <FlexRow wrap gap="xs" style={styles.period}>
+              {showApplicant && <AppText variant="small" weight="medium">{`${title} ·`}</AppText>}
+              <AppText variant="small" weight="medium" style={styles.shrink}>
+                {showApplicant
+                  ? formatDateRange(application.startDate, application.endDate)
+                  : formatPeriod(application)}
+              </AppText>
+            </FlexRow>
             <AppText variant="small" color="secondary" numberOfLines={1}>
               {application.reason}
             </AppText>
-            {(application.blocked || application.resumesOn !== null) && (
-              <AppText variant="caption" weight="semibold" color="warning">
-                {t(application.blocked ? 'needsApprover' : 'endedEarly')}
-              </AppText>
-            )}
+            <ApplicationRemark application={application} />
           </View>
         </FlexRow>
       </Panel>
@@ -64,5 +59,6 @@ export function ApplicationCard({
 const styles = StyleSheet.create({
   target: { borderRadius: RADIUS.card },
   body: { flex: 1, gap: 2 },
-  title: { flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+  period: { rowGap: 0 },
 });

@@ -13,6 +13,7 @@ import {
 import { useApplicationLabels } from '../hooks/useApplicationLabels';
 import { ApplicationAgePill } from './ApplicationAgePill';
 import { ApplicationCard } from './ApplicationCard';
+import { ApplicationRemark } from './ApplicationRemark';
 import { ApplicationStatusPill } from './ApplicationStatusPill';
 
 interface ApplicationListProps {
@@ -46,7 +47,12 @@ export function ApplicationList({ variant, ...listProps }: ApplicationListProps)
     {
       key: 'type',
       title: t('detail.title'),
-      renderCell: (item) => <TwoLineCell title={formatTitle(item)} subtitle={formatPeriod(item)} />,
+      renderCell: (item) => (
+        <>
+          <TwoLineCell title={formatTitle(item)} subtitle={formatPeriod(item)} />
+          <ApplicationRemark application={item} />
+        </>
+      ),
     },
     {
       key: 'reason',

@@ -3,6 +3,7 @@ import { TIERS } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Panel, QueryView, ScreenFrame } from '../../../shared/components';
+import { useRegionLabels } from '../../../shared/hooks';
 import type { ScreenProps, StackNavigation } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { RegionField } from '../../setup/components/RegionField';
@@ -12,11 +13,12 @@ import { useGetVillageTermsQuery } from '../services/actingEndpoints';
 
 function VillagePosts({ villageId }: { villageId: string }): ReactElement {
   const { t } = useTranslation('applications');
+  const { formatRegionName } = useRegionLabels();
   const query = useGetVillageTermsQuery(villageId);
   return (
     <ScreenFrame
       title={t('acting.title')}
-      subtitle={query.currentData?.villageName}
+      subtitle={query.currentData && formatRegionName('village', query.currentData.villageName)}
       onRefresh={query.refetch}
     >
       <Notice message={t('acting.explanation')} />

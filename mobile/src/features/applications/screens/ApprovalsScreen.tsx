@@ -3,12 +3,14 @@ import type { ApplicationFilter } from '@tapak/core/api/applications';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   FilterChips,
   IconButton,
   ScreenFrame,
   type ButtonAction,
 } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
+import { useIsDesk } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
 import { ApplicationList } from '../components/ApplicationList';
 import {
@@ -21,6 +23,7 @@ const VIEWS = ['waiting', 'current', 'all'] as const;
 export function ApprovalsScreen(): ReactElement {
   const { t } = useTranslation(['applications', 'common']);
   const navigation = useNavigation();
+  const isDesk = useIsDesk();
   const villageId = useCurrentUser().villageId ?? undefined;
   const [view, setView] = useState<(typeof VIEWS)[number]>('waiting');
   const isQueue = view === 'waiting';
@@ -48,7 +51,13 @@ export function ApprovalsScreen(): ReactElement {
       title={t('common:tabs.Approvals')}
       scroll={false}
       width="wide"
-      actions={<IconButton variant="filled" {...actingAction} />}
+      actions={
+        isDesk ? (
+          <Button variant="tonal" size="small" {...actingAction} />
+        ) : (
+          <IconButton variant="filled" {...actingAction} />
+        )
+      }
     >
       <ApplicationList
         variant={isQueue ? 'queue' : 'village'}

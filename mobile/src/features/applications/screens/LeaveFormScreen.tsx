@@ -1,4 +1,5 @@
 import { requiresAttachment } from '@tapak/core/api/applications';
+import { dateSchema } from '@tapak/core/api/fields';
 import { LEAVE_TYPES, type LeaveType } from '@tapak/core/rules/day';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
@@ -18,7 +19,7 @@ import { leaveFormSchema } from '../services/formSchemas';
 export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactElement {
   const { t } = useTranslation(['applications', 'common']);
   const today = useToday();
-  const initialDate = route.params?.date ?? today;
+  const initialDate = dateSchema.safeParse(route.params?.date).data ?? today;
   const { submitDraft, uploadedFraction } = useApplicationSubmission('leave');
   const [isAttaching, setIsAttaching] = useState(false);
   const form = useSchemaForm({

@@ -23,7 +23,7 @@ async function prepareFile(
       .catch(() => createRefusal('invalid_attachment', { fileName: file.name }));
   }
   return file.byteCount > MAX_ATTACHMENT_BYTES
-    ? createRefusal('file_too_large', { maxMb: MAX_ATTACHMENT_MB })
+    ? createRefusal('file_too_large', { maxMb: MAX_ATTACHMENT_MB, fileName: file.name })
     : file;
 }
 

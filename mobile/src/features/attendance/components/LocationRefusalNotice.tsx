@@ -5,6 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { IntegritySignals } from '../../../ports';
 import { Notice } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
+import type { Tone } from '../../../shared/theme';
+
+export function getRefusalTone({ code }: LocationRefusal): Tone {
+  return code === 'weak_gps' ? 'warning' : 'danger';
+}
 
 interface LocationRefusalNoticeProps {
   refusal: LocationRefusal;
@@ -24,7 +29,7 @@ export function LocationRefusalNotice({
     .join(', ');
   return (
     <Notice
-      tone={refusal.code === 'weak_gps' ? 'warning' : 'danger'}
+      tone={getRefusalTone(refusal)}
       icon="map-marker-alert-outline"
       title={formatError(refusal.code, refusal, language)}
       message={

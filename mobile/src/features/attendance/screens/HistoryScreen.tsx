@@ -1,16 +1,14 @@
-import { getMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '../../../shared/components';
-import { useToday } from '../../../shared/hooks';
+import { useMonthParam } from '../../../shared/hooks';
 import type { ScreenProps, TabScreenProps } from '../../../shared/navigation/routeTypes';
 import { MonthHistoryView } from '../components/history/MonthHistoryView';
 import { useGetMonthHistoryQuery } from '../services/attendanceEndpoints';
 
 export function HistoryScreen({ route, navigation }: TabScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
-  const month = route.params?.month ?? getMonth(today);
+  const month = useMonthParam(route.params?.month);
   const query = useGetMonthHistoryQuery({ month });
   return (
     <ScreenFrame title={t('tabs.History')} width="wide" onRefresh={query.refetch}>
@@ -28,8 +26,8 @@ export function PersonHistoryScreen({
   navigation,
 }: ScreenProps<'PersonHistory'>): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
-  const { userId, month = getMonth(today) } = route.params;
+  const { userId } = route.params;
+  const month = useMonthParam(route.params.month);
   const query = useGetMonthHistoryQuery({ month, userId });
   const person = query.data?.user;
   return (

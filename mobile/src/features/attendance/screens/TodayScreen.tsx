@@ -6,7 +6,7 @@ import { useServerMinute } from '../../../shared/hooks';
 import { describePosting } from '../../../shared/i18n/describePosting';
 import { useCurrentUser, useStoreDispatch } from '../../../store/hooks';
 import { rootApi } from '../../../store/rootApi';
-import { PendingApplicationsCard } from '../../applications/components/PendingApplicationsCard';
+import { PendingApplicationCards } from '../../applications/components/PendingApplicationCards';
 import { InboxButton } from '../../notifications/components/InboxButton';
 import { ProposePinCard } from '../../onboarding/components/ProposePinCard';
 import { CurrentMonthPanel } from '../components/today/CurrentMonthPanel';
@@ -62,7 +62,7 @@ export function TodayScreen(): ReactElement {
           </>
         )}
       </QueryView>
-      <PendingApplicationsCard />
+      <PendingApplicationCards />
     </ScreenFrame>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   MenuRow,
+  MessageView,
   Notice,
   Panel,
   QueryView,
@@ -13,6 +14,7 @@ import { useFormatters } from '../../../shared/hooks';
 import { DateBadge } from '../components/DateBadge';
 import { useScheduleOverview } from '../hooks/useScheduleOverview';
 import { formatShift } from '../services/formatShift';
+import { hasSchedule } from '../services/hasSchedule';
 
 function PlannedDayRow({ day, isToday }: { day: PlannedDay; isToday: boolean }): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
@@ -58,27 +60,35 @@ function OfficeNotice({
   );
 }
 
+function WeekContent({ overview }: { overview: ScheduleOverview }): ReactElement {
+  const { t } = useTranslation('attendance');
+  if (!hasSchedule(overview)) {
+    return (
+      <MessageView
+        icon="calendar-blank-outline"
+        title={t('today.noSchedule')}
+        message={t('week.noScheduleHint')}
+      />
+    );
+  }
+  return (
+    <>
+      <Panel divided>
+        {overview.week.map((day) => (
+          <PlannedDayRow key={day.date} day={day} isToday={day.date === overview.today.date} />
+        ))}
+      </Panel>
+      <OfficeNotice overview={overview} />
+    </>
+  );
+}
+
 export function WeekScheduleScreen(): ReactElement {
   const { t } = useTranslation('attendance');
   const query = useScheduleOverview();
   return (
     <ScreenFrame title={t('week.title')} onRefresh={query.refetch}>
-      <QueryView query={query}>
-        {(overview) => (
-          <>
-            <Panel divided>
-              {overview.week.map((day) => (
-                <PlannedDayRow
-                  key={day.date}
-                  day={day}
-                  isToday={day.date === overview.today.date}
-                />
-              ))}
-            </Panel>
-            <OfficeNotice overview={overview} />
-          </>
-        )}
-      </QueryView>
+      <QueryView query={query}>{(overview) => <WeekContent overview={overview} />}</QueryView>
     </ScreenFrame>
   );
 }

@@ -64,7 +64,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <IdentifierField
         control={form.control}
         name="identifier"
-
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

@@ -10,17 +10,18 @@ import {
   StatusPill,
 } from '../../../shared/components';
 import { describePosting } from '../../../shared/i18n/describePosting';
-import { SPACE } from '../../../shared/theme';
+import { SPACE, useIsCompact } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
 
 export function IdentityPanel(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const user = useCurrentUser();
+  const isCompact = useIsCompact();
   const roleLabel = t(`common:role.${user.role}`);
   return (
     <Panel divided>
       <MenuRow
-        leading={<InitialsAvatar fullName={user.fullName} size={60} />}
+        leading={<InitialsAvatar fullName={user.fullName} size={isCompact ? 40 : 60} />}
         title={user.fullName}
         subtitle={describePosting(user)}
       >

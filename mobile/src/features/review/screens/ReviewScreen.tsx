@@ -46,6 +46,7 @@ function ReviewQueue({
   const region = summaryQuery.data?.region;
   const summary = summaryQuery.currentData;
   const listName = selectedListName ?? getDefaultListName(summary);
+  const List = listName === 'taps' ? FlaggedTapList : MockAttemptGroupList;
   const filter = { regionId, month, uncheckedOnly };
   const header = (
     <>
@@ -87,11 +88,7 @@ function ReviewQueue({
       scroll={false}
       width="wide"
     >
-      {listName === 'taps' ? (
-        <FlaggedTapList filter={filter} header={header} />
-      ) : (
-        <MockAttemptGroupList filter={filter} header={header} />
-      )}
+      <List filter={filter} header={header} onRefreshHeader={summaryQuery.refetch} />
     </ScreenFrame>
   );
 }

@@ -3,6 +3,8 @@ import type { PersonTap, TapEvidence } from '@tapak/core/api/review';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  DeskColumns,
+  FlexColumn,
   ImageViewer,
   ListCard,
   Notice,
@@ -28,25 +30,31 @@ function EvidenceContent({ evidence }: { evidence: TapEvidence }): ReactElement 
     <>
       {isOwnTap && <Notice message={t('evidence.ownTap')} />}
       {evidence.isMonthFinal && <Notice icon="lock-outline" message={t('evidence.monthFinal')} />}
-      <TapFactsPanel item={evidence} onEnlarge={() => setEnlargedItem(evidence)} />
-      {reviews.length > 0 && (
-        <Panel divided>
-          {reviews.map((review) => (
-            <ReviewEntry key={review.id} review={review} timezone={tap.timezone} />
-          ))}
-        </Panel>
-      )}
-      {tap.flags.includes('shared_device') && (
-        <SharedDevicePanel evidence={evidence} onEnlarge={setEnlargedItem} />
-      )}
-      {evidence.earlierTaps.length > 0 && (
-        <EarlierSelfiesPanel evidence={evidence} onEnlarge={setEnlargedItem} />
-      )}
-      <ListCard
-        icon="calendar-today-outline"
-        title={t('evidence.openDay')}
-        onPress={() => navigation.navigate('DayDetail', { userId: tap.userId, date: tap.date })}
-      />
+      <DeskColumns>
+        <FlexColumn>
+          <TapFactsPanel item={evidence} onEnlarge={() => setEnlargedItem(evidence)} />
+          {reviews.length > 0 && (
+            <Panel divided>
+              {reviews.map((review) => (
+                <ReviewEntry key={review.id} review={review} timezone={tap.timezone} />
+              ))}
+            </Panel>
+          )}
+        </FlexColumn>
+        <FlexColumn>
+          {tap.flags.includes('shared_device') && (
+            <SharedDevicePanel evidence={evidence} onEnlarge={setEnlargedItem} />
+          )}
+          {evidence.earlierTaps.length > 0 && (
+            <EarlierSelfiesPanel evidence={evidence} onEnlarge={setEnlargedItem} />
+          )}
+          <ListCard
+            icon="calendar-today-outline"
+            title={t('evidence.openDay')}
+            onPress={() => navigation.navigate('DayDetail', { userId: tap.userId, date: tap.date })}
+          />
+        </FlexColumn>
+      </DeskColumns>
       {enlargedItem && (
         <ImageViewer
           mediaKey={enlargedItem.tap.selfieKey}
@@ -65,6 +73,7 @@ export function TapEvidenceScreen({ route }: ScreenProps<'TapEvidence'>): ReactE
   return (
     <ScreenFrame
       title={t('evidence.title')}
+      width="wide"
       onRefresh={query.refetch}
       footer={
         evidence && evidence.allowedActions.length > 0 && <TapDecisionButtons evidence={evidence} />

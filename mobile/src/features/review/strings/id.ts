@@ -90,7 +90,7 @@ export const id: Translation<typeof en> = {
   },
   action: {
     checked: {
-      label: 'Sudah diperiksa',
+      label: 'Tandai diperiksa',
       title: 'Tandai sudah diperiksa',
       note: 'Catatan',
       confirm: 'Simpan',

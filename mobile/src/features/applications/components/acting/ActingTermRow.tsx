@@ -37,7 +37,7 @@ export function ActingTermRow({ term, canEnd }: ActingTermRowProps): ReactElemen
   return (
     <FlexRow gap="xs">
       <MenuRow
-        leading={<InitialsAvatar fullName={name} size={40} tone={tone} />}
+        leading={<InitialsAvatar fullName={name} tone={tone} />}
         title={name}
         subtitle={formatDateRange(term.startDate, term.endDate)}
         style={styles.term}

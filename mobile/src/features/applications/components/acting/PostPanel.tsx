@@ -38,7 +38,7 @@ export function PostPanel({
       <MenuRow
         icon="account-off-outline"
         tone="neutral"
-        leading={holder && <InitialsAvatar fullName={holder.fullName} size={40} />}
+        leading={holder && <InitialsAvatar fullName={holder.fullName} />}
         title={holder?.fullName ?? t('acting.vacant')}
         subtitle={t(holder ? 'acting.holder' : 'acting.noHolder')}
         style={styles.holder}

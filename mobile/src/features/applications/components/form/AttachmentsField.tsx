@@ -22,6 +22,12 @@ interface AttachmentsOptions {
   onBusyChange(isBusy: boolean): void;
 }
 
+/** The text of `file_too_large` does not say which of several files was left out. */
+function getOversizedFileName(failure: ApiFailure | null): string | undefined {
+  const isOversized = failure?.kind === 'rejected' && failure.code === 'file_too_large';
+  return isOversized ? String(failure.details.fileName) : undefined;
+}
+
 export function AttachmentsField<Values extends FieldValues, Output>({
   control,
   name,
@@ -74,7 +80,7 @@ export function AttachmentsField<Values extends FieldValues, Output>({
         {attachments.map((file) => (
           <DraftAttachmentRow key={file.uri} file={file} onRemove={() => removeFile(file)} />
         ))}
-        <FailureNotice error={failure} />
+        <FailureNotice error={failure} title={getOversizedFileName(failure)} />
         <FlexRow wrap gap="sm">
           {camera && (
             <Button

@@ -10,7 +10,7 @@ import { useIsOnline } from '../../../../store/hooks';
 import type { LocationReading } from '../../hooks/useLocationReading';
 import { AccuracyCard } from '../AccuracyCard';
 import { LocationProblemView } from '../LocationProblemView';
-import { LocationRefusalNotice } from '../LocationRefusalNotice';
+import { getRefusalTone, LocationRefusalNotice } from '../LocationRefusalNotice';
 import { CaptureFrame } from './CaptureFrame';
 
 interface LocationStepProps {
@@ -97,7 +97,7 @@ export function LocationStep(props: LocationStepProps): ReactElement {
       <GeofenceView
         office={office}
         position={fix}
-        positionTone={refusal ? 'danger' : 'success'}
+        positionTone={refusal ? getRefusalTone(refusal) : 'success'}
         style={styles.map}
       />
       <LocationStatusNotice {...props} />

@@ -9,31 +9,36 @@ import {
   Notice,
   Panel,
   PrivateImage,
-  StatusPill,
   Touchable,
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { RADIUS, SPACE } from '../../../../shared/theme';
+import { RADIUS, SPACE, useIsCompact } from '../../../../shared/theme';
 import { TapReviewActions } from '../../../review/components/TapReviewActions';
-import { TAP_BADGES } from '../tapBadges';
 
 export function TapPanel({ tap }: { tap: Tap }): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
   const { formatDateTime, formatDistance, formatZonedTime } = useFormatters();
   const [isSelfieOpen, setIsSelfieOpen] = useState(false);
+  const isCompact = useIsCompact();
   const kindLabel = t(`common:tapKind.${tap.kind}`);
   return (
-    <Panel>
+    <Panel title={kindLabel}>
       <FlexRow gap="lg">
         <Touchable
           aria-label={t('day.openSelfie', { kind: kindLabel })}
           onPress={() => setIsSelfieOpen(true)}
         >
-          <PrivateImage mediaKey={tap.selfieKey} label="" style={styles.selfie} />
+          <PrivateImage
+            mediaKey={tap.selfieKey}
+            label=""
+            style={[styles.selfie, isCompact && styles.compactSelfie]}
+          />
         </Touchable>
         <View style={styles.facts}>
-          <StatusPill label={kindLabel} icon={TAP_BADGES[tap.kind].icon} />
-          <AppText variant="title" style={tap.disallowed && styles.disallowed}>
+          <AppText
+            variant={isCompact ? 'heading' : 'title'}
+            style={tap.disallowed && styles.disallowed}
+          >
             {formatZonedTime(tap.serverTime, tap.timezone)}
           </AppText>
           <View>
@@ -70,7 +75,8 @@ export function TapPanel({ tap }: { tap: Tap }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  selfie: { width: 96, height: 124, borderRadius: RADIUS.field },
+  selfie: { width: 96, aspectRatio: 3 / 4, borderRadius: RADIUS.field },
+  compactSelfie: { width: 72 },
   facts: { flex: 1, gap: SPACE.sm },
   disallowed: { textDecorationLine: 'line-through' },
 });

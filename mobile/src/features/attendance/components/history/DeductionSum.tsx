@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { preventWrapping } from '../../../../shared/i18n/formatters';
 
 const TERMS = [
   { key: 'late', countField: 'lateCount', rateField: 'latePctPerEvent' },
@@ -32,10 +31,10 @@ export function DeductionSum({ counts, rates }: DeductionSumProps): ReactElement
         rate: formatNumber(rates[rateField]),
       }),
     )
-    .map((term) => term.replaceAll(' ', NO_BREAK_SPACE))
+    .map(preventWrapping)
     .join(' + ');
   const uncappedPct = computeDeductionPct(counts, { ...rates, maxPctPerMonth: Infinity });
-  const equation = `${sum} = ${formatPercent(uncappedPct)}`;
+  const equation = `${sum} ${preventWrapping(`= ${formatPercent(uncappedPct)}`)}`;
   const message =
     uncappedPct > computeDeductionPct(counts, rates)
       ? t('figures.capped', { equation, cap: formatPercent(rates.maxPctPerMonth) })

@@ -2,7 +2,7 @@ import type { MonthHistory } from '@tapak/core/api/attendance';
 import { LEAVE_TYPES } from '@tapak/core/rules/day';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, FlexRow, Panel, StatusPill } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import type { ForegroundColor } from '../../../../shared/theme';
@@ -18,7 +18,7 @@ interface PercentFigureProps {
 function PercentFigure({ label, percent, color }: PercentFigureProps): ReactElement {
   const value = useFormatters().formatPercent(percent);
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`}>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
       <AppText variant="small" color="secondary">
         {label}
       </AppText>
@@ -77,7 +77,7 @@ export function MonthFiguresPanel({
         </AppText>
       ) : (
         <>
-          <FlexRow equal>
+          <FlexRow wrap>
             <PercentFigure label={t('figures.attendance')} percent={recap.attendancePct} />
             {deductionPct !== undefined && (
               <PercentFigure
@@ -95,3 +95,5 @@ export function MonthFiguresPanel({
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });

@@ -13,14 +13,18 @@ import {
   QueryView,
   type QueryResult,
 } from '../../../../shared/components';
-import { SPACE, useIsCompact } from '../../../../shared/theme';
-import { DayCard } from './DayCard';
+import { SPACE, useIsCompact, useIsDesk } from '../../../../shared/theme';
+import { DayList } from './DayList';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthFiguresPanel } from './MonthFiguresPanel';
 
 /** Whether the day has a tap, leave, an excuse or an absence. */
 function hasAttendance({ inTap, status }: DayRecord): boolean {
   return inTap !== null || (status !== null && status !== 'off' && status !== 'holiday');
+}
+
+function isListed({ inTap, status }: DayRecord): boolean {
+  return inTap !== null || status !== 'off';
 }
 
 interface MonthHistoryViewProps {
@@ -40,8 +44,11 @@ export function MonthHistoryView({
   const { t } = useTranslation('attendance');
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const isDesk = useIsDesk();
   const history = query.currentData;
   const hasRecords = history?.days.some(hasAttendance) ?? false;
+  // On a phone, an empty calendar would push the empty state or the failure out of view.
+  const hasCalendar = isDesk || hasRecords || (!history && query.isFetching);
   const openDay = history?.summaryOnly
     ? undefined
     : (date: IsoDate) => navigation.navigate('DayDetail', { date, ...(userId && { userId }) });
@@ -51,7 +58,7 @@ export function MonthHistoryView({
       <FlexColumn>
         <Panel style={isCompact && styles.edgeToEdge}>
           <MonthPicker month={month} onChange={onChangeMonth} />
-          {(hasRecords || (!history && query.isFetching)) && (
+          {hasCalendar && (
             <MonthCalendar month={month} days={history?.days ?? []} onOpenDay={openDay} />
           )}
         </Panel>
@@ -61,16 +68,7 @@ export function MonthHistoryView({
         <QueryView query={query}>
           {({ days }) =>
             hasRecords ? (
-              days
-                .filter((day) => day.status !== 'off' || day.inTap !== null)
-                .reverse()
-                .map((day) => (
-                  <DayCard
-                    key={day.date}
-                    day={day}
-                    onPress={openDay && (() => openDay(day.date))}
-                  />
-                ))
+              <DayList days={days.filter(isListed).reverse()} onOpenDay={openDay} />
             ) : (
               <MessageView
                 icon="calendar-blank-outline"

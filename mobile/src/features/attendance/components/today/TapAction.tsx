@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ScheduleOverview } from '@tapak/core/api/attendance';
-import { formatError } from '@tapak/core/errors/catalog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../../../shared/components';
-import { useLanguage, usePorts } from '../../../../shared/hooks';
+import { usePorts } from '../../../../shared/hooks';
+import { NoOfficeNotice, PhoneRequiredNotice } from '../tapUnavailableNotices';
 
 /** The button for the next tap, or the reason why there is none. */
 export function TapAction({
@@ -13,7 +13,6 @@ export function TapAction({
   overview: ScheduleOverview;
 }): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
-  const language = useLanguage();
   const navigation = useNavigation();
   const { integrity, camera } = usePorts();
 
@@ -32,12 +31,8 @@ export function TapAction({
     );
   }
   if (today.state === 'out') return <Notice tone="success" title={t('today.complete')} />;
-  if (!office) return <Notice tone="warning" message={formatError('no_office', {}, language)} />;
-  if (!integrity || !camera) {
-    return (
-      <Notice icon="cellphone" title={t('today.usePhone')} message={t('today.usePhoneHint')} />
-    );
-  }
+  if (!office) return <NoOfficeNotice />;
+  if (!integrity || !camera) return <PhoneRequiredNotice />;
 
   const kind = today.state === 'in' ? 'out' : 'in';
   return (

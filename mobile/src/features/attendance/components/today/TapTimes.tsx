@@ -3,10 +3,14 @@ import type { TapKind } from '@tapak/core/rules/tap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, FlexColumn, FlexRow, IconBadge } from '../../../../shared/components';
+import { AppText, FlexRow, IconBadge, Remark, type IconName } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { useIsCompact } from '../../../../shared/theme';
-import { TAP_BADGES } from '../tapBadges';
+import { useIsCompact, type Tone } from '../../../../shared/theme';
+
+const TAP_BADGES: Record<TapKind, { icon: IconName; tone: Tone }> = {
+  in: { icon: 'login', tone: 'success' },
+  out: { icon: 'logout', tone: 'warning' },
+};
 
 function TapTime({ kind, day }: { kind: TapKind; day: DayRecord }): ReactElement {
   const { t } = useTranslation('attendance');
@@ -15,29 +19,21 @@ function TapTime({ kind, day }: { kind: TapKind; day: DayRecord }): ReactElement
   const tap = day[`${kind}Tap`];
   const deviationMin = kind === 'in' ? day.lateMin : day.earlyMin;
   return (
-    <FlexColumn accessible gap="xs">
-      <FlexRow gap="sm">
-        {!isCompact && <IconBadge {...TAP_BADGES[kind]} />}
-        <View style={styles.text}>
-          <AppText variant="caption" color="secondary">
-            {t(`today.tapTime.${kind}`)}
-          </AppText>
-          <AppText variant="heading" color={tap ? 'text' : 'secondary'}>
-            {tap ? formatTime(tap.serverTime, tap.timezone) : formatClockTime('--:--')}
-          </AppText>
-        </View>
-      </FlexRow>
-      {deviationMin > 0 && (
-        <AppText variant="caption" weight="semibold" color="warning">
-          {t(`deviation.${kind}`, { duration: formatDuration(deviationMin) })}
+    <FlexRow accessible gap="sm" align="flex-start">
+      {!isCompact && <IconBadge {...TAP_BADGES[kind]} />}
+      <View style={styles.text}>
+        <AppText variant="caption" color="secondary">
+          {t(`today.tapTime.${kind}`)}
         </AppText>
-      )}
-      {tap?.disallowed && (
-        <AppText variant="caption" weight="semibold" color="danger">
-          {t('disallowed')}
+        <AppText variant="heading" color={tap ? 'text' : 'secondary'}>
+          {tap ? formatTime(tap.serverTime, tap.timezone) : formatClockTime('--:--')}
         </AppText>
-      )}
-    </FlexColumn>
+        {deviationMin > 0 && (
+          <Remark text={t(`deviation.${kind}`, { duration: formatDuration(deviationMin) })} />
+        )}
+        {tap?.disallowed && <Remark tone="danger" text={t('disallowed')} />}
+      </View>
+    </FlexRow>
   );
 }
 

@@ -17,6 +17,7 @@ import {
 import { useFormatters, useToday } from '../../../../shared/hooks';
 import { TOUCH_TARGET, type Tone } from '../../../../shared/theme';
 import { formatShift } from '../../services/formatShift';
+import { hasSchedule } from '../../services/hasSchedule';
 import { DayStatusPill } from '../DayStatusPill';
 import { ShiftProgress } from './ShiftProgress';
 import { TapAction } from './TapAction';
@@ -46,7 +47,6 @@ export function TodayPanel({ overview }: { overview: ScheduleOverview }): ReactE
   const formatters = useFormatters();
   const navigation = useNavigation();
   const isExempt = today.status === 'holiday' || today.status === 'leave';
-  const hasSchedule = overview.week.some((day) => day.shift !== null);
   return (
     <Panel>
       <FlexRow wrap gap="xs" justify="space-between">
@@ -63,7 +63,7 @@ export function TodayPanel({ overview }: { overview: ScheduleOverview }): ReactE
           </FlexRow>
           <AppText variant="subheading">
             {formatShift(today, formatters) ??
-              t(hasSchedule ? 'common:dayStatus.off' : 'today.noSchedule')}
+              t(hasSchedule(overview) ? 'common:dayStatus.off' : 'today.noSchedule')}
           </AppText>
         </Touchable>
         {isExempt ? (

@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '../../../../shared/components';
 import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
-import { RADIUS } from '../../../../shared/theme';
+import { RADIUS, useIsCompact } from '../../../../shared/theme';
 import { getReviewState } from '../../services/reviewState';
 import { FlagReasons } from '../FlagReasons';
 import { ReviewStatePill } from '../ReviewStatePill';
@@ -26,7 +26,9 @@ export function TapFactsPanel({
   const { t } = useTranslation(['review', 'attendance']);
   const { formatDate, formatDistance, formatZonedTime } = useFormatters();
   const { describePerson } = useRegionLabels();
+  const isCompact = useIsCompact();
   const { tap } = item;
+  const statePill = <ReviewStatePill state={getReviewState(item)} />;
   const distance = t('attendance:distanceFromOffice', { distance: formatDistance(tap.distanceM) });
   return (
     <Panel>
@@ -34,7 +36,7 @@ export function TapFactsPanel({
         <Touchable
           aria-label={t('evidence.enlargeSelfie')}
           onPress={onEnlarge}
-          style={styles.selfieButton}
+          style={[styles.selfieButton, isCompact && styles.compactSelfieButton]}
         >
           <PrivateImage mediaKey={tap.selfieKey} label="" style={styles.selfie} />
         </Touchable>
@@ -53,9 +55,10 @@ export function TapFactsPanel({
               {`${formatDate(tap.date, 'long')}\n${distance}`}
             </AppText>
           </View>
-          <ReviewStatePill state={getReviewState(item)} />
+          {!isCompact && statePill}
         </FlexColumn>
       </FlexRow>
+      {isCompact && statePill}
       <FlagReasons tap={tap} />
     </Panel>
   );
@@ -63,6 +66,7 @@ export function TapFactsPanel({
 
 const styles = StyleSheet.create({
   selfieButton: { width: '38%', maxWidth: 180 },
+  compactSelfieButton: { width: 72 },
   selfie: { width: '100%', aspectRatio: 3 / 4, borderRadius: RADIUS.field },
   facts: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PersonTap } from '@tapak/core/api/review';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -14,9 +14,10 @@ import {
 } from '../../../../shared/components';
 import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
 import { RADIUS, SPACE } from '../../../../shared/theme';
-import { useListFlaggedTapsInfiniteQuery, type ReviewFilter } from '../../services/reviewEndpoints';
+import { useListFlaggedTapsInfiniteQuery } from '../../services/reviewEndpoints';
 import { getReviewState } from '../../services/reviewState';
 import { ReviewStatePill } from '../ReviewStatePill';
+import type { ReviewListProps } from './reviewListProps';
 
 const SELFIE_SIZE = 56;
 
@@ -41,14 +42,8 @@ function FlagPills({ item }: { item: PersonTap }): ReactElement {
   );
 }
 
-export function FlaggedTapList({
-  filter,
-  header,
-}: {
-  filter: ReviewFilter;
-  header: ReactNode;
-}): ReactElement {
-  const { t } = useTranslation(['review', 'common']);
+export function FlaggedTapList({ filter, ...listProps }: ReviewListProps): ReactElement {
+  const { t } = useTranslation('review');
   const navigation = useNavigation();
   const { formatDate, formatTime } = useFormatters();
   const { describePerson } = useRegionLabels();
@@ -56,7 +51,7 @@ export function FlaggedTapList({
 
   function describeTap({ tap }: PersonTap): string {
     const time = formatTime(tap.serverTime, tap.timezone);
-    return `${t(`tapKind.${tap.kind}`)} ${formatDate(tap.date, 'short')}, ${time}`;
+    return `${t(`tapKind.${tap.kind}`)} · ${formatDate(tap.date, 'short')}, ${time}`;
   }
 
   function openTap({ tap }: PersonTap): void {
@@ -65,8 +60,8 @@ export function FlaggedTapList({
 
   return (
     <PagedList
+      {...listProps}
       query={query}
-      header={header}
       getKey={(item) => item.tap.id}
       renderItem={(item) => (
         <ListCard

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MockAttemptGroup } from '@tapak/core/api/review';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -13,11 +13,9 @@ import {
   TwoLineCell,
 } from '../../../../shared/components';
 import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
-import {
-  useListMockAttemptGroupsInfiniteQuery,
-  type ReviewFilter,
-} from '../../services/reviewEndpoints';
+import { useListMockAttemptGroupsInfiniteQuery } from '../../services/reviewEndpoints';
 import { ReviewStatePill } from '../ReviewStatePill';
+import type { ReviewListProps } from './reviewListProps';
 
 function GroupPills({ group }: { group: MockAttemptGroup }): ReactElement {
   const { t } = useTranslation('review');
@@ -29,13 +27,7 @@ function GroupPills({ group }: { group: MockAttemptGroup }): ReactElement {
   );
 }
 
-export function MockAttemptGroupList({
-  filter,
-  header,
-}: {
-  filter: ReviewFilter;
-  header: ReactNode;
-}): ReactElement {
+export function MockAttemptGroupList({ filter, ...listProps }: ReviewListProps): ReactElement {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
@@ -52,8 +44,8 @@ export function MockAttemptGroupList({
 
   return (
     <PagedList
+      {...listProps}
       query={query}
-      header={header}
       getKey={(group) => `${group.userId} ${group.villageId}`}
       renderItem={(group) => (
         <ListCard

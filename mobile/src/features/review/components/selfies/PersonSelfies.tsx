@@ -15,7 +15,7 @@ import { useFormatters } from '../../../../shared/hooks';
 import { RADIUS, SPACE } from '../../../../shared/theme';
 import { getReviewState, REVIEW_BADGES } from '../../services/reviewState';
 
-function SelfieTile({ item }: { item: PersonTap }): ReactElement {
+function SelfieTile({ item, aspectRatio }: { item: PersonTap; aspectRatio: number }): ReactElement {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const { formatTime } = useFormatters();
@@ -29,7 +29,12 @@ function SelfieTile({ item }: { item: PersonTap }): ReactElement {
       onPress={() => navigation.navigate('TapEvidence', { tapId: tap.id })}
       style={styles.tile}
     >
-      <PrivateImage thumbnail mediaKey={tap.selfieKey} label="" style={styles.selfie} />
+      <PrivateImage
+        thumbnail
+        mediaKey={tap.selfieKey}
+        label=""
+        style={[styles.selfie, { aspectRatio }]}
+      />
       {state && (
         <View style={styles.badge}>
           <IconBadge {...REVIEW_BADGES[state]} size={28} />
@@ -55,7 +60,7 @@ export function PersonSelfies({ taps }: { taps: [PersonTap, ...PersonTap[]] }): 
     <Panel style={styles.card}>
       <FlexRow equal gap="xs" align="flex-start">
         {taps.map((item) => (
-          <SelfieTile key={item.tap.id} item={item} />
+          <SelfieTile key={item.tap.id} item={item} aspectRatio={taps.length === 1 ? 1 : 0.6} />
         ))}
       </FlexRow>
       <AppText variant="small" weight="bold" align="center">
@@ -79,7 +84,7 @@ export function PersonSelfies({ taps }: { taps: [PersonTap, ...PersonTap[]] }): 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: SPACE.sm },
   tile: { gap: SPACE.xs },
-  selfie: { height: 112, borderRadius: RADIUS.pill },
+  selfie: { borderRadius: RADIUS.pill },
   badge: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
   disallowed: { textDecorationLine: 'line-through' },
 });

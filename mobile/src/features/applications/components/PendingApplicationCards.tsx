@@ -68,7 +68,7 @@ function OwnApplicationsCard(): ReactElement | null {
 }
 
 /** On Home: the count of an approver's queue, and of the user's own pending applications. */
-export function PendingApplicationsCard(): ReactElement {
+export function PendingApplicationCards(): ReactElement {
   const isApprover = hasRole(useCurrentUser(), TIERS);
   return (
     <>
