@@ -4,14 +4,14 @@ import { TAP_STATES } from '../rules/tap';
 import { dateSchema, idSchema, monthSchema, timestampSchema, timeZoneSchema } from './fields';
 import { tapSchema } from './taps';
 
-const shiftTimesSchema = z.object({
+export const shiftTimesSchema = z.object({
   startsAt: timestampSchema,
   lateAfter: timestampSchema,
   endsAt: timestampSchema,
 });
 export type ShiftTimes = z.infer<typeof shiftTimesSchema>;
 
-const plannedDaySchema = z.object({
+export const plannedDaySchema = z.object({
   date: dateSchema,
   timezone: timeZoneSchema,
   /** Null where the date is not a work day. A holiday or a day of leave keeps its shift. */

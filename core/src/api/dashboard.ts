@@ -33,7 +33,7 @@ export type PersonLabel = z.infer<typeof personLabelSchema>;
 
 const todayCountsSchema = z.record(z.enum(TODAY_CATEGORIES), z.int());
 
-const regionSummarySchema = dayCountsSchema.extend({
+export const regionSummarySchema = dayCountsSchema.extend({
   id: idSchema,
   type: z.enum(REGION_TYPES),
   name: z.string(),

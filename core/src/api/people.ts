@@ -87,7 +87,7 @@ export const accountSchema = userSchema.extend({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-const postingEntrySchema = z.object({
+export const postingEntrySchema = z.object({
   id: idSchema,
   state: z.enum(['past', 'current', 'planned']),
   role: z.enum(ROLES),

@@ -25,7 +25,7 @@ export type RegisterExportRequest = z.infer<typeof registerExportRequestSchema>;
 export const recapExportRequestSchema = registerExportRequestSchema.extend({ month: monthSchema });
 export type RecapExportRequest = z.infer<typeof recapExportRequestSchema>;
 
-const fileLinkSchema = z.object({
+export const fileLinkSchema = z.object({
   /** A path on this server, fetched with the bearer header. */
   url: z.string(),
   fileName: z.string(),
@@ -41,7 +41,7 @@ export const exportStatusSchema = fileLinkSchema.extend({
 });
 export type ExportStatus = z.infer<typeof exportStatusSchema>;
 
-const reportRegionSchema = z.object({
+export const reportRegionSchema = z.object({
   id: idSchema,
   type: z.enum(REGION_TYPES),
   name: z.string(),
@@ -52,7 +52,7 @@ export type ReportRegion = z.infer<typeof reportRegionSchema>;
 
 const comparedValueSchema = z.union([z.string(), z.number()]).nullable();
 
-const officialChangeSchema = z.object({
+export const officialChangeSchema = z.object({
   userId: idSchema,
   fullName: z.string(),
   kind: z.enum(['added', 'removed', 'changed']),
@@ -112,7 +112,7 @@ export type ReopenRequest = z.infer<typeof reopenRequestSchema>;
 export const reopenResultSchema = z.object({ month: monthSchema, villageIds: z.array(idSchema) });
 export type ReopenResult = z.infer<typeof reopenResultSchema>;
 
-const unexcusedDaySchema = z.object({
+export const unexcusedDaySchema = z.object({
   userId: idSchema,
   fullName: z.string(),
   date: dateSchema,
