@@ -17,14 +17,16 @@ async function prepareFile(
   file: LocalFile,
   fileAccess: FileAccess,
 ): Promise<LocalFile | ApiFailure> {
+  const isWithinLimit = file.byteCount <= MAX_ATTACHMENT_BYTES;
+  // Shrinking encodes a JPEG, and Android then turns a transparent background black.
+  if (file.mimeType === 'image/png' && isWithinLimit) return file;
   if (file.mimeType.startsWith('image/')) {
     return fileAccess
       .shrinkImage(file, DOCUMENT_PHOTO)
       .catch(() => createRefusal('invalid_attachment', { fileName: file.name }));
   }
-  return file.byteCount > MAX_ATTACHMENT_BYTES
-    ? createRefusal('file_too_large', { maxMb: MAX_ATTACHMENT_MB, fileName: file.name })
-    : file;
+  if (isWithinLimit) return file;
+  return createRefusal('file_too_large', { maxMb: MAX_ATTACHMENT_MB, fileName: file.name });
 }
 
 /** Appends each of `newFiles` that the limits allow. `refusal` says why another was left out. */
