@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xxxl,
   },
   // Keeps the action above the fold of a small screen.
-  compactContainer: { gap: SPACE.md, paddingHorizontal: 0, paddingVertical: SPACE.sm },
+  compactContainer: { gap: SPACE.md, paddingHorizontal: 0, paddingVertical: SPACE.lg },
   text: { width: '100%', maxWidth: 360, gap: SPACE.xs },
   action: { minWidth: 180, maxWidth: '100%' },
 });

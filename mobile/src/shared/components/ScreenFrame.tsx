@@ -124,7 +124,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
             },
           ]}
         >
-          <View style={[styles.footerContent, { maxWidth }]}>{footer}</View>
+          <View style={styles.footerContent}>{footer}</View>
         </View>
       ) : null}
       {hasFloatingButton && (
@@ -150,6 +150,7 @@ const styles = StyleSheet.create({
   footer: { borderTopWidth: 1 },
   footerContent: {
     width: '100%',
+    maxWidth: CONTENT_MAX_WIDTHS.narrow,
     alignSelf: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,

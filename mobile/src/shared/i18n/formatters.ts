@@ -18,11 +18,6 @@ import { commonStrings } from './commonStrings';
 /** Shown in place of a value that does not exist. */
 export const NO_VALUE = '–';
 
-/** Replaces each space with a no-break space. */
-export function preventWrapping(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
-
 /** Monday to Sunday. */
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

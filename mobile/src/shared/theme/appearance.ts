@@ -24,13 +24,18 @@ export function usePalette(): Palette {
   return useAppearance().palette;
 }
 
-/** Whether the text is large for the window: a small phone, or a larger text size. */
-export function useIsCompact(): boolean {
+/** The window's width divided by the text scale: larger text leaves room for less. */
+export function useScaledWidth(): number {
   const { textScale } = useAppearance();
   const { width, fontScale } = useWindowDimensions();
-  return width / (textScale * fontScale) < REGULAR_MIN_WIDTH;
+  return width / (textScale * fontScale);
+}
+
+/** Whether the text is large for the window: a small phone, or a larger text size. */
+export function useIsCompact(): boolean {
+  return useScaledWidth() < REGULAR_MIN_WIDTH;
 }
 
 export function useIsDesk(): boolean {
-  return useWindowDimensions().width >= DESK_MIN_WIDTH;
+  return useScaledWidth() >= DESK_MIN_WIDTH;
 }

@@ -6,7 +6,7 @@ export const TOUCH_TARGET = 48;
 
 /** The window width, at normal text size, from which four Indonesian tile labels fit in a row. */
 export const REGULAR_MIN_WIDTH = 355;
-/** From this window width, tabs become a side rail and lists become tables. */
+/** From this window width, at normal text size, tabs become a side rail and lists become tables. */
 export const DESK_MIN_WIDTH = 900;
 export const CONTENT_MAX_WIDTHS = { narrow: 680, wide: 1160 } as const;
 

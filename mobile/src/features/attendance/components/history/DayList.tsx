@@ -12,12 +12,15 @@ import {
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { NO_VALUE } from '../../../../shared/i18n/formatters';
-import { SPACE, useIsDesk } from '../../../../shared/theme';
+import { SPACE, useScaledWidth } from '../../../../shared/theme';
 import { useDayDescription } from '../../hooks/useDayDescription';
 import { DayStatusPill } from '../DayStatusPill';
 import { DayCard } from './DayCard';
 import { DayRemarks } from './DayRemarks';
 import { DayThumbnail } from './DayThumbnail';
+
+/** The window width from which four columns fit beside the calendar. */
+const TABLE_MIN_WIDTH = 1200;
 
 interface DayListProps {
   days: DayRecord[];
@@ -70,9 +73,8 @@ function DayTable({ days, onOpenDay }: DayListProps): ReactElement {
   );
 }
 
-/** Cards on a phone, and a table on a desk. */
 export function DayList({ days, onOpenDay }: DayListProps): ReactElement {
-  if (useIsDesk()) return <DayTable days={days} onOpenDay={onOpenDay} />;
+  if (useScaledWidth() >= TABLE_MIN_WIDTH) return <DayTable days={days} onOpenDay={onOpenDay} />;
   return (
     <FlexColumn gap="sm">
       {days.map((day) => (

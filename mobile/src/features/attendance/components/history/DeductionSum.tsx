@@ -3,13 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { preventWrapping } from '../../../../shared/i18n/formatters';
 
 const TERMS = [
   { key: 'late', countField: 'lateCount', rateField: 'latePctPerEvent' },
   { key: 'early', countField: 'earlyCount', rateField: 'earlyPctPerEvent' },
   { key: 'absent', countField: 'absentDays', rateField: 'absentPctPerDay' },
 ] as const;
+
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
 
 interface DeductionSumProps {
   counts: Pick<DayCounts, (typeof TERMS)[number]['countField']>;
