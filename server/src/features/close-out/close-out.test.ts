@@ -133,3 +133,14 @@ test('a person with no start date who has never signed in is never absent', asyn
 
   expect((await fetchHistory(official)).recap).toMatchObject({ workDays: 0, attendancePct: null });
 });
+
+test('the open days of someone whose last day is backdated to the previous month close', async () => {
+  const { admin, official } = await createTestRegency(server);
+  await server.advanceTo('2027-03-02 10:00');
+  await admin.post(`/admin/users/${official.id}/deactivate`, { lastDay: '2027-02-26' }).expect(200);
+
+  await server.advanceTo('2027-03-05 10:00');
+
+  const status = await admin.get('/admin/status').expect(200);
+  expect(status.body.overdueVillageCount).toBe(0);
+});

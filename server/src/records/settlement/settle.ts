@@ -28,6 +28,8 @@ const LIST_STAFF = prepareStatement(`
     WHERE (end_date IS NULL OR end_date >= $2) AND start_date <= $3
     UNION ALL
     SELECT user_id, village_id FROM recaps WHERE month BETWEEN $4 AND $5
+    UNION ALL
+    SELECT user_id, village_id FROM daily_records WHERE NOT closed
   ) staff
   WHERE village_id = ANY(${toOpaqueIdsSql('$1')})
   GROUP BY user_id ORDER BY min(village_id::text)`);
@@ -104,8 +106,8 @@ export async function settleUsers(
 }
 
 /**
- * Settles everyone who has a posting or a recap in these villages in a month that `range` touches.
- * A recap outlasts its posting where a last day was backdated while the month was final.
+ * Settles everyone who has an open day in these villages, or a posting or a recap in a month that
+ * `range` touches. Days and recaps outlast their posting where its last day was backdated.
  */
 export async function settleVillages(
   tx: Transaction,
