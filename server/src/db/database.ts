@@ -47,8 +47,14 @@ export function prepareStatement(text: string): Statement {
   return statement;
 }
 
-function toCamelCase(name: string): string {
-  return name.replace(/_(.)/g, (_match, character: string) => character.toUpperCase());
+const keysByColumnName = new Map<string, string>();
+
+function toCamelCase(columnName: string): string {
+  const key =
+    keysByColumnName.get(columnName) ??
+    columnName.replace(/_(.)/g, (_match, character: string) => character.toUpperCase());
+  keysByColumnName.set(columnName, key);
+  return key;
 }
 
 function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {

@@ -22,12 +22,12 @@ const DECODER_OPTIONS = { limitInputPixels: MAX_MEGAPIXELS * 1_000_000, failOn: 
  */
 export async function validateImage(bytes: Buffer): Promise<ImageContentType> {
   try {
-    // The last row depends on all others. A resize is barely faster, and can skip the last rows.
-    // Applying a phone's color profile would double the time.
-    const image = sharp(bytes, { ...DECODER_OPTIONS, ignoreIcc: true });
-    const { height } = await image.metadata();
-    const lastRowPixel = { left: 0, top: height - 1, width: 1, height: 1 };
-    await image.extract(lastRowPixel).raw().toBuffer();
+    // This crops a pixel from the last row, which depends on all others. Scaling could skip rows,
+    // and applying a phone's color profile would double the time.
+    await sharp(bytes, { ...DECODER_OPTIONS, ignoreIcc: true })
+      .resize(1, 1, { position: 'bottom', withoutReduction: true })
+      .raw()
+      .toBuffer();
   } catch (error) {
     const isTooLarge = error instanceof Error && error.message.includes('pixel limit');
     throw isTooLarge
