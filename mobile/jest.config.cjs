@@ -22,8 +22,8 @@ function createProject(platform) {
       '\\.[jt]sx?$': [
         'babel-jest',
         {
-          presets: ['expo/internal/babel-preset'],
-          caller: { name: 'metro', bundler: 'metro', platform },
+          configFile: require.resolve('./jest.babel.cjs'),
+          caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
         },
       ],
     },
@@ -35,7 +35,9 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['android', 'ios'].map(createProject),
-  maxWorkers: 2,
-  // With an empty cache, a file's first test also transforms React Native's lazy modules.
+  // In one process. A worker grows to over 1 GB, and on a busy machine then takes longer to exit
+  // than the 500 ms that Jest allows.
+  maxWorkers: 1,
+  // With an empty cache, a file's first test also transforms the modules that it loads.
   testTimeout: 120_000,
 };
