@@ -1,19 +1,17 @@
-import { hasRole, VILLAGE_ROLES } from '@tapak/core/rules/scope';
+import { formatError } from '@tapak/core/errors/catalog';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useGetScheduleOverviewQuery } from '../features/attendance/services/attendanceEndpoints';
 import { useGetCurrentUserQuery } from '../features/auth/services/accountEndpoints';
 import { FailureView, MessageView } from '../shared/components';
 import { useLanguage, usePorts } from '../shared/hooks';
 import { usePalette } from '../shared/theme';
 import { useStoreSelector } from '../store/hooks';
-import { selectPreferences } from '../store/preferencesSlice';
 import { selectSession } from '../store/sessionSlice';
 import { LaunchFrame } from './LaunchFrame';
 import { AppNavigation } from './navigation/AppNavigation';
+import { NavigationProvider } from './navigation/NavigationProvider';
 import { useAppFonts } from './useAppFonts';
-import { formatError } from '@tapak/core/errors/catalog';
 
 /** Loads the stored token's user. Any failure except a 401 keeps the token and offers Retry. */
 function VerifyingView(): ReactElement {
@@ -45,28 +43,23 @@ function OutdatedView({ minVersion }: { minVersion: string }): ReactElement {
   );
 }
 
-/** Keeps the user current. At launch it also requests Home's data, in the same round trip. */
-function useSessionQueries(): void {
-  const session = useStoreSelector(selectSession);
-  const { lastRole } = useStoreSelector(selectPreferences);
-  const expectsHome =
-    lastRole !== null && hasRole({ role: lastRole, actingTiers: [] }, VILLAGE_ROLES);
-  useGetCurrentUserQuery(undefined, { skip: !('token' in session) });
-  useGetScheduleOverviewQuery(undefined, { skip: session.status !== 'verifying' || !expectsHome });
-}
-
 export function SessionGate(): ReactElement | null {
   const ports = usePorts();
   const session = useStoreSelector(selectSession);
   const isReady = useAppFonts() && session.status !== 'restoring';
-  useSessionQueries();
+  // Keeps the user current.
+  useGetCurrentUserQuery(undefined, { skip: !('token' in session) });
 
   useEffect(() => {
     if (isReady) ports.hideSplash();
   }, [isReady, ports]);
 
   if (!isReady) return null;
-  if (session.status === 'verifying') return <VerifyingView />;
   if (session.status === 'outdated') return <OutdatedView minVersion={session.minVersion} />;
-  return <AppNavigation />;
+  // The provider mounts during verification, which leaves less work for when the user arrives.
+  return (
+    <NavigationProvider>
+      {session.status === 'verifying' ? <VerifyingView /> : <AppNavigation />}
+    </NavigationProvider>
+  );
 }

@@ -8,6 +8,7 @@ import { enableScreens } from 'react-native-screens';
 import { Provider } from 'react-redux';
 import type { Ports } from '../ports';
 import { PortsContext } from '../shared/hooks';
+import { syncRegionTerms } from '../shared/i18n/regionTerms';
 import { ToastHost } from '../shared/toast/ToastHost';
 import { connectStore } from '../store/connectStore';
 import { createAppStore } from '../store/createAppStore';
@@ -15,6 +16,7 @@ import { selectLanguage } from '../store/preferencesSlice';
 import { AppearanceProvider } from './AppearanceProvider';
 import { CrashBoundary } from './CrashBoundary';
 import { createTranslator } from './createTranslator';
+import { restoreSession } from './restoreSession';
 import { SessionGate } from './SessionGate';
 
 // Without initial metrics, SafeAreaProvider renders nothing until it has measured the window.
@@ -28,8 +30,11 @@ export function createApp(ports: Ports): ComponentType {
   // Off by default in a browser, where the controls of inactive tabs would stay in the Tab order.
   if (Platform.OS === 'web') enableScreens();
   const appStore = createAppStore(ports);
+  // Before the first render, so that the screens' modules are evaluated during the round trip.
+  void restoreSession(appStore, ports);
   const getLanguage = (): Language => selectLanguage(appStore.getState(), ports.deviceLanguage);
   const translator = createTranslator(getLanguage(), ports.reportError);
+  syncRegionTerms(translator, appStore);
   ports.setDocumentLanguage?.(getLanguage());
   appStore.subscribe(() => {
     const language = getLanguage();

@@ -2,11 +2,11 @@ import { createTranslator } from './createTranslator';
 
 /**
  * Replaces each text with the sorted names of its placeholders. It omits `count`, and
- * `villageNoun`, a regency's own word that only Indonesian texts use.
+ * `terms`, a regency's own words that only Indonesian texts use.
  */
 function listPlaceholders(strings) {
   if (typeof strings === 'string') {
-    return [...new Set(strings.match(/\{\{(?!count\b|villageNoun\b)\w+/g))].sort();
+    return [...new Set(strings.match(/\{\{(?!count\b|terms\b|villageNoun\b)\w+/g))].sort();
   }
   return Object.fromEntries(
     Object.entries(strings).map(([key, value]) => [key, listPlaceholders(value)]),

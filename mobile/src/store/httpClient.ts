@@ -24,6 +24,8 @@ export function createHttpClient(
     // Expo's fetch refuses `{ uri }` form parts and reports no upload progress.
     adapter: ports.httpAdapter ?? 'xhr',
     validateStatus: () => true,
+    // The API uses no cookies. In a browser, axios would await one before sending each request.
+    withXSRFToken: false,
   });
   http.interceptors.request.use((config) => {
     const state = getState();

@@ -20,11 +20,11 @@ export function RoleTabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(barProps) => !isDesk && <BottomBar {...barProps} tabs={tabs} />}
     >
-      {tabs.map(({ name, component }) => (
+      {tabs.map(({ name, getComponent }) => (
         <BottomTab.Screen
           key={name}
           name={name}
-          component={component as ComponentType}
+          getComponent={getComponent as () => ComponentType}
           options={{ title: t(`tabs.${name}`) }}
         />
       ))}

@@ -60,7 +60,10 @@ export function listRoutes(user: CurrentUser | null): RouteDefinition[] {
   if (!user) return SIGNED_OUT_ROUTES;
   if (user.mustChangePassword) return [firstPasswordRoute];
   if (!user.privacyAcknowledged) return [privacyIntroductionRoute];
-  return [{ name: 'Tabs', path: '', component: RoleTabs }, ...filterByRole(FEATURE_ROUTES, user)];
+  return [
+    { name: 'Tabs', path: '', getComponent: () => RoleTabs },
+    ...filterByRole(FEATURE_ROUTES, user),
+  ];
 }
 
 /** Sign In, or the tabs with the tab selected that owns the route's first path segment. */

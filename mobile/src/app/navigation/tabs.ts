@@ -22,7 +22,7 @@ import type { TabName, TabScreenProps } from '../../shared/navigation/routeTypes
 export type TabDefinition = {
   [Name in TabName]: {
     name: Name;
-    component: ComponentType<TabScreenProps<Name>>;
+    getComponent(): ComponentType<TabScreenProps<Name>>;
     icon: IconName;
     selectedIcon: IconName;
     roles?: readonly Role[];
@@ -37,49 +37,51 @@ const DESK_ROLES: readonly Role[] = ['monitor', 'admin'];
 export const TAB_DEFINITIONS: TabDefinition[] = [
   {
     name: 'Home',
-    component: TodayScreen,
+    getComponent: () => TodayScreen,
     icon: 'home-variant-outline',
     selectedIcon: 'home-variant',
     roles: VILLAGE_ROLES,
   },
   {
     name: 'History',
-    component: HistoryScreen,
+    getComponent: () => HistoryScreen,
     icon: 'calendar-month-outline',
     selectedIcon: 'calendar-month',
     roles: VILLAGE_ROLES,
+    pathSegments: ['corrections'],
   },
   {
     name: 'Leave',
-    component: LeaveListScreen,
+    getComponent: () => LeaveListScreen,
     icon: 'file-document-edit-outline',
     selectedIcon: 'file-document-edit',
     roles: VILLAGE_ROLES,
   },
   {
     name: 'Approvals',
-    component: ApprovalsScreen,
+    getComponent: () => ApprovalsScreen,
     icon: 'check-decagram-outline',
     selectedIcon: 'check-decagram',
     roles: TIERS,
   },
   {
     name: 'Dashboard',
-    component: DashboardScreen,
+    getComponent: () => DashboardScreen,
     icon: 'chart-box-outline',
     selectedIcon: 'chart-box',
     roles: SUPERVISOR_ROLES,
+    pathSegments: ['matrix', 'regions'],
   },
   {
     name: 'Review',
-    component: ReviewScreen,
+    getComponent: () => ReviewScreen,
     icon: 'shield-check-outline',
     selectedIcon: 'shield-check',
     roles: DESK_ROLES,
   },
   {
     name: 'Reports',
-    component: ReportsScreen,
+    getComponent: () => ReportsScreen,
     icon: 'file-chart-outline',
     selectedIcon: 'file-chart',
     roles: DESK_ROLES,
@@ -87,7 +89,7 @@ export const TAB_DEFINITIONS: TabDefinition[] = [
   },
   {
     name: 'Manage',
-    component: ManageScreen,
+    getComponent: () => ManageScreen,
     icon: 'cog-outline',
     selectedIcon: 'cog',
     roles: ['admin'],
@@ -95,7 +97,7 @@ export const TAB_DEFINITIONS: TabDefinition[] = [
   },
   {
     name: 'Profile',
-    component: AccountScreen,
+    getComponent: () => AccountScreen,
     icon: 'account-circle-outline',
     selectedIcon: 'account-circle',
   },

@@ -9,24 +9,33 @@ import { LeaveFormScreen } from './screens/LeaveFormScreen';
 const NAMING_ROLES = [...TIERS, 'admin'] as const;
 
 export const applicationRoutes: RouteDefinition[] = [
-  { name: 'LeaveForm', path: 'leave/new', component: LeaveFormScreen, roles: VILLAGE_ROLES },
+  {
+    name: 'LeaveForm',
+    path: 'leave/new',
+    getComponent: () => LeaveFormScreen,
+    roles: VILLAGE_ROLES,
+  },
   {
     name: 'CorrectionForm',
     path: 'corrections/new/:date',
-    component: CorrectionFormScreen,
+    getComponent: () => CorrectionFormScreen,
     roles: VILLAGE_ROLES,
   },
-  { name: 'ApplicationDetail', path: 'applications/:id', component: ApplicationDetailScreen },
+  {
+    name: 'ApplicationDetail',
+    path: 'applications/:id',
+    getComponent: () => ApplicationDetailScreen,
+  },
   {
     name: 'ActingApprovers',
     path: 'acting-approvers',
-    component: ActingApproversScreen,
+    getComponent: () => ActingApproversScreen,
     roles: NAMING_ROLES,
   },
   {
     name: 'ActingTermForm',
-    path: 'acting-approvers/:villageId/:tier',
-    component: ActingTermFormScreen,
+    path: 'acting-approvers/:villageId/:tier(secretary|head)',
+    getComponent: () => ActingTermFormScreen,
     roles: NAMING_ROLES,
   },
 ];

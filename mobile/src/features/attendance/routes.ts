@@ -9,10 +9,19 @@ export const attendanceRoutes: RouteDefinition[] = [
   {
     name: 'TapCapture',
     path: 'tap/:kind(in|out)',
-    component: TapCaptureScreen,
+    getComponent: () => TapCaptureScreen,
     roles: VILLAGE_ROLES,
   },
-  { name: 'WeekSchedule', path: 'schedule', component: WeekScheduleScreen, roles: VILLAGE_ROLES },
-  { name: 'PersonHistory', path: 'people/:userId/history', component: PersonHistoryScreen },
-  { name: 'DayDetail', path: 'history/days/:date', component: DayDetailScreen },
+  {
+    name: 'WeekSchedule',
+    path: 'schedule',
+    getComponent: () => WeekScheduleScreen,
+    roles: VILLAGE_ROLES,
+  },
+  {
+    name: 'PersonHistory',
+    path: 'people/:userId/history',
+    getComponent: () => PersonHistoryScreen,
+  },
+  { name: 'DayDetail', path: 'history/days/:date', getComponent: () => DayDetailScreen },
 ];

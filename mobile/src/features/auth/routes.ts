@@ -6,22 +6,22 @@ import { SignInScreen } from './screens/SignInScreen';
 export const signInRoute: RouteDefinition = {
   name: 'SignIn',
   path: 'sign-in',
-  component: SignInScreen,
+  getComponent: () => SignInScreen,
 };
 
 export const firstPasswordRoute: RouteDefinition = {
   name: 'FirstPassword',
   path: 'welcome/password',
-  component: ChangePasswordScreen,
+  getComponent: () => ChangePasswordScreen,
 };
 
 export const privacyIntroductionRoute: RouteDefinition = {
   name: 'PrivacyIntroduction',
   path: 'welcome/privacy',
-  component: PrivacyIntroductionScreen,
+  getComponent: () => PrivacyIntroductionScreen,
 };
 
 export const accountRoutes: RouteDefinition[] = [
-  { name: 'ChangePassword', path: 'profile/password', component: ChangePasswordScreen },
-  { name: 'PrivacyNotice', path: 'profile/privacy', component: PrivacyNoticeScreen },
+  { name: 'ChangePassword', path: 'profile/password', getComponent: () => ChangePasswordScreen },
+  { name: 'PrivacyNotice', path: 'profile/privacy', getComponent: () => PrivacyNoticeScreen },
 ];

@@ -9,19 +9,19 @@ export const dashboardRoutes: RouteDefinition[] = [
   {
     name: 'RegionDashboard',
     path: 'regions/:regionId',
-    component: RegionDashboardScreen,
+    getComponent: () => RegionDashboardScreen,
     roles: SUPERVISOR_ROLES,
   },
   {
     name: 'TodayNames',
     path: `regions/:regionId/today/:category(${TODAY_CATEGORIES.join('|')})`,
-    component: TodayNamesScreen,
+    getComponent: () => TodayNamesScreen,
     roles: SUPERVISOR_ROLES,
   },
   {
     name: 'DayMatrix',
     path: 'matrix/:villageId',
-    component: DayMatrixScreen,
+    getComponent: () => DayMatrixScreen,
     roles: SUPERVISOR_ROLES,
   },
 ];

@@ -2,5 +2,5 @@ import type { RouteDefinition } from '../../shared/navigation/routeTypes';
 import { ImportScreen } from './screens/ImportScreen';
 
 export const importRoutes: RouteDefinition[] = [
-  { name: 'Import', path: 'manage/import', component: ImportScreen, roles: ['admin'] },
+  { name: 'Import', path: 'manage/import', getComponent: () => ImportScreen, roles: ['admin'] },
 ];

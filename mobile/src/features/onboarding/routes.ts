@@ -7,19 +7,29 @@ import { ReadinessScreen } from './screens/ReadinessScreen';
 import { SignInSlipsScreen } from './screens/SignInSlipsScreen';
 
 export const onboardingRoutes: RouteDefinition[] = [
-  { name: 'Readiness', path: 'manage/readiness', component: ReadinessScreen, roles: ['admin'] },
+  {
+    name: 'Readiness',
+    path: 'manage/readiness',
+    getComponent: () => ReadinessScreen,
+    roles: ['admin'],
+  },
   {
     name: 'ReadinessGaps',
     path: 'manage/readiness/:check',
-    component: ReadinessGapsScreen,
+    getComponent: () => ReadinessGapsScreen,
     roles: ['admin'],
   },
-  { name: 'SignInSlips', path: 'manage/slips', component: SignInSlipsScreen, roles: ['admin'] },
+  {
+    name: 'SignInSlips',
+    path: 'manage/slips',
+    getComponent: () => SignInSlipsScreen,
+    roles: ['admin'],
+  },
   {
     name: 'PinProposals',
     path: 'manage/pin-proposals',
-    component: PinProposalsScreen,
+    getComponent: () => PinProposalsScreen,
     roles: ['admin'],
   },
-  { name: 'ProposePin', path: 'propose-pin', component: ProposePinScreen, roles: TIERS },
+  { name: 'ProposePin', path: 'propose-pin', getComponent: () => ProposePinScreen, roles: TIERS },
 ];

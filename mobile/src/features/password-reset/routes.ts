@@ -3,6 +3,10 @@ import { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
 import { ResetCodeScreen } from './screens/ResetCodeScreen';
 
 export const passwordResetRoutes: RouteDefinition[] = [
-  { name: 'ForgotPassword', path: 'forgot-password', component: ForgotPasswordScreen },
-  { name: 'ResetCode', path: 'forgot-password/:identifier/code', component: ResetCodeScreen },
+  { name: 'ForgotPassword', path: 'forgot-password', getComponent: () => ForgotPasswordScreen },
+  {
+    name: 'ResetCode',
+    path: 'forgot-password/:identifier/code',
+    getComponent: () => ResetCodeScreen,
+  },
 ];

@@ -9,21 +9,31 @@ import { UserFormScreen } from './screens/UserFormScreen';
 import { UserListScreen } from './screens/UserListScreen';
 
 export const peopleRoutes: RouteDefinition[] = [
-  { name: 'Users', path: 'manage/users', component: UserListScreen, roles: ['admin'] },
-  { name: 'UserForm', path: 'manage/users/edit', component: UserFormScreen, roles: ['admin'] },
+  { name: 'Users', path: 'manage/users', getComponent: () => UserListScreen, roles: ['admin'] },
+  {
+    name: 'UserForm',
+    path: 'manage/users/edit',
+    getComponent: () => UserFormScreen,
+    roles: ['admin'],
+  },
   {
     name: 'PostingForm',
     path: 'manage/users/:userId/posting',
-    component: PostingFormScreen,
+    getComponent: () => PostingFormScreen,
     roles: ['admin'],
   },
-  { name: 'AuditTrail', path: 'manage/audit-trail', component: AuditTrailScreen, roles: ['admin'] },
-  { name: 'Directory', path: 'directory', component: StaffListScreen },
-  { name: 'PersonDetail', path: 'people/:userId', component: PersonScreen },
+  {
+    name: 'AuditTrail',
+    path: 'manage/audit-trail',
+    getComponent: () => AuditTrailScreen,
+    roles: ['admin'],
+  },
+  { name: 'Directory', path: 'directory', getComponent: () => StaffListScreen },
+  { name: 'PersonDetail', path: 'people/:userId', getComponent: () => PersonScreen },
   {
     name: 'PersonnelForm',
     path: 'people/:userId/edit',
-    component: PersonnelFormScreen,
+    getComponent: () => PersonnelFormScreen,
     roles: PERSONNEL_EDITOR_ROLES,
   },
 ];

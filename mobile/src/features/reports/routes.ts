@@ -6,24 +6,24 @@ import { RegionReportsScreen } from './screens/ReportsScreen';
 import { VillageReportScreen } from './screens/VillageReportScreen';
 
 export const reportRoutes: RouteDefinition[] = [
-  { name: 'Export', path: 'export', component: ExportScreen, roles: SUPERVISOR_ROLES },
+  { name: 'Export', path: 'export', getComponent: () => ExportScreen, roles: SUPERVISOR_ROLES },
   {
     name: 'RegionReports',
     path: 'region-reports/:regionId',
-    component: RegionReportsScreen,
+    getComponent: () => RegionReportsScreen,
     roles: ['monitor', 'admin'],
   },
   {
     name: 'VillageReport',
     path: 'village-reports/:villageId',
-    component: VillageReportScreen,
+    getComponent: () => VillageReportScreen,
     roles: SUPERVISOR_ROLES,
   },
   // The server's verification page links to this path.
   {
     name: 'FinalReport',
     path: 'final-reports/:id',
-    component: FinalReportScreen,
+    getComponent: () => FinalReportScreen,
     roles: SUPERVISOR_ROLES,
   },
 ];

@@ -9,25 +9,25 @@ export const reviewRoutes: RouteDefinition[] = [
   {
     name: 'RegionReview',
     path: 'regions/:regionId/review',
-    component: RegionReviewScreen,
+    getComponent: () => RegionReviewScreen,
     roles: SUPERVISOR_ROLES,
   },
   {
     name: 'VillageSelfies',
     path: 'review/selfies/:villageId',
-    component: VillageSelfiesScreen,
+    getComponent: () => VillageSelfiesScreen,
     roles: SUPERVISOR_ROLES,
   },
   {
     name: 'TapEvidence',
     path: 'review/taps/:tapId',
-    component: TapEvidenceScreen,
+    getComponent: () => TapEvidenceScreen,
     roles: SUPERVISOR_ROLES,
   },
   {
     name: 'MockAttempts',
     path: 'review/fake-locations/:userId',
-    component: MockAttemptsScreen,
+    getComponent: () => MockAttemptsScreen,
     roles: SUPERVISOR_ROLES,
   },
 ];

@@ -18,27 +18,39 @@ import { SystemStatusScreen } from './screens/SystemStatusScreen';
 import { VillagesScreen } from './screens/VillagesScreen';
 
 const ROUTES: RouteDefinition[] = [
-  { name: 'Subdistricts', path: 'manage/subdistricts', component: SubdistrictsScreen },
-  { name: 'Villages', path: 'manage/villages', component: VillagesScreen },
-  { name: 'RegionForm', path: 'manage/regions/edit', component: RegionFormScreen },
-  { name: 'Offices', path: 'manage/offices', component: OfficesScreen },
-  { name: 'OfficeForm', path: 'manage/offices/:villageId', component: OfficeFormScreen },
-  { name: 'Schedules', path: 'manage/schedules', component: SchedulesScreen },
-  { name: 'ScheduleForm', path: 'manage/schedules/edit', component: ScheduleFormScreen },
-  { name: 'SpecialHours', path: 'manage/special-hours', component: SpecialHoursScreen },
-  { name: 'SpecialHoursForm', path: 'manage/special-hours/new', component: SpecialHoursFormScreen },
-  { name: 'Holidays', path: 'manage/holidays', component: HolidaysScreen },
-  { name: 'HolidayForm', path: 'manage/holidays/edit', component: HolidayFormScreen },
-  { name: 'DeductionRules', path: 'manage/deduction-rules', component: DeductionRulesScreen },
+  { name: 'Subdistricts', path: 'manage/subdistricts', getComponent: () => SubdistrictsScreen },
+  { name: 'Villages', path: 'manage/villages', getComponent: () => VillagesScreen },
+  { name: 'RegionForm', path: 'manage/regions/edit', getComponent: () => RegionFormScreen },
+  { name: 'Offices', path: 'manage/offices', getComponent: () => OfficesScreen },
+  { name: 'OfficeForm', path: 'manage/offices/:villageId', getComponent: () => OfficeFormScreen },
+  { name: 'Schedules', path: 'manage/schedules', getComponent: () => SchedulesScreen },
+  { name: 'ScheduleForm', path: 'manage/schedules/edit', getComponent: () => ScheduleFormScreen },
+  { name: 'SpecialHours', path: 'manage/special-hours', getComponent: () => SpecialHoursScreen },
+  {
+    name: 'SpecialHoursForm',
+    path: 'manage/special-hours/new',
+    getComponent: () => SpecialHoursFormScreen,
+  },
+  { name: 'Holidays', path: 'manage/holidays', getComponent: () => HolidaysScreen },
+  { name: 'HolidayForm', path: 'manage/holidays/edit', getComponent: () => HolidayFormScreen },
+  {
+    name: 'DeductionRules',
+    path: 'manage/deduction-rules',
+    getComponent: () => DeductionRulesScreen,
+  },
   {
     name: 'DeductionRuleForm',
     path: 'manage/deduction-rules/edit',
-    component: DeductionRuleFormScreen,
+    getComponent: () => DeductionRuleFormScreen,
   },
-  { name: 'Dispensations', path: 'manage/dispensations', component: DispensationsScreen },
-  { name: 'DispensationForm', path: 'manage/dispensations/new', component: DispensationFormScreen },
-  { name: 'RegencySettings', path: 'manage/settings', component: RegencySettingsScreen },
-  { name: 'SystemStatus', path: 'manage/status', component: SystemStatusScreen },
+  { name: 'Dispensations', path: 'manage/dispensations', getComponent: () => DispensationsScreen },
+  {
+    name: 'DispensationForm',
+    path: 'manage/dispensations/new',
+    getComponent: () => DispensationFormScreen,
+  },
+  { name: 'RegencySettings', path: 'manage/settings', getComponent: () => RegencySettingsScreen },
+  { name: 'SystemStatus', path: 'manage/status', getComponent: () => SystemStatusScreen },
 ];
 
 export const setupRoutes = ROUTES.map((route): RouteDefinition => ({ ...route, roles: ['admin'] }));

@@ -59,7 +59,8 @@ export type RouteDefinition = {
     name: Name;
     /** The browser path. `:name` takes a parameter; other parameters go in the query string. */
     path: string;
-    component: ComponentType<ScreenProps<Name>>;
+    /** A function, so that the screen's modules are evaluated only when it first opens. */
+    getComponent(): ComponentType<ScreenProps<Name>>;
     /** The roles, held or acted, for which the route exists. Without it, all of them. */
     roles?: readonly Role[];
   };

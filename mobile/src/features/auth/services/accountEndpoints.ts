@@ -9,7 +9,7 @@ import { rootApi } from '../../../store/rootApi';
 import { userReceived } from '../../../store/sessionSlice';
 import { dispatchOnSuccess } from '../../../store/dispatchOnSuccess';
 
-const accountEndpoints = rootApi.injectEndpoints({
+export const accountEndpoints = rootApi.injectEndpoints({
   endpoints: (build) => ({
     signIn: build.mutation<Session, LoginRequest>({
       query: (body) => ({ url: '/auth/login', method: 'POST', body }),
