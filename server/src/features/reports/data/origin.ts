@@ -70,8 +70,8 @@ async function loadPostSigner(
 async function loadSigners(
   db: Queryable,
   issuer: Issuer,
+  approvers: VillageApprover[],
   authorId: string,
-  now: Date,
 ): Promise<Signers> {
   const headTitle = getHeadTitle(issuer);
   if (issuer.type !== 'village') {
@@ -81,7 +81,6 @@ async function loadSigners(
       secretary: null,
     };
   }
-  const approvers = await listApprovers(db, [issuer.id], now);
   const filterByTier = (tier: Tier): VillageApprover[] =>
     approvers.filter((approver) => approver.tier === tier);
   const [head, secretary] = await Promise.all([
@@ -97,6 +96,9 @@ export async function loadDocumentOrigin(
   authorId: string,
   now: Date,
 ): Promise<DocumentOrigin> {
-  const issuer = await loadIssuer(db, regionId);
-  return { issuer, signers: await loadSigners(db, issuer, authorId, now), createdAt: now };
+  const [issuer, approvers] = await Promise.all([
+    loadIssuer(db, regionId),
+    listApprovers(db, [regionId], now),
+  ]);
+  return { issuer, signers: await loadSigners(db, issuer, approvers, authorId), createdAt: now };
 }
