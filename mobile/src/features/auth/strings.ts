@@ -89,7 +89,7 @@ const id: Translation<typeof en> = {
     },
     viewers: {
       title: 'Siapa yang dapat melihat',
-      text: 'Anda, Sekretaris Desa dan Kepala Desa (atau pelaksananya), serta Admin Kabupaten. Pemantau Kecamatan melihat kehadiran dan swafoto, tetapi tidak NIK, alasan izin, atau lampiran. Rekan sedesa hanya melihat nama, jabatan, status harian, dan angka kehadiran Anda.',
+      text: 'Anda, {{terms.secretary}} dan {{terms.head}} (atau pelaksananya), serta Admin Kabupaten. Pemantau {{terms.subdistrict}} melihat kehadiran dan swafoto, tetapi tidak NIK, alasan izin, atau lampiran. Rekan satu {{terms.villageNoun}} hanya melihat nama, jabatan, status harian, dan angka kehadiran Anda.',
     },
     retention: {
       title: 'Berapa lama disimpan',

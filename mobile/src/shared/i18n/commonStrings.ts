@@ -182,12 +182,16 @@ const id: Translation<typeof en> = {
   leaveType: { permission: 'Izin', sick: 'Sakit', duty: 'Dinas Luar' },
   excusePart: { in: 'Jam masuk', out: 'Jam pulang', day: 'Sehari penuh' },
   wholeRegency: 'Seluruh kabupaten',
-  regionType: { regency: 'Kabupaten', subdistrict: 'Kecamatan', village: 'Desa' },
+  regionType: {
+    regency: 'Kabupaten',
+    subdistrict: '{{terms.subdistrict}}',
+    village: '{{terms.village}}',
+  },
   role: {
-    official: 'Perangkat Desa',
-    secretary: 'Sekretaris Desa',
-    head: 'Kepala Desa',
-    monitor: 'Pemantau Kecamatan',
+    official: 'Perangkat {{terms.village}}',
+    secretary: '{{terms.secretary}}',
+    head: '{{terms.head}}',
+    monitor: 'Pemantau {{terms.subdistrict}}',
     admin: 'Admin Kabupaten',
   },
 };

@@ -8,15 +8,18 @@ export const id: Translation<typeof en> = {
   endedEarly: 'Diakhiri lebih awal',
   needsApprover: 'Perlu Plh./Plt.',
   status: {
-    pending_secretary: 'Menunggu Sekdes',
-    pending_head: 'Menunggu Kades',
+    pending_secretary: 'Menunggu {{terms.secretaryShort}}',
+    pending_head: 'Menunggu {{terms.headShort}}',
     pending: 'Menunggu',
     approved: 'Disetujui',
     rejected: 'Ditolak',
     cancelled: 'Dibatalkan',
   },
-  post: { secretary: 'Sekdes', head: 'Kades' },
-  actingPost: { secretary: 'Plh./Plt. Sekdes', head: 'Plh./Plt. Kades' },
+  post: { secretary: '{{terms.secretaryShort}}', head: '{{terms.headShort}}' },
+  actingPost: {
+    secretary: 'Plh./Plt. {{terms.secretaryShort}}',
+    head: 'Plh./Plt. {{terms.headShort}}',
+  },
   fields: {
     applicant: 'Pemohon',
     type: 'Jenis',
@@ -64,7 +67,7 @@ export const id: Translation<typeof en> = {
       },
       all: {
         title: 'Belum ada pengajuan',
-        message: 'Izin dan koreksi kehadiran di desa Anda tampil di sini.',
+        message: 'Izin dan koreksi kehadiran di {{terms.villageNoun}} Anda tampil di sini.',
       },
     },
   },
@@ -109,7 +112,7 @@ export const id: Translation<typeof en> = {
     supersededMessage: 'Pengajuan ini sudah lebih dulu diubah orang lain. Lihat riwayat proses.',
     openNext: 'Berikutnya ({{waitingCount}} lagi)',
     returnToQueue: 'Selesai',
-    redacted: 'Alasan, catatan, dan lampiran hanya dapat dilihat pihak desa.',
+    redacted: 'Alasan, catatan, dan lampiran hanya dapat dilihat pihak {{terms.villageNoun}}.',
     blockedMessage:
       'Belum ada yang berwenang memutuskan pengajuan ini. Admin sudah diminta menunjuk pengganti.',
   },
@@ -135,13 +138,16 @@ export const id: Translation<typeof en> = {
     waitingForYou: 'Menunggu Anda',
     waitingFor: 'Menunggu {{post}}',
     finalDecision: 'Keputusan akhir',
-    firstDecision: 'Setelah Anda, Kades yang memutuskan',
+    firstDecision: 'Setelah Anda, {{terms.headShort}} yang memutuskan',
     note: {
-      secretary_applicant: 'Pengajuan Sekdes langsung diteruskan ke Kades.',
-      secretary_vacant: 'Jabatan Sekdes kosong, jadi Kades yang memutuskan.',
+      secretary_applicant:
+        'Pengajuan {{terms.secretaryShort}} langsung diteruskan ke {{terms.headShort}}.',
+      secretary_vacant:
+        'Jabatan {{terms.secretaryShort}} kosong, jadi {{terms.headShort}} yang memutuskan.',
       secretary_ineligible:
-        'Plh./Plt. Sekdes tidak boleh memutuskan pengajuan ini, jadi diteruskan ke Kades.',
-      head_applicant: 'Untuk pengajuan Kades, keputusan Sekdes adalah keputusan akhir.',
+        'Plh./Plt. {{terms.secretaryShort}} tidak boleh memutuskan pengajuan ini, jadi diteruskan ke {{terms.headShort}}.',
+      head_applicant:
+        'Untuk pengajuan {{terms.headShort}}, keputusan {{terms.secretaryShort}} adalah keputusan akhir.',
       both_tiers: 'Kedua jabatan dipegang satu orang, jadi ini keputusan akhir.',
     },
   },
@@ -149,7 +155,7 @@ export const id: Translation<typeof en> = {
     action: 'Setujui',
     title: 'Setujui pengajuan ini?',
     final: 'Ini keputusan akhir, dan rekap kehadiran akan disesuaikan.',
-    first: 'Pengajuan lalu diteruskan ke Kades untuk keputusan akhir.',
+    first: 'Pengajuan lalu diteruskan ke {{terms.headShort}} untuk keputusan akhir.',
     done: 'Pengajuan disetujui',
   },
   reject: {
@@ -180,7 +186,7 @@ export const id: Translation<typeof en> = {
     explanation:
       'Plh. atau Plt. memutuskan pengajuan selama pejabatnya berhalangan atau jabatannya kosong.',
     chooseVillageTitle: 'Tidak ada pengajuan yang tertahan',
-    chooseVillageMessage: 'Pilih desa untuk melihat atau menunjuk Plh./Plt.',
+    chooseVillageMessage: 'Pilih {{terms.villageNoun}} untuk melihat atau menunjuk Plh./Plt.',
     blockedTitle: 'Menunggu penunjukan Plh./Plt.',
     blocked_one: '{{count}} pengajuan belum dapat diputuskan',
     blocked_other: '{{count}} pengajuan belum dapat diputuskan',
@@ -194,7 +200,7 @@ export const id: Translation<typeof en> = {
     nameFor: 'Tunjuk Plh./Plt. {{post}}',
     appointee: 'Perangkat',
     formHint:
-      'Pada tanggal ini ia ikut memutuskan pengajuan dan melihat seluruh data desa. Ia tidak dapat memutuskan pengajuannya sendiri atau pengajuan orang yang menunjuknya.',
+      'Pada tanggal ini ia ikut memutuskan pengajuan dan melihat seluruh data {{terms.villageNoun}}. Ia tidak dapat memutuskan pengajuannya sendiri atau pengajuan orang yang menunjuknya.',
     named: 'Plh./Plt. ditunjuk',
     endFor: 'Akhiri penunjukan {{name}}',
     endTitle: 'Akhiri penunjukan ini?',

@@ -38,9 +38,10 @@ export const id: Translation<typeof en> = {
     onTimeUntil: 'Toleransi sampai {{time}}',
     noScheduleHint: 'Minta admin mengatur jam kerja Anda.',
     approvedLeave: 'Izin disetujui',
-    radius: 'Lakukan absen dalam radius {{radius}} dari kantor desa.',
-    startsOn: 'Kehadiran di desa Anda dihitung mulai {{date}}.',
-    notStarted: 'Kehadiran di desa Anda belum dihitung. Admin akan menetapkan tanggal mulainya.',
+    radius: 'Lakukan absen dalam radius {{radius}} dari kantor {{terms.villageNoun}}.',
+    startsOn: 'Kehadiran di {{terms.villageNoun}} Anda dihitung mulai {{date}}.',
+    notStarted:
+      'Kehadiran di {{terms.villageNoun}} Anda belum dihitung. Admin akan menetapkan tanggal mulainya.',
   },
   location: {
     accuracy: 'Akurasi GPS',
