@@ -4,7 +4,7 @@ import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { test as base, expect } from './support/fixtures';
-import { fillFields, pressButton, selectOption } from './support/forms';
+import { enterDialogValue, fillFields, pressButton, selectOption } from './support/forms';
 import { completeFirstSignIn, submitSignIn } from './support/sign-in';
 import { installStandIns } from './support/stand-ins';
 import { captureSelfie, submitTap } from './support/tap-capture';
@@ -83,6 +83,7 @@ test('a regency is set up in the console, from create-admin to a late tap', asyn
     await pressButton(page, 'Sembung');
     await fillFields(page, { Coordinates: '-7.336706, 112.083135', Radius: '80' });
     await submitAndExpectRow(page, 'Save', '80 m · WIB');
+    await expect(page.getByRole('button', { name: 'Sembung' })).toContainText('Not started');
   });
 
   await test.step('schedule', async () => {
@@ -114,6 +115,14 @@ test('a regency is set up in the console, from create-admin to a late tap', asyn
       employeeId: await page.getByTestId('issued-employee-id').innerText(),
       password: await page.getByTestId('temporary-password').innerText(),
     };
+  });
+
+  await test.step('start date', async () => {
+    await openManageScreen(page, 'Offices');
+    await pressButton(page, 'Sembung');
+    await pressButton(page, 'Start date');
+    await enterDialogValue(page, nextMonday);
+    await submitAndExpectRow(page, 'Save', 'Active');
   });
 
   server.setTime(`${nextMonday} 08:25`);

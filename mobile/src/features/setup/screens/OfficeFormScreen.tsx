@@ -49,7 +49,7 @@ function OfficeForm({ village, defaultRadiusM }: OfficeFormProps): ReactElement 
       pin: savedPinText,
       radiusM: office?.radiusM ?? defaultRadiusM,
       timezone: village.timezone,
-      startsOn: office ? office.startsOn : today,
+      startsOn: office?.startsOn ?? null,
     },
     async onSubmit({ pin, ...values }) {
       // The field shows a rounded pin, which must not replace the stored one unless it was edited.

@@ -52,7 +52,8 @@ const en = {
     radiusHint: 'From {{min}} to {{max}} m.',
     timezone: 'Time zone',
     startsOn: 'Start date',
-    startsOnHint: 'Attendance counts from this date. Clear it if the village is not ready yet.',
+    startsOnHint:
+      'Attendance and deductions count from this date. Leave it empty until the village is ready.',
   },
 } as const;
 
@@ -110,7 +111,8 @@ const id: Translation<typeof en> = {
     radiusHint: 'Antara {{min}} dan {{max}} m.',
     timezone: 'Zona waktu',
     startsOn: 'Tanggal mulai',
-    startsOnHint: 'Kehadiran dihitung mulai tanggal ini. Kosongkan jika desa belum siap.',
+    startsOnHint:
+      'Kehadiran dan potongan dihitung mulai tanggal ini. Biarkan kosong sampai desa siap.',
   },
 };
 
