@@ -84,3 +84,17 @@ test("a Secretary updates an Official's record from the directory", async ({
 
   await expect(page.getByText('3599014509850001')).toBeVisible();
 });
+
+test('the audit trail ignores a malformed date in its address', async ({
+  page,
+  regency,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+
+  await openApp(regency.admin, { path: '/manage/audit-trail?startDate=abc&endDate=2020-01-31' });
+
+  await expect(page.getByRole('button', { name: 'From: Choose' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'To: 31 Jan 2020' })).toBeVisible();
+  await expect(page.getByText('Nothing matches your search')).toBeVisible();
+});

@@ -8,17 +8,16 @@ import { AuditEntryCard } from '../components/audit/AuditEntryCard';
 import { AuditEntrySheet } from '../components/audit/AuditEntrySheet';
 import { FilterBar } from '../components/FilterBar';
 import { useAuditColumns } from '../hooks/useAuditColumns';
+import { auditTrailParamsSchema } from '../services/listParams';
 import { useListAuditEntriesInfiniteQuery } from '../services/peopleEndpoints';
 
 export function AuditTrailScreen({ route, navigation }: ScreenProps<'AuditTrail'>): ReactElement {
-  const { entityId, entityType, action, startDate, endDate } = route.params ?? {};
+  const filters = auditTrailParamsSchema.parse(route.params ?? {});
+  const { entityId, entityType, action, startDate, endDate } = filters;
   const { t } = useTranslation(['people', 'common']);
   const search = useRouteSearch();
   const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
-  const query = useListAuditEntriesInfiniteQuery({
-    ...route.params,
-    search: search.debouncedText,
-  });
+  const query = useListAuditEntriesInfiniteQuery({ ...filters, search: search.debouncedText });
   const columns = useAuditColumns();
   const activeFilterCount = [entityType, action, startDate, endDate].filter(Boolean).length;
 

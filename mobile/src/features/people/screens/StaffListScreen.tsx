@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { PersonCard } from '../components/PersonCard';
 import { PersonCell } from '../components/PersonCell';
+import { directoryParamsSchema } from '../services/listParams';
 import { useListDirectoryInfiniteQuery } from '../services/peopleEndpoints';
 
 /** The directory of village staff. */
@@ -17,10 +18,10 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
   const { formatRegionName } = useRegionLabels();
   const isSupervisor = hasRole(viewer, SUPERVISOR_ROLES);
   const search = useRouteSearch();
-  const status = route.params?.status ?? 'active';
+  const { villageId, status = 'active' } = directoryParamsSchema.parse(route.params ?? {});
   const query = useListDirectoryInfiniteQuery({
     search: search.debouncedText,
-    regionId: route.params?.villageId,
+    regionId: villageId,
     status,
   });
   const tone = status === 'active' ? 'primary' : 'neutral';

@@ -11,10 +11,11 @@ import { AccountStatusPill } from '../components/accounts/AccountStatusPill';
 import { FilterBar } from '../components/FilterBar';
 import { PersonCard } from '../components/PersonCard';
 import { useAccountColumns } from '../hooks/useAccountColumns';
+import { userListParamsSchema } from '../services/listParams';
 import { useListUsersInfiniteQuery } from '../services/peopleEndpoints';
 
 export function UserListScreen({ route, navigation }: ScreenProps<'Users'>): ReactElement {
-  const { villageId, role, status } = route.params ?? {};
+  const { villageId, role, status } = userListParamsSchema.parse(route.params ?? {});
   const { t } = useTranslation(['people', 'common']);
   const search = useRouteSearch();
   const query = useListUsersInfiniteQuery({

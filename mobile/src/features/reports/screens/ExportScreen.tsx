@@ -28,10 +28,10 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>): Reac
   const today = useToday();
   const { formatRegionName } = useRegionLabels();
   const {
-    kind = 'recap',
     month = getMonth(today),
     regionId = user.villageId ?? user.subdistrictId ?? user.regencyId,
   } = route.params ?? {};
+  const kind = route.params?.kind === 'register' ? 'register' : 'recap';
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const { state, startExport, resetExport } = useFileExport();
   const query = useGetReportProgressQuery({ regionId, month });

@@ -9,6 +9,8 @@ import { PeriodPill } from '../components/PeriodPill';
 import { SettingsList } from '../components/SettingsList';
 import { useListHolidaysInfiniteQuery } from '../services/holidayEndpoints';
 
+const FILTERS = ['fromThisYear', 'upcoming', 'all'] as const;
+
 function renderStatus({ date, withdrawnAt }: Holiday): ReactElement {
   return (
     <PeriodPill range={{ startDate: date, endDate: date }} isWithdrawn={withdrawnAt !== null} />
@@ -22,7 +24,7 @@ export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): 
   const today = useToday();
   const year = today.slice(0, 4);
   const startDates = { fromThisYear: `${year}-01-01`, upcoming: today, all: undefined };
-  const filter = route.params?.filter ?? 'fromThisYear';
+  const filter = FILTERS.find((value) => value === route.params?.filter) ?? 'fromThisYear';
   const search = useRouteSearch();
   const query = useListHolidaysInfiniteQuery({
     startDate: startDates[filter],

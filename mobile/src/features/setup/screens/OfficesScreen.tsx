@@ -12,13 +12,15 @@ import { OfficeStatusPill } from '../components/offices/OfficeStatusPill';
 import { SettingsList } from '../components/SettingsList';
 import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 
+const FILTERS = ['all', 'missing', 'not_started'] as const;
+
 /** Lists villages rather than offices, so that a village with no office can be given one. */
 export function OfficesScreen({ route, navigation }: ScreenProps<'Offices'>): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { formatDistance } = useFormatters();
   const { formatSubdistrict } = useRegionLabels();
   const search = useRouteSearch();
-  const filter = route.params?.filter ?? 'all';
+  const filter = FILTERS.find((value) => value === route.params?.filter) ?? 'all';
   const query = useListRegionsInfiniteQuery({
     type: 'village',
     office: filter === 'all' ? undefined : filter,
@@ -40,11 +42,10 @@ export function OfficesScreen({ route, navigation }: ScreenProps<'Offices'>): Re
           label={t('field.status')}
           value={filter}
           onChange={(value) => navigation.setParams({ filter: value })}
-          options={[
-            { value: 'all', label: t('common:all') },
-            { value: 'missing', label: t('office.status.missing') },
-            { value: 'not_started', label: t('office.status.not_started') },
-          ]}
+          options={FILTERS.map((value) => ({
+            value,
+            label: t(value === 'all' ? 'common:all' : `office.status.${value}`),
+          }))}
         />
       }
       query={query}

@@ -1,3 +1,4 @@
+import { idSchema } from '@tapak/core/api/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegionLabels, useRouteSearch } from '../../../shared/hooks';
@@ -12,7 +13,7 @@ import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 export function VillagesScreen({ route, navigation }: ScreenProps<'Villages'>): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
   const { formatSubdistrict } = useRegionLabels();
-  const parentId = route.params?.subdistrictId;
+  const parentId = idSchema.safeParse(route.params?.subdistrictId).data;
   const search = useRouteSearch();
   const query = useListRegionsInfiniteQuery({
     type: 'village',
