@@ -7,6 +7,7 @@ import { useIsDesk } from '../../../shared/theme';
 import { MonthReportCard } from '../../reports/components/MonthReportCard';
 import { MonthPanel } from './month/MonthPanel';
 import { OfficialsPanel } from './OfficialsPanel';
+import { NoVillagesPanel } from './regions/NoVillagesPanel';
 import { PriorityVillagesPanel } from './regions/PriorityVillagesPanel';
 import { RegionRankingPanel } from './regions/RegionRankingPanel';
 import { ShortcutsPanel } from './ShortcutsPanel';
@@ -27,6 +28,8 @@ export function OverviewPanels({
   const isDesk = useIsDesk();
   const { region } = overview;
   const isVillage = region.type === 'village';
+  if (region.villageCount === 0) return <NoVillagesPanel />;
+
   return (
     <>
       <FlexColumn style={isDesk && styles.deskRow}>

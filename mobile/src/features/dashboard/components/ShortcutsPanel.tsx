@@ -3,7 +3,7 @@ import type { RegionSummary } from '@tapak/core/api/dashboard';
 import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   AppText,
   CountBadge,
@@ -21,18 +21,25 @@ interface ShortcutProps {
   label: string;
   uncheckedCount?: number;
   onPress(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
-function Shortcut({ icon, label, uncheckedCount = 0, onPress }: ShortcutProps): ReactElement {
+function Shortcut({
+  icon,
+  label,
+  uncheckedCount = 0,
+  onPress,
+  style,
+}: ShortcutProps): ReactElement {
   const { t } = useTranslation('dashboard');
-  const isCompact = useIsCompact();
+
   return (
     <Touchable
       aria-label={
         uncheckedCount > 0 ? t('shortcut.unchecked', { label, number: uncheckedCount }) : label
       }
       onPress={onPress}
-      style={[styles.shortcut, isCompact && styles.halfWidth]}
+      style={[styles.shortcut, style]}
     >
       <View>
         <IconBadge icon={icon} size={44} />
@@ -55,45 +62,53 @@ export function ShortcutsPanel({
   const { t } = useTranslation(['dashboard', 'common']);
   const navigation = useNavigation();
   const uncheckedCount = useUncheckedCount(region.id, month);
+  const isCompact = useIsCompact();
   const previousMonth = usePreviousMonth();
   // The current month cannot be finalised, so its progress would always be zero.
   const reportMonth = month > previousMonth ? previousMonth : month;
   const villageId = region.type === 'village' ? region.id : undefined;
+  const levelShortcuts: ShortcutProps[] = villageId
+    ? [
+        {
+          icon: 'account-box-multiple-outline',
+          label: t('shortcut.selfies'),
+          onPress: () => navigation.navigate('VillageSelfies', { villageId }),
+        },
+        {
+          icon: 'view-grid-outline',
+          label: t('shortcut.matrix'),
+          onPress: () => navigation.navigate('DayMatrix', { villageId, month }),
+        },
+      ]
+    : [
+        {
+          icon: 'file-chart-outline',
+          label: t('common:tabs.Reports'),
+          onPress: () =>
+            navigation.navigate('RegionReports', { regionId: region.id, month: reportMonth }),
+        },
+      ];
+  const shortcuts: ShortcutProps[] = [
+    ...levelShortcuts,
+    {
+      icon: 'shield-check-outline',
+      label: t('common:tabs.Review'),
+      uncheckedCount,
+      onPress: () => navigation.navigate('RegionReview', { regionId: region.id, month }),
+    },
+    {
+      icon: 'account-group-outline',
+      label: t('shortcut.directory'),
+      onPress: () => navigation.navigate('Directory', villageId ? { villageId } : undefined),
+    },
+  ];
+  const hasTwoColumns = isCompact && shortcuts.length > 3;
+
   return (
     <Panel style={styles.panel}>
-      {villageId ? (
-        <>
-          <Shortcut
-            icon="account-box-multiple-outline"
-            label={t('shortcut.selfies')}
-            onPress={() => navigation.navigate('VillageSelfies', { villageId })}
-          />
-          <Shortcut
-            icon="view-grid-outline"
-            label={t('shortcut.matrix')}
-            onPress={() => navigation.navigate('DayMatrix', { villageId, month })}
-          />
-        </>
-      ) : (
-        <Shortcut
-          icon="file-chart-outline"
-          label={t('common:tabs.Reports')}
-          onPress={() =>
-            navigation.navigate('RegionReports', { regionId: region.id, month: reportMonth })
-          }
-        />
-      )}
-      <Shortcut
-        icon="shield-check-outline"
-        label={t('common:tabs.Review')}
-        uncheckedCount={uncheckedCount}
-        onPress={() => navigation.navigate('RegionReview', { regionId: region.id, month })}
-      />
-      <Shortcut
-        icon="account-group-outline"
-        label={t('shortcut.directory')}
-        onPress={() => navigation.navigate('Directory', villageId ? { villageId } : undefined)}
-      />
+      {shortcuts.map((shortcut) => (
+        <Shortcut key={shortcut.icon} {...shortcut} style={hasTwoColumns && styles.halfWidth} />
+      ))}
     </Panel>
   );
 }

@@ -2,7 +2,7 @@ import type { OfficialFigures } from '@tapak/core/api/reports';
 import type { Language } from '@tapak/core/language';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { AppText, TwoLineCell, type TableColumn } from '../../../shared/components';
+import { TwoLineCell, type TableColumn } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
 import { AttendanceCell, DeductionCell } from '../components/PercentCell';
 import { useEffectiveTextScale } from './useEffectiveTextScale';
@@ -20,37 +20,29 @@ const COUNT_FIELDS = [
 ] as const;
 
 // Widths at text scale 1. A percentage column fits its title and the sort arrow.
-const MIN_WINDOW_WIDTHS = { threeColumns: 340, allColumns: 1200 };
+const ALL_COLUMNS_MIN_WINDOW_WIDTH = 1200;
 const PERCENT_COLUMN_WIDTHS: Record<Language, { attendance: number; deduction: number }> = {
   en: { attendance: 92, deduction: 84 },
   id: { attendance: 68, deduction: 80 },
 };
 
-/** As many columns as fit. On the narrowest screens, the deduction moves below the name. */
+/** The name and both percentages, with the day counts between them where those fit. */
 export function useOfficialColumns({ includesCounts = true } = {}): OfficialColumn[] {
   const { t } = useTranslation('dashboard');
   const textScale = useEffectiveTextScale();
   const scaledWindowWidth = useWindowDimensions().width / textScale;
   const widths = PERCENT_COLUMN_WIDTHS[useLanguage()];
-  const hasDeductionColumn = scaledWindowWidth >= MIN_WINDOW_WIDTHS.threeColumns;
 
   const nameColumn: OfficialColumn = {
     key: 'name',
     title: t('column.name'),
-    flex: 1.7,
+    flex: 2.4,
     getSortValue: (official) => official.fullName,
-    renderCell: ({ fullName, position, hasStarted, deductionPct }) => (
-      <>
-        <TwoLineCell
-          title={fullName}
-          subtitle={hasStarted ? position : `${position} · ${t('notStarted')}`}
-        />
-        {!hasDeductionColumn && (
-          <AppText variant="caption" color="secondary">
-            {t('column.deduction')} <DeductionCell deductionPct={deductionPct} />
-          </AppText>
-        )}
-      </>
+    renderCell: ({ fullName, position, hasStarted }) => (
+      <TwoLineCell
+        title={fullName}
+        subtitle={hasStarted ? position : `${position} · ${t('notStarted')}`}
+      />
     ),
   };
   const attendanceColumn: OfficialColumn = {
@@ -79,8 +71,7 @@ export function useOfficialColumns({ includesCounts = true } = {}): OfficialColu
     renderCell: (official) => official[field],
   }));
 
-  if (!hasDeductionColumn) return [nameColumn, attendanceColumn];
-  if (!includesCounts || scaledWindowWidth < MIN_WINDOW_WIDTHS.allColumns)
+  if (!includesCounts || scaledWindowWidth < ALL_COLUMNS_MIN_WINDOW_WIDTH)
     return [nameColumn, attendanceColumn, deductionColumn];
   return [nameColumn, ...countColumns, attendanceColumn, deductionColumn];
 }

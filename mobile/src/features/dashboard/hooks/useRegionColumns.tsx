@@ -60,7 +60,6 @@ export function useRegionColumns(month: IsoMonth): RegionColumn[] {
   const statusColumn: RegionColumn = {
     key: 'status',
     title: t('column.status'),
-    flex: 2,
     renderCell: renderPills,
   };
   const countColumns = COUNT_FIELDS.map((field): RegionColumn => ({

@@ -1,6 +1,7 @@
 import type { DayMatrix } from '@tapak/core/api/dashboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   MessageView,
   MonthPicker,
@@ -10,6 +11,7 @@ import {
 } from '../../../shared/components';
 import { useFormatters, useMonthParam, useRegionLabels } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
+import { SPACE } from '../../../shared/theme';
 import { MarkLegend } from '../components/matrix/MarkLegend';
 import { MatrixGrid } from '../components/matrix/MatrixGrid';
 import { useGetDayMatrixQuery } from '../services/overviewEndpoints';
@@ -29,7 +31,7 @@ function MatrixContent({ matrix }: { matrix: DayMatrix }): ReactElement {
   }
   return (
     <>
-      <Panel>
+      <Panel style={styles.gridPanel}>
         <MatrixGrid key={matrix.month} matrix={matrix} />
       </Panel>
       <MarkLegend />
@@ -61,3 +63,5 @@ export function DayMatrixScreen({ route, navigation }: ScreenProps<'DayMatrix'>)
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ gridPanel: { paddingRight: SPACE.sm } });

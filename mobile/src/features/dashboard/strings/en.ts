@@ -66,6 +66,8 @@ export const en = {
     emptyMessage: 'Nobody was registered in this village then. Choose another month.',
   },
   regions: {
+    subdistricts: 'Sub-districts',
+    villages: 'Villages',
     presentToday: '{{present}} of {{scheduled}} present today',
     villageCount_one: '{{count}} village',
     villageCount_other: '{{count}} villages',

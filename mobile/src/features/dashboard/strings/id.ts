@@ -70,6 +70,8 @@ export const id: Translation<typeof en> = {
     emptyMessage: 'Saat itu belum ada perangkat yang terdaftar di sini. Pilih bulan lain.',
   },
   regions: {
+    subdistricts: 'Kecamatan',
+    villages: 'Desa',
     presentToday: '{{present}} dari {{scheduled}} hadir hari ini',
     villageCount_one: '{{count}} {{villageNoun}}',
     villageCount_other: '{{count}} {{villageNoun}}',

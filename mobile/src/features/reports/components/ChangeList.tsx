@@ -6,9 +6,11 @@ import type {
 } from '@tapak/core/rules/report-changes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText, FlexColumn, FlexRow, Panel } from '../../../shared/components';
 import { useFormatters } from '../../../shared/hooks';
 import { NO_VALUE } from '../../../shared/i18n/formatters';
+import { SPACE } from '../../../shared/theme';
 import { useMarkLabels } from '../../dashboard/hooks/useMarkLabels';
 
 interface ChangeLineProps {
@@ -57,10 +59,10 @@ export function ChangeList({
   }
 
   return (
-    <Panel title={title}>
+    <Panel title={title} divided={changes.length > 0}>
       {changes.length === 0 && <AppText color="secondary">{t('village.noChanges')}</AppText>}
       {changes.map(({ userId, fullName, kind, days, fields }) => (
-        <FlexColumn key={userId} gap="xs">
+        <FlexColumn key={userId} gap="xs" style={styles.official}>
           <AppText weight="semibold">{fullName}</AppText>
           {kind !== 'changed' && (
             <AppText variant="small" color="secondary">
@@ -88,3 +90,5 @@ export function ChangeList({
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ official: { paddingVertical: SPACE.md } });

@@ -34,6 +34,8 @@ export const en = {
     registerMessage: 'Current and former officials, with their details as they are today.',
   },
   region: {
+    subdistricts: 'Sub-districts',
+    villages: 'Villages',
     progress: '{{finalCount}} of {{startedCount}}',
     progressLabel: 'villages have finalised',
     subdistrictProgress: '{{finalCount}} of {{startedCount}} final',

@@ -42,6 +42,8 @@ export const id: Translation<typeof en> = {
     registerMessage: 'Perangkat yang masih dan pernah menjabat, dengan data per hari ini.',
   },
   region: {
+    subdistricts: 'Kecamatan',
+    villages: 'Desa',
     progress: '{{finalCount}} dari {{startedCount}}',
     progressLabel: '{{villageNoun}} sudah mengesahkan',
     subdistrictProgress: '{{finalCount}} dari {{startedCount}} disahkan',

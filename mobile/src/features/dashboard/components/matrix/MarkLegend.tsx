@@ -3,23 +3,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, FlexRow, Panel } from '../../../../shared/components';
+import { useIsDesk } from '../../../../shared/theme';
 import { useEffectiveTextScale } from '../../hooks/useEffectiveTextScale';
 import { useMarkLabels } from '../../hooks/useMarkLabels';
 import { MarkChip } from './MarkChip';
 
 const CHIP_SIZE = 28;
-const ENTRY_MIN_WIDTH = 120;
+const PHONE_ENTRY_WIDTH = 120;
 const LEGEND_MARKS = ['H', 'TL', 'PC', 'TK', 'I', 'S', 'DL', 'L'] as const;
 
 export function MarkLegend(): ReactElement {
   const { t } = useTranslation('dashboard');
   const markLabels = useMarkLabels();
-  const chipSize = CHIP_SIZE * useEffectiveTextScale();
+  const textScale = useEffectiveTextScale();
+  const chipSize = CHIP_SIZE * textScale;
+  const entryStyle = !useIsDesk() && { minWidth: PHONE_ENTRY_WIDTH * textScale };
   return (
     <Panel>
       <FlexRow wrap>
         {LEGEND_MARKS.map((mark) => (
-          <FlexRow key={mark} gap="sm" style={{ minWidth: ENTRY_MIN_WIDTH }}>
+          <FlexRow key={mark} gap="sm" style={entryStyle}>
             <View style={{ width: chipSize, height: chipSize }}>
               <MarkChip mark={mark} />
             </View>

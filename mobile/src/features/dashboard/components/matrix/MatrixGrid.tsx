@@ -11,8 +11,8 @@ import { MatrixCell } from './MatrixCell';
 
 // A desk has a pointer, so its cells can be narrow enough to show a whole month.
 const LAYOUTS = {
-  phone: { nameWidth: 100, cellWidth: 44, cellPadding: 2 },
-  desk: { nameWidth: 160, cellWidth: 25, cellPadding: 1 },
+  phone: { nameWidth: 100, cellWidth: 32, minCellWidth: 44, cellPadding: 2 },
+  desk: { nameWidth: 160, cellWidth: 25, minCellWidth: 0, cellPadding: 1 },
 };
 
 function DateHeading({ date, isToday }: { date: IsoDate; isToday: boolean }): ReactElement {
@@ -43,12 +43,15 @@ export function MatrixGrid({
   const textScale = useEffectiveTextScale();
   const scrollRef = useRef<ScrollView>(null);
 
-  const { nameWidth, cellWidth, cellPadding } = isDesk ? LAYOUTS.desk : LAYOUTS.phone;
+  const { nameWidth, cellWidth, minCellWidth, cellPadding } = isDesk ? LAYOUTS.desk : LAYOUTS.phone;
   const endsToday = !isDesk && month === getMonth(today);
   const dates = listDates(getFirstDate(month), endsToday ? today : getLastDate(month));
   const height = TOUCH_TARGET * textScale;
   const rowStyle = [styles.row, { height, borderColor: palette.line }];
-  const cellStyle = [styles.cell, { width: cellWidth * textScale, paddingHorizontal: cellPadding }];
+  const cellStyle = [
+    styles.cell,
+    { width: Math.max(cellWidth * textScale, minCellWidth), paddingHorizontal: cellPadding },
+  ];
 
   function scrollToToday(): void {
     if (endsToday) scrollRef.current?.scrollToEnd({ animated: false });

@@ -12,41 +12,9 @@ import {
   Panel,
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { SPACE, useIsDesk } from '../../../../shared/theme';
 import { FinalisationPill } from '../regions/RegionPills';
 import { MonthBars } from './MonthBars';
-
-const TOTAL_FIELDS = [
-  { status: 'late', field: 'lateCount' },
-  { status: 'early', field: 'earlyCount' },
-  { status: 'leave', field: 'leaveDays' },
-  { status: 'absent', field: 'absentDays' },
-] as const;
-
-function MonthTotals({ region }: { region: RegionSummary }): ReactElement {
-  const { t } = useTranslation(['dashboard', 'common']);
-  const { formatNumber } = useFormatters();
-  const isDesk = useIsDesk();
-  if (region.workDays === 0) {
-    return (
-      <AppText variant="small" color="secondary">
-        {t('month.noFiguresHint')}
-      </AppText>
-    );
-  }
-  return (
-    <View style={styles.totals}>
-      {TOTAL_FIELDS.map(({ status, field }) => (
-        <AppText key={field} variant="small" color="secondary" style={!isDesk && styles.halfWidth}>
-          <AppText variant="small" weight="bold">
-            {formatNumber(region[field])}
-          </AppText>
-          {` ${t(`common:dayStatus.${status}`)}`}
-        </AppText>
-      ))}
-    </View>
-  );
-}
+import { MonthTotals } from './MonthTotals';
 
 interface MonthPanelProps {
   overview: RegionOverview;
@@ -61,7 +29,7 @@ export function MonthPanel({
 }: MonthPanelProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatDate, formatPercent } = useFormatters();
-  const { region, month } = overview;
+  const { region, month, trend } = overview;
   const isLoading = month !== selectedMonth;
 
   function describePeriod({ workDays, throughDate }: RegionSummary): string {
@@ -75,7 +43,9 @@ export function MonthPanel({
       <MonthPicker month={selectedMonth} onChange={onChangeMonth} />
       <FlexColumn aria-busy={isLoading} style={[styles.grow, isLoading && styles.loading]}>
         <FlexRow wrap>
-          <AppText variant="display">{formatPercent(region.attendancePct)}</AppText>
+          {region.attendancePct !== null && (
+            <AppText variant="display">{formatPercent(region.attendancePct)}</AppText>
+          )}
           <View style={styles.period}>
             <AppText variant="small" weight="semibold">
               {t('month.title')}
@@ -85,7 +55,9 @@ export function MonthPanel({
             </AppText>
           </View>
         </FlexRow>
-        <MonthBars points={overview.trend} selectedMonth={selectedMonth} onSelect={onChangeMonth} />
+        {trend.some((point) => point.attendancePct !== null) && (
+          <MonthBars points={trend} selectedMonth={selectedMonth} onSelect={onChangeMonth} />
+        )}
         <Divider />
         <MonthTotals region={region} />
         <FinalisationPill region={region} month={month} />
@@ -98,11 +70,4 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   loading: { opacity: 0.4 },
   period: { flexGrow: 1, flexBasis: 120 },
-  totals: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACE.xs,
-  },
-  halfWidth: { width: '50%' },
 });

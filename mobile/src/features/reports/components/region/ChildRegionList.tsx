@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlexRow, Icon, MenuRow, Panel } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { useCurrentUser } from '../../../../store/hooks';
+import { useIsCompact } from '../../../../shared/theme';
 import { ReportStatePill } from '../ReportStatePill';
 
 interface ChildRow {
@@ -28,7 +28,7 @@ function getSubdistrictState(counts: FinalCounts): ReportState {
 export function ChildRegionList({ progress }: { progress: ReportProgress }): ReactElement | null {
   const { t } = useTranslation('reports');
   const { formatPercent } = useFormatters();
-  const { terms } = useCurrentUser();
+  const isCompact = useIsCompact();
   const navigation = useNavigation();
   const { month } = progress;
   const isRegency = progress.region.type === 'regency';
@@ -72,7 +72,7 @@ export function ChildRegionList({ progress }: { progress: ReportProgress }): Rea
   );
   if (rows.length === 0) return null;
   return (
-    <Panel title={isRegency ? terms.subdistrict : terms.village} divided>
+    <Panel title={t(isRegency ? 'region.subdistricts' : 'region.villages')} divided>
       {rows.map(({ id, name, state, detail, onPress }) => (
         <MenuRow
           key={id}
@@ -81,7 +81,7 @@ export function ChildRegionList({ progress }: { progress: ReportProgress }): Rea
           trailing={
             <FlexRow gap="xs">
               <ReportStatePill state={state} />
-              <Icon name="chevron-right" />
+              {!isCompact && <Icon name="chevron-right" />}
             </FlexRow>
           }
           onPress={onPress}
