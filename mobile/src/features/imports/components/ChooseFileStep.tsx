@@ -5,16 +5,15 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
-  FailureNotice,
-  FilterChips,
   FlexRow,
   Icon,
   MessageView,
   Panel,
   ScreenFrame,
+  SegmentedControl,
   type IconName,
 } from '../../../shared/components';
-import { usePrivateFile } from '../../../shared/hooks';
+import { useFailureToast, usePrivateFile } from '../../../shared/hooks';
 import { useDownloadImportTemplateMutation } from '../services/importEndpoints';
 
 interface ChooseFileStepProps {
@@ -27,7 +26,7 @@ const KIND_ICONS: Record<ImportKind, IconName> = {
   regions: 'map-outline',
   offices: 'office-building-marker-outline',
   staff: 'account-group-outline',
-  holidays: 'calendar-star',
+  holidays: 'calendar-star-outline',
 };
 
 export function ChooseFileStep({
@@ -37,34 +36,31 @@ export function ChooseFileStep({
 }: ChooseFileStepProps): ReactElement {
   const { t } = useTranslation('imports');
   const { shareFile } = usePrivateFile();
+  const showFailure = useFailureToast();
   const [downloadTemplate, download] = useDownloadImportTemplateMutation();
 
-  async function shareTemplate(): Promise<void> {
-    const { data: file } = await downloadTemplate({ kind, title: t(`kind.${kind}.name`) });
-    if (file) await shareFile(file);
+  function shareTemplate(): Promise<void> {
+    return downloadTemplate({ kind, title: t(`kind.${kind}.name`) })
+      .unwrap()
+      .then(shareFile, showFailure);
   }
 
   return (
-    <ScreenFrame title={t('title')}>
-      <FilterChips
-        wrap
+    <ScreenFrame
+      title={t('title')}
+      footer={<Button icon="tray-arrow-up" label={t('chooseFile')} onPress={onChooseFile} />}
+    >
+      <SegmentedControl
         label={t('kindLabel')}
         options={IMPORT_KINDS.map((value) => ({ value, label: t(`kind.${value}.name`) }))}
         value={kind}
         onChange={onChangeKind}
       />
-      <FailureNotice error={download.error} onRetry={shareTemplate} />
       <Panel>
         <MessageView
           icon={KIND_ICONS[kind]}
           title={t(`kind.${kind}.title`)}
           message={t(`kind.${kind}.message`)}
-          action={{
-            label: t('chooseFile'),
-            icon: 'tray-arrow-up',
-            variant: 'primary',
-            onPress: onChooseFile,
-          }}
         >
           <AppText variant="caption" color="secondary" align="center">
             {t('limits', { formats: t(`kind.${kind}.formats`), maxMb: MAX_IMPORT_MB })}

@@ -1,8 +1,7 @@
 import { SLIP_STATES, type SlipRecipient, type SlipState } from '@tapak/core/api/onboarding';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { CountTile, FlexRow, MenuRow, MessageView, Panel } from '../../../shared/components';
+import { CountTile, MenuRow, MessageView, Panel, TileRow } from '../../../shared/components';
 import type { Tone } from '../../../shared/theme';
 import { ReprintPanel, type SlipSelectionProps } from './ReprintPanel';
 
@@ -47,22 +46,19 @@ export function SlipRecipients(props: SlipSelectionProps): ReactElement {
   return (
     <>
       <Panel>
-        <FlexRow gap="sm" align="stretch">
+        <TileRow>
           {SLIP_STATES.map((state) => (
-            <View key={state} style={styles.tile}>
-              <CountTile
-                value={recipients.filter((recipient) => recipient.state === state).length}
-                label={t(`slips.state.${state}`)}
-                tone={STATE_TONES[state]}
-              />
-            </View>
+            <CountTile
+              key={state}
+              value={recipients.filter((recipient) => recipient.state === state).length}
+              label={t(`slips.state.${state}`)}
+              tone={STATE_TONES[state]}
+            />
           ))}
-        </FlexRow>
+        </TileRow>
       </Panel>
       {dueRecipients.length > 0 && <DuePanel recipients={dueRecipients} />}
       {skippedRecipients.length > 0 && <ReprintPanel {...props} recipients={skippedRecipients} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flex: 1 } });

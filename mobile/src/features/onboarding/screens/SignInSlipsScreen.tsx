@@ -57,17 +57,27 @@ export function SignInSlipsScreen({ route, navigation }: ScreenProps<'SignInSlip
 
   const footer = recipients.length > 0 && (
     <>
+      {printedFile && (
+        <Notice
+          tone="success"
+          title={t('slips.printedTitle')}
+          message={t('slips.printedMessage')}
+          action={{ label: t('slips.openAgain'), onPress: () => void shareFile(printedFile) }}
+        />
+      )}
       <FailureNotice error={printing.error} />
       {printing.isLoading && count > LARGE_ORDER_SLIP_COUNT && (
         <Notice message={t('slips.printing')} />
       )}
-      <Button
-        icon="printer-outline"
-        label={count > 0 ? t('slips.print', { count }) : t('slips.nothingToPrint')}
-        disabled={count === 0}
-        loading={printing.isLoading}
-        onPress={printAndShare}
-      />
+      {(count > 0 || !printedFile) && (
+        <Button
+          icon="printer-outline"
+          label={count > 0 ? t('slips.print', { count }) : t('slips.nothingToPrint')}
+          disabled={count === 0}
+          loading={printing.isLoading}
+          onPress={printAndShare}
+        />
+      )}
     </>
   );
   return (
@@ -93,14 +103,6 @@ export function SignInSlipsScreen({ route, navigation }: ScreenProps<'SignInSlip
           onChange={selectRegion}
         />
       </Panel>
-      {printedFile && (
-        <Notice
-          tone="success"
-          title={t('slips.printedTitle')}
-          message={t('slips.printedMessage')}
-          action={{ label: t('slips.openAgain'), onPress: () => void shareFile(printedFile) }}
-        />
-      )}
       {regionId ? (
         <QueryView query={query} skeletonHeights={[104, 240]}>
           {({ items }) => (

@@ -95,7 +95,7 @@ export const en = {
     reprintHint: 'Choose who gets a new slip. Their current password stops working.',
     allHolders: 'Everyone with an unused slip ({{count}})',
     allHoldersHint: 'If the file was lost or its download failed.',
-    search: 'Search by name or village',
+    search: 'Search by name',
     moreMatches: 'Search to find the other {{count}}.',
     printing: 'Making the passwords can take a minute. Keep this screen open.',
     printedTitle: 'The slips are ready',

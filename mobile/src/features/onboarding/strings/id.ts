@@ -98,7 +98,7 @@ export const id: Translation<typeof en> = {
     reprintHint: 'Pilih siapa yang mendapat slip baru. Kata sandi lamanya tidak berlaku lagi.',
     allHolders: 'Semua yang slipnya belum dipakai ({{count}})',
     allHoldersHint: 'Jika berkasnya hilang atau gagal diunduh.',
-    search: 'Cari nama atau desa',
+    search: 'Cari nama',
     moreMatches: 'Gunakan pencarian untuk {{count}} orang lainnya.',
     printing: 'Pembuatan kata sandi bisa sampai satu menit. Biarkan layar ini terbuka.',
     printedTitle: 'Slip sudah siap',

@@ -7,7 +7,7 @@ import { useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { PersonCard } from '../components/PersonCard';
-import { PersonCell } from '../components/PersonCell';
+import { useDirectoryColumns } from '../hooks/useDirectoryColumns';
 import { directoryParamsSchema } from '../services/listParams';
 import { useListDirectoryInfiniteQuery } from '../services/peopleEndpoints';
 
@@ -25,6 +25,9 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
     status,
   });
   const tone = status === 'active' ? 'primary' : 'neutral';
+  const columns = useDirectoryColumns(tone);
+  const villageName =
+    viewer.villageName ?? (villageId && query.data?.pages[0]?.items[0]?.villageName);
 
   // Of a colleague, an Official sees the attendance but not the personnel record.
   function openEntry({ id: userId }: DirectoryEntry): void {
@@ -35,7 +38,7 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
   return (
     <ScreenFrame
       title={t('directory.title')}
-      subtitle={viewer.villageName ? formatRegionName('village', viewer.villageName) : undefined}
+      subtitle={villageName ? formatRegionName('village', villageName) : undefined}
       scroll={false}
       width="wide"
     >
@@ -65,30 +68,7 @@ export function StaffListScreen({ route, navigation }: ScreenProps<'Directory'>)
         renderItem={(entry) => (
           <PersonCard person={entry} tone={tone} onPress={() => openEntry(entry)} />
         )}
-        columns={[
-          {
-            key: 'name',
-            title: t('fields.name'),
-            flex: 1.5,
-            renderCell: (entry) => <PersonCell fullName={entry.fullName} tone={tone} />,
-          },
-          {
-            key: 'position',
-            title: t('fields.position'),
-            flex: 1.2,
-            renderCell: (entry) => entry.position,
-          },
-          {
-            key: 'village',
-            title: t('fields.villageId'),
-            renderCell: (entry) => entry.villageName,
-          },
-          {
-            key: 'subdistrict',
-            title: t('fields.subdistrictId'),
-            renderCell: (entry) => entry.subdistrictName,
-          },
-        ]}
+        columns={columns}
         onPressRow={openEntry}
         empty={
           search.debouncedText

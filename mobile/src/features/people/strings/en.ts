@@ -14,7 +14,7 @@ export const en = {
   },
   directory: {
     title: 'Staff directory',
-    search: 'Search by name or position',
+    search: 'Name or position',
     noMatchesHint: 'Check the spelling, or type fewer words.',
     active: {
       label: 'Current staff',

@@ -11,7 +11,7 @@ export const id: Translation<typeof en> = {
   },
   users: {
     title: 'Pengguna',
-    search: 'Nama, ID, atau desa',
+    search: 'Cari nama atau ID',
     new: 'Pengguna baru',
     create: 'Buat akun',
   },

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { RegionType } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { SelectField, type PickerOptions } from '../../../shared/components';
 import type { FormFieldProps } from '../../../shared/forms';
 import { useRegionLabels } from '../../../shared/hooks';
@@ -17,13 +18,15 @@ interface RegionFieldProps extends PickerOptions {
 
 /** The Administrator's picker of a region, with a search on the server. */
 export function RegionField({ type, ...selectProps }: RegionFieldProps): ReactElement {
+  const { t } = useTranslation('setup');
   const { formatRegion } = useRegionLabels();
-  const { source } = useRegionOptions(type);
+  const { source, isEmpty } = useRegionOptions(type);
   const selectedRegion = useGetRegionQuery(selectProps.value || skipToken).currentData;
   return (
     <SelectField
       {...selectProps}
       {...source}
+      hint={isEmpty ? t('region.noOptions') : selectProps.hint}
       initialLabel={selectedRegion ? formatRegion(selectedRegion) : '…'}
     />
   );

@@ -9,6 +9,8 @@ import { useListRegionsInfiniteQuery } from '../services/regionEndpoints';
 export function useRegionOptions(type?: RegionType): {
   regions: Region[];
   source: OptionSource<string>;
+  /** True when the regency has no region of `type` at all. */
+  isEmpty: boolean;
 } {
   const { formatRegion } = useRegionLabels();
   const search = useSearchText();
@@ -23,5 +25,7 @@ export function useRegionOptions(type?: RegionType): {
     label: formatRegion(region),
     description: region.code,
   }));
-  return { regions, source: { options, query, onSearch: search.setText } };
+  const isEmpty =
+    query.currentData !== undefined && regions.length === 0 && search.debouncedText === '';
+  return { regions, source: { options, query, onSearch: search.setText }, isEmpty };
 }

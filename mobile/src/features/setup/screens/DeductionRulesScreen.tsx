@@ -49,7 +49,7 @@ export function DeductionRulesScreen({ navigation }: ScreenProps<'DeductionRules
       title={t('menu.DeductionRules.title')}
       addAction={{ label: t('rule.add'), onPress: () => navigation.navigate('DeductionRuleForm') }}
       search={search}
-      searchLabel={t('rule.search')}
+      searchLabel={t('searchRegion')}
       query={query}
       getCard={(rule) => ({
         title: formatSettingRegion(rule),

@@ -36,7 +36,7 @@ export function OfficesScreen({ route, navigation }: ScreenProps<'Offices'>): Re
       title={t('menu.Offices.title')}
       headerActions={<ImportButton kind="offices" />}
       search={search}
-      searchLabel={t('office.search')}
+      searchLabel={t('searchRegion')}
       filters={
         <FilterChips
           label={t('field.status')}

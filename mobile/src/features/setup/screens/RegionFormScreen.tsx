@@ -102,7 +102,11 @@ function RegionForm({ type, parentId, region }: RegionFormProps): ReactElement {
           control={control}
           name="code"
           label={t('region.code')}
-          hint={t('region.codeHint', { example: EXAMPLE_CODES[type] })}
+          hint={
+            region?.code && type !== 'village'
+              ? t('region.codeChangeHint')
+              : t('region.codeHint', { example: EXAMPLE_CODES[type] })
+          }
           keyboardType="numeric"
         />
         <FormText

@@ -27,7 +27,7 @@ export function SchedulesScreen({ route, navigation }: ScreenProps<'Schedules'>)
         onPress: () => navigation.navigate('ScheduleForm', { villageId }),
       }}
       search={search}
-      searchLabel={t('schedule.search')}
+      searchLabel={t('searchNameOrRegion')}
       query={query}
       getCard={(schedule) => ({
         title: `${schedule.villageName}, ${schedule.subdistrictName}`,

@@ -77,7 +77,7 @@ const id: Translation<typeof en> = {
     emptyMessage:
       'Saat sinyal mati atau banjir menghalangi absen, bebaskan satu wilayah sekaligus.',
     part: 'Yang dibebaskan',
-    partOption: { in: 'Masuk', out: 'Pulang', day: 'Sehari penuh' },
+    partOption: { in: 'Masuk', out: 'Pulang', day: 'Sehari' },
     partHint: {
       in: 'Tidak ada yang terlambat. Hari tanpa absen sama sekali dihitung hadir.',
       out: 'Tidak ada yang pulang cepat. Absen masuk tetap wajib.',

@@ -4,7 +4,6 @@ const en = {
   rule: {
     title: 'Deduction rule',
     add: 'Add rule',
-    search: 'Search region',
     emptyTitle: 'No deduction rule yet',
     emptyMessage: 'Without a rule, nobody’s pay is deducted.',
     rates: 'Percentage of pay',
@@ -44,7 +43,6 @@ const id: Translation<typeof en> = {
   rule: {
     title: 'Aturan potongan',
     add: 'Tambah aturan',
-    search: 'Cari wilayah',
     emptyTitle: 'Belum ada aturan potongan',
     emptyMessage: 'Tanpa aturan, tidak ada penghasilan yang dipotong.',
     rates: 'Persentase dari penghasilan',

@@ -3,6 +3,7 @@ import type { Translation } from '../../../shared/i18n/translation';
 const en = {
   withdraw: 'Withdraw',
   remove: 'Remove {{name}}',
+  searchRegion: 'Search region',
   searchNameOrRegion: 'Search name or region',
   fixedByAttendance: 'Fixed, because attendance has been counted in this village.',
   villageCount_one: '{{count}} village',
@@ -35,6 +36,7 @@ const en = {
 const id: Translation<typeof en> = {
   withdraw: 'Cabut',
   remove: 'Keluarkan {{name}}',
+  searchRegion: 'Cari wilayah',
   searchNameOrRegion: 'Cari nama atau wilayah',
   fixedByAttendance: 'Terkunci, karena kehadiran di desa ini sudah dihitung.',
   villageCount_one: '{{count}} desa',

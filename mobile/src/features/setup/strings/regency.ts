@@ -4,7 +4,7 @@ const en = {
   settings: {
     reports: 'Letterhead and paper',
     logo: 'Logo',
-    logoHint: 'PNG or JPEG, up to {{maxMb}} MB. It is saved at once.',
+    logoHint: 'PNG or JPEG, up to {{maxMb}}\u00A0MB. It is saved at once.',
     chooseLogo: 'Choose a logo',
     replaceLogo: 'Replace',
     removeLogo: 'Remove the logo',
@@ -17,7 +17,8 @@ const en = {
     regencySignerHint: 'The head of the agency',
     subdistrictSignerHint: 'The Camat of each one',
     terms: 'Local words',
-    termsHint: 'Reports print these, such as Gampong and Keuchik, or Nagari and Wali Nagari.',
+    termsHint:
+      'Reports and Indonesian screens use these, such as Gampong and Keuchik, or Nagari and Wali Nagari.',
     term: {
       village: 'Word for village',
       subdistrict: 'Word for sub-district',
@@ -65,7 +66,7 @@ const id: Translation<typeof en> = {
   settings: {
     reports: 'Kop surat dan kertas',
     logo: 'Logo',
-    logoHint: 'PNG atau JPEG, paling besar {{maxMb}} MB. Langsung tersimpan.',
+    logoHint: 'PNG atau JPEG, paling besar {{maxMb}}\u00A0MB. Langsung tersimpan.',
     chooseLogo: 'Pilih logo',
     replaceLogo: 'Ganti',
     removeLogo: 'Lepas logo',
@@ -78,7 +79,8 @@ const id: Translation<typeof en> = {
     regencySignerHint: 'Kepala dinas',
     subdistrictSignerHint: 'Camat tiap kecamatan',
     terms: 'Sebutan daerah',
-    termsHint: 'Dicetak pada laporan, misalnya Gampong dan Keuchik, atau Nagari dan Wali Nagari.',
+    termsHint:
+      'Dipakai di aplikasi dan laporan, misalnya Gampong dan Keuchik, atau Nagari dan Wali Nagari.',
     term: {
       village: 'Sebutan desa',
       subdistrict: 'Sebutan kecamatan',

@@ -14,8 +14,10 @@ const en = {
       subdistrict: 'The name only, without “Kecamatan”.',
       village: 'The name only, without “Desa”.',
     },
+    noOptions: 'There are none yet. Add or import regions under Manage first.',
     code: 'Kemendagri code',
     codeHint: 'Such as {{example}}, with or without dots.',
+    codeChangeHint: 'The codes below it change with it.',
     address: 'Address',
     addressHint: 'Printed on the letterhead of its reports.',
     signer: 'Report signer',
@@ -28,7 +30,6 @@ const en = {
   },
   office: {
     title: 'Office',
-    search: 'Search village or sub-district',
     emptyMessage: 'Each village has one office. Add a village first.',
     noneLeft: { missing: 'No village lacks a pin', not_started: 'No office lacks a start date' },
     status: {
@@ -71,8 +72,10 @@ const id: Translation<typeof en> = {
       subdistrict: 'Namanya saja, tanpa kata “Kecamatan”.',
       village: 'Namanya saja, tanpa kata “Desa”.',
     },
+    noOptions: 'Belum ada pilihan. Tambahkan atau impor wilayah dahulu di menu Kelola.',
     code: 'Kode Kemendagri',
     codeHint: 'Misalnya {{example}}, dengan atau tanpa titik.',
+    codeChangeHint: 'Jika diubah, kode wilayah di bawahnya ikut berubah.',
     address: 'Alamat',
     addressHint: 'Dicetak pada kop laporan.',
     signer: 'Penanda tangan laporan',
@@ -85,7 +88,6 @@ const id: Translation<typeof en> = {
   },
   office: {
     title: 'Kantor',
-    search: 'Cari desa atau kecamatan',
     emptyMessage: 'Setiap desa memiliki satu kantor. Tambahkan desanya dahulu.',
     noneLeft: {
       missing: 'Tidak ada desa tanpa titik kantor',

@@ -13,7 +13,6 @@ const en = {
   schedule: {
     title: 'Schedule',
     add: 'Add schedule',
-    search: 'Search village or schedule',
     emptyTitle: 'No schedules yet',
     emptyMessage:
       'No day counts without a schedule. You can give one to every village in one step.',
@@ -73,7 +72,6 @@ const id: Translation<typeof en> = {
   schedule: {
     title: 'Jadwal kerja',
     add: 'Tambah jadwal',
-    search: 'Cari desa atau jadwal',
     emptyTitle: 'Belum ada jadwal',
     emptyMessage:
       'Tanpa jadwal, kehadiran tidak dihitung. Satu jadwal dapat diterapkan ke semua desa sekaligus.',

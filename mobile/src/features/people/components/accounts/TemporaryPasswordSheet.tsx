@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Notice, Sheet } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
-import { RADIUS, SPACE, usePalette } from '../../../../shared/theme';
+import { RADIUS, SPACE, useIsCompact, usePalette } from '../../../../shared/theme';
 import { ShareCredentialsButton } from './ShareCredentialsButton';
 
 interface CredentialProps {
@@ -14,12 +14,14 @@ interface CredentialProps {
 }
 
 function CredentialText({ label, value, testID }: CredentialProps): ReactElement {
+  // A value that wraps is easily copied with a space or without its end.
+  const variant = useIsCompact() ? 'subheading' : 'title';
   return (
     <View>
       <AppText variant="small" color="secondary" align="center">
         {label}
       </AppText>
-      <AppText selectable variant="title" align="center" testID={testID} style={styles.value}>
+      <AppText selectable variant={variant} align="center" testID={testID} style={styles.value}>
         {value}
       </AppText>
     </View>

@@ -1,9 +1,10 @@
 import type { AuditEntry } from '@tapak/core/api/audit';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
   Button,
+  Divider,
   FlexColumn,
   FlexRow,
   SectionTitle,
@@ -67,9 +68,10 @@ export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): React
         <FlexColumn gap="sm">
           <SectionTitle title={t('fields.createdNames')} />
           {visibleNames.map((name, index) => (
-            <AppText key={index} variant="small">
-              {name}
-            </AppText>
+            <Fragment key={index}>
+              <Divider />
+              <AppText variant="small">{name}</AppText>
+            </Fragment>
           ))}
         </FlexColumn>
       )}

@@ -25,7 +25,7 @@ export const AUDIT_ENTITY_ICONS: Record<AuditEntityType, IconName> = {
   special_hours: 'clock-star-four-points-outline',
   holiday: 'calendar-star-outline',
   deduction_rule: 'percent-outline',
-  dispensation: 'shield-check-outline',
+  dispensation: 'hand-heart-outline',
   regency_settings: 'cog-outline',
   user: 'account-outline',
   personnel_record: 'card-account-details-outline',

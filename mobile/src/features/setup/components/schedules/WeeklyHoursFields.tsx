@@ -117,6 +117,7 @@ export function WeeklyHoursFields({
       {usualWeekdays.length > 0 && (
         <Button
           variant="tonal"
+          size="small"
           icon="plus"
           label={t('hours.addDay')}
           onPress={() => setIsChoosingWeekday(true)}
