@@ -17,7 +17,7 @@ export function VillagePickerSheet({
   onClose,
 }: VillagePickerSheetProps): ReactElement {
   const { t } = useTranslation('dashboard');
-  const { formatRegionName, villageNoun } = useRegionLabels();
+  const { formatRegionName } = useRegionLabels();
   const search = useSearchText();
   const query = useSearchSupervisedVillagesQuery({ regionId, search: search.debouncedText });
   const options = (query.currentData?.items ?? []).map((village) => ({
@@ -27,7 +27,7 @@ export function VillagePickerSheet({
   }));
   return (
     <OptionSheet
-      title={t('chooseVillage', { villageNoun })}
+      title={t('chooseVillage')}
       value={null}
       options={options}
       query={query}

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../shared/components';
-import { useRegionLabels } from '../../../shared/hooks';
 import type { StackNavigation } from '../../../shared/navigation/routeTypes';
 import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../../../shared/theme';
 import { VillagePickerSheet } from './VillagePickerSheet';
@@ -19,7 +18,6 @@ export function VillageSearchButton({
 }): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation<StackNavigation>();
-  const { villageNoun } = useRegionLabels();
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -30,7 +28,7 @@ export function VillageSearchButton({
       >
         <Icon name="magnify" color="onHero" />
         <AppText color="onHero" weight="medium" style={styles.label}>
-          {t('chooseVillage', { villageNoun })}
+          {t('chooseVillage')}
         </AppText>
         <Icon name="menu-down" color="onHero" />
       </Touchable>

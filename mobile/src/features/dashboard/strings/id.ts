@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const id: Translation<typeof en> = {
   export: 'Ekspor',
-  chooseVillage: 'Pilih {{villageNoun}}',
+  chooseVillage: 'Pilih {{terms.villageNoun}}',
   notStarted: 'Belum mulai',
   invalidMonth: 'Bulan pada alamat ini tidak ada, jadi yang ditampilkan {{month}}.',
   outOfScope: {
@@ -70,19 +70,20 @@ export const id: Translation<typeof en> = {
     emptyMessage: 'Saat itu belum ada perangkat yang terdaftar di sini. Pilih bulan lain.',
   },
   regions: {
-    subdistricts: 'Kecamatan',
-    villages: 'Desa',
+    subdistricts: '{{terms.subdistrict}}',
+    villages: '{{terms.village}}',
     presentToday: '{{present}} dari {{scheduled}} hadir hari ini',
-    villageCount_one: '{{count}} {{villageNoun}}',
-    villageCount_other: '{{count}} {{villageNoun}}',
-    emptyTitle: 'Belum ada {{villageNoun}}',
-    emptyMessage: 'Kehadiran tampil di sini setelah {{villageNoun}}, kantor, dan akun disiapkan.',
+    villageCount_one: '{{count}} {{terms.villageNoun}}',
+    villageCount_other: '{{count}} {{terms.villageNoun}}',
+    emptyTitle: 'Belum ada {{terms.villageNoun}}',
+    emptyMessage:
+      'Kehadiran tampil di sini setelah {{terms.villageNoun}}, kantor, dan akun disiapkan.',
     setUp: 'Mulai menyiapkan',
   },
   attention: {
     title: 'Perlu perhatian',
-    villages_one: '{{count}} {{villageNoun}} perlu diperiksa',
-    villages_other: '{{count}} {{villageNoun}} perlu diperiksa',
+    villages_one: '{{count}} {{terms.villageNoun}} perlu diperiksa',
+    villages_other: '{{count}} {{terms.villageNoun}} perlu diperiksa',
     no_taps_today: 'Belum ada yang hadir',
     mock_attempts: 'Lokasi palsu',
     low_attendance: 'Di bawah {{limit}}%',

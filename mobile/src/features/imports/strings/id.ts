@@ -7,24 +7,25 @@ export const id: Translation<typeof en> = {
   kind: {
     regions: {
       name: 'Wilayah',
-      title: 'Kecamatan dan desa',
+      title: '{{terms.subdistrict}} dan {{terms.villageNoun}}',
       message:
         'Daftar kode dan nama wilayah Kemendagri. Dari daftar se-Indonesia, hanya kabupaten Anda yang diambil.',
       formats: 'Excel atau CSV',
-      tip: 'Mulailah dari sini: kantor dan perangkat dicocokkan dengan desa-desa ini.',
+      tip: 'Mulailah dari sini: kantor dan perangkat dicocokkan dengan wilayah ini.',
       next: 'Lanjut: impor kantor',
     },
     offices: {
       name: 'Kantor',
-      title: 'Titik kantor desa',
-      message: 'Lintang dan bujur setiap kantor desa. Templatnya sudah memuat daftar desa Anda.',
+      title: 'Titik kantor {{terms.villageNoun}}',
+      message:
+        'Lintang dan bujur setiap kantor {{terms.villageNoun}}. Templatnya sudah memuat daftar {{terms.villageNoun}} Anda.',
       formats: 'Excel atau CSV',
       tip: 'Kehadiran belum dihitung sebelum Anda menetapkan tanggal mulai.',
       next: 'Lanjut: impor perangkat',
     },
     staff: {
       name: 'Perangkat',
-      title: 'Kepala dan perangkat desa',
+      title: 'Aparat pemerintah {{terms.villageNoun}}',
       message: 'Daftar milik dinas, Buku Aparat (A.4), atau ekspor OpenSID, apa adanya.',
       formats: 'Excel, CSV, atau OpenSID',
       tip: 'Tidak ada yang dinonaktifkan, dipindahkan, atau berganti peran.',
@@ -58,7 +59,7 @@ export const id: Translation<typeof en> = {
   otherRows_one: 'Juga di baris {{rows}}',
   otherRows_other: 'Juga di baris {{rows}}',
   problemsHint: 'Belum ada yang disimpan. Perbaiki berkasnya, lalu pilih lagi.',
-  village: 'Desa untuk berkas ini',
+  village: '{{terms.village}} untuk berkas ini',
   nothingToImport: 'Tidak ada yang perlu diimpor',
   nothingToImportHint: 'Berkas ini tidak menambah atau mengubah apa pun.',
   confirm_one: 'Impor {{total}} data',

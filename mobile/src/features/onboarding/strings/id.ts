@@ -4,12 +4,13 @@ import type { en } from './en';
 export const id: Translation<typeof en> = {
   readiness: {
     title: 'Kesiapan',
-    readyVillages: '{{ready}} dari {{total}} desa siap',
-    readyHint: 'Desa siap jika sudah punya titik kantor, jadwal, tanggal mulai, Kades, dan Sekdes.',
-    emptyTitle: 'Mulai dari daftar desa',
+    readyVillages: '{{ready}} dari {{total}} {{terms.villageNoun}} siap',
+    readyHint:
+      '{{terms.village}} siap jika sudah punya titik kantor, jadwal, tanggal mulai, {{terms.headShort}}, dan {{terms.secretaryShort}}.',
+    emptyTitle: 'Mulai dari daftar {{terms.villageNoun}}',
     emptyMessage:
-      'Impor daftar kecamatan dan desa. Setelah itu, layar ini menunjukkan apa yang masih kurang.',
-    section: { villages: 'Desa', people: 'Pengguna', calendar: 'Kalender' },
+      'Impor daftar {{terms.subdistrictNoun}} dan {{terms.villageNoun}}. Setelah itu, layar ini menunjukkan apa yang masih kurang.',
+    section: { villages: '{{terms.village}}', people: 'Pengguna', calendar: 'Kalender' },
     name: 'Nama',
     complete: 'Lengkap',
     completeMessage: 'Tidak ada lagi yang perlu dikerjakan di sini.',
@@ -24,40 +25,44 @@ export const id: Translation<typeof en> = {
   check: {
     pin: {
       title: 'Titik kantor',
-      gap: 'Desa tanpa titik kantor',
+      gap: '{{terms.village}} tanpa titik kantor',
       advice:
-        'Impor koordinatnya, atau minta Sekdes atau Kades mengusulkan titik lewat aplikasi saat berada di kantor.',
+        'Impor koordinatnya, atau minta {{terms.secretaryShort}} atau {{terms.headShort}} mengusulkan titik lewat aplikasi saat berada di kantor.',
     },
     schedule: {
       title: 'Jadwal',
-      gap: 'Desa tanpa jadwal',
-      advice: 'Tanpa jadwal, tidak ada hari yang dihitung. Satu jadwal bisa dipakai semua desa.',
+      gap: '{{terms.village}} tanpa jadwal',
+      advice:
+        'Tanpa jadwal, tidak ada hari yang dihitung. Satu jadwal bisa dipakai semua {{terms.villageNoun}}.',
     },
     start_date: {
       title: 'Tanggal mulai',
-      gap: 'Desa tanpa tanggal mulai',
+      gap: '{{terms.village}} tanpa tanggal mulai',
       advice:
-        'Tidak ada yang tercatat tanpa keterangan sebelum desanya mulai. Tetapkan tanggalnya setelah slip dibagikan.',
+        'Tidak ada yang tercatat tanpa keterangan sebelum {{terms.villageNoun}}nya mulai. Tetapkan tanggalnya setelah slip dibagikan.',
     },
     head: {
-      title: 'Kepala Desa',
-      gap: 'Desa tanpa Kades',
-      advice: 'Kades memberi persetujuan akhir atas izin dan mengesahkan laporan bulanan.',
+      title: '{{terms.head}}',
+      gap: '{{terms.village}} tanpa {{terms.headShort}}',
+      advice:
+        '{{terms.headShort}} memberi persetujuan akhir atas izin dan mengesahkan laporan bulanan.',
     },
     secretary: {
-      title: 'Sekretaris Desa',
-      gap: 'Desa tanpa Sekdes',
-      advice: 'Tanpa Sekdes, pengajuan langsung diteruskan ke Kades.',
+      title: '{{terms.secretary}}',
+      gap: '{{terms.village}} tanpa {{terms.secretaryShort}}',
+      advice:
+        'Tanpa {{terms.secretaryShort}}, pengajuan langsung diteruskan ke {{terms.headShort}}.',
     },
     monitor: {
-      title: 'Pemantau Kecamatan',
-      gap: 'Kecamatan tanpa pemantau',
-      advice: 'Pilih kecamatan untuk membuat akun pemantaunya.',
+      title: 'Pemantau {{terms.subdistrict}}',
+      gap: '{{terms.subdistrict}} tanpa pemantau',
+      advice: 'Pilih {{terms.subdistrictNoun}} untuk membuat akun pemantaunya.',
     },
     staff_schedule: {
       title: 'Jadwal perangkat',
       gap: 'Orang tanpa jadwal',
-      advice: 'Perangkat mengikuti jadwal desanya. Pilih satu nama untuk membuat jadwal desanya.',
+      advice:
+        'Perangkat mengikuti jadwal {{terms.villageNoun}}nya. Pilih satu nama untuk membuat jadwal {{terms.villageNoun}}nya.',
     },
     sign_in: {
       title: 'Masuk pertama kali',
@@ -75,19 +80,21 @@ export const id: Translation<typeof en> = {
   },
   start: {
     region: 'Wilayah',
-    regionHint: 'Berlaku untuk desa yang sudah punya titik kantor dan belum punya tanggal mulai.',
+    regionHint:
+      'Berlaku untuk {{terms.villageNoun}} yang sudah punya titik kantor dan belum punya tanggal mulai.',
     date: 'Tanggal mulai',
     dateHint: 'Kehadiran dihitung sejak tanggal ini.',
-    saved_one: 'Tanggal mulai ditetapkan untuk {{count}} desa',
-    saved_other: 'Tanggal mulai ditetapkan untuk {{count}} desa',
-    noOffices: 'Tidak ada desa bertitik kantor yang belum punya tanggal mulai',
+    saved_one: 'Tanggal mulai ditetapkan untuk {{count}} {{terms.villageNoun}}',
+    saved_other: 'Tanggal mulai ditetapkan untuk {{count}} {{terms.villageNoun}}',
+    noOffices: 'Tidak ada {{terms.villageNoun}} bertitik kantor yang belum punya tanggal mulai',
   },
   slips: {
     title: 'Slip masuk',
     fileName: 'Slip masuk {{region}}.pdf',
     scope: 'Cetak untuk',
     introTitle: 'Satu slip untuk setiap orang baru',
-    introMessage: 'Isinya ID dan kata sandi sementara. Setiap desa mendapat halaman sendiri.',
+    introMessage:
+      'Isinya ID dan kata sandi sementara. Setiap {{terms.villageNoun}} mendapat halaman sendiri.',
     noStaff: 'Belum ada perangkat di sini',
     noStaffHint: 'Impor dahulu, atau pilih wilayah lain.',
     state: { needs_slip: 'Perlu slip', holds_slip: 'Punya slip', signed_in: 'Pernah masuk' },
@@ -109,7 +116,8 @@ export const id: Translation<typeof en> = {
   pins: {
     title: 'Usulan titik kantor',
     emptyTitle: 'Tidak ada usulan yang menunggu',
-    emptyMessage: 'Sekdes atau Kades mengusulkan titik lewat aplikasi saat berada di kantor.',
+    emptyMessage:
+      '{{terms.secretaryShort}} atau {{terms.headShort}} mengusulkan titik lewat aplikasi saat berada di kantor.',
     selectAll: 'Pilih semua ({{count}})',
     accuracy: 'Akurasi {{distance}}',
     firstPin: 'Titik pertama',
@@ -125,7 +133,7 @@ export const id: Translation<typeof en> = {
     approveTitle_one: 'Setujui {{count}} titik',
     approveTitle_other: 'Setujui {{count}} titik',
     approveMessage: 'Jarak absen langsung diukur dari titik baru.',
-    startHint: 'Hanya untuk desa yang belum mulai.',
+    startHint: 'Hanya untuk {{terms.villageNoun}} yang belum mulai.',
     rejectTitle_one: 'Tolak {{count}} titik',
     rejectTitle_other: 'Tolak {{count}} titik',
     reason: 'Alasan',

@@ -9,6 +9,7 @@ translator.init({
   lng: 'id',
   defaultNS: 'people',
   resources: { id: { people: peopleStrings.id, common: commonStrings.id } },
+  interpolation: { defaultVariables: { terms: { villageNoun: 'desa', head: 'Kepala Desa' } } },
 });
 
 const context = {

@@ -21,7 +21,7 @@ export const id: Translation<typeof en> = {
     noMatchesHint: 'Periksa ejaannya, atau ketik lebih sedikit kata.',
     active: {
       label: 'Masih menjabat',
-      emptyTitle: 'Belum ada perangkat desa',
+      emptyTitle: 'Belum ada perangkat {{terms.villageNoun}}',
       emptyMessage: 'Akun mereka ditambahkan oleh Admin Kabupaten.',
     },
     inactive: {
@@ -42,7 +42,7 @@ export const id: Translation<typeof en> = {
     official: 'Absen dan mengajukan izin',
     secretary: 'Juga memberi persetujuan pertama',
     head: 'Juga memberi persetujuan akhir dan mengesahkan laporan',
-    monitor: 'Memantau semua desa di satu kecamatan',
+    monitor: 'Memantau semua {{terms.villageNoun}} di satu {{terms.subdistrictNoun}}',
     admin: 'Mengelola seluruh kabupaten dan akunnya',
   },
   account: {
@@ -60,7 +60,7 @@ export const id: Translation<typeof en> = {
     title: 'Penugasan',
     history: 'Riwayat penugasan',
     change: 'Mutasi atau ubah peran',
-    defaultSchedule: 'Jadwal utama desa',
+    defaultSchedule: 'Jadwal utama {{terms.villageNoun}}',
     since: 'Sejak {{date}}',
     from: 'Mulai {{date}}',
     planned: 'Terjadwal',
@@ -68,7 +68,7 @@ export const id: Translation<typeof en> = {
     effectiveFromHint:
       'Jika kosong, langsung berlaku. Ganti jadwal, dan mutasi setelah absen masuk, berlaku mulai besok.',
     transferEffect:
-      'Beri tahu orangnya dahulu: absen hanya bisa di kantor baru. Rekap satu bulan penuh dan pengajuan yang masih menunggu ikut pindah ke desa baru.',
+      'Beri tahu orangnya dahulu: absen hanya bisa di kantor baru. Rekap satu bulan penuh dan pengajuan yang masih menunggu ikut pindah ke {{terms.villageNoun}} baru.',
     sameDayEffect:
       'Absen hari ini dinilai dengan jam yang baru. Setelah mutasi, absen pulang harus di kantor yang baru.',
     roleMismatch:
@@ -130,7 +130,7 @@ export const id: Translation<typeof en> = {
     open: 'Lihat data lengkap',
     edit: 'Ubah data kepegawaian',
     empty: 'Belum ada data yang diisi.',
-    readOnly: 'Untuk memperbaiki data, hubungi Sekretaris Desa.',
+    readOnly: 'Untuk memperbaiki data, hubungi {{terms.secretary}}.',
     identity: 'Identitas',
     service: 'Pengangkatan',
     contact: 'Kontak',

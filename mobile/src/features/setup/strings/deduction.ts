@@ -65,7 +65,8 @@ const id: Translation<typeof en> = {
       invalid: 'Isi angka 0 sampai 100 untuk melihat contohnya.',
       deduction: 'Potongan',
     },
-    regionHint: 'Desa memakai aturannya sendiri; jika tidak ada, aturan kecamatan, lalu kabupaten.',
+    regionHint:
+      '{{terms.village}} memakai aturannya sendiri; jika tidak ada, aturan {{terms.subdistrictNoun}}, lalu kabupaten.',
     newMonthHint:
       'Aturan pertama suatu wilayah berlaku untuk seluruh bulan ini; aturan berikutnya mulai bulan depan.',
     changeMonthHint: 'Bulan-bulan sebelumnya tetap memakai tarif lama.',

@@ -38,9 +38,9 @@ const id: Translation<typeof en> = {
   remove: 'Keluarkan {{name}}',
   searchRegion: 'Cari wilayah',
   searchNameOrRegion: 'Cari nama atau wilayah',
-  fixedByAttendance: 'Terkunci, karena kehadiran di desa ini sudah dihitung.',
-  villageCount_one: '{{count}} desa',
-  villageCount_other: '{{count}} desa',
+  fixedByAttendance: 'Terkunci, karena kehadiran di {{terms.villageNoun}} ini sudah dihitung.',
+  villageCount_one: '{{count}} {{terms.villageNoun}}',
+  villageCount_other: '{{count}} {{terms.villageNoun}}',
   field: {
     name: 'Nama',
     region: 'Wilayah',
@@ -62,7 +62,7 @@ const id: Translation<typeof en> = {
   finalMonths: {
     title: 'Laporan yang sudah disahkan tidak berubah',
     message: 'Agar berlaku juga untuk bulan di bawah ini, buka kembali laporannya di menu Laporan.',
-    showAll: 'Tampilkan semua desa',
+    showAll: 'Tampilkan semua {{terms.villageNoun}}',
   },
 };
 

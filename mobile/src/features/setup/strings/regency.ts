@@ -77,7 +77,7 @@ const id: Translation<typeof en> = {
     paper: 'Ukuran kertas',
     signers: 'Penanda tangan dan alamat',
     regencySignerHint: 'Kepala dinas',
-    subdistrictSignerHint: 'Camat tiap kecamatan',
+    subdistrictSignerHint: 'Pimpinan tiap {{terms.subdistrictNoun}}',
     terms: 'Sebutan daerah',
     termsHint:
       'Dipakai di aplikasi dan laporan, misalnya Gampong dan Keuchik, atau Nagari dan Wali Nagari.',
@@ -106,9 +106,9 @@ const id: Translation<typeof en> = {
     lastRun: 'Terakhir',
     never: 'Belum pernah',
     overdueVillages_one:
-      '{{count}} desa memiliki hari yang seharusnya sudah ditutup. Hubungi pengelola server; tidak ada absen yang hilang.',
+      '{{count}} {{terms.villageNoun}} memiliki hari yang seharusnya sudah ditutup. Hubungi pengelola server; tidak ada absen yang hilang.',
     overdueVillages_other:
-      '{{count}} desa memiliki hari yang seharusnya sudah ditutup. Hubungi pengelola server; tidak ada absen yang hilang.',
+      '{{count}} {{terms.villageNoun}} memiliki hari yang seharusnya sudah ditutup. Hubungi pengelola server; tidak ada absen yang hilang.',
     mail: 'E-mail',
     mailHealthy: 'Tidak ada pesan yang gagal terkirim.',
     mailNotConfigured:

@@ -11,8 +11,8 @@ const en = {
     },
     nameHint: {
       regency: 'The name only, without “Kabupaten”.',
-      subdistrict: 'The name only, without “Kecamatan”.',
-      village: 'The name only, without “Desa”.',
+      subdistrict: 'The name only, without “{{terms.subdistrict}}”.',
+      village: 'The name only, without “{{terms.village}}”.',
     },
     noOptions: 'There are none yet. Add or import regions under Manage first.',
     code: 'Kemendagri code',
@@ -61,16 +61,19 @@ const en = {
 const id: Translation<typeof en> = {
   region: {
     search: 'Cari nama atau kode',
-    add: { subdistrict: 'Tambah kecamatan', village: 'Tambah desa' },
+    add: {
+      subdistrict: 'Tambah {{terms.subdistrictNoun}}',
+      village: 'Tambah {{terms.villageNoun}}',
+    },
     empty: {
-      subdistrict: 'Belum ada kecamatan',
-      village: 'Belum ada desa',
+      subdistrict: 'Belum ada {{terms.subdistrictNoun}}',
+      village: 'Belum ada {{terms.villageNoun}}',
       message: 'Tambahkan satu per satu, atau impor seluruh kabupaten dari berkas.',
     },
     nameHint: {
       regency: 'Namanya saja, tanpa kata “Kabupaten”.',
-      subdistrict: 'Namanya saja, tanpa kata “Kecamatan”.',
-      village: 'Namanya saja, tanpa kata “Desa”.',
+      subdistrict: 'Namanya saja, tanpa kata “{{terms.subdistrict}}”.',
+      village: 'Namanya saja, tanpa kata “{{terms.village}}”.',
     },
     noOptions: 'Belum ada pilihan. Tambahkan atau impor wilayah dahulu di menu Kelola.',
     code: 'Kode Kemendagri',
@@ -88,9 +91,10 @@ const id: Translation<typeof en> = {
   },
   office: {
     title: 'Kantor',
-    emptyMessage: 'Setiap desa memiliki satu kantor. Tambahkan desanya dahulu.',
+    emptyMessage:
+      'Setiap {{terms.villageNoun}} memiliki satu kantor. Tambahkan {{terms.villageNoun}}nya dahulu.',
     noneLeft: {
-      missing: 'Tidak ada desa tanpa titik kantor',
+      missing: 'Tidak ada {{terms.villageNoun}} tanpa titik kantor',
       not_started: 'Tidak ada kantor tanpa tanggal mulai',
     },
     status: {
@@ -105,7 +109,7 @@ const id: Translation<typeof en> = {
     dragHint: 'Tekan lama pin, lalu geser ke gedung kantor.',
     moved: 'Titik bergeser {{distance}} dan langsung berlaku untuk absen setelah disimpan.',
     useMyPosition: 'Pakai posisi saya',
-    positionHint: 'Berdirilah di kantor desa, sebaiknya di tempat terbuka.',
+    positionHint: 'Berdirilah di kantor {{terms.villageNoun}}, sebaiknya di tempat terbuka.',
     placePinHere: 'Pasang titik di sini',
     weakPosition: 'Posisi ini kurang akurat. Pindah ke luar ruangan, atau tempel koordinatnya.',
     radius: 'Radius absen',
@@ -114,7 +118,7 @@ const id: Translation<typeof en> = {
     timezone: 'Zona waktu',
     startsOn: 'Tanggal mulai',
     startsOnHint:
-      'Kehadiran dan potongan dihitung mulai tanggal ini. Biarkan kosong sampai desa siap.',
+      'Kehadiran dan potongan dihitung mulai tanggal ini. Biarkan kosong sampai {{terms.villageNoun}} siap.',
   },
 };
 

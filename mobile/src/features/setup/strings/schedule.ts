@@ -74,7 +74,7 @@ const id: Translation<typeof en> = {
     add: 'Tambah jadwal',
     emptyTitle: 'Belum ada jadwal',
     emptyMessage:
-      'Tanpa jadwal, kehadiran tidak dihitung. Satu jadwal dapat diterapkan ke semua desa sekaligus.',
+      'Tanpa jadwal, kehadiran tidak dihitung. Satu jadwal dapat diterapkan ke semua {{terms.villageNoun}} sekaligus.',
     name: 'Nama jadwal',
     nameHint: 'Misalnya Jam kerja kantor atau Piket malam.',
     workDays: 'Hari kerja',
@@ -82,11 +82,12 @@ const id: Translation<typeof en> = {
     graceShort: 'Toleransi',
     graceHint: 'Absen dalam batas ini masih dihitung tepat waktu.',
     minutes: 'menit',
-    newDateHint: 'Jadwal pertama suatu desa berlaku mulai hari ini; perubahan jam mulai besok.',
+    newDateHint:
+      'Jadwal pertama suatu {{terms.villageNoun}} berlaku mulai hari ini; perubahan jam mulai besok.',
     changeDateHint: 'Hari-hari sebelumnya tetap memakai jam lama.',
     isDefault: 'Jadwal utama',
     defaultHint:
-      'Diikuti perangkat yang tidak diberi jadwal lain. Jadwal pertama desa selalu menjadi jadwal utama.',
+      'Diikuti perangkat yang tidak diberi jadwal lain. Jadwal pertama {{terms.villageNoun}} selalu menjadi jadwal utama.',
     defaultLockedHint: 'Untuk menggantinya, jadikan jadwal lain sebagai jadwal utama.',
     default: 'Utama',
     defaultFrom: 'Utama mulai {{date}}',
@@ -96,13 +97,15 @@ const id: Translation<typeof en> = {
   rollout: {
     defaultName: 'Jam kerja kantor',
     targets: 'Berlaku untuk',
-    targetsHint: 'Seluruh kabupaten, atau beberapa kecamatan dan desa.',
+    targetsHint:
+      'Seluruh kabupaten, atau beberapa {{terms.subdistrictNoun}} dan {{terms.villageNoun}}.',
     addRegion: 'Pilih wilayah',
-    nameHint: 'Jika desa sudah punya jadwal bernama sama, jam jadwal itu yang diubah.',
-    apply_one: 'Terapkan ke {{count}} desa',
-    apply_other: 'Terapkan ke {{count}} desa',
-    applied_one: 'Diterapkan ke {{count}} desa',
-    applied_other: 'Diterapkan ke {{count}} desa',
+    nameHint:
+      'Jika {{terms.villageNoun}} sudah punya jadwal bernama sama, jam jadwal itu yang diubah.',
+    apply_one: 'Terapkan ke {{count}} {{terms.villageNoun}}',
+    apply_other: 'Terapkan ke {{count}} {{terms.villageNoun}}',
+    applied_one: 'Diterapkan ke {{count}} {{terms.villageNoun}}',
+    applied_other: 'Diterapkan ke {{count}} {{terms.villageNoun}}',
   },
   specialHours: {
     add: 'Tambah jam khusus',

@@ -10,13 +10,13 @@ import { AttentionPill } from './RegionPills';
 export function PriorityVillagesPanel({ overview }: { overview: RegionOverview }): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation<StackNavigation>();
-  const { formatRegionName, villageNoun } = useRegionLabels();
+  const { formatRegionName } = useRegionLabels();
   const { region, month, priorityVillages } = overview;
   return (
     <Panel
       divided
       title={t('attention.title')}
-      trailing={t('regions.villageCount', { count: region.attentionVillageCount, villageNoun })}
+      trailing={t('regions.villageCount', { count: region.attentionVillageCount })}
     >
       {priorityVillages.map((village) => (
         <MenuRow

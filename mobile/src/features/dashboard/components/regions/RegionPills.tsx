@@ -4,18 +4,17 @@ import { getMonth, type IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../../../shared/components';
-import { useRegionLabels, useToday } from '../../../../shared/hooks';
+import { useToday } from '../../../../shared/hooks';
 
 export function AttentionPill({ region }: { region: RegionSummary }): ReactElement | null {
   const { t } = useTranslation('dashboard');
-  const { villageNoun } = useRegionLabels();
   const { attentionReason, attentionVillageCount } = region;
   if (!attentionReason) return null;
   if (region.type !== 'village') {
     return (
       <StatusPill
         tone="warning"
-        label={t('attention.villages', { count: attentionVillageCount, villageNoun })}
+        label={t('attention.villages', { count: attentionVillageCount })}
       />
     );
   }

@@ -5,7 +5,7 @@ import { getLastDate } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
-import { useFormatters, useRegionLabels, useToday } from '../../../../shared/hooks';
+import { useFormatters, useToday } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
 
 /** Says why the file will be a draft, and leads a Head to finalising once the month has ended. */
@@ -13,7 +13,6 @@ export function DraftNotice({ progress }: { progress: ReportProgress }): ReactEl
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { villageNoun } = useRegionLabels();
   const isHead = hasRole(useCurrentUser(), ['head']);
   const { region, month, throughDate, startedCount, finalCount } = progress;
   const lastDate = getLastDate(month);
@@ -21,9 +20,7 @@ export function DraftNotice({ progress }: { progress: ReportProgress }): ReactEl
   const awaitedCount = hasMonthEnded && region.type !== 'village' ? startedCount - finalCount : 0;
 
   const sentences: string[] = [
-    awaitedCount > 0
-      ? t('export.draftRegion', { count: awaitedCount, villageNoun })
-      : t('export.draft'),
+    awaitedCount > 0 ? t('export.draftRegion', { count: awaitedCount }) : t('export.draft'),
   ];
   if (throughDate && throughDate < lastDate) {
     sentences.push(t('export.throughDate', { date: formatDate(throughDate, 'long') }));

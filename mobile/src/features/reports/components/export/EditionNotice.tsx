@@ -2,14 +2,13 @@ import type { ReportProgress } from '@tapak/core/api/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
-import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
+import { useFormatters } from '../../../../shared/hooks';
 import { DraftNotice } from './DraftNotice';
 
 /** Says whether the file will be a draft or final, before it is made. */
 export function EditionNotice({ progress }: { progress: ReportProgress }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatMonth } = useFormatters();
-  const { villageNoun } = useRegionLabels();
   const isVillage = progress.region.type === 'village';
 
   if (progress.officialCount === 0) {
@@ -26,7 +25,7 @@ export function EditionNotice({ progress }: { progress: ReportProgress }): React
       <Notice
         tone="success"
         title={t('state.final')}
-        message={isVillage ? t('export.finalVillage') : t('export.finalRegion', { villageNoun })}
+        message={isVillage ? t('export.finalVillage') : t('export.finalRegion')}
       />
     );
   }

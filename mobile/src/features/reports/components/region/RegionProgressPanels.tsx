@@ -12,7 +12,6 @@ import {
   Panel,
   ProgressMeter,
 } from '../../../../shared/components';
-import { useRegionLabels } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
 import { EmptyMonthPanel } from '../EmptyMonthPanel';
 import { ReopenDialog } from '../ReopenDialog';
@@ -21,7 +20,6 @@ import { ReportStatePill } from '../ReportStatePill';
 function FinalCountPanel({ progress }: { progress: ReportProgress }): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
-  const { villageNoun } = useRegionLabels();
   const { region, month, finalCount, startedCount } = progress;
   return (
     <Panel>
@@ -30,12 +28,12 @@ function FinalCountPanel({ progress }: { progress: ReportProgress }): ReactEleme
           <AppText variant="display">{t('region.progress', { finalCount, startedCount })}</AppText>
           <ReportStatePill state={progress.isFinal ? 'final' : 'draft'} />
         </FlexRow>
-        <AppText color="secondary">{t('region.progressLabel', { villageNoun })}</AppText>
+        <AppText color="secondary">{t('region.progressLabel')}</AppText>
       </View>
       <ProgressMeter
         fraction={finalCount / startedCount}
         tone="success"
-        label={t('region.progressLabel', { villageNoun })}
+        label={t('region.progressLabel')}
       />
       <Button
         icon="tray-arrow-down"
@@ -49,7 +47,6 @@ function FinalCountPanel({ progress }: { progress: ReportProgress }): ReactEleme
 export function RegionProgressPanels({ progress }: { progress: ReportProgress }): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
-  const { villageNoun } = useRegionLabels();
   const [isReopening, setIsReopening] = useState(false);
   const { region, month, finalCount } = progress;
   const canReopen = useCurrentUser().role === 'admin' && finalCount > 0;
@@ -74,7 +71,7 @@ export function RegionProgressPanels({ progress }: { progress: ReportProgress })
             icon="lock-open-variant-outline"
             tone="warning"
             title={t('reopen.regionAction')}
-            subtitle={t('reopen.regionHint', { count: finalCount, villageNoun })}
+            subtitle={t('reopen.regionHint', { count: finalCount })}
             onPress={() => setIsReopening(true)}
           />
         )}
