@@ -1,4 +1,5 @@
 import type { PinProposal } from '@tapak/core/api/onboarding';
+import { formatCoordinateText, roundCoordinates } from '@tapak/core/coordinate-text';
 import { computeDistanceM } from '@tapak/core/rules/geofence';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +45,7 @@ export function PinProposalCard({
   const { formatDateTime, formatDistance } = useFormatters();
   const { OfficeMap } = usePorts();
   const [isMapOpen, setIsMapOpen] = useState(false);
-  const { villageName, lat, lng } = proposal;
+  const { villageName } = proposal;
   return (
     <Panel style={styles.card}>
       <FlexRow>
@@ -74,11 +75,9 @@ export function PinProposalCard({
         ))}
       </FlexRow>
       <View>
-        <AppText
-          selectable
-          variant="small"
-          weight="medium"
-        >{`${lat.toFixed(6)}, ${lng.toFixed(6)}`}</AppText>
+        <AppText selectable variant="small" weight="medium">
+          {formatCoordinateText(roundCoordinates(proposal))}
+        </AppText>
         <AppText
           variant="small"
           color="secondary"

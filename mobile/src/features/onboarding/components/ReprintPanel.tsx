@@ -8,16 +8,16 @@ import { toggleId } from '../services/toggleId';
 export interface SlipSelectionProps {
   recipients: SlipRecipient[];
   /** The people chosen to get a new slip although they need none. */
-  namedIds: string[];
-  onChangeNamedIds(ids: string[]): void;
+  reprintIds: string[];
+  onChangeReprintIds(ids: string[]): void;
 }
 
 const MAX_VISIBLE_COUNT = 20;
 
 export function ReprintPanel({
   recipients,
-  namedIds,
-  onChangeNamedIds,
+  reprintIds,
+  onChangeReprintIds,
 }: SlipSelectionProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const [search, setSearch] = useState('');
@@ -27,13 +27,13 @@ export function ReprintPanel({
   const holderIds = new Set(
     recipients.filter(({ state }) => state === 'holds_slip').map(({ id }) => id),
   );
-  const otherNamedIds = namedIds.filter((id) => !holderIds.has(id));
-  const areAllHoldersNamed = namedIds.length - otherNamedIds.length === holderIds.size;
-  const individuallyNamedIds = new Set(areAllHoldersNamed ? otherNamedIds : namedIds);
+  const nonHolderIds = reprintIds.filter((id) => !holderIds.has(id));
+  const areAllHoldersSelected = reprintIds.length - nonHolderIds.length === holderIds.size;
+  const individuallySelectedIds = new Set(areAllHoldersSelected ? nonHolderIds : reprintIds);
   // A chosen person stays visible, so that no password is reset out of sight.
   const visibleRecipients = new Set([
     ...matches.slice(0, MAX_VISIBLE_COUNT),
-    ...recipients.filter(({ id }) => individuallyNamedIds.has(id)),
+    ...recipients.filter(({ id }) => individuallySelectedIds.has(id)),
   ]);
   const hiddenCount = matches.filter((recipient) => !visibleRecipients.has(recipient)).length;
   return (
@@ -45,9 +45,11 @@ export function ReprintPanel({
         <CheckboxRow
           label={t('slips.allHolders', { count: holderIds.size })}
           hint={t('slips.allHoldersHint')}
-          value={areAllHoldersNamed}
+          value={areAllHoldersSelected}
           onChange={() =>
-            onChangeNamedIds(areAllHoldersNamed ? otherNamedIds : [...otherNamedIds, ...holderIds])
+            onChangeReprintIds(
+              areAllHoldersSelected ? nonHolderIds : [...nonHolderIds, ...holderIds],
+            )
           }
         />
       )}
@@ -61,8 +63,8 @@ export function ReprintPanel({
               key={id}
               label={fullName}
               hint={`${position} · ${villageName}\n${employeeId} · ${t(`slips.state.${state}`)}`}
-              value={namedIds.includes(id)}
-              onChange={() => onChangeNamedIds(toggleId(namedIds, id))}
+              value={reprintIds.includes(id)}
+              onChange={() => onChangeReprintIds(toggleId(reprintIds, id))}
             />
           ),
         )}

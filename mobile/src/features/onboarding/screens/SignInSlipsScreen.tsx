@@ -27,17 +27,17 @@ export function SignInSlipsScreen({ route, navigation }: ScreenProps<'SignInSlip
   const [regionType, setRegionType] = useState<(typeof REGION_TYPES)[number]>(
     regionId ? 'village' : 'subdistrict',
   );
-  const [userIds, setUserIds] = useState<string[]>([]);
+  const [reprintIds, setReprintIds] = useState<string[]>([]);
   const query = useListSlipRecipientsQuery(regionId ?? skipToken);
   const [printSlips, printing] = usePrintSlipsMutation();
   const printedFile = printing.data;
   const recipients = query.currentData?.items ?? [];
   const count = recipients.filter(
-    ({ id, state }) => state === 'needs_slip' || userIds.includes(id),
+    ({ id, state }) => state === 'needs_slip' || reprintIds.includes(id),
   ).length;
 
   function selectRegion(newRegionId: string | undefined): void {
-    setUserIds([]);
+    setReprintIds([]);
     printing.reset();
     navigation.setParams({ regionId: newRegionId });
   }
@@ -47,11 +47,11 @@ export function SignInSlipsScreen({ route, navigation }: ScreenProps<'SignInSlip
     const region = recipients[0]?.[`${regionType}Name`].replace(/[^\w]+/g, ' ') ?? '';
     const { data: file } = await printSlips({
       regionId,
-      userIds,
+      userIds: reprintIds,
       fileName: t('slips.fileName', { region }),
     });
     if (!file) return;
-    setUserIds([]);
+    setReprintIds([]);
     await shareFile(file);
   }
 
@@ -106,7 +106,11 @@ export function SignInSlipsScreen({ route, navigation }: ScreenProps<'SignInSlip
       {regionId ? (
         <QueryView query={query} skeletonHeights={[104, 240]}>
           {({ items }) => (
-            <SlipRecipients recipients={items} namedIds={userIds} onChangeNamedIds={setUserIds} />
+            <SlipRecipients
+              recipients={items}
+              reprintIds={reprintIds}
+              onChangeReprintIds={setReprintIds}
+            />
           )}
         </QueryView>
       ) : (

@@ -4,17 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
 
-export function PeriodPill({
-  range,
-  isWithdrawn,
-}: {
-  range: DateRange;
-  isWithdrawn: boolean;
-}): ReactElement {
+const PERIOD_TONES = {
+  upcoming: 'primary',
+  current: 'success',
+  past: 'neutral',
+  withdrawn: 'danger',
+} as const;
+
+export type Period = keyof typeof PERIOD_TONES;
+
+export function PeriodPill({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation('setup');
+  return <StatusPill tone={PERIOD_TONES[period]} label={t(`period.${period}`)} />;
+}
+
+/** `range` is null for a setting that was withdrawn before it applied. */
+export function DateRangePill({ range }: { range: DateRange | null }): ReactElement {
   const today = useToday();
-  if (isWithdrawn) return <StatusPill tone="danger" label={t('period.withdrawn')} />;
-  if (range.startDate > today) return <StatusPill tone="primary" label={t('period.upcoming')} />;
-  if (range.endDate < today) return <StatusPill label={t('period.past')} />;
-  return <StatusPill tone="success" label={t('period.current')} />;
+  if (!range) return <PeriodPill period="withdrawn" />;
+  if (range.startDate > today) return <PeriodPill period="upcoming" />;
+  return <PeriodPill period={range.endDate < today ? 'past' : 'current'} />;
 }

@@ -32,18 +32,27 @@ export function RegionField({ type, ...selectProps }: RegionFieldProps): ReactEl
   );
 }
 
+interface FormRegionProps extends RegionFieldProps {
+  /** Called after the user has chosen a different region. */
+  onValueChange?(): void;
+}
+
 export function FormRegion<Values extends FieldValues, Output>({
   control,
   name,
+  onValueChange,
   ...fieldProps
-}: FormFieldProps<Values, Output, RegionFieldProps>): ReactElement {
+}: FormFieldProps<Values, Output, FormRegionProps>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <RegionField
       {...fieldProps}
       value={field.value}
       error={fieldState.error?.message}
-      onChange={field.onChange}
+      onChange={(regionId) => {
+        field.onChange(regionId);
+        if (regionId !== field.value) onValueChange?.();
+      }}
     />
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FlexRow, MenuRow, Panel, showToast, StatusPill } from '../../../shared/components';
+import { FlexRow, MenuRow, Panel, showToast } from '../../../shared/components';
 import { SPACE } from '../../../shared/theme';
+import { PeriodPill, type Period } from './PeriodPill';
 
 interface VersionRow {
   /** The formatted date or month from which the version applies. */
@@ -24,13 +25,9 @@ export function VersionHistory({ versions }: { versions: VersionRow[] }): ReactE
     showToast(t('versions.loaded', { start: version.start }), { tone: 'primary' });
   }
 
-  function renderStatus(version: VersionRow): ReactElement {
-    if (version.isPlanned) return <StatusPill tone="primary" label={t('period.upcoming')} />;
-    return version === currentVersion ? (
-      <StatusPill tone="success" label={t('period.current')} />
-    ) : (
-      <StatusPill label={t('period.past')} />
-    );
+  function getPeriod(version: VersionRow): Period {
+    if (version.isPlanned) return 'upcoming';
+    return version === currentVersion ? 'current' : 'past';
   }
 
   return (
@@ -42,7 +39,9 @@ export function VersionHistory({ versions }: { versions: VersionRow[] }): ReactE
           subtitle={version.summary}
           onPress={version.isPlanned ? () => editVersion(version) : undefined}
         >
-          <FlexRow style={styles.status}>{renderStatus(version)}</FlexRow>
+          <FlexRow style={styles.status}>
+            <PeriodPill period={getPeriod(version)} />
+          </FlexRow>
         </MenuRow>
       ))}
     </Panel>

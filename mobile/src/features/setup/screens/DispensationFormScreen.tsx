@@ -19,7 +19,7 @@ import { useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { CoveragePreview } from '../components/dispensations/CoveragePreview';
 import { FormRegion } from '../components/RegionField';
-import { useFinalMonthsReport } from '../hooks/useFinalMonthsReport';
+import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 import { useCreateDispensationMutation } from '../services/dispensationEndpoints';
 
 export function DispensationFormScreen({
@@ -27,7 +27,7 @@ export function DispensationFormScreen({
 }: ScreenProps<'DispensationForm'>): ReactElement {
   const { t } = useTranslation('setup');
   const today = useToday();
-  const { reportResult, reportSheet } = useFinalMonthsReport(navigation.goBack);
+  const { showConfirmation, finalMonthsSheet } = useChangeConfirmation(navigation.goBack);
   const [createDispensation] = useCreateDispensationMutation();
   const form = useSchemaForm({
     schema: newDispensationSchema,
@@ -39,7 +39,7 @@ export function DispensationFormScreen({
       reason: '',
     },
     async onSubmit(values) {
-      reportResult(t('dispensation.granted'), await createDispensation(values).unwrap());
+      showConfirmation(t('dispensation.granted'), await createDispensation(values).unwrap());
     },
   });
   const { control } = form;
@@ -74,7 +74,7 @@ export function DispensationFormScreen({
           characterLimit={MAX_DISPENSATION_REASON_LENGTH}
         />
       </Panel>
-      {reportSheet}
+      {finalMonthsSheet}
     </FormScreen>
   );
 }

@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { LockedField } from '../components/LockedField';
 import { FormRegion } from '../components/RegionField';
-import { useFinalMonthsReport } from '../hooks/useFinalMonthsReport';
+import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 import {
   useCreateHolidayMutation,
   useGetHolidayQuery,
@@ -57,7 +57,7 @@ function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
   const { formatDate } = useFormatters();
   const { formatSettingRegion } = useRegionLabels();
   const today = useToday();
-  const { reportResult, reportSheet } = useFinalMonthsReport(useNavigation().goBack);
+  const { showConfirmation, finalMonthsSheet } = useChangeConfirmation(useNavigation().goBack);
   const [createHoliday] = useCreateHolidayMutation();
   const [updateHoliday] = useUpdateHolidayMutation();
   const form = useSchemaForm({
@@ -71,7 +71,7 @@ function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
       const request = holiday
         ? updateHoliday({ ...values, id: holiday.id })
         : createHoliday(values);
-      reportResult(t('common:saved'), await request.unwrap());
+      showConfirmation(t('common:saved'), await request.unwrap());
     },
   });
   const { control } = form;
@@ -100,7 +100,7 @@ function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
         )}
       </Panel>
       {holiday && !hasStarted && <WithdrawHolidayButton holiday={holiday} />}
-      {reportSheet}
+      {finalMonthsSheet}
     </FormScreen>
   );
 }

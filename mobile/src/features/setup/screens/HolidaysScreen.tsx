@@ -5,16 +5,14 @@ import { FilterChips } from '../../../shared/components';
 import { useFormatters, useRegionLabels, useRouteSearch, useToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { ImportButton } from '../../imports/components/ImportButton';
-import { PeriodPill } from '../components/PeriodPill';
+import { DateRangePill } from '../components/PeriodPill';
 import { SettingsList } from '../components/SettingsList';
 import { useListHolidaysInfiniteQuery } from '../services/holidayEndpoints';
 
 const FILTERS = ['fromThisYear', 'upcoming', 'all'] as const;
 
 function renderStatus({ date, withdrawnAt }: Holiday): ReactElement {
-  return (
-    <PeriodPill range={{ startDate: date, endDate: date }} isWithdrawn={withdrawnAt !== null} />
-  );
+  return <DateRangePill range={withdrawnAt ? null : { startDate: date, endDate: date }} />;
 }
 
 export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): ReactElement {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, TwoLineCell } from '../../../shared/components';
 import { useFormatters, useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
-import { PeriodPill } from '../components/PeriodPill';
+import { DateRangePill } from '../components/PeriodPill';
 import { SpecialHoursSheet } from '../components/schedules/SpecialHoursSheet';
 import { SettingsList } from '../components/SettingsList';
 import { formatWeeklyHours } from '../services/formatHours';
@@ -12,8 +12,7 @@ import { getAppliedRange } from '../services/getAppliedRange';
 import { useListSpecialHoursInfiniteQuery } from '../services/specialHoursEndpoints';
 
 function renderStatus(hours: SpecialHours): ReactElement {
-  const appliedRange = getAppliedRange(hours);
-  return <PeriodPill range={appliedRange ?? hours} isWithdrawn={appliedRange === null} />;
+  return <DateRangePill range={getAppliedRange(hours)} />;
 }
 
 export function SpecialHoursScreen({ navigation }: ScreenProps<'SpecialHours'>): ReactElement {

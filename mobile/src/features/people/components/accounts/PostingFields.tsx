@@ -6,12 +6,12 @@ import {
 import { isVillageRole, type PostingTerms } from '@tapak/core/rules/posting-terms';
 import { ROLES } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
-import { Controller, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
 import { FormSelect } from '../../../../shared/forms';
 import { useCurrentUser } from '../../../../store/hooks';
-import { FormRegion, RegionField } from '../../../setup/components/RegionField';
+import { FormRegion } from '../../../setup/components/RegionField';
 import { FormSuggestedText } from '../FormSuggestedText';
 import { PostingScheduleField } from './PostingScheduleField';
 
@@ -71,21 +71,12 @@ export function PostingFields(): ReactElement {
         />
       )}
       {isVillageRole(role) && (
-        <Controller
+        <FormRegion
           control={control}
           name="villageId"
-          render={({ field, fieldState }) => (
-            <RegionField
-              type="village"
-              label={t('fields.villageId')}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={(newVillageId) => {
-                if (newVillageId !== villageId) setValue('scheduleId', null);
-                field.onChange(newVillageId);
-              }}
-            />
-          )}
+          type="village"
+          label={t('fields.villageId')}
+          onValueChange={() => setValue('scheduleId', null)}
         />
       )}
       {isVillageRole(role) && villageId !== null && <PostingScheduleField villageId={villageId} />}

@@ -15,10 +15,10 @@ export function PostingsPanel({ person }: { person: Person }): ReactElement {
   const isAdmin = useCurrentUser().role === 'admin';
   const [withdrawPostings] = useWithdrawPlannedPostingsMutation();
   const [reactivateUser] = useReactivateUserMutation();
-  const [subject, setSubject] = useState<'postings' | 'lastDay' | null>(null);
+  const [withdrawalTarget, setWithdrawalTarget] = useState<'postings' | 'lastDay' | null>(null);
 
-  async function withdrawSubject(): Promise<void> {
-    if (subject === 'postings') await withdrawPostings(person.id).unwrap();
+  async function confirmWithdrawal(): Promise<void> {
+    if (withdrawalTarget === 'postings') await withdrawPostings(person.id).unwrap();
     else await reactivateUser({ userId: person.id }).unwrap();
     showToast(t('common:saved'));
   }
@@ -31,7 +31,7 @@ export function PostingsPanel({ person }: { person: Person }): ReactElement {
           variant="tonal"
           size="small"
           label={t('withdrawal.postings.action')}
-          onPress={() => setSubject('postings')}
+          onPress={() => setWithdrawalTarget('postings')}
         />
       )}
       {isAdmin && person.active && person.lastDay !== null && (
@@ -39,17 +39,17 @@ export function PostingsPanel({ person }: { person: Person }): ReactElement {
           variant="tonal"
           size="small"
           label={t('withdrawal.lastDay.action')}
-          onPress={() => setSubject('lastDay')}
+          onPress={() => setWithdrawalTarget('lastDay')}
         />
       )}
-      {subject && (
+      {withdrawalTarget && (
         <ConfirmDialog
-          title={t(`withdrawal.${subject}.action`)}
-          message={t(`withdrawal.${subject}.message`, { name: person.fullName })}
+          title={t(`withdrawal.${withdrawalTarget}.action`)}
+          message={t(`withdrawal.${withdrawalTarget}.message`, { name: person.fullName })}
           confirmLabel={t('withdrawal.confirm')}
           cancelLabel={t('common:back')}
-          onConfirm={withdrawSubject}
-          onClose={() => setSubject(null)}
+          onConfirm={confirmWithdrawal}
+          onClose={() => setWithdrawalTarget(null)}
         />
       )}
     </Panel>

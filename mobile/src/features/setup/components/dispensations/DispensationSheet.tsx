@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ConfirmDialog, DetailRow, Sheet } from '../../../../shared/components';
 import { useFormatters, useRegionLabels } from '../../../../shared/hooks';
-import { useFinalMonthsReport } from '../../hooks/useFinalMonthsReport';
+import { useChangeConfirmation } from '../../hooks/useChangeConfirmation';
 import { useUpdateDispensationMutation } from '../../services/dispensationEndpoints';
 
 interface DispensationSheetProps {
@@ -16,16 +16,19 @@ export function DispensationSheet({ dispensation, onClose }: DispensationSheetPr
   const { t } = useTranslation(['setup', 'common']);
   const { formatDateRange, formatDateTime } = useFormatters();
   const { formatSettingRegion } = useRegionLabels();
-  const { reportResult, reportSheet } = useFinalMonthsReport(onClose);
+  const { showConfirmation, finalMonthsSheet } = useChangeConfirmation(onClose);
   const [updateDispensation] = useUpdateDispensationMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, startDate, endDate, part, reason, createdAt, withdrawnAt } = dispensation;
 
   async function withdrawDispensation(): Promise<void> {
-    reportResult(t('period.withdrawn'), await updateDispensation({ id, withdrawn: true }).unwrap());
+    showConfirmation(
+      t('period.withdrawn'),
+      await updateDispensation({ id, withdrawn: true }).unwrap(),
+    );
   }
 
-  if (reportSheet) return reportSheet;
+  if (finalMonthsSheet) return finalMonthsSheet;
   if (isConfirming) {
     return (
       <ConfirmDialog

@@ -12,7 +12,6 @@ import {
   showToast,
 } from '../../../../shared/components';
 import { useFailureFormatter, usePorts } from '../../../../shared/hooks';
-import { toApiFailure } from '../../../../store/apiFailure';
 import {
   useUpdateRegencySettingsMutation,
   useUploadLogoMutation,
@@ -30,7 +29,7 @@ export function LogoField({ logoKey }: { logoKey: string | null }): ReactElement
   const [errorText, setErrorText] = useState<string>();
 
   function showFailure(error: unknown): void {
-    setErrorText(formatFailure(toApiFailure(error)));
+    setErrorText(formatFailure(error));
   }
 
   function showSuccess(): void {

@@ -4,29 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { Button, Sheet, showToast } from '../../../shared/components';
 import { FinalMonthsNotice } from '../components/FinalMonthsNotice';
 
-interface FinalMonthsReport {
-  reportResult(title: string, result: SkippedMonths): void;
+interface ChangeConfirmation {
+  showConfirmation(title: string, result: SkippedMonths): void;
   /** Non-null while the user has yet to acknowledge the final months. */
-  reportSheet: ReactElement | null;
+  finalMonthsSheet: ReactElement | null;
 }
 
 /** Confirms a region-wide change: by a toast, or by a sheet that names the final months skipped. */
-export function useFinalMonthsReport(onDone: () => void): FinalMonthsReport {
+export function useChangeConfirmation(onDone: () => void): ChangeConfirmation {
   const { t } = useTranslation();
-  const [report, setReport] = useState<(SkippedMonths & { title: string }) | null>(null);
+  const [result, setResult] = useState<(SkippedMonths & { title: string }) | null>(null);
   return {
-    reportResult(title, { finalMonths }) {
-      if (finalMonths.length > 0) return setReport({ title, finalMonths });
+    showConfirmation(title, { finalMonths }) {
+      if (finalMonths.length > 0) return setResult({ title, finalMonths });
       showToast(title);
       onDone();
     },
-    reportSheet: report && (
+    finalMonthsSheet: result && (
       <Sheet
-        title={report.title}
+        title={result.title}
         onClose={onDone}
         footer={<Button label={t('done')} onPress={onDone} />}
       >
-        <FinalMonthsNotice finalMonths={report.finalMonths} />
+        <FinalMonthsNotice finalMonths={result.finalMonths} />
       </Sheet>
     ),
   };
