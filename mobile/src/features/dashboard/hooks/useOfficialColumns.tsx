@@ -29,8 +29,7 @@ const PERCENT_COLUMN_WIDTHS: Record<Language, { attendance: number; deduction: n
 /** The name and both percentages, with the day counts between them where those fit. */
 export function useOfficialColumns({ includesCounts = true } = {}): OfficialColumn[] {
   const { t } = useTranslation('dashboard');
-  const textScale = useEffectiveTextScale();
-  const scaledWindowWidth = useWindowDimensions().width / textScale;
+  const scaledWindowWidth = useWindowDimensions().width / useEffectiveTextScale();
   const widths = PERCENT_COLUMN_WIDTHS[useLanguage()];
 
   const nameColumn: OfficialColumn = {
@@ -48,7 +47,7 @@ export function useOfficialColumns({ includesCounts = true } = {}): OfficialColu
   const attendanceColumn: OfficialColumn = {
     key: 'attendance',
     title: t('column.attendance'),
-    width: widths.attendance * textScale,
+    width: widths.attendance,
     align: 'right',
     getSortValue: (official) => official.attendancePct,
     renderCell: (official) => <AttendanceCell attendancePct={official.attendancePct} />,
@@ -56,7 +55,7 @@ export function useOfficialColumns({ includesCounts = true } = {}): OfficialColu
   const deductionColumn: OfficialColumn = {
     key: 'deduction',
     title: t('column.deduction'),
-    width: widths.deduction * textScale,
+    width: widths.deduction,
     align: 'right',
     getSortValue: (official) => official.deductionPct,
     renderCell: (official) => <DeductionCell deductionPct={official.deductionPct} />,

@@ -9,7 +9,6 @@ import { useFormatters } from '../../../shared/hooks';
 import { useIsDesk } from '../../../shared/theme';
 import { AttendanceCell } from '../components/PercentCell';
 import { AttentionPill, FinalisationPill } from '../components/regions/RegionPills';
-import { useEffectiveTextScale } from './useEffectiveTextScale';
 
 type RegionColumn = TableColumn<RegionSummary>;
 
@@ -20,7 +19,6 @@ export function useRegionColumns(month: IsoMonth): RegionColumn[] {
   const { t } = useTranslation('dashboard');
   const { formatNumber } = useFormatters();
   const isDesk = useIsDesk();
-  const width = FIGURE_COLUMN_WIDTH * useEffectiveTextScale();
 
   function renderName({ name, today }: RegionSummary): ReactElement {
     const scheduled = countScheduled(today);
@@ -65,7 +63,7 @@ export function useRegionColumns(month: IsoMonth): RegionColumn[] {
   const countColumns = COUNT_FIELDS.map((field): RegionColumn => ({
     key: field,
     title: t(`column.${field}`),
-    width,
+    width: FIGURE_COLUMN_WIDTH,
     align: 'right',
     getSortValue: (region) => region[field],
     renderCell: (region) => formatNumber(region[field]),
@@ -73,7 +71,7 @@ export function useRegionColumns(month: IsoMonth): RegionColumn[] {
   const attendanceColumn: RegionColumn = {
     key: 'attendance',
     title: t('column.attendance'),
-    width,
+    width: FIGURE_COLUMN_WIDTH,
     align: 'right',
     getSortValue: (region) => region.attendancePct,
     renderCell: (region) => <AttendanceCell attendancePct={region.attendancePct} />,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect, type RectProps } from 'react-native-svg';
-import { AppText, Touchable } from '../../../../shared/components';
+import { AppText, RadioGroup, RadioOption } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { RADIUS, SPACE, useIsDesk, usePalette } from '../../../../shared/theme';
 
@@ -41,9 +41,8 @@ function MonthBar({
     adjustsFontSizeToFit: true,
   } as const;
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioOption
+      checked={isSelected}
       aria-label={`${formatMonth(month)}: ${accessibleValue}`}
       onPress={onPress}
       style={styles.column}
@@ -64,7 +63,7 @@ function MonthBar({
         </Svg>
       </View>
       <AppText {...labelProps}>{formatMonth(month, 'short')}</AppText>
-    </Touchable>
+    </RadioOption>
   );
 }
 
@@ -78,7 +77,11 @@ interface MonthBarsProps {
 export function MonthBars({ points, selectedMonth, onSelect }: MonthBarsProps): ReactElement {
   const { t } = useTranslation('dashboard');
   return (
-    <View role="radiogroup" aria-label={t('month.title')} style={styles.chart}>
+    <RadioGroup
+      label={t('month.title')}
+      hasSelection={points.some(({ month }) => month === selectedMonth)}
+      style={styles.chart}
+    >
       {points.map((point) => (
         <MonthBar
           key={point.month}
@@ -87,7 +90,7 @@ export function MonthBars({ points, selectedMonth, onSelect }: MonthBarsProps): 
           onPress={() => onSelect(point.month)}
         />
       ))}
-    </View>
+    </RadioGroup>
   );
 }
 

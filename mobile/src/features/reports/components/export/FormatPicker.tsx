@@ -2,7 +2,14 @@ import { EXPORT_FORMATS, type ExportFormat } from '@tapak/core/api/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, FlexRow, Icon, Touchable, type IconName } from '../../../../shared/components';
+import {
+  AppText,
+  FlexRow,
+  Icon,
+  RadioGroup,
+  RadioOption,
+  type IconName,
+} from '../../../../shared/components';
 import { RADIUS, SPACE, usePalette } from '../../../../shared/theme';
 
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
@@ -23,10 +30,9 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
     const isSelected = format === value;
     const iconColor = isSelected ? 'primary' : 'secondary';
     return (
-      <Touchable
+      <RadioOption
         key={format}
-        role="radio"
-        aria-checked={isSelected}
+        checked={isSelected}
         onPress={() => onChange(format)}
         style={[
           styles.option,
@@ -45,18 +51,19 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
         <AppText variant="caption" color="secondary">
           {t(`export.${format}Hint`)}
         </AppText>
-      </Touchable>
+      </RadioOption>
     );
   }
 
   return (
-    <FlexRow role="radiogroup" aria-label={t('export.format')} align="stretch">
+    <RadioGroup label={t('export.format')} style={styles.group}>
       {EXPORT_FORMATS.map(renderOption)}
-    </FlexRow>
+    </RadioGroup>
   );
 }
 
 const styles = StyleSheet.create({
+  group: { flexDirection: 'row', gap: SPACE.md },
   option: { flex: 1, padding: SPACE.md, borderWidth: 2, borderRadius: RADIUS.card },
   icons: { marginBottom: SPACE.sm },
 });
