@@ -67,6 +67,7 @@ export function ChooseFileStep({
           </AppText>
           <Button
             variant="text"
+            size="small"
             icon="tray-arrow-down"
             label={t('downloadTemplate')}
             loading={download.isLoading}

@@ -11,7 +11,7 @@ export const id: Translation<typeof en> = {
   },
   users: {
     title: 'Pengguna',
-    search: 'Cari nama atau ID',
+    search: 'Nama atau ID',
     new: 'Pengguna baru',
     create: 'Buat akun',
   },

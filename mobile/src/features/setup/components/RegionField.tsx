@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectField, type PickerOptions } from '../../../shared/components';
 import type { FormFieldProps } from '../../../shared/forms';
 import { useRegionLabels } from '../../../shared/hooks';
+import { useCurrentUser } from '../../../store/hooks';
 import { useRegionOptions } from '../hooks/useRegionOptions';
 import { useGetRegionQuery } from '../services/regionEndpoints';
 
@@ -18,16 +19,18 @@ interface RegionFieldProps extends PickerOptions {
 
 /** The Administrator's picker of a region, with a search on the server. */
 export function RegionField({ type, ...selectProps }: RegionFieldProps): ReactElement {
-  const { t } = useTranslation('setup');
+  const { t } = useTranslation(['setup', 'common']);
   const { formatRegion } = useRegionLabels();
   const { source, isEmpty } = useRegionOptions(type);
+  const isRegency = useCurrentUser().regencyId === selectProps.value;
+  const fallbackLabel = isRegency ? t('common:wholeRegency') : '…';
   const selectedRegion = useGetRegionQuery(selectProps.value || skipToken).currentData;
   return (
     <SelectField
       {...selectProps}
       {...source}
       hint={isEmpty ? t('region.noOptions') : selectProps.hint}
-      initialLabel={selectedRegion ? formatRegion(selectedRegion) : '…'}
+      initialLabel={selectedRegion ? formatRegion(selectedRegion) : fallbackLabel}
     />
   );
 }

@@ -21,7 +21,7 @@ const en = {
     add: 'New dispensation',
     grant: 'Grant dispensation',
     granted: 'Dispensation granted',
-    search: 'Search reason or region',
+    search: 'Reason or region',
     emptyTitle: 'No dispensations yet',
     emptyMessage:
       'When the signal is down or a flood keeps people away, excuse the whole region at once.',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, type SelectOption } from '../../../../shared/components';
 import { usePreviousMonth, useRegionLabels } from '../../../../shared/hooks';
+import { useCurrentUser } from '../../../../store/hooks';
 import { useGetReportProgressQuery } from '../../services/reportEndpoints';
 
 interface ExportRegionFieldProps {
@@ -13,7 +14,9 @@ interface ExportRegionFieldProps {
 /** Offers every region in the user's scope. */
 export function ExportRegionField({ regionId, onChange }: ExportRegionFieldProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const { formatRegionName } = useRegionLabels();
+  const { formatRegionName, formatWorkplace } = useRegionLabels();
+  const user = useCurrentUser();
+  const isOwnRegion = regionId === (user.subdistrictId ?? user.regencyId);
   // The regions are the same for any month, and the Reports tab has usually loaded this one.
   const query = useGetReportProgressQuery({ month: usePreviousMonth() });
 
@@ -44,6 +47,7 @@ export function ExportRegionField({ regionId, onChange }: ExportRegionFieldProps
       query={query}
       options={query.currentData ? listOptions(query.currentData) : []}
       value={regionId}
+      initialLabel={isOwnRegion ? formatWorkplace(user) : '…'}
       onChange={onChange}
     />
   );
