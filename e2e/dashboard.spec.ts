@@ -71,17 +71,25 @@ test("the console opens down from the regency to a late person's day", async ({
   await expect(page.getByRole('button', { name: 'Review tap' })).toBeVisible();
 });
 
-test('a column heading sorts the officials', async ({ page, server, regency, openApp }) => {
-  await seedAttendance(server, regency.official, '2027-02-01');
-  await server.advanceTo('2027-02-02 07:00');
-  await openApp(regency.head, { path: '/dashboard' });
+for (const width of [320, 390]) {
+  test(`a column heading sorts the officials at ${width} px`, async ({
+    page,
+    server,
+    regency,
+    openApp,
+  }) => {
+    await seedAttendance(server, regency.official, '2027-02-01');
+    await server.advanceTo('2027-02-02 07:00');
+    await page.setViewportSize({ width, height: 800 });
+    await openApp(regency.head, { path: '/dashboard' });
 
-  await page.getByRole('button', { name: 'Sort by Deduction' }).click();
+    await page.getByRole('button', { name: 'Sort by Deduction' }).click();
 
-  await expect(page.getByRole('button', { name: /%$/ }).first()).toContainText(
-    regency.official.fullName,
-  );
-});
+    await expect(page.getByRole('button', { name: /%$/ }).first()).toContainText(
+      regency.official.fullName,
+    );
+  });
+}
 
 test('a bad month is named, and the running month is shown', async ({ page, regency, openApp }) => {
   await openApp(regency.head, { path: '/dashboard?month=2027-13' });
