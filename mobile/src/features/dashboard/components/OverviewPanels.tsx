@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { FlexColumn } from '../../../shared/components';
 import { useIsDesk } from '../../../shared/theme';
 import { MonthReportCard } from '../../reports/components/MonthReportCard';
+import { useEffectiveTextScale } from '../hooks/useEffectiveTextScale';
 import { MonthPanel } from './month/MonthPanel';
 import { OfficialsPanel } from './OfficialsPanel';
 import { NoVillagesPanel } from './regions/NoVillagesPanel';
@@ -12,6 +13,9 @@ import { PriorityVillagesPanel } from './regions/PriorityVillagesPanel';
 import { RegionRankingPanel } from './regions/RegionRankingPanel';
 import { ShortcutsPanel } from './ShortcutsPanel';
 import { TodayCountsPanel } from './TodayCountsPanel';
+
+/** At the normal text size, this fits today's four tiles in one row. */
+const DESK_COLUMN_MIN_WIDTH = 370;
 
 interface OverviewPanelsProps {
   overview: RegionOverview;
@@ -26,6 +30,8 @@ export function OverviewPanels({
   onChangeMonth,
 }: OverviewPanelsProps): ReactElement {
   const isDesk = useIsDesk();
+  const flexBasis = DESK_COLUMN_MIN_WIDTH * useEffectiveTextScale();
+  const columnStyle = isDesk && { flexGrow: 1, flexBasis };
   const { region } = overview;
   const isVillage = region.type === 'village';
   if (region.villageCount === 0) return <NoVillagesPanel />;
@@ -33,12 +39,12 @@ export function OverviewPanels({
   return (
     <>
       <FlexColumn style={isDesk && styles.deskRow}>
-        <FlexColumn style={isDesk && styles.deskColumn}>
+        <FlexColumn style={columnStyle}>
           <TodayCountsPanel overview={overview} />
           <ShortcutsPanel region={region} month={selectedMonth} />
           {isVillage && <MonthReportCard villageId={region.id} />}
         </FlexColumn>
-        <FlexColumn style={isDesk && styles.deskColumn}>
+        <FlexColumn style={columnStyle}>
           <MonthPanel
             overview={overview}
             selectedMonth={selectedMonth}
@@ -58,6 +64,5 @@ export function OverviewPanels({
 
 // Unlike `DeskColumns`, these columns stretch to the same height.
 const styles = StyleSheet.create({
-  deskRow: { flexDirection: 'row' },
-  deskColumn: { flex: 1 },
+  deskRow: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../shared/components';
 import type { StackNavigation } from '../../../shared/navigation/routeTypes';
-import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../../../shared/theme';
+import { RADIUS, SPACE, TOUCH_TARGET, useIsCompact, usePalette } from '../../../shared/theme';
 import { VillagePickerSheet } from './VillagePickerSheet';
 
 /** Sits in the hero, and opens the Dashboard of any village below `regionId`. */
@@ -19,12 +19,17 @@ export function VillageSearchButton({
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation<StackNavigation>();
   const palette = usePalette();
+  const isCompact = useIsCompact();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Touchable
         onPress={() => setIsOpen(true)}
-        style={[styles.button, { backgroundColor: palette.heroControl }]}
+        style={[
+          styles.button,
+          !isCompact && styles.outset,
+          { backgroundColor: palette.heroControl },
+        ]}
       >
         <Icon name="magnify" color="onHero" />
         <AppText color="onHero" weight="medium" style={styles.label}>
@@ -51,10 +56,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    // Aligns the button with the cards below, which have less padding than the hero.
-    marginHorizontal: -SPACE.xs,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.field,
   },
+  // Aligns the button with the cards below, which have less padding than a regular hero.
+  outset: { marginHorizontal: -SPACE.xs },
   label: { flex: 1 },
 });

@@ -64,4 +64,4 @@ export function DayMatrixScreen({ route, navigation }: ScreenProps<'DayMatrix'>)
   );
 }
 
-const styles = StyleSheet.create({ gridPanel: { paddingRight: SPACE.sm } });
+const styles = StyleSheet.create({ gridPanel: { paddingLeft: SPACE.md, paddingRight: SPACE.xs } });

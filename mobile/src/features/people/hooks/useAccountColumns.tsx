@@ -12,7 +12,7 @@ export function useAccountColumns(): TableColumn<Account>[] {
     {
       key: 'name',
       title: t('fields.name'),
-      flex: 1.4,
+      flex: 1.5,
       renderCell: ({ fullName, employeeId, active }) => (
         <PersonCell
           fullName={fullName}
@@ -24,10 +24,10 @@ export function useAccountColumns(): TableColumn<Account>[] {
     {
       key: 'position',
       title: t('fields.position'),
-      flex: 1.1,
-      renderCell: (account) => account.position,
+      renderCell: ({ position, role }) => (
+        <TwoLineCell title={position} subtitle={t(`common:role.${role}`)} />
+      ),
     },
-    { key: 'role', title: t('fields.role'), renderCell: ({ role }) => t(`common:role.${role}`) },
     {
       key: 'region',
       title: t('fields.regionName'),
@@ -41,7 +41,7 @@ export function useAccountColumns(): TableColumn<Account>[] {
     {
       key: 'status',
       title: t('fields.status'),
-      width: 180,
+      width: 130,
       renderCell: (account) => <AccountStatusPill account={account} />,
     },
   ];

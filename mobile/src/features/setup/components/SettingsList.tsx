@@ -36,6 +36,19 @@ export function SettingsList<Item extends { id: string }>(
 ): ReactElement {
   const { search, getCard, onPressItem } = props;
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+
+  // On a compact screen `trailing` fits beside only some titles, so it goes below all of them.
+  function renderCard(item: Item): ReactElement {
+    const { trailing, children, ...cardProps } = getCard(item);
+    return (
+      <ListCard {...cardProps} trailing={!isCompact && trailing} onPress={() => onPressItem(item)}>
+        {children}
+        {isCompact && trailing}
+      </ListCard>
+    );
+  }
+
   return (
     <ScreenFrame
       title={props.title}
@@ -54,7 +67,7 @@ export function SettingsList<Item extends { id: string }>(
             {props.filters}
           </>
         }
-        renderItem={(item) => <ListCard {...getCard(item)} onPress={() => onPressItem(item)} />}
+        renderItem={renderCard}
         columns={props.columns}
         onPressRow={onPressItem}
         empty={search.debouncedText ? { icon: 'magnify', title: t('noMatches') } : props.empty}

@@ -68,14 +68,14 @@ export function DeductionRulesScreen({ navigation }: ScreenProps<'DeductionRules
         {
           key: 'region',
           title: t('field.region'),
-          flex: 1.8,
+          flex: 1.5,
           renderCell: (rule) => formatSettingRegion(rule),
         },
         ...rateColumns,
         {
           key: 'status',
           title: t('field.status'),
-          width: 160,
+          width: 140,
           renderCell: (rule) => <RuleStatusPill rule={rule} />,
         },
       ]}

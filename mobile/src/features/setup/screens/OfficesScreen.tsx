@@ -3,7 +3,7 @@ import { formatCoordinateText, roundCoordinates } from '@tapak/core/coordinate-t
 import { TIME_ZONES } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChips } from '../../../shared/components';
+import { FilterChips, TwoLineCell } from '../../../shared/components';
 import { useFormatters, useRegionLabels, useRouteSearch } from '../../../shared/hooks';
 import { NO_VALUE } from '../../../shared/i18n/formatters';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
@@ -60,12 +60,10 @@ export function OfficesScreen({ route, navigation }: ScreenProps<'Offices'>): Re
         {
           key: 'village',
           title: t('common:regionType.village'),
-          renderCell: (village) => village.name,
-        },
-        {
-          key: 'subdistrict',
-          title: t('common:regionType.subdistrict'),
-          renderCell: (village) => village.parentName,
+          flex: 1.5,
+          renderCell: ({ name, parentName }) => (
+            <TwoLineCell title={name} subtitle={formatSubdistrict(parentName)} />
+          ),
         },
         {
           key: 'pin',
@@ -82,7 +80,7 @@ export function OfficesScreen({ route, navigation }: ScreenProps<'Offices'>): Re
         {
           key: 'status',
           title: t('field.status'),
-          width: 170,
+          width: 130,
           renderCell: ({ office }) => <OfficeStatusPill office={office} />,
         },
       ]}

@@ -43,6 +43,7 @@ export function SchedulesScreen({ route, navigation }: ScreenProps<'Schedules'>)
         {
           key: 'village',
           title: t('common:regionType.village'),
+          flex: 1.5,
           renderCell: (schedule) => (
             <TwoLineCell
               title={schedule.villageName}
@@ -54,7 +55,7 @@ export function SchedulesScreen({ route, navigation }: ScreenProps<'Schedules'>)
         {
           key: 'hours',
           title: t('field.hours'),
-          flex: 1.7,
+          flex: 1.5,
           renderCell: (schedule) => formatScheduleTerms(schedule, formatters),
         },
         {
@@ -66,7 +67,7 @@ export function SchedulesScreen({ route, navigation }: ScreenProps<'Schedules'>)
         {
           key: 'status',
           title: t('field.status'),
-          width: 170,
+          flex: 1.5,
           renderCell: (schedule) => <SchedulePills schedule={schedule} />,
         },
       ]}

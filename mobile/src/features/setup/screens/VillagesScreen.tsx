@@ -61,7 +61,7 @@ export function VillagesScreen({ route, navigation }: ScreenProps<'Villages'>): 
         {
           key: 'status',
           title: t('field.status'),
-          width: 170,
+          width: 130,
           renderCell: (village) => <OfficeStatusPill office={village.office} />,
         },
       ]}

@@ -79,13 +79,17 @@ export function ChildRegionList({ progress }: { progress: ReportProgress }): Rea
           title={name}
           subtitle={state === 'not_started' ? null : detail}
           trailing={
-            <FlexRow gap="xs">
-              <ReportStatePill state={state} />
-              {!isCompact && <Icon name="chevron-right" />}
-            </FlexRow>
+            !isCompact && (
+              <FlexRow gap="xs">
+                <ReportStatePill state={state} />
+                <Icon name="chevron-right" />
+              </FlexRow>
+            )
           }
           onPress={onPress}
-        />
+        >
+          {isCompact && <ReportStatePill state={state} />}
+        </MenuRow>
       ))}
     </Panel>
   );
