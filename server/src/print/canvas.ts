@@ -58,14 +58,21 @@ export class Canvas {
     this.fillColor = color;
   }
 
+  private setFont(style: TextStyle): void {
+    this.pdf.font(FONTS[style.weight ?? 'regular'], style.size);
+  }
+
   measureText(text: string, style: TextStyle): number {
-    return this.pdf.font(FONTS[style.weight ?? 'regular'], style.size).widthOfString(text);
+    this.setFont(style);
+    return this.pdf.widthOfString(text);
   }
 
   /** Draws one line, with its capitals centered vertically on `middleY`. */
   drawText(text: string, x: number, middleY: number, style: TextStyle): void {
     if (text === '') return;
-    const startX = x - this.measureText(text, style) * ALIGNMENT_OFFSETS[style.align ?? 'left'];
+    this.setFont(style);
+    const offset = ALIGNMENT_OFFSETS[style.align ?? 'left'];
+    const startX = offset === 0 ? x : x - this.pdf.widthOfString(text) * offset;
     const baselineY = middleY + (style.size * CAP_HEIGHT_RATIO) / 2;
     this.setFillColor(style.color ?? COLORS.text);
     this.pdf.text(text, startX, baselineY, { lineBreak: false, baseline: 'alphabetic' });
