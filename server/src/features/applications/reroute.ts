@@ -14,12 +14,20 @@ interface Reroute {
 }
 
 // Approved leave that is not over follows a transfer too, so that the new Head can end it early.
-const WHERE_REROUTABLE = `
-  WHERE ($2::uuid[] IS NULL OR a.user_id = ANY(ARRAY(
-      SELECT user_id FROM postings WHERE village_id = ANY($2))))
-    AND (${IS_PENDING_SQL} OR (a.status = 'approved' AND a.kind = 'leave'
-      AND a.end_date >= $1::date AND posting.village_id <> a.village_id))
-  ORDER BY a.sequence`;
+const IS_REROUTABLE_SQL = `(${IS_PENDING_SQL} OR (a.status = 'approved' AND a.kind = 'leave'
+  AND a.end_date >= $1::date AND posting.village_id <> a.village_id))`;
+const IS_BY_STAFF_SQL = `a.user_id = ANY(ARRAY(
+  SELECT user_id FROM postings WHERE village_id = ANY($2)))`;
+
+function listReroutableApplications(
+  db: Queryable,
+  villageIds: string[] | null,
+  now: Date,
+): Promise<StoredApplication[]> {
+  const condition = villageIds ? `${IS_REROUTABLE_SQL} AND ${IS_BY_STAFF_SQL}` : IS_REROUTABLE_SQL;
+  const values = villageIds ? [villageIds] : [];
+  return selectApplications(db, now, `WHERE ${condition} ORDER BY a.sequence`, values);
+}
 
 /** A null `villageIds` covers every village. */
 async function planReroutes(
@@ -27,7 +35,7 @@ async function planReroutes(
   villageIds: string[] | null,
   now: Date,
 ): Promise<Reroute[]> {
-  const applications = await selectApplications(db, now, WHERE_REROUTABLE, [villageIds]);
+  const applications = await listReroutableApplications(db, villageIds, now);
   const targetIds = applications.map((application) => application.applicantVillageId);
   const villages = await loadVillages(db, targetIds, now);
   const villagesById = new Map(villages.map((village) => [village.id, village]));

@@ -53,6 +53,10 @@ async function updateAccounts(tx: Transaction, changes: PlannedPerson[]): Promis
   );
 }
 
+function listVillageIds(people: PlannedPerson[]): string[] {
+  return [...new Set(people.map(({ villageId }) => villageId))];
+}
+
 function toAuditValues(userId: string, { name, ...values }: Partial<PersonValues>): object {
   return { userId, fullName: name, ...values };
 }
@@ -83,12 +87,12 @@ export const staffImporter: Importer<PlannedPerson> = {
       );
     }
 
-    // Village locks are taken last, so that taps wait for none of the writes above.
-    const villageIds = [
-      ...new Set(changes.filter(({ newAccount }) => newAccount).map(({ villageId }) => villageId)),
-    ];
-    await rerouteApplications(tx, villageIds);
-    await requestSettlement(tx, villageIds);
+    // Village locks are taken last, so that taps wait for none of the writes above. Rerouting
+    // takes them, and only a new Secretary or Head can change who decides an application.
+    const newPeople = changes.filter(({ newAccount }) => newAccount);
+    const newApprovers = newPeople.filter(({ newAccount }) => newAccount?.role !== 'official');
+    await rerouteApplications(tx, listVillageIds(newApprovers));
+    await requestSettlement(tx, listVillageIds(newPeople));
     const updates = changes
       .filter(({ newAccount }) => !newAccount)
       .map(({ userId, previousValues, values }) => ({
