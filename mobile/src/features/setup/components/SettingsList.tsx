@@ -12,6 +12,7 @@ import {
   type TableColumn,
 } from '../../../shared/components';
 import type { SearchText } from '../../../shared/hooks';
+import { useIsCompact } from '../../../shared/theme';
 
 interface SettingsListProps<Item> {
   title: string;
