@@ -246,3 +246,16 @@ describe('after the connection drops during the request', () => {
     expect(screen.getByText('Attendance not confirmed')).toBeVisible();
   });
 });
+
+test('a tap that another phone has already made returns to an updated Home', async () => {
+  await openConfirmation(replyWithError('duplicate'));
+  platform.api.setReplies(
+    'GET /schedule',
+    replyWithJson(createOverview({ state: 'in', inTap: createTap() })),
+  );
+
+  await pressButton('Submit');
+
+  expect(screen.getByText('This tap is already recorded for today.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Tap Out' })).toBeVisible();
+});

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { replyWithJson } from '../../../../dev/app/testing/fakeApi';
+import { replyWithError, replyWithJson } from '../../../../dev/app/testing/fakeApi';
 import {
   advanceTime,
   createSignedInPlatform,
+  pressButton,
   renderApp,
 } from '../../../../dev/app/testing/renderApp';
 import { createOverview, createTap } from '../../../../dev/app/testing/responses';
@@ -57,4 +58,27 @@ test('Home offers no tap where a fake location cannot be detected', async () => 
 
   expect(screen.getByText('Tap from your phone')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Tap In' })).toBeNull();
+});
+
+test('Home keeps its tap button and offers Retry when a reload fails', async () => {
+  const platform = createSignedInPlatform();
+  const overview = { ...createOverview(), validUntil: '2027-02-01T08:06:00+07:00' };
+  platform.api.setReplies('GET /schedule', replyWithJson(overview), replyWithError('server_error'));
+  await renderApp(platform);
+
+  await advanceTime(61_000);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Tap In' })).toBeVisible();
+});
+
+test('a week without any shift says whom to ask for a schedule', async () => {
+  const platform = createSignedInPlatform();
+  const overview = createOverview({ shift: null });
+  platform.api.setReplies('GET /schedule', replyWithJson({ ...overview, week: [overview.today] }));
+  await renderApp(platform);
+
+  await pressButton(/No schedule yet/);
+
+  expect(screen.getByText('Ask your administrator to set your working hours.')).toBeVisible();
 });

@@ -13,6 +13,8 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonAction;
+  /** An `IconButton` beside the text, which takes less height than `action`. */
+  trailing?: ReactElement;
 }
 
 /** A tinted banner. Screen readers announce one with the `danger` tone as an alert. */
@@ -22,6 +24,7 @@ export function Notice({
   tone = 'primary',
   icon,
   action,
+  trailing,
 }: NoticeProps): ReactElement {
   const palette = usePalette();
   const tint = palette.tints[tone];
@@ -51,6 +54,7 @@ export function Notice({
           />
         )}
       </View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -86,5 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   body: { flex: 1, gap: 2 },
+  trailing: { alignSelf: 'center', margin: -SPACE.md },
   action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACE.sm },
 });

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../store/hooks';
 import { useRefetchOnScreenFocus, type RefetchableQuery } from '../hooks';
+import { IconButton } from './IconButton';
 import { FailureView } from './MessageView';
-import { FailureNotice } from './Notice';
+import { Notice } from './Notice';
 import { Panel } from './Panel';
 import { Skeleton } from './Skeleton';
 
@@ -33,8 +34,14 @@ export function QueryFallback({ query, skeletonHeights }: QueryStatusProps): Rea
 export function StaleDataNotice({ query }: QueryStatusProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline || query.isFetching || query.currentData === undefined) return null;
-  return <FailureNotice title={t('failure.stale')} error={query.error} onRetry={query.refetch} />;
+  if (!isOnline || !query.error || query.isFetching || query.currentData === undefined) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('failure.stale')}
+      trailing={<IconButton icon="refresh" label={t('retry')} onPress={query.refetch} />}
+    />
+  );
 }
 
 interface QueryViewProps<Data> extends QueryStatusProps {

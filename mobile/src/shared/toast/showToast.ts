@@ -14,10 +14,9 @@ export interface ToastContent {
 }
 
 export function showToast(title: string, options: Omit<ToastContent, 'title'> = {}): void {
-  const visibilityTime =
-    options.message || options.onPress || options.tone === 'danger'
-      ? LONG_DURATION_MS
-      : SHORT_DURATION_MS;
+  const { message, onPress, tone = 'success' } = options;
+  const isPlainConfirmation = tone === 'success' && !message && !onPress;
+  const visibilityTime = isPlainConfirmation ? SHORT_DURATION_MS : LONG_DURATION_MS;
   Toast.show({ type: 'default', visibilityTime, props: { title, ...options } });
   AccessibilityInfo.announceForAccessibility(title);
 }

@@ -178,7 +178,7 @@ export const en = {
     blockedTitle: 'Waiting for an acting approver',
     blocked_one: '{{count}} application has nobody to decide it',
     blocked_other: '{{count}} applications have nobody to decide them',
-    blockedHint: 'Needed: an acting approver other than {{names}}.',
+    blockedHint: 'Someone other than {{names}} must act in this post.',
     vacant: 'Vacant',
     holder: 'Holds the post',
     noHolder: 'Nobody holds this post',

@@ -190,7 +190,7 @@ export const id: Translation<typeof en> = {
     blockedTitle: 'Menunggu penunjukan Plh./Plt.',
     blocked_one: '{{count}} pengajuan belum dapat diputuskan',
     blocked_other: '{{count}} pengajuan belum dapat diputuskan',
-    blockedHint: 'Perlu Plh./Plt. selain {{names}}.',
+    blockedHint: 'Perlu orang selain {{names}} sebagai Plh./Plt.',
     vacant: 'Kosong',
     holder: 'Pemegang jabatan',
     noHolder: 'Belum ada yang menjabat',

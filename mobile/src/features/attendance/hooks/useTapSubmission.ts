@@ -24,6 +24,14 @@ function isRefusal(failure: ApiFailure): boolean {
   return failure.kind === 'rejected' && ERRORS[failure.code].status < 500;
 }
 
+/** Whether the day needs no such tap, so that no retry can succeed. */
+export function isFinalRefusal(failure: TapFailure): boolean {
+  return (
+    failure.kind === 'rejected' &&
+    ['duplicate', 'leave_or_holiday', 'no_in_tap'].includes(failure.code)
+  );
+}
+
 function findTap(overview: ScheduleOverview | null, clientId: string): Tap | null {
   return overview?.lastTap?.clientId === clientId ? overview.lastTap : null;
 }

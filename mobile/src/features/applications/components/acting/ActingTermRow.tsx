@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
+  Button,
   ConfirmDialog,
-  FlexColumn,
   FlexRow,
-  IconButton,
   InitialsAvatar,
   MenuRow,
   showToast,
   StatusPill,
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
+import { SPACE } from '../../../../shared/theme';
 import { useEndActingTermMutation } from '../../services/actingEndpoints';
 
 interface ActingTermRowProps {
@@ -35,28 +35,29 @@ export function ActingTermRow({ term, canEnd }: ActingTermRowProps): ReactElemen
   }
 
   return (
-    <FlexRow gap="xs">
+    <>
       <MenuRow
         leading={<InitialsAvatar fullName={name} tone={tone} />}
         title={name}
         subtitle={formatDateRange(term.startDate, term.endDate)}
         style={styles.term}
       >
-        <FlexColumn gap="xs">
-          <AppText variant="caption" color="secondary">
-            {t('acting.namedBy', { name: term.namedByName })}
-          </AppText>
+        <AppText variant="caption" color="secondary">
+          {t('acting.namedBy', { name: term.namedByName })}
+        </AppText>
+        <FlexRow wrap gap="xs" justify="space-between" style={styles.status}>
           <StatusPill label={t(`acting.status.${term.status}`)} tone={tone} />
-        </FlexColumn>
+          {canEnd && (
+            <Button
+              variant="text"
+              size="small"
+              label={t('acting.endConfirm')}
+              accessibilityLabel={t('acting.endFor', { name })}
+              onPress={() => setIsConfirming(true)}
+            />
+          )}
+        </FlexRow>
       </MenuRow>
-      {canEnd && (
-        <IconButton
-          icon="close"
-          color="secondary"
-          label={t('acting.endFor', { name })}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
       {isConfirming && (
         <ConfirmDialog
           destructive
@@ -67,8 +68,8 @@ export function ActingTermRow({ term, canEnd }: ActingTermRowProps): ReactElemen
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </FlexRow>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ term: { flex: 1, paddingVertical: 0 } });
+const styles = StyleSheet.create({ term: { paddingVertical: 0 }, status: { marginTop: SPACE.xs } });

@@ -6,10 +6,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CameraSource, IntegritySource, LocalFile } from '../../../../ports';
 import { showToast } from '../../../../shared/components';
-import { useFormatters, usePorts, useServerMinute } from '../../../../shared/hooks';
+import {
+  useFailureFormatter,
+  useFormatters,
+  usePorts,
+  useServerMinute,
+} from '../../../../shared/hooks';
 import { useLocationReading } from '../../hooks/useLocationReading';
 import { useMockReport } from '../../hooks/useMockReport';
-import { useTapSubmission, type TapOutcome } from '../../hooks/useTapSubmission';
+import { isFinalRefusal, useTapSubmission, type TapOutcome } from '../../hooks/useTapSubmission';
 import { predictLocationRefusal } from '../../services/locationReport';
 import { useReportMockAttemptMutation } from '../../services/tapEndpoints';
 import { LocationRefusalNotice } from '../LocationRefusalNotice';
@@ -40,6 +45,7 @@ export function CaptureFlow({
 }: CaptureFlowProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { formatZonedTime } = useFormatters();
+  const formatFailure = useFailureFormatter();
   const ports = usePorts();
   const now = useServerMinute();
   const navigation = useNavigation();
@@ -65,6 +71,9 @@ export function CaptureFlow({
     if (outcome.status === 'recorded') {
       const { serverTime, timezone } = outcome.tap;
       showToast(t(`capture.recorded.${kind}`, { time: formatZonedTime(serverTime, timezone) }));
+      if (isOnScreen) navigation.goBack();
+    } else if (isFinalRefusal(outcome.failure)) {
+      showToast(formatFailure(outcome.failure), { tone: 'warning' });
       if (isOnScreen) navigation.goBack();
     } else if (!isOnScreen) {
       showToast(t('failure.unconfirmed.title'), { tone: 'danger' });
