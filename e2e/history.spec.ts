@@ -50,6 +50,17 @@ test.describe('after a month with three late days and two absences', () => {
     expect(byteCounts.reduce((total, count) => total + count)).toBeLessThan(100 * 1024);
   });
 
+  test('a double tap enlarges an open selfie', async ({ page, regency, openApp }) => {
+    await openApp(regency.official, { path: '/history/days/2027-02-02' });
+    await page.getByRole('button', { name: 'View the Tap In selfie' }).click();
+    const viewer = page.getByRole('dialog');
+
+    await viewer.dblclick();
+
+    const getSelfieWidth = async () => (await viewer.getByRole('img').boundingBox())?.width;
+    await expect.poll(getSelfieWidth).toBeGreaterThan(2 * page.viewportSize().width);
+  });
+
   test('the address of a day survives a reload, and Back returns to its month', async ({
     page,
     regency,

@@ -1,12 +1,12 @@
 import { createTranslator } from './createTranslator';
 
 /**
- * Replaces each text with the sorted names of its placeholders. It omits `count`, and
- * `terms`, a regency's own words that only Indonesian texts use.
+ * Replaces each text with the sorted names of its placeholders. It omits `count`, and `terms`, a
+ * regency's own words that only Indonesian texts use.
  */
 function listPlaceholders(strings) {
   if (typeof strings === 'string') {
-    return [...new Set(strings.match(/\{\{(?!count\b|terms\b|villageNoun\b)\w+/g))].sort();
+    return [...new Set(strings.match(/\{\{(?!count\b|terms\b)\w+/g))].sort();
   }
   return Object.fromEntries(
     Object.entries(strings).map(([key, value]) => [key, listPlaceholders(value)]),

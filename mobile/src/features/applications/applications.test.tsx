@@ -122,3 +122,24 @@ describe("the detail of the user's own leave", () => {
     expect(screen.getByRole('button', { name: /Who decides while you are away/ })).toBeVisible();
   });
 });
+
+test('a PNG within the size limit is attached and previewed without being shrunk', async () => {
+  const platform = createSignedInPlatform();
+  platform.api.setReplies('GET /leave', replyWithJson({ items: [], next: null, totalCount: 0 }));
+  const png = {
+    uri: 'file:///surat.png',
+    name: 'surat.png',
+    mimeType: 'image/png',
+    byteCount: 2048,
+  };
+  platform.ports.files.pickFiles = async () => [png];
+  platform.ports.files.shrinkImage = jest.fn();
+  await renderApp(platform);
+  await pressButton(/Apply for leave/);
+
+  await pressButton('Files');
+  await pressButton('surat.png');
+
+  expect(screen.getByLabelText('Share')).toBeOnTheScreen();
+  expect(platform.ports.files.shrinkImage).not.toHaveBeenCalled();
+});

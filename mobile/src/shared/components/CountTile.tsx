@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, useIsCompact, useIsDesk, usePalette, type Tone } from '../theme';
+import { RADIUS, useIsCompact, useIsDesk, usePalette, useScaledWidth, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** The window width from which four tiles fit in one of a desk's two columns. */
+const DESK_ROW_MIN_WIDTH = 1060;
 
 interface CountTileProps {
   value: number | string;
@@ -14,10 +17,13 @@ interface CountTileProps {
 export function CountTile({ value, label, tone, onPress }: CountTileProps): ReactElement {
   const palette = usePalette();
   const isCompact = useIsCompact();
-  const isNarrow = !useIsDesk() && !isCompact;
+  const isDesk = useIsDesk();
+  const scaledWidth = useScaledWidth();
+  const isHalfWidth = isDesk ? scaledWidth < DESK_ROW_MIN_WIDTH : isCompact;
+  const isNarrow = !isDesk && !isCompact;
   const tileProps = {
     'aria-label': `${label}: ${value}`,
-    style: [styles.tile, isCompact && styles.halfWidth, { backgroundColor: palette.tints[tone] }],
+    style: [styles.tile, isHalfWidth && styles.halfWidth, { backgroundColor: palette.tints[tone] }],
   };
   const content = (
     <>

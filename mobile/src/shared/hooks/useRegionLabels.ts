@@ -12,8 +12,6 @@ interface Workplace {
 }
 
 interface RegionLabels {
-  /** The regency's word for a village, in lower case for Indonesian sentences. */
-  villageNoun: string;
   /** `Desa Sukamaju`, with the regency's own word for the level. */
   formatRegionName(type: RegionType, name: string): string;
   /** `Kecamatan Tanjung`, and an empty string for null. */
@@ -43,7 +41,6 @@ export function useRegionLabels(): RegionLabels {
   }
 
   return {
-    villageNoun: terms.village.toLowerCase(),
     formatRegionName,
     formatSubdistrict: (name) => (name === null ? '' : formatRegionName('subdistrict', name)),
     formatRegion,
