@@ -6,7 +6,7 @@ const { dependencies } = JSON.parse(readFileSync(new URL('package.json', import.
 // Only Tapak's own TypeScript is bundled. Libraries load from node_modules.
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/cli.ts', 'src/worker.ts'],
+  entryPoints: ['src/main.ts', 'src/server-thread.ts', 'src/cli.ts', 'src/worker.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,46 +1,16 @@
+// The server runs in a worker thread, because only there can a program set its own heap limit.
 import { once } from 'node:events';
-import { createServer } from './app';
-import { readSettings, SettingsError } from './config';
-import { openDatabase } from './db/database';
-import { migrateDatabase } from './db/migrate';
-import { startListener } from './http/listener';
-import { createLogger } from './log';
-import { createSmtpMailer } from './smtp-mailer';
+import { Worker } from 'node:worker_threads';
+// sharp's manual asks for this before any worker thread loads it.
+import 'sharp';
 
-async function runServer(): Promise<void> {
-  const settings = readSettings(process.env);
-  const log = createLogger(settings.logLevel);
-  const db = openDatabase(settings.databaseUrl, settings.databasePoolSize);
-  await db.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
-    throw new SettingsError(
-      `DATABASE_URL must name a database that answers (${error.message || error.code})`,
-    );
-  });
-  const migrations = await migrateDatabase(db);
+// Without a limit, V8 lets garbage grow to three times the live data on a large machine.
+const MAX_HEAP_MB = 1024;
 
-  const server = await createServer({
-    config: settings.config,
-    db,
-    clock: { now: () => new Date() },
-    mailer: settings.smtp && createSmtpMailer(settings.smtp),
-    log,
-  });
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  const stopListener = await startListener(server.app, settings);
-  await server.startBackgroundWork();
-  log.info({ host: settings.host, port: settings.port, migrations }, 'server started');
-
-  await stopSignal;
-  await stopListener();
-  await server.stop();
-  await db.close();
-  log.info('server stopped');
+const serverThread = new Worker(new URL('server-thread.js', import.meta.url), {
+  resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+});
+for (const signal of ['SIGTERM', 'SIGINT']) {
+  process.once(signal, () => serverThread.postMessage('stop'));
 }
-
-try {
-  await runServer();
-} catch (error) {
-  if (!(error instanceof SettingsError)) throw error;
-  process.stderr.write(`Tapak cannot start:\n${error.message}\n`);
-  process.exit(1);
-}
+[process.exitCode] = await once(serverThread, 'exit');
