@@ -1,11 +1,10 @@
 import type { OfficialFigures } from '@tapak/core/api/reports';
 import type { Language } from '@tapak/core/language';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { TwoLineCell, type TableColumn } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
+import { useScaledWidth } from '../../../shared/theme';
 import { AttendanceCell, DeductionCell } from '../components/PercentCell';
-import { useEffectiveTextScale } from './useEffectiveTextScale';
 
 type OfficialColumn = TableColumn<OfficialFigures>;
 
@@ -29,7 +28,7 @@ const PERCENT_COLUMN_WIDTHS: Record<Language, { attendance: number; deduction: n
 /** The name and both percentages, with the day counts between them where those fit. */
 export function useOfficialColumns({ includesCounts = true } = {}): OfficialColumn[] {
   const { t } = useTranslation('dashboard');
-  const scaledWindowWidth = useWindowDimensions().width / useEffectiveTextScale();
+  const scaledWindowWidth = useScaledWidth();
   const widths = PERCENT_COLUMN_WIDTHS[useLanguage()];
 
   const nameColumn: OfficialColumn = {

@@ -23,7 +23,7 @@ export function useAccountColumns(): TableColumn<Account>[] {
     },
     {
       key: 'position',
-      title: t('fields.position'),
+      title: t('users.positionAndRole'),
       renderCell: ({ position, role }) => (
         <TwoLineCell title={position} subtitle={t(`common:role.${role}`)} />
       ),
@@ -41,7 +41,6 @@ export function useAccountColumns(): TableColumn<Account>[] {
     {
       key: 'status',
       title: t('fields.status'),
-      width: 130,
       renderCell: (account) => <AccountStatusPill account={account} />,
     },
   ];

@@ -9,6 +9,7 @@ export const en = {
   users: {
     title: 'Users',
     search: 'Name, ID or village',
+    positionAndRole: 'Position and role',
     new: 'New user',
     create: 'Create account',
   },

@@ -12,6 +12,7 @@ export const id: Translation<typeof en> = {
   users: {
     title: 'Pengguna',
     search: 'Nama atau ID',
+    positionAndRole: 'Jabatan dan peran',
     new: 'Pengguna baru',
     create: 'Buat akun',
   },

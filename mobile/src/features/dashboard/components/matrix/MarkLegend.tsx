@@ -9,7 +9,7 @@ import { useMarkLabels } from '../../hooks/useMarkLabels';
 import { MarkChip } from './MarkChip';
 
 const CHIP_SIZE = 28;
-const PHONE_ENTRY_WIDTH = 120;
+const PHONE_ENTRY_WIDTH = 124;
 const LEGEND_MARKS = ['H', 'TL', 'PC', 'TK', 'I', 'S', 'DL', 'L'] as const;
 
 export function MarkLegend(): ReactElement {
