@@ -118,6 +118,7 @@ test('a regency is set up in the console, from create-admin to a late tap', asyn
   });
 
   await test.step('start date', async () => {
+    await pressButton(page, 'Done');
     await openManageScreen(page, 'Offices');
     await pressButton(page, 'Sembung');
     await pressButton(page, 'Start date');
