@@ -86,12 +86,25 @@ export async function dropDatabase(url: string): Promise<void> {
   );
 }
 
+function createTemporaryUrl(clusterUrl: string): string {
+  return replaceDatabaseName(clusterUrl, `tapak_test_${randomBytes(6).toString('hex')}`);
+}
+
 /** Creates a database with a random name beside the one in `clusterUrl`, and returns its URL. */
 export async function createTemporaryDatabase(
   clusterUrl = getDatabaseUrl('postgres'),
 ): Promise<string> {
-  const name = `tapak_test_${randomBytes(6).toString('hex')}`;
-  const url = replaceDatabaseName(clusterUrl, name);
+  const url = createTemporaryUrl(clusterUrl);
   await createDatabaseIfMissing(url);
+  return url;
+}
+
+/** Copies the database at `templateUrl`, which must have no session, and returns the copy's URL. */
+export async function createTemporaryCopy(templateUrl: string): Promise<string> {
+  const url = createTemporaryUrl(templateUrl);
+  await runStatement(
+    replaceDatabaseName(url, 'postgres'),
+    `CREATE DATABASE ${getQuotedName(url)} TEMPLATE ${getQuotedName(templateUrl)}`,
+  );
   return url;
 }

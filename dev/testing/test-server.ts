@@ -8,7 +8,7 @@ import {
 } from '@tapak/server/context';
 import { openDatabase, type Database } from '@tapak/server/db/database';
 import { createLogger } from '@tapak/server/log';
-import { createTemporaryDatabase, dropDatabase } from '../database/connection';
+import { createTemporaryCopy, createTemporaryDatabase, dropDatabase } from '../database/connection';
 import { createAdjustableClock } from '../server/clock';
 import { createDevRouter } from '../server/dev-routes';
 import { createLocalServer } from '../server/local-server';
@@ -44,9 +44,17 @@ export interface TestServerOptions {
 // Several test files run at once within PostgreSQL's default of 100 connections.
 const TEST_POOL_SIZE = 8;
 
+/** `npm run test:server` sets TEMPLATE_DATABASE_URL in template-database.ts. */
+function createTestDatabase(clusterUrl?: string): Promise<string> {
+  const templateUrl = process.env.TEMPLATE_DATABASE_URL;
+  return templateUrl && !clusterUrl
+    ? createTemporaryCopy(templateUrl)
+    : createTemporaryDatabase(clusterUrl);
+}
+
 /** The real server on a free loopback port, with a database of its own and a frozen clock. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const databaseUrl = await createTemporaryDatabase(options.clusterUrl);
+  const databaseUrl = await createTestDatabase(options.clusterUrl);
   const db = openDatabase(databaseUrl, TEST_POOL_SIZE);
   const clock = createAdjustableClock();
   const mailbox = createMailbox(clock);
