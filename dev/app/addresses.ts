@@ -1,5 +1,5 @@
-/** `/dev/app` in an export, and empty under Metro. It is part of Metro's cache key. */
-export const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
+/** The prefix of the screens' addresses. Only an export has `EXPO_BASE_URL`. */
+export const BASE_PATH = process.env.EXPO_BASE_URL ? '/dev/app' : '';
 
 /**
  * The dev server serves an export from its own origin. An export must not read

@@ -40,6 +40,9 @@ export async function createLocalServer(
         .disable('x-powered-by')
         .use(cors({ origin: LOOPBACK_ORIGIN, exposedHeaders: '*', maxAge: 3600 }))
         .use('/dev/app', createStaticApp(DEV_APP_DIRECTORY))
+        // The dev entry has the console's base URL (see export-app.ts). These files are hashed.
+        .use('/app/_expo', express.static(`${DEV_APP_DIRECTORY}/_expo`))
+        .use('/app/assets', express.static(`${DEV_APP_DIRECTORY}/assets`))
         .use('/dev', devRouter)
         .use(server.app)
         .listen(port, '127.0.0.1');
