@@ -9,8 +9,8 @@ import { Platform } from 'react-native';
 const ICON_FONTS =
   Platform.OS === 'web'
     ? {
-        // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is always bundled.
         MaterialDesignIcons:
+          // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is always bundled.
           require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf') as number,
       }
     : null;
