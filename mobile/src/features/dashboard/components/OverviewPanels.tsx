@@ -14,7 +14,7 @@ import { RegionRankingPanel } from './regions/RegionRankingPanel';
 import { ShortcutsPanel } from './ShortcutsPanel';
 import { TodayCountsPanel } from './TodayCountsPanel';
 
-/** At the normal text size, this fits today's four tiles in one row. */
+/** At the normal text size, this fits the month's four totals on one line. */
 const DESK_COLUMN_MIN_WIDTH = 370;
 
 interface OverviewPanelsProps {
