@@ -69,3 +69,22 @@ test('a form asks before a reload discards typed text', async ({ page, regency, 
 
   await expect(passwordInput).toHaveValue('half');
 });
+
+test("the browser's Back works before the session is verified", async ({
+  page,
+  regency,
+  openApp,
+}) => {
+  await openApp(regency.official);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page).toHaveURL(/history$/);
+  const heldRoutes = [];
+  await page.route('**/me', (route) => heldRoutes.push(route));
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+
+  await page.goBack();
+  await heldRoutes[0].continue();
+
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Home');
+});

@@ -55,11 +55,11 @@ export function SessionGate(): ReactElement | null {
   }, [isReady, ports]);
 
   if (!isReady) return null;
+  if (session.status === 'verifying') return <VerifyingView />;
   if (session.status === 'outdated') return <OutdatedView minVersion={session.minVersion} />;
-  // The provider mounts during verification, which leaves less work for when the user arrives.
   return (
     <NavigationProvider>
-      {session.status === 'verifying' ? <VerifyingView /> : <AppNavigation />}
+      <AppNavigation />
     </NavigationProvider>
   );
 }
