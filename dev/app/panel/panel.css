@@ -171,7 +171,7 @@
 }
 .dev-field {
   display: grid;
-  grid-template-columns: 64px 1fr;
+  grid-template-columns: 76px 1fr;
   margin-top: 3px;
 }
 .dev-account {
