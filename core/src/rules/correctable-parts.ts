@@ -1,7 +1,7 @@
-import type { DayStatus, ExcusePart } from './day';
+import type { DailyStatus, ExcusePart } from './day';
 
 interface RecordedDay {
-  status: DayStatus | null;
+  status: DailyStatus | null;
   closed: boolean;
   outTap: { disallowed: boolean } | null;
 }

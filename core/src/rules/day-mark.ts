@@ -1,5 +1,5 @@
 import type { IsoDate } from '../time';
-import type { DayStatus, ExcusePart, LeaveType } from './day';
+import type { DailyStatus, ExcusePart, LeaveType } from './day';
 
 /** The letters of the official attendance list. They are the same in every language. */
 const DAY_MARKS = ['H', 'TL', 'PC', 'TL/PC', 'I', 'S', 'DL', 'TK', 'L'] as const;
@@ -11,13 +11,13 @@ export const EXCUSED_SUFFIX = '*';
 export interface MatrixDay {
   date: IsoDate;
   /** Null while an open work day has no in-tap. */
-  status: DayStatus | null;
+  status: DailyStatus | null;
   leaveType: LeaveType | null;
   excused: ExcusePart | null;
   closed: boolean;
 }
 
-const STATUS_MARKS: Record<Exclude<DayStatus, 'leave'>, DayMark> = {
+const STATUS_MARKS: Record<Exclude<DailyStatus, 'leave'>, DayMark> = {
   present: 'H',
   late: 'TL',
   early: 'PC',

@@ -11,12 +11,12 @@ export const DAY_STATUSES = [
   'holiday',
   'off',
 ] as const;
-export type DayStatus = (typeof DAY_STATUSES)[number];
+export type DailyStatus = (typeof DAY_STATUSES)[number];
 
 /** The statuses that count as a present day, a late event and an early event. */
-export const PRESENT_STATUSES: readonly DayStatus[] = ['present', 'late', 'early', 'late_early'];
-export const LATE_STATUSES: readonly DayStatus[] = ['late', 'late_early'];
-export const EARLY_STATUSES: readonly DayStatus[] = ['early', 'late_early'];
+export const PRESENT_STATUSES: readonly DailyStatus[] = ['present', 'late', 'early', 'late_early'];
+export const LATE_STATUSES: readonly DailyStatus[] = ['late', 'late_early'];
+export const EARLY_STATUSES: readonly DailyStatus[] = ['early', 'late_early'];
 
 export const LEAVE_TYPES = ['permission', 'sick', 'duty'] as const;
 export type LeaveType = (typeof LEAVE_TYPES)[number];
@@ -52,7 +52,7 @@ export interface DayFacts {
 
 interface DayJudgement {
   /** Null while an open work day has no in-tap. */
-  status: DayStatus | null;
+  status: DailyStatus | null;
   lateMin: number;
   earlyMin: number;
   /** The day closed with no out-tap and no excuse for it. */
@@ -61,7 +61,7 @@ interface DayJudgement {
   excused: ExcusePart | null;
 }
 
-function createJudgement(status: DayStatus | null): DayJudgement {
+function createJudgement(status: DailyStatus | null): DayJudgement {
   return { status, lateMin: 0, earlyMin: 0, missingOut: false, excused: null };
 }
 
@@ -77,7 +77,7 @@ function hasAccessUntil(facts: DayFacts, instant: Instant): boolean {
   return facts.accessEndsAt === null || facts.accessEndsAt >= instant;
 }
 
-function getPresenceStatus(isLate: boolean, isEarly: boolean): DayStatus {
+function getPresenceStatus(isLate: boolean, isEarly: boolean): DailyStatus {
   if (isLate) return isEarly ? 'late_early' : 'late';
   return isEarly ? 'early' : 'present';
 }

@@ -2,7 +2,7 @@ import {
   EARLY_STATUSES,
   LATE_STATUSES,
   PRESENT_STATUSES,
-  type DayStatus,
+  type DailyStatus,
   type ExcusePart,
   type LeaveType,
 } from './day';
@@ -17,7 +17,7 @@ export interface DeductionRates {
 
 /** `dayCount` closed days that have the same result. */
 export interface DayGroup {
-  status: DayStatus;
+  status: DailyStatus;
   leaveType: LeaveType | null;
   excused: ExcusePart | null;
   dayCount: number;
@@ -80,7 +80,7 @@ export function computeDeductionPct(
 export function sumMonth(groups: readonly DayGroup[], rates: DeductionRates | null): MonthFigures {
   const countWhere = (predicate: (group: DayGroup) => boolean): number =>
     groups.reduce((total, group) => (predicate(group) ? total + group.dayCount : total), 0);
-  const countStatuses = (statuses: readonly DayStatus[]): number =>
+  const countStatuses = (statuses: readonly DailyStatus[]): number =>
     countWhere((group) => statuses.includes(group.status));
   const countLeave = (type: LeaveType): number =>
     countWhere((group) => group.status === 'leave' && group.leaveType === type);

@@ -1,11 +1,11 @@
-import { LATE_STATUSES, PRESENT_STATUSES, type DayStatus } from './day';
+import { LATE_STATUSES, PRESENT_STATUSES, type DailyStatus } from './day';
 
 export const TODAY_CATEGORIES = ['present', 'late', 'leave', 'absent', 'notYet'] as const;
 export type TodayCategory = (typeof TODAY_CATEGORIES)[number];
 export type TodayCounts = Record<TodayCategory, number>;
 
 /** An open work day with no in-tap is `not_yet` through the grace period, and then `absent`. */
-type LiveStatus = DayStatus | 'not_yet';
+type LiveStatus = DailyStatus | 'not_yet';
 
 /** `personCount` people whose current day has the same status. */
 export interface LiveStatusGroup {

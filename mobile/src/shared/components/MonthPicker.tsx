@@ -2,7 +2,7 @@ import { addMonths, getMonth, listMonths, type IsoMonth } from '@tapak/core/time
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters, useToday } from '../hooks';
+import { useFormatters, useOfficeToday } from '../hooks';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -26,7 +26,7 @@ function getYear(month: IsoMonth): number {
 function MonthGrid({ month, onChange }: MonthPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const currentMonth = getMonth(useToday());
+  const currentMonth = getMonth(useOfficeToday());
   const [year, setYear] = useState(getYear(month));
   return (
     <>
@@ -68,7 +68,7 @@ function MonthGrid({ month, onChange }: MonthPickerProps): ReactElement {
 export function MonthPicker({ month, onChange }: MonthPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const currentMonth = getMonth(useToday());
+  const currentMonth = getMonth(useOfficeToday());
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={styles.picker}>

@@ -1,4 +1,4 @@
-export { showToast } from '../toast/showToast';
+export { postToast } from '../toast/postToast';
 export * from './AppText';
 export * from './BrandMark';
 export * from './Button';

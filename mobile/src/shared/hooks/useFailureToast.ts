@@ -1,8 +1,8 @@
-import { showToast } from '../toast/showToast';
+import { postToast } from '../toast/postToast';
 import { useFailureFormatter } from './useFailureFormatter';
 
 /** Returns a rejection handler for a request that has no form to show its failure in. */
 export function useFailureToast(): (error: unknown) => void {
   const formatFailure = useFailureFormatter();
-  return (error) => showToast(formatFailure(error), { tone: 'danger' });
+  return (error) => postToast(formatFailure(error), { tone: 'danger' });
 }

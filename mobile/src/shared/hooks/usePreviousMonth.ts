@@ -1,7 +1,7 @@
 import { addMonths, getMonth, type IsoMonth } from '@tapak/core/time';
-import { useToday } from './useServerClock';
+import { useOfficeToday } from './useServerClock';
 
 /** The month whose report is due. */
 export function usePreviousMonth(): IsoMonth {
-  return addMonths(getMonth(useToday()), -1);
+  return addMonths(getMonth(useOfficeToday()), -1);
 }

@@ -17,7 +17,7 @@ export function useServerMinute(): Instant {
 }
 
 /** The date at the user's office, by the server's clock. */
-export function useToday(): IsoDate {
+export function useOfficeToday(): IsoDate {
   const offsetMs = useStoreSelector(selectClockOffsetMs);
   const { timezone } = useCurrentUser();
   return useSyncExternalStore(subscribeToClock, () =>

@@ -1,7 +1,7 @@
-import type { DayStatus } from '@tapak/core/rules/day';
+import type { DailyStatus } from '@tapak/core/rules/day';
 import type { Tone } from './palette';
 
-export const DAY_STATUS_TONES: Record<DayStatus, Tone> = {
+export const DAY_STATUS_TONES: Record<DailyStatus, Tone> = {
   present: 'success',
   late: 'warning',
   early: 'warning',

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { IconBadge, TONE_ICONS } from '../components/Icon';
 import { RADIUS, SPACE, usePalette } from '../theme';
-import type { ToastContent } from './showToast';
+import type { ToastContent } from './postToast';
 import { ToastManager } from './toastify';
 
 interface ToastCardProps {

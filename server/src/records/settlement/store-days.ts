@@ -1,4 +1,4 @@
-import { isDayClosed, judgeDay, type DayStatus } from '@tapak/core/rules/day';
+import { isDayClosed, judgeDay, type DailyStatus } from '@tapak/core/rules/day';
 import type { PersonFacts } from '@tapak/core/rules/facts';
 import { findPosting, resolveDayFacts } from '@tapak/core/rules/resolve-facts';
 import type { Instant, IsoDate } from '@tapak/core/time';
@@ -15,7 +15,7 @@ export interface PersonDate {
 export interface ClosedDayChange {
   userId: string;
   date: IsoDate;
-  status: DayStatus | null;
+  status: DailyStatus | null;
   missingOut: boolean;
   wasClosed: boolean;
 }

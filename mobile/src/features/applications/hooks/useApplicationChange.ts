@@ -1,7 +1,7 @@
 import type { ApplicationDetail } from '@tapak/core/api/applications';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../shared/components';
+import { postToast } from '../../../shared/components';
 import { usePorts } from '../../../shared/hooks';
 import { useCurrentUser } from '../../../store/hooks';
 import {
@@ -42,7 +42,7 @@ export function useApplicationChange(
 
   function reportSuccess(): void {
     playHaptic('success');
-    showToast(t(`${action}.done`));
+    postToast(t(`${action}.done`));
   }
 
   return async function sendChange(change) {
@@ -53,6 +53,6 @@ export function useApplicationChange(
     const { data: reloaded } = await reloadApplication(id);
     if (reloaded && includesOwnChange(reloaded)) return reportSuccess();
     if (!reloaded || reloaded[permission]) throw error;
-    showToast(t('detail.superseded'), { tone: 'warning', message: t('detail.supersededMessage') });
+    postToast(t('detail.superseded'), { tone: 'warning', message: t('detail.supersededMessage') });
   };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ApplicationKind } from '@tapak/core/rules/application-state';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../shared/components';
+import { postToast } from '../../../shared/components';
 import { usePorts } from '../../../shared/hooks';
 import type { StackNavigation } from '../../../shared/navigation/routeTypes';
 import {
@@ -35,7 +35,7 @@ export function useApplicationSubmission(kind: ApplicationKind): ApplicationSubm
     const request = { kind, draft: { ...draft, clientId }, onProgress: setFraction };
     const { id } = await submitApplication(request).unwrap();
     playHaptic('success');
-    showToast(t('form.submitted'));
+    postToast(t('form.submitted'));
     if (navigation.isFocused()) navigation.replace('ApplicationDetail', { id });
   }
 

@@ -9,7 +9,7 @@ import {
   ScreenFrame,
   type ButtonAction,
 } from '../../../shared/components';
-import { useToday } from '../../../shared/hooks';
+import { useOfficeToday } from '../../../shared/hooks';
 import { useIsDesk } from '../../../shared/theme';
 import { useCurrentUser } from '../../../store/hooks';
 import { ApplicationList } from '../components/ApplicationList';
@@ -31,7 +31,7 @@ export function ApprovalsScreen(): ReactElement {
   const currentLeave: ApplicationFilter = {
     kind: 'leave',
     status: 'approved',
-    fromDate: useToday(),
+    fromDate: useOfficeToday(),
   };
   const filter = view === 'current' ? { villageId, ...currentLeave } : { villageId };
   const villageQuery = useListApplicationsInfiniteQuery(filter, { skip: isQueue });

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../../ports';
 import { Panel } from '../../../shared/components';
 import { DateRangeFields, FormScreen, FormSegments, useSchemaForm } from '../../../shared/forms';
-import { useToday } from '../../../shared/hooks';
+import { useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { AttachmentsField } from '../components/form/AttachmentsField';
 import { ReasonField } from '../components/form/ReasonField';
@@ -18,7 +18,7 @@ import { leaveFormSchema } from '../services/formSchemas';
 
 export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactElement {
   const { t } = useTranslation(['applications', 'common']);
-  const today = useToday();
+  const today = useOfficeToday();
   const initialDate = dateSchema.safeParse(route.params?.date).data ?? today;
   const { submitDraft, uploadedFraction } = useApplicationSubmission('leave');
   const [isAttaching, setIsAttaching] = useState(false);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { IconButton, Notice, Panel, showToast } from '../../../shared/components';
+import { IconButton, Notice, Panel, postToast } from '../../../shared/components';
 import { FormPassword, FormScreen, useSchemaForm } from '../../../shared/forms';
 import { useCurrentUser } from '../../../store/hooks';
 import { NewPasswordFields, passwordMatchCheck } from '../components/NewPasswordFields';
@@ -27,7 +27,7 @@ export function ChangePasswordScreen(): ReactElement {
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
     onSubmit: async ({ currentPassword, newPassword }) => {
       await changePassword({ currentPassword, newPassword }).unwrap();
-      showToast(t('password.changed'));
+      postToast(t('password.changed'));
       if (!isForced) navigation.goBack();
     },
   });

@@ -12,7 +12,7 @@ import {
   ScreenFrame,
   StatusPill,
 } from '../../../shared/components';
-import { useFormatters, useRegionLabels, useToday } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { RADIUS } from '../../../shared/theme';
 import { useListTodayEntriesInfiniteQuery } from '../services/overviewEndpoints';
@@ -45,7 +45,7 @@ function EntryPortrait({ entry }: { entry: TodayEntry }): ReactElement {
 export function TodayNamesScreen({ route, navigation }: ScreenProps<'TodayNames'>): ReactElement {
   const { regionId, category } = route.params;
   const { t } = useTranslation('dashboard');
-  const today = useToday();
+  const today = useOfficeToday();
   const { formatDate } = useFormatters();
   const { describePerson } = useRegionLabels();
   const query = useListTodayEntriesInfiniteQuery({ regionId, category });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Notification } from '@tapak/core/api/notifications';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../shared/components';
+import { postToast } from '../../../shared/components';
 import { useCurrentUser, useStoreDispatch } from '../../../store/hooks';
 import { rootApi } from '../../../store/rootApi';
 import { useNotificationActions } from '../hooks/useNotificationActions';
@@ -34,13 +34,13 @@ export function NotificationWatcher(): null {
 
   function announceArrivals(latest: Notification, arrivalCount: number): void {
     if (arrivalCount === 1) {
-      showToast(latest.title, {
+      postToast(latest.title, {
         message: latest.body,
         tone: KIND_BADGES[latest.event.kind].tone,
         onPress: () => openNotification(latest),
       });
     } else {
-      showToast(t('arrivals', { arrivalCount }), {
+      postToast(t('arrivals', { arrivalCount }), {
         message: latest.title,
         tone: 'primary',
         onPress: () => navigation.navigate('Inbox'),

@@ -8,7 +8,7 @@ import {
   FailureNotice,
   Notice,
   ScreenFrame,
-  showToast,
+  postToast,
   Skeleton,
 } from '../../../shared/components';
 import { AccuracyCard } from '../../attendance/components/AccuracyCard';
@@ -59,7 +59,7 @@ export function PinCapture({
 
   async function submitProposal(): Promise<void> {
     if (!request || (await proposePin(request)).error) return;
-    showToast(t('propose.sent'));
+    postToast(t('propose.sent'));
     onProposed();
   }
 

@@ -1,8 +1,8 @@
 import type { IsoDate } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, DateTimeField, showToast } from '../../../shared/components';
-import { useToday } from '../../../shared/hooks';
+import { ConfirmDialog, DateTimeField, postToast } from '../../../shared/components';
+import { useOfficeToday } from '../../../shared/hooks';
 import { useApprovePinsMutation, useRejectPinsMutation } from '../services/onboardingEndpoints';
 
 interface PinDecisionDialogProps {
@@ -12,7 +12,7 @@ interface PinDecisionDialogProps {
 
 export function ApprovePinsDialog({ proposalIds, onClose }: PinDecisionDialogProps): ReactElement {
   const { t } = useTranslation('onboarding');
-  const today = useToday();
+  const today = useOfficeToday();
   const [approvePins] = useApprovePinsMutation();
   const [startsOn, setStartsOn] = useState<IsoDate | null>(null);
   const count = proposalIds.length;
@@ -24,7 +24,7 @@ export function ApprovePinsDialog({ proposalIds, onClose }: PinDecisionDialogPro
       onClose={onClose}
       onConfirm={async () => {
         await approvePins({ proposalIds, startsOn }).unwrap();
-        showToast(t('pins.approved', { count }));
+        postToast(t('pins.approved', { count }));
       }}
     >
       <DateTimeField
@@ -54,7 +54,7 @@ export function RejectPinsDialog({ proposalIds, onClose }: PinDecisionDialogProp
       onClose={onClose}
       onConfirm={async (comment) => {
         await rejectPins({ proposalIds, comment }).unwrap();
-        showToast(t('pins.rejected', { count }));
+        postToast(t('pins.rejected', { count }));
       }}
     />
   );

@@ -1,9 +1,9 @@
 import { officeStartSchema } from '@tapak/core/api/onboarding';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, showToast } from '../../../shared/components';
+import { Button, Sheet, postToast } from '../../../shared/components';
 import { FormDate, FormFailure, useSchemaForm } from '../../../shared/forms';
-import { useToday } from '../../../shared/hooks';
+import { useOfficeToday } from '../../../shared/hooks';
 import { useCurrentUser } from '../../../store/hooks';
 import { FormRegion } from '../../setup/components/RegionField';
 import { useStartOfficesMutation } from '../services/onboardingEndpoints';
@@ -11,15 +11,15 @@ import { useStartOfficesMutation } from '../services/onboardingEndpoints';
 export function StartDateSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const { regencyId } = useCurrentUser();
-  const today = useToday();
+  const today = useOfficeToday();
   const [startOffices] = useStartOfficesMutation();
   const form = useSchemaForm({
     schema: officeStartSchema,
     defaultValues: { regionId: regencyId, startsOn: null as string | null },
     async onSubmit(values) {
       const { villageCount } = await startOffices(values).unwrap();
-      if (villageCount === 0) showToast(t('start.noOffices'), { tone: 'warning' });
-      else showToast(t('start.saved', { count: villageCount }));
+      if (villageCount === 0) postToast(t('start.noOffices'), { tone: 'warning' });
+      else postToast(t('start.saved', { count: villageCount }));
       onClose();
     },
   });

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, FailureNotice, Notice, Panel, showToast } from '../../../shared/components';
+import { Button, FailureNotice, Notice, Panel, postToast } from '../../../shared/components';
 import { FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { NewPasswordFields, passwordMatchCheck } from '../../auth/components/NewPasswordFields';
@@ -32,7 +32,7 @@ export function ResetCodeScreen({ route, navigation }: ScreenProps<'ResetCode'>)
     defaultValues: { code: '', newPassword: '', repeatedPassword: '' },
     onSubmit: async ({ code, newPassword }) => {
       await resetPassword({ identifier, code, newPassword }).unwrap();
-      showToast(t('auth:password.changed'), { message: t('code.changedMessage') });
+      postToast(t('auth:password.changed'), { message: t('code.changedMessage') });
       navigation.popTo('SignIn');
     },
   });
@@ -41,7 +41,7 @@ export function ResetCodeScreen({ route, navigation }: ScreenProps<'ResetCode'>)
     const { error } = await requestResetCode({ identifier });
     if (error) return;
     form.resetField('code');
-    showToast(t('code.resent'), { message: t('code.resentMessage') });
+    postToast(t('code.resent'), { message: t('code.resentMessage') });
   }
 
   return (

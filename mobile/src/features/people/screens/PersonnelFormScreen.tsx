@@ -12,7 +12,7 @@ import {
   useCloseSavedForm,
   useSchemaForm,
 } from '../../../shared/forms';
-import { useToday } from '../../../shared/hooks';
+import { useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { FormSuggestedText } from '../components/FormSuggestedText';
@@ -29,7 +29,7 @@ function PersonnelForm({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation('people');
   const { terms } = useCurrentUser();
   const closeSavedForm = useCloseSavedForm();
-  const today = useToday();
+  const today = useOfficeToday();
   const [updatePersonnel] = useUpdatePersonnelMutation();
   const [defaultValues] = useState({ ...personnel, fullName, position });
   const form = useSchemaForm({

@@ -6,7 +6,7 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice, Panel } from '../../../shared/components';
 import { FormDate, FormScreen, useCloseSavedForm, useSchemaForm } from '../../../shared/forms';
-import { useToday } from '../../../shared/hooks';
+import { useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { PostingFields } from '../components/accounts/PostingFields';
 import { PostingTimeline } from '../components/person/PostingTimeline';
@@ -17,7 +17,7 @@ import { pickChangedFields } from '../services/pickChangedFields';
 function PostingForm({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const closeSavedForm = useCloseSavedForm();
-  const today = useToday();
+  const today = useOfficeToday();
   const [updateUser] = useUpdateUserMutation();
   const [reactivateUser] = useReactivateUserMutation();
   const [isReactivation] = useState(!person.active);

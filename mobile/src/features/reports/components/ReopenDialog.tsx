@@ -2,7 +2,7 @@ import { MAX_REOPEN_REASON_LENGTH, type ReportRegion } from '@tapak/core/api/rep
 import type { IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, showToast } from '../../../shared/components';
+import { ConfirmDialog, postToast } from '../../../shared/components';
 import { useFormatters, useRegionLabels } from '../../../shared/hooks';
 import { useReopenReportMutation } from '../services/reportEndpoints';
 
@@ -20,7 +20,7 @@ export function ReopenDialog({ region, month, onClose }: ReopenDialogProps): Rea
 
   async function submitReason(reason: string): Promise<void> {
     await reopenReport({ regionId: region.id, month, reason }).unwrap();
-    showToast(t('reopen.done', { month: monthName }));
+    postToast(t('reopen.done', { month: monthName }));
   }
 
   return (

@@ -10,7 +10,7 @@ import {
   ScreenFrame,
   SegmentedControl,
 } from '../../../shared/components';
-import { useRegionLabels, useToday } from '../../../shared/hooks';
+import { useRegionLabels, useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps, StackParams } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { EditionNotice } from '../components/export/EditionNotice';
@@ -25,7 +25,7 @@ const NOTICE_SKELETON_HEIGHTS = [72];
 export function ExportScreen({ route, navigation }: ScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation('reports');
   const user = useCurrentUser();
-  const today = useToday();
+  const today = useOfficeToday();
   const { formatRegionName } = useRegionLabels();
   const {
     month = getMonth(today),

@@ -1,7 +1,7 @@
 import type { ReviewAction } from '@tapak/core/rules/review';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, showToast } from '../../../shared/components';
+import { ConfirmDialog, postToast } from '../../../shared/components';
 
 interface ReviewDialogProps {
   action: ReviewAction;
@@ -27,7 +27,7 @@ export function ReviewDialog({
       comment={{ label: t(`action.${action}.note`), required: true }}
       onConfirm={async (note) => {
         await onSubmit(note);
-        showToast(t(`action.${action}.done`));
+        postToast(t(`action.${action}.done`));
       }}
       onClose={onClose}
     />

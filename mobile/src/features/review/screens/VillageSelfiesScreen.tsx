@@ -13,7 +13,7 @@ import {
   QueryView,
   ScreenFrame,
 } from '../../../shared/components';
-import { useRegionLabels, useToday } from '../../../shared/hooks';
+import { useRegionLabels, useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { SPACE, useIsDesk } from '../../../shared/theme';
 import { PersonSelfies } from '../components/selfies/PersonSelfies';
@@ -48,7 +48,7 @@ export function VillageSelfiesScreen({
 }: ScreenProps<'VillageSelfies'>): ReactElement {
   const { t } = useTranslation('review');
   const { formatRegionName } = useRegionLabels();
-  const viewerToday = useToday();
+  const viewerToday = useOfficeToday();
   const selectedDate = dateSchema.safeParse(route.params.date).data;
   const query = useGetDaySelfiesQuery({ villageId: route.params.villageId, date: selectedDate });
   const today = query.data?.today ?? viewerToday;

@@ -2,7 +2,7 @@ import type { DateRange } from '@tapak/core/rules/facts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../../shared/components';
-import { useToday } from '../../../shared/hooks';
+import { useOfficeToday } from '../../../shared/hooks';
 
 const PERIOD_TONES = {
   upcoming: 'primary',
@@ -20,7 +20,7 @@ export function PeriodPill({ period }: { period: Period }): ReactElement {
 
 /** `range` is null for a setting that was withdrawn before it applied. */
 export function DateRangePill({ range }: { range: DateRange | null }): ReactElement {
-  const today = useToday();
+  const today = useOfficeToday();
   if (!range) return <PeriodPill period="withdrawn" />;
   if (range.startDate > today) return <PeriodPill period="upcoming" />;
   return <PeriodPill period={range.endDate < today ? 'past' : 'current'} />;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FlexRow, MenuRow, Panel, showToast } from '../../../shared/components';
+import { FlexRow, MenuRow, Panel, postToast } from '../../../shared/components';
 import { SPACE } from '../../../shared/theme';
 import { PeriodPill, type Period } from './PeriodPill';
 
@@ -22,7 +22,7 @@ export function VersionHistory({ versions }: { versions: VersionRow[] }): ReactE
   // The fields that this fills are usually scrolled out of view.
   function editVersion(version: VersionRow): void {
     version.onEdit();
-    showToast(t('versions.loaded', { start: version.start }), { tone: 'primary' });
+    postToast(t('versions.loaded', { start: version.start }), { tone: 'primary' });
   }
 
   function getPeriod(version: VersionRow): Period {

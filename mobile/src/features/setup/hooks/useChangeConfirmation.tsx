@@ -1,7 +1,7 @@
 import type { SkippedMonths } from '@tapak/core/api/regions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, showToast } from '../../../shared/components';
+import { Button, Sheet, postToast } from '../../../shared/components';
 import { FinalMonthsNotice } from '../components/FinalMonthsNotice';
 
 interface ChangeConfirmation {
@@ -17,7 +17,7 @@ export function useChangeConfirmation(onDone: () => void): ChangeConfirmation {
   return {
     showConfirmation(title, { finalMonths }) {
       if (finalMonths.length > 0) return setResult({ title, finalMonths });
-      showToast(title);
+      postToast(title);
       onDone();
     },
     finalMonthsSheet: result && (

@@ -9,7 +9,12 @@ import {
   StatusPill,
   type TableColumn,
 } from '../../../shared/components';
-import { useFormatters, useRegionLabels, useRouteSearch, useToday } from '../../../shared/hooks';
+import {
+  useFormatters,
+  useRegionLabels,
+  useRouteSearch,
+  useOfficeToday,
+} from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { SettingsList } from '../components/SettingsList';
 import { RATE_FIELDS, useRatesFormatter } from '../hooks/useRatesFormatter';
@@ -18,7 +23,7 @@ import { useListDeductionRulesInfiniteQuery } from '../services/deductionRuleEnd
 function RuleStatusPill({ rule }: { rule: DeductionRule }): ReactElement {
   const { t } = useTranslation('setup');
   const { formatMonth } = useFormatters();
-  const currentMonth = getMonth(useToday());
+  const currentMonth = getMonth(useOfficeToday());
   const nextVersion = rule.versions
     .filter((version) => version.effectiveMonth > currentMonth)
     .at(-1);

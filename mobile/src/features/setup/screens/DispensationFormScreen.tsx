@@ -15,7 +15,7 @@ import {
   FormText,
   useSchemaForm,
 } from '../../../shared/forms';
-import { useToday } from '../../../shared/hooks';
+import { useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { CoveragePreview } from '../components/dispensations/CoveragePreview';
 import { FormRegion } from '../components/RegionField';
@@ -26,7 +26,7 @@ export function DispensationFormScreen({
   navigation,
 }: ScreenProps<'DispensationForm'>): ReactElement {
   const { t } = useTranslation('setup');
-  const today = useToday();
+  const today = useOfficeToday();
   const { showConfirmation, finalMonthsSheet } = useChangeConfirmation(navigation.goBack);
   const [createDispensation] = useCreateDispensationMutation();
   const form = useSchemaForm({

@@ -13,7 +13,7 @@ import {
   ScreenFrame,
 } from '../../../shared/components';
 import { FormDate, FormFallback, FormScreen, FormText, useSchemaForm } from '../../../shared/forms';
-import { useFormatters, useRegionLabels, useToday } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { useCurrentUser } from '../../../store/hooks';
 import { LockedField } from '../components/LockedField';
@@ -56,7 +56,7 @@ function HolidayForm({ holiday }: { holiday?: Holiday }): ReactElement {
   const { regencyId } = useCurrentUser();
   const { formatDate } = useFormatters();
   const { formatSettingRegion } = useRegionLabels();
-  const today = useToday();
+  const today = useOfficeToday();
   const { showConfirmation, finalMonthsSheet } = useChangeConfirmation(useNavigation().goBack);
   const [createHoliday] = useCreateHolidayMutation();
   const [updateHoliday] = useUpdateHolidayMutation();

@@ -2,7 +2,12 @@ import type { Holiday } from '@tapak/core/api/holidays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../../shared/components';
-import { useFormatters, useRegionLabels, useRouteSearch, useToday } from '../../../shared/hooks';
+import {
+  useFormatters,
+  useRegionLabels,
+  useRouteSearch,
+  useOfficeToday,
+} from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { ImportButton } from '../../imports/components/ImportButton';
 import { DateRangePill } from '../components/PeriodPill';
@@ -19,7 +24,7 @@ export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>): 
   const { t } = useTranslation(['setup', 'common']);
   const { formatDate } = useFormatters();
   const { formatSettingRegion } = useRegionLabels();
-  const today = useToday();
+  const today = useOfficeToday();
   const year = today.slice(0, 4);
   const startDates = { fromThisYear: `${year}-01-01`, upcoming: today, all: undefined };
   const filter = FILTERS.find((value) => value === route.params?.filter) ?? 'fromThisYear';

@@ -16,7 +16,7 @@ import {
   useCloseSavedForm,
   useSchemaForm,
 } from '../../../shared/forms';
-import { useFormatters, useRegionLabels, useToday } from '../../../shared/hooks';
+import { useFormatters, useRegionLabels, useOfficeToday } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routeTypes';
 import { LockedField } from '../components/LockedField';
 import { CurrentPositionSheet } from '../components/offices/CurrentPositionSheet';
@@ -36,7 +36,7 @@ function OfficeForm({ village, defaultRadiusM }: OfficeFormProps): ReactElement 
   const { t } = useTranslation('setup');
   const { formatRegion } = useRegionLabels();
   const { formatDate } = useFormatters();
-  const today = useToday();
+  const today = useOfficeToday();
   const closeSavedForm = useCloseSavedForm();
   const [createOffice] = useCreateOfficeMutation();
   const [updateOffice] = useUpdateOfficeMutation();

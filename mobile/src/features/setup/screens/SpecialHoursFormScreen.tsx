@@ -11,7 +11,7 @@ import {
   useCloseSavedForm,
   useSchemaForm,
 } from '../../../shared/forms';
-import { useToday } from '../../../shared/hooks';
+import { useOfficeToday } from '../../../shared/hooks';
 import { ISO_WEEKDAYS } from '../../../shared/i18n/formatters';
 import { useCurrentUser } from '../../../store/hooks';
 import { FormRegion } from '../components/RegionField';
@@ -21,7 +21,7 @@ import { useCreateSpecialHoursMutation } from '../services/specialHoursEndpoints
 export function SpecialHoursFormScreen(): ReactElement {
   const { t } = useTranslation('setup');
   const { regencyId } = useCurrentUser();
-  const today = useToday();
+  const today = useOfficeToday();
   const closeSavedForm = useCloseSavedForm();
   const [createSpecialHours] = useCreateSpecialHoursMutation();
   const form = useSchemaForm({

@@ -1,7 +1,7 @@
 import { getEarlierDate, getLaterDate, type IsoDate } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormatters, usePorts, useToday } from '../../hooks';
+import { useFormatters, usePorts, useOfficeToday } from '../../hooks';
 import { PickerField, type PickerOptions } from './PickerField';
 
 const DEFAULT_TIME = '08:00';
@@ -25,7 +25,7 @@ export function DateTimeField({
 }: DateTimeFieldProps): ReactElement {
   const { DateTimeDialog } = usePorts();
   const { formatDate, formatClockTime } = useFormatters();
-  const today = useToday();
+  const today = useOfficeToday();
   const [isOpen, setIsOpen] = useState(false);
 
   const earliestDate = getLaterDate(today, minDate || today);

@@ -1,5 +1,5 @@
 import type { DispensationCoverage, DispensationPreview } from '@tapak/core/api/dispensations';
-import { judgeDay, type DayFacts, type DayStatus, type ExcusePart } from '@tapak/core/rules/day';
+import { judgeDay, type DayFacts, type DailyStatus, type ExcusePart } from '@tapak/core/rules/day';
 import { resolveDayFacts } from '@tapak/core/rules/resolve-facts';
 import { listDates, type Instant, type IsoDate } from '@tapak/core/time';
 import type { Queryable } from '../../../db/database';
@@ -12,7 +12,7 @@ import {
   type LoadedPerson,
 } from '../../../records/settlement/load-facts';
 
-const STATUSES_WITHOUT_TAPS_DUE: (DayStatus | null)[] = ['holiday', 'off', 'leave'];
+const STATUSES_WITHOUT_TAPS_DUE: (DailyStatus | null)[] = ['holiday', 'off', 'leave'];
 
 /** The days outside final months on which the person had, or will have, to tap. */
 function listDueDays(person: LoadedPerson, dates: IsoDate[], now: Instant): DayFacts[] {

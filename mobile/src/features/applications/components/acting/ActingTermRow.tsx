@@ -9,7 +9,7 @@ import {
   FlexRow,
   InitialsAvatar,
   MenuRow,
-  showToast,
+  postToast,
   StatusPill,
 } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
@@ -31,7 +31,7 @@ export function ActingTermRow({ term, canEnd }: ActingTermRowProps): ReactElemen
 
   async function endTerm(): Promise<void> {
     await endActingTerm(term.id).unwrap();
-    showToast(t('acting.ended'));
+    postToast(t('acting.ended'));
   }
 
   return (

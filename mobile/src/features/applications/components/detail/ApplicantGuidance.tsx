@@ -6,7 +6,7 @@ import { TIERS } from '@tapak/core/rules/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, Notice } from '../../../../shared/components';
-import { useToday } from '../../../../shared/hooks';
+import { useOfficeToday } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
 
 /** What the user's own leave means for their attendance, and for their queue if they have one. */
@@ -14,7 +14,7 @@ export function ApplicantGuidance({ leave }: { leave: ApplicationDetail }): Reac
   const { t } = useTranslation('applications');
   const navigation = useNavigation();
   const { role } = useCurrentUser();
-  const today = useToday();
+  const today = useOfficeToday();
   const { startDate, endDate } = getCoveredRange(leave);
   const isPending = getPendingTier(leave.status) !== null;
   const isApproved = leave.status === 'approved';

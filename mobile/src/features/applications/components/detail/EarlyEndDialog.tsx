@@ -4,7 +4,7 @@ import { addDays, getEarlierDate, getLaterDate } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, DateTimeField } from '../../../../shared/components';
-import { useFormatters, useToday } from '../../../../shared/hooks';
+import { useFormatters, useOfficeToday } from '../../../../shared/hooks';
 
 interface EarlyEndDialogProps {
   application: ApplicationDetail;
@@ -19,7 +19,7 @@ export function EarlyEndDialog({
 }: EarlyEndDialogProps): ReactElement {
   const { t } = useTranslation('applications');
   const { formatDate } = useFormatters();
-  const today = useToday();
+  const today = useOfficeToday();
   const { startDate, endDate } = getResumableRange(application, today) ?? application;
   // Tomorrow by default: resuming today can make the applicant late or absent with no warning.
   const defaultDate = getEarlierDate(getLaterDate(startDate, addDays(today, 1)), endDate);

@@ -5,7 +5,7 @@ import type { Instant } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CameraSource, IntegritySource, LocalFile } from '../../../../ports';
-import { showToast } from '../../../../shared/components';
+import { postToast } from '../../../../shared/components';
 import {
   useFailureFormatter,
   useFormatters,
@@ -70,13 +70,13 @@ export function CaptureFlow({
     const isOnScreen = navigation.isFocused();
     if (outcome.status === 'recorded') {
       const { serverTime, timezone } = outcome.tap;
-      showToast(t(`capture.recorded.${kind}`, { time: formatZonedTime(serverTime, timezone) }));
+      postToast(t(`capture.recorded.${kind}`, { time: formatZonedTime(serverTime, timezone) }));
       if (isOnScreen) navigation.goBack();
     } else if (isFinalRefusal(outcome.failure)) {
-      showToast(formatFailure(outcome.failure), { tone: 'warning' });
+      postToast(formatFailure(outcome.failure), { tone: 'warning' });
       if (isOnScreen) navigation.goBack();
     } else if (!isOnScreen) {
-      showToast(t('failure.unconfirmed.title'), { tone: 'danger' });
+      postToast(t('failure.unconfirmed.title'), { tone: 'danger' });
     }
     return outcome;
   }

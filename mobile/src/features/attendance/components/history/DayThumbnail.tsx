@@ -1,11 +1,11 @@
 import type { DayRecord } from '@tapak/core/api/attendance';
-import type { DayStatus } from '@tapak/core/rules/day';
+import type { DailyStatus } from '@tapak/core/rules/day';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, PrivateImage, type IconName } from '../../../../shared/components';
 import { DAY_STATUS_TONES, RADIUS, usePalette } from '../../../../shared/theme';
 
-const STATUS_ICONS: Record<DayStatus, IconName> = {
+const STATUS_ICONS: Record<DailyStatus, IconName> = {
   present: 'check',
   late: 'clock-alert-outline',
   early: 'clock-alert-outline',

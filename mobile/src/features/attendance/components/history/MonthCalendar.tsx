@@ -1,5 +1,5 @@
 import type { DayRecord } from '@tapak/core/api/attendance';
-import type { DayStatus } from '@tapak/core/rules/day';
+import type { DailyStatus } from '@tapak/core/rules/day';
 import {
   getFirstDate,
   getLastDate,
@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FlexRow, Touchable } from '../../../../shared/components';
-import { useFormatters, useToday } from '../../../../shared/hooks';
+import { useFormatters, useOfficeToday } from '../../../../shared/hooks';
 import { ISO_WEEKDAYS } from '../../../../shared/i18n/formatters';
 import { DAY_STATUS_TONES, SPACE, TOUCH_TARGET, usePalette } from '../../../../shared/theme';
 
@@ -59,7 +59,7 @@ function CalendarDay({ date, record, isToday, onOpenDay }: CalendarDayProps): Re
   );
 }
 
-function LegendEntry({ status }: { status: DayStatus }): ReactElement {
+function LegendEntry({ status }: { status: DailyStatus }): ReactElement {
   const { t } = useTranslation(['common', 'attendance']);
   const palette = usePalette();
   return (
@@ -81,7 +81,7 @@ interface MonthCalendarProps {
 export function MonthCalendar({ month, days, onOpenDay }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { formatWeekday } = useFormatters();
-  const today = useToday();
+  const today = useOfficeToday();
   const firstDate = getFirstDate(month);
   return (
     <>

@@ -14,7 +14,7 @@ import {
   StatusPill,
   Touchable,
 } from '../../../../shared/components';
-import { useFormatters, useToday } from '../../../../shared/hooks';
+import { useFormatters, useOfficeToday } from '../../../../shared/hooks';
 import { TOUCH_TARGET, type Tone } from '../../../../shared/theme';
 import { formatShift } from '../../services/formatShift';
 import { hasSchedule } from '../../services/hasSchedule';
@@ -30,7 +30,7 @@ function LastTap({ tap }: { tap: Tap }): ReactElement {
   const { formatDate, formatDistance, formatTime } = useFormatters();
   const date = getLocalDate(Date.parse(tap.serverTime), tap.timezone);
   const time = formatTime(tap.serverTime, tap.timezone);
-  const isToday = date === useToday();
+  const isToday = date === useOfficeToday();
   return (
     <AppText variant="caption" color="secondary" align="center">
       {t('today.lastTap', {

@@ -4,7 +4,7 @@ import { getMonth, type IsoMonth } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../../../shared/components';
-import { useToday } from '../../../../shared/hooks';
+import { useOfficeToday } from '../../../../shared/hooks';
 
 export function AttentionPill({ region }: { region: RegionSummary }): ReactElement | null {
   const { t } = useTranslation('dashboard');
@@ -35,7 +35,7 @@ export function FinalisationPill({
   month: IsoMonth;
 }): ReactElement | null {
   const { t } = useTranslation('dashboard');
-  const currentMonth = getMonth(useToday());
+  const currentMonth = getMonth(useOfficeToday());
   const { startedVillageCount, finalVillageCount } = region;
   if (startedVillageCount === 0) return <StatusPill label={t('notStarted')} />;
   if (month >= currentMonth) return null;

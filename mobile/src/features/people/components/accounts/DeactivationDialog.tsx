@@ -3,7 +3,7 @@ import type { IsoDate } from '@tapak/core/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, DateTimeField, Notice } from '../../../../shared/components';
-import { useFormatters, useToday } from '../../../../shared/hooks';
+import { useFormatters, useOfficeToday } from '../../../../shared/hooks';
 
 interface DeactivationDialogProps {
   account: Account;
@@ -24,7 +24,7 @@ export function DeactivationDialog({
 }: DeactivationDialogProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const { formatDate } = useFormatters();
-  const today = useToday();
+  const today = useOfficeToday();
   // Left undefined, the server takes today at the person's office.
   const [chosenDate, setChosenDate] = useState(account.lastDay ?? undefined);
   const lastDay = chosenDate ?? today;

@@ -1,7 +1,7 @@
 import type { Account } from '@tapak/core/api/people';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, MenuRow, Sheet, showToast } from '../../../../shared/components';
+import { AppText, Button, MenuRow, Sheet, postToast } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { useDeactivateUserMutation } from '../../services/peopleEndpoints';
 import { DeactivationDialog } from './DeactivationDialog';
@@ -34,7 +34,7 @@ export function DeactivationRow({ account }: { account: Account }): ReactElement
           onClose={() => setIsOpen(false)}
           onConfirm={async (lastDay) => {
             await deactivateUser({ userId: account.id, lastDay }).unwrap();
-            showToast(t('common:saved'));
+            postToast(t('common:saved'));
           }}
         />
       )}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { IconButton, showToast } from '../../../../shared/components';
+import { IconButton, postToast } from '../../../../shared/components';
 
 export function CallButton({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation('people');
 
   function openDialer(): void {
     Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(() =>
-      showToast(t('record.callFailed'), { tone: 'danger' }),
+      postToast(t('record.callFailed'), { tone: 'danger' }),
     );
   }
 

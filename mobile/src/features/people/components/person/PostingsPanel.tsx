@@ -1,7 +1,7 @@
 import type { Person } from '@tapak/core/api/people';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, Panel, showToast } from '../../../../shared/components';
+import { Button, ConfirmDialog, Panel, postToast } from '../../../../shared/components';
 import { useCurrentUser } from '../../../../store/hooks';
 import {
   useReactivateUserMutation,
@@ -20,7 +20,7 @@ export function PostingsPanel({ person }: { person: Person }): ReactElement {
   async function confirmWithdrawal(): Promise<void> {
     if (withdrawalTarget === 'postings') await withdrawPostings(person.id).unwrap();
     else await reactivateUser({ userId: person.id }).unwrap();
-    showToast(t('common:saved'));
+    postToast(t('common:saved'));
   }
 
   return (

@@ -5,7 +5,7 @@ import { getLastDate } from '@tapak/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
-import { useFormatters, useToday } from '../../../../shared/hooks';
+import { useFormatters, useOfficeToday } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
 
 /** Says why the file will be a draft, and leads a Head to finalising once the month has ended. */
@@ -16,7 +16,7 @@ export function DraftNotice({ progress }: { progress: ReportProgress }): ReactEl
   const isHead = hasRole(useCurrentUser(), ['head']);
   const { region, month, throughDate, startedCount, finalCount } = progress;
   const lastDate = getLastDate(month);
-  const hasMonthEnded = useToday() > lastDate;
+  const hasMonthEnded = useOfficeToday() > lastDate;
   const awaitedCount = hasMonthEnded && region.type !== 'village' ? startedCount - finalCount : 0;
 
   const sentences: string[] = [

@@ -1,7 +1,7 @@
 import type { VillageReport } from '@tapak/core/api/reports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, Notice, showToast } from '../../../../shared/components';
+import { ConfirmDialog, Notice, postToast } from '../../../../shared/components';
 import { useFormatters } from '../../../../shared/hooks';
 import { useFinaliseReportMutation } from '../../services/reportEndpoints';
 
@@ -21,7 +21,7 @@ export function FinaliseDialog({ report, onClose }: FinaliseDialogProps): ReactE
 
   async function submitConfirmation(): Promise<void> {
     await finaliseReport({ villageId: region.id, month, contentDigest }).unwrap();
-    showToast(t('finalise.done', { month: monthName }));
+    postToast(t('finalise.done', { month: monthName }));
   }
 
   return (

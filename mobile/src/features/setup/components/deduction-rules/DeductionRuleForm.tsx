@@ -18,7 +18,7 @@ import {
   useCloseSavedForm,
   useSchemaForm,
 } from '../../../../shared/forms';
-import { useFormatters, useRegionLabels, useToday } from '../../../../shared/hooks';
+import { useFormatters, useRegionLabels, useOfficeToday } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../../store/hooks';
 import { useRatesFormatter } from '../../hooks/useRatesFormatter';
 import { useSaveDeductionRuleMutation } from '../../services/deductionRuleEndpoints';
@@ -55,7 +55,7 @@ export function DeductionRuleForm({ rule }: { rule?: DeductionRule }): ReactElem
   const { formatMonth } = useFormatters();
   const formatRates = useRatesFormatter();
   const { formatSettingRegion } = useRegionLabels();
-  const today = useToday();
+  const today = useOfficeToday();
   const closeSavedForm = useCloseSavedForm();
   const [saveDeductionRule] = useSaveDeductionRuleMutation();
   const currentMonth = getMonth(today);

@@ -9,7 +9,7 @@ import {
   IconBadge,
   IconButton,
   PrivateImage,
-  showToast,
+  postToast,
 } from '../../../../shared/components';
 import { useFailureFormatter, usePorts } from '../../../../shared/hooks';
 import {
@@ -34,7 +34,7 @@ export function LogoField({ logoKey }: { logoKey: string | null }): ReactElement
 
   function showSuccess(): void {
     setErrorText(undefined);
-    showToast(t('common:saved'));
+    postToast(t('common:saved'));
   }
 
   async function pickLogo(): Promise<void> {

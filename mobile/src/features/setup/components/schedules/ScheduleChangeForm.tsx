@@ -6,7 +6,7 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../shared/components';
 import { FormScreen, useCloseSavedForm, useSchemaForm } from '../../../../shared/forms';
-import { useFormatters, useRegionLabels, useToday } from '../../../../shared/hooks';
+import { useFormatters, useRegionLabels, useOfficeToday } from '../../../../shared/hooks';
 import { formatScheduleTerms } from '../../services/formatHours';
 import { useUpdateScheduleMutation } from '../../services/scheduleEndpoints';
 import { VersionHistory } from '../VersionHistory';
@@ -16,7 +16,7 @@ export function ScheduleChangeForm({ schedule }: { schedule: Schedule }): ReactE
   const { t } = useTranslation('setup');
   const formatters = useFormatters();
   const { formatRegion } = useRegionLabels();
-  const today = useToday();
+  const today = useOfficeToday();
   const closeSavedForm = useCloseSavedForm();
   const [updateSchedule] = useUpdateScheduleMutation();
   const { id, villageId, name, isDefault, versions } = schedule;

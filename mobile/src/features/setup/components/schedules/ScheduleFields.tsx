@@ -5,7 +5,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice, Panel } from '../../../../shared/components';
 import { FormDate, FormNumber, FormSwitch, FormText } from '../../../../shared/forms';
-import { useToday } from '../../../../shared/hooks';
+import { useOfficeToday } from '../../../../shared/hooks';
 import { WeeklyHoursFields } from './WeeklyHoursFields';
 import { WorkDaysField } from './WorkDaysField';
 
@@ -43,7 +43,7 @@ export function ScheduleFields({
   dateNotice,
 }: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslation('setup');
-  const today = useToday();
+  const today = useOfficeToday();
   const { control } = useFormContext<ScheduleFormValues>();
   const [workDays, effectiveFrom] = useWatch({ control, name: ['workDays', 'effectiveFrom'] });
   return (

@@ -2,12 +2,12 @@ import type { Schedule } from '@tapak/core/api/schedules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlexRow, StatusPill } from '../../../../shared/components';
-import { useFormatters, useToday } from '../../../../shared/hooks';
+import { useFormatters, useOfficeToday } from '../../../../shared/hooks';
 
 export function SchedulePills({ schedule }: { schedule: Schedule }): ReactElement | null {
   const { t } = useTranslation('setup');
   const { formatDate } = useFormatters();
-  const today = useToday();
+  const today = useOfficeToday();
   const { defaultFrom, effectiveFrom, versions } = schedule;
   const nextVersion = versions.filter((version) => version.effectiveFrom > today).at(-1);
   if (!defaultFrom && !nextVersion) return null;

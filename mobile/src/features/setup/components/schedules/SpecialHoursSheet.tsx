@@ -11,9 +11,9 @@ import {
   DetailRow,
   Notice,
   Sheet,
-  showToast,
+  postToast,
 } from '../../../../shared/components';
-import { useFormatters, useRegionLabels, useToday } from '../../../../shared/hooks';
+import { useFormatters, useRegionLabels, useOfficeToday } from '../../../../shared/hooks';
 import { formatWeeklyHours } from '../../services/formatHours';
 import { getAppliedRange } from '../../services/getAppliedRange';
 import { useWithdrawSpecialHoursMutation } from '../../services/specialHoursEndpoints';
@@ -27,7 +27,7 @@ export function SpecialHoursSheet({ hours, onClose }: SpecialHoursSheetProps): R
   const { t } = useTranslation('setup');
   const formatters = useFormatters();
   const { formatSettingRegion } = useRegionLabels();
-  const today = useToday();
+  const today = useOfficeToday();
   const [withdrawSpecialHours] = useWithdrawSpecialHoursMutation();
   const appliedRange = getAppliedRange(hours);
   const lastDate = (appliedRange ?? hours).endDate;
@@ -38,7 +38,7 @@ export function SpecialHoursSheet({ hours, onClose }: SpecialHoursSheetProps): R
 
   async function withdrawHours(): Promise<void> {
     await withdrawSpecialHours({ id: hours.id, withdrawn: true, effectiveFrom }).unwrap();
-    showToast(t('period.withdrawn'));
+    postToast(t('period.withdrawn'));
   }
 
   if (isConfirming) {

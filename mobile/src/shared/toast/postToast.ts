@@ -13,7 +13,7 @@ export interface ToastContent {
   onPress?(): void;
 }
 
-export function showToast(title: string, options: Omit<ToastContent, 'title'> = {}): void {
+export function postToast(title: string, options: Omit<ToastContent, 'title'> = {}): void {
   const { message, onPress, tone = 'success' } = options;
   const isPlainConfirmation = tone === 'success' && !message && !onPress;
   const visibilityTime = isPlainConfirmation ? SHORT_DURATION_MS : LONG_DURATION_MS;
