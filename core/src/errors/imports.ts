@@ -26,6 +26,6 @@ export const importErrors = {
 export const importFieldIssues = {
   village_or_subdistrict_required: {
     en: 'Choose a village or a sub-district',
-    id: 'Pilih desa atau kecamatan',
+    id: 'Pilih wilayah di bawah kabupaten',
   },
 } as const satisfies FieldIssueTexts;

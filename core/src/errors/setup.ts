@@ -43,7 +43,7 @@ export const setupFieldIssues = {
   },
   invalid_parent_region: {
     en: 'A village belongs to a sub-district, and a sub-district to the regency',
-    id: 'Desa berada di bawah kecamatan, dan kecamatan di bawah kabupaten',
+    id: 'Pilih wilayah induk yang tepat satu tingkat di atasnya',
   },
   attendance_already_counted: {
     en: 'Attendance has already been counted in this village, so this cannot be changed',
@@ -75,7 +75,7 @@ export const setupFieldIssues = {
   },
   no_villages_in_regions: {
     en: 'There is no village in these regions yet',
-    id: 'Belum ada desa di wilayah ini',
+    id: 'Wilayah yang dipilih masih kosong',
   },
   holiday_exists: {
     en: 'This region already has a holiday on that date',
