@@ -188,6 +188,8 @@ export interface Ports {
   setDocumentLanguage?(language: Language): void;
   /** Makes a browser ask before it reloads or closes the page. */
   preventUnload?(): Unsubscribe;
+  /** Asset ids by font family, for a browser. A phone build links the icon font natively. */
+  iconFonts?: Record<string, number>;
   tokenStorage: TokenStorage;
   /** Holds the token of a sign-out that the server has not confirmed. It opens no session. */
   pendingSignOutStorage: TokenStorage;

@@ -1,3 +1,4 @@
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { toSupportedLanguage } from '@tapak/mobile/src/device/toSupportedLanguage';
 import type { Ports } from '@tapak/mobile/src/ports';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
@@ -21,6 +22,7 @@ export function createBrowserPorts(addresses: { apiUrl: string; basePath: string
       window.addEventListener('beforeunload', handleUnload);
       return () => window.removeEventListener('beforeunload', handleUnload);
     },
+    iconFonts: { MaterialDesignIcons },
     tokenStorage: browserTokenStorage,
     pendingSignOutStorage: browserPendingSignOutStorage,
     preferenceStorage: browserPreferenceStorage,
