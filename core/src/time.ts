@@ -51,12 +51,12 @@ export function toInstant(date: IsoDate, time: ClockTime, timezone: TimeZone): I
 
 /** The midnight at which `date` begins. */
 export function getDayStart(date: IsoDate, timezone: TimeZone): Instant {
-  return toInstant(date, '00:00', timezone);
+  return Date.parse(date) - getUtcOffsetMs(timezone);
 }
 
 /** The midnight at which `date` ends, which is the first instant of the next date. */
 export function getDayEnd(date: IsoDate, timezone: TimeZone): Instant {
-  return getDayStart(addDays(date, 1), timezone);
+  return getDayStart(date, timezone) + DAY_MS;
 }
 
 export function truncateToMinute(instant: Instant): Instant {

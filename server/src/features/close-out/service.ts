@@ -12,8 +12,9 @@ interface DueVillage {
 }
 
 // A tap waits for its village's lock, so each transaction holds few villages and ends soon.
-const VILLAGES_PER_TRANSACTION = 8;
-const CONCURRENT_TRANSACTIONS = 4;
+const VILLAGES_PER_TRANSACTION = 6;
+// Leaves one of four cores to taps.
+const CONCURRENT_TRANSACTIONS = 3;
 
 /**
  * SQL for those villages `v` that meet `condition` and are due at the instant $1: their date has

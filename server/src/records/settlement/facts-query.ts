@@ -8,6 +8,10 @@ const REGION_IDS = 'ARRAY[v.id, v.parent_id, v.regency_id]';
 
 const ENTERED_AT = `'enteredAt', ${toInstantSql('entered_at')}`;
 
+function toArraySql(query: string): string {
+  return `ARRAY(SELECT item FROM (${query}) item)`;
+}
+
 const VILLAGE_JSON = `json_build_object(
   'id', v.id,
   'timezone', v.timezone,
@@ -50,34 +54,33 @@ const VILLAGE_JSON = `json_build_object(
     WHERE r.region_id = ANY(${REGION_IDS})
     ORDER BY array_position(${REGION_IDS}, r.region_id), effective_month DESC, sequence DESC))`;
 
-const PERSON_JSON = `json_build_object(
-  'userId', u.id,
-  'startsOn', u.starts_on,
-  'startsOnChangedAt', ${toInstantSql('u.starts_on_changed_at')},
-  'firstSignInAt', ${toInstantSql('u.first_sign_in_at')},
-  'postings', ARRAY(
-    SELECT json_build_object('villageId', village_id, 'scheduleId', schedule_id,
-      'startDate', start_date, 'endDate', end_date, 'enteredOn', entered_on,
-      'startsAt', ${toInstantSql('starts_at')}, 'replacedAt', ${toInstantSql('replaced_at')},
-      'accessEndsAt', ${toInstantSql('access_ends_at')})
-    FROM postings WHERE user_id = u.id AND village_id IS NOT NULL
-    ORDER BY start_date DESC, replaced_at DESC),
-  'taps', ARRAY(
-    SELECT json_build_object('id', t.id, 'date', t.date, 'kind', t.kind, 'timezone', t.timezone,
-      'at', ${toInstantSql('t.server_time')},
-      'disallowed', (SELECT true FROM disallowed_taps WHERE tap_id = t.id) IS NOT NULL)
-    FROM taps t WHERE t.user_id = u.id AND t.date BETWEEN $2 AND $3),
-  'applications', ARRAY(
-    SELECT json_build_object('type', type, 'part', part,
-      'startDate', lower(covered_dates), 'endDate', upper(covered_dates) - 1)
-    FROM applications
-    WHERE user_id = u.id AND status = 'approved' AND end_date >= $2
-      AND covered_dates && daterange($2, $3, '[]')),
-  'recaps', ARRAY(
-    SELECT json_build_object('month', r.month, 'villageId', r.village_id, 'rates', r.rates,
-      'version', r.version, 'isFinal', coalesce(m.is_final, false))
-    FROM recaps r LEFT JOIN village_months m USING (village_id, month)
-    WHERE r.user_id = u.id AND r.month BETWEEN left($2::text, 7) AND left($3::text, 7)))`;
+// Rows become JSON faster than `json_build_object` builds it, which matters for 10,000 people.
+const SELECT_PEOPLE = `
+  SELECT u.id AS "userId", u.starts_on AS "startsOn",
+    ${toInstantSql('u.starts_on_changed_at')} AS "startsOnChangedAt",
+    ${toInstantSql('u.first_sign_in_at')} AS "firstSignInAt",
+    ${toArraySql(`
+      SELECT village_id AS "villageId", schedule_id AS "scheduleId", start_date AS "startDate",
+        end_date AS "endDate", entered_on AS "enteredOn",
+        ${toInstantSql('starts_at')} AS "startsAt", ${toInstantSql('replaced_at')} AS "replacedAt",
+        ${toInstantSql('access_ends_at')} AS "accessEndsAt"
+      FROM postings WHERE user_id = u.id AND village_id IS NOT NULL
+      ORDER BY start_date DESC, replaced_at DESC`)} AS postings,
+    ${toArraySql(`
+      SELECT t.id, t.date, t.kind, t.timezone, ${toInstantSql('t.server_time')} AS at,
+        (SELECT true FROM disallowed_taps WHERE tap_id = t.id) IS NOT NULL AS disallowed
+      FROM taps t WHERE t.user_id = u.id AND t.date BETWEEN $2 AND $3`)} AS taps,
+    ${toArraySql(`
+      SELECT type, part, lower(covered_dates) AS "startDate", upper(covered_dates) - 1 AS "endDate"
+      FROM applications
+      WHERE user_id = u.id AND status = 'approved' AND end_date >= $2
+        AND covered_dates && daterange($2, $3, '[]')`)} AS applications,
+    ${toArraySql(`
+      SELECT r.month, r.village_id AS "villageId", r.rates, r.version,
+        coalesce(m.is_final, false) AS "isFinal"
+      FROM recaps r LEFT JOIN village_months m USING (village_id, month)
+      WHERE r.user_id = u.id AND r.month BETWEEN left($2::text, 7) AND left($3::text, 7)`)} AS recaps
+  FROM users u WHERE u.id = ANY(${USER_IDS})`;
 
 /** One statement, so that a tap pays for one round trip and every fact is from one snapshot. */
 export const FACTS_QUERY = prepareStatement(`
@@ -86,4 +89,4 @@ export const FACTS_QUERY = prepareStatement(`
     SELECT ${VILLAGE_JSON} FROM zoned_regions v
     WHERE v.id = ANY(ARRAY(SELECT village_id FROM postings WHERE user_id = ANY(${USER_IDS})))
   )) AS villages,
-  array_to_json(ARRAY(SELECT ${PERSON_JSON} FROM users u WHERE u.id = ANY(${USER_IDS}))) AS people`);
+  array_to_json(${toArraySql(SELECT_PEOPLE)}) AS people`);
