@@ -4,8 +4,9 @@ import { Worker } from 'node:worker_threads';
 // sharp's manual asks for this before any worker thread loads it.
 import 'sharp';
 
-// Without a limit, V8 lets garbage grow to three times the live data on a large machine.
-const MAX_HEAP_MB = 1024;
+// With a limit of 2 GB or more, which is the default, V8 lets the heap grow to four times its
+// live data. Below that, it is at most twice.
+const MAX_HEAP_MB = 1792;
 
 const serverThread = new Worker(new URL('server-thread.js', import.meta.url), {
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
