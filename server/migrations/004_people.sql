@@ -88,6 +88,7 @@ CREATE TABLE postings (
 );
 CREATE INDEX ON postings (user_id);
 CREATE INDEX ON postings (village_id);
+CREATE INDEX ON postings (role);
 CREATE UNIQUE INDEX postings_one_latest ON postings (user_id) WHERE replaced_at IS NULL;
 CALL forbid_deletion('postings');
 

@@ -22,11 +22,7 @@ export const CATEGORY_STATUSES: Record<TodayCategory, readonly LiveStatus[]> = {
   leave: ['leave'],
 };
 
-export function sumTodayCounts(groups: readonly LiveStatusGroup[]): TodayCounts {
-  const countCategory = (category: TodayCategory): number =>
-    groups
-      .filter((group) => CATEGORY_STATUSES[category].includes(group.liveStatus))
-      .reduce((total, group) => total + group.personCount, 0);
+function createTodayCounts(countCategory: (category: TodayCategory) => number): TodayCounts {
   return {
     present: countCategory('present'),
     late: countCategory('late'),
@@ -34,6 +30,20 @@ export function sumTodayCounts(groups: readonly LiveStatusGroup[]): TodayCounts 
     notYet: countCategory('notYet'),
     leave: countCategory('leave'),
   };
+}
+
+export function countByCategory(groups: readonly LiveStatusGroup[]): TodayCounts {
+  return createTodayCounts((category) =>
+    groups
+      .filter((group) => CATEGORY_STATUSES[category].includes(group.liveStatus))
+      .reduce((total, group) => total + group.personCount, 0),
+  );
+}
+
+export function sumTodayCounts(villages: readonly TodayCounts[]): TodayCounts {
+  return createTodayCounts((category) =>
+    villages.reduce((total, counts) => total + counts[category], 0),
+  );
 }
 
 /** The number of people for whom today is a work day. */

@@ -12,7 +12,7 @@ interface DueVillage {
 }
 
 // A tap waits for its village's lock, so each transaction holds few villages and ends soon.
-const VILLAGES_PER_TRANSACTION = 6;
+const VILLAGES_PER_TRANSACTION = 10;
 // Leaves one of four cores to taps.
 const CONCURRENT_TRANSACTIONS = 3;
 

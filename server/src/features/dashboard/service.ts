@@ -1,7 +1,7 @@
 import type { DayMatrix, RegionOverview, RegionSummary } from '@tapak/core/api/dashboard';
 import { groupByKey } from '@tapak/core/grouping';
 import { compareByAttention, findAttentionReason } from '@tapak/core/rules/attention';
-import { sumTodayCounts } from '@tapak/core/rules/today-counts';
+import { countByCategory } from '@tapak/core/rules/today-counts';
 import { addMonths, getLocalDate, getMonth, type IsoMonth } from '@tapak/core/time';
 import type { Queryable } from '../../db/database';
 import { listOfficialRecaps, listVillageTotals, loadDayMatrix } from '../../records/month-figures';
@@ -43,13 +43,13 @@ async function loadVillageStates(
   ]);
   const isRunningMonth = month === getRunningMonth(region, now);
   return villageTotals.map((totals) => {
-    const liveStatuses = statusesByVillage.get(totals.id) ?? [];
+    const today = countByCategory(statusesByVillage.get(totals.id) ?? []);
     const attentionReason = findAttentionReason({
-      today: isRunningMonth ? sumTodayCounts(liveStatuses) : null,
+      today: isRunningMonth ? today : null,
       uncheckedMockCount: mockCountsByVillage.get(totals.id) ?? 0,
       attendancePct: totals.attendancePct,
     });
-    return { totals, liveStatuses, attentionReason };
+    return { totals, today, attentionReason };
   });
 }
 

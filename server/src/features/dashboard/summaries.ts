@@ -2,13 +2,13 @@ import type { RegionSummary } from '@tapak/core/api/dashboard';
 import { ATTENTION_REASONS, type AttentionReason } from '@tapak/core/rules/attention';
 import { sumRegionTotals } from '@tapak/core/rules/region-totals';
 import { countFinalVillages, getReportState } from '@tapak/core/rules/report-state';
-import { sumTodayCounts, type LiveStatusGroup } from '@tapak/core/rules/today-counts';
+import { sumTodayCounts, type TodayCounts } from '@tapak/core/rules/today-counts';
 import type { VillageTotals } from '../../records/month-figures';
 
 /** Everything that the Dashboard knows of one village. Each level is a sum of these. */
 export interface VillageState {
   totals: VillageTotals;
-  liveStatuses: LiveStatusGroup[];
+  today: TodayCounts;
   attentionReason: AttentionReason | null;
 }
 
@@ -28,7 +28,7 @@ export function summarizeRegion(
     type,
     name,
     parentName,
-    today: sumTodayCounts(villages.flatMap((village) => village.liveStatuses)),
+    today: sumTodayCounts(villages.map((village) => village.today)),
     villageCount: villages.length,
     startedVillageCount: startedCount,
     finalVillageCount: finalCount,

@@ -17,15 +17,20 @@ const SUBJECTS = `
     SELECT u.id, u.full_name AS name, u.village_id, u.village_name, u.subdistrict_name,
       u.subdistrict_id, u.role, u.schedule_id
     FROM users_at($2) u WHERE u.regency_id = $1 AND u.active
+  ), staff AS (
+    SELECT village_id, count(*) AS staff_count, bool_or(role = 'head') AS has_head,
+      bool_or(role = 'secretary') AS has_secretary
+    FROM person GROUP BY village_id
   ), village AS (
     SELECT v.id, v.name, v.id AS village_id, v.name AS village_name, s.name AS subdistrict_name,
       o.id IS NOT NULL AS has_pin, o.starts_on IS NOT NULL AS has_start_date,
       v.id IN (SELECT village_id FROM default_schedule_versions) AS has_schedule,
-      v.id IN (SELECT village_id FROM person WHERE role = 'head') AS has_head,
-      v.id IN (SELECT village_id FROM person WHERE role = 'secretary') AS has_secretary
+      staff.has_head IS TRUE AS has_head, staff.has_secretary IS TRUE AS has_secretary,
+      staff.staff_count
     FROM villages_in($1) v
     JOIN regions s ON s.id = v.parent_id
     LEFT JOIN offices o ON o.village_id = v.id
+    LEFT JOIN staff ON staff.village_id = v.id
   ), subdistrict AS (
     SELECT id, name, village_id, NULL AS village_name, name AS subdistrict_name
     FROM regions WHERE parent_id = $1
@@ -60,7 +65,7 @@ export function loadReadiness(db: Queryable, actor: Actor): Promise<Readiness> {
        (SELECT count(*) FROM village) AS village_count,
        (SELECT count(*) FROM village
          WHERE has_start_date AND has_schedule AND has_head AND has_secretary) AS ready_village_count,
-       (SELECT count(village_id) FROM person) AS staff_count,
+       (SELECT coalesce(sum(staff_count), 0) FROM village) AS staff_count,
        (SELECT count(*) FROM pin_proposals JOIN village USING (village_id)
          WHERE status = 'pending') AS pending_pin_count,
        json_build_object(${GAP_COUNTS}) AS gap_counts,
