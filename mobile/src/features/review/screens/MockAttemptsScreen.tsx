@@ -14,13 +14,13 @@ export function MockAttemptsScreen({ route }: ScreenProps<'MockAttempts'>): Reac
   const query = useListSecurityEventsInfiniteQuery({ userId: route.params.userId });
   const [checkSecurityEvent] = useCheckSecurityEventMutation();
   const [selectedEventId, setSelectedEventId] = useState<string | null>(null);
-  const fullName = query.currentData?.pages[0]?.items[0]?.fullName;
+  const firstEvent = query.currentData?.pages[0]?.items[0];
   return (
-    <ScreenFrame title={t('mock.title')} subtitle={fullName} scroll={false}>
+    <ScreenFrame title={t('mock.title')} subtitle={firstEvent?.fullName} scroll={false}>
       <PagedList
         query={query}
         getKey={(event) => event.id}
-        header={<Notice message={t('mock.explanation')} />}
+        header={firstEvent && <Notice message={t('mock.explanation')} />}
         renderItem={(event) => (
           <SecurityEventCard event={event} onCheck={() => setSelectedEventId(event.id)} />
         )}

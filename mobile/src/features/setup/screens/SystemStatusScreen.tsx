@@ -15,7 +15,7 @@ import { useGetSystemStatusQuery } from '../services/regencyEndpoints';
 
 function CloseOutPanel({ status }: { status: SystemStatus }): ReactElement {
   const { t } = useTranslation('setup');
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatNumber } = useFormatters();
   const { lastCloseOutAt, overdueVillageCount } = status;
   const isOverdue = overdueVillageCount > 0;
   return (
@@ -38,7 +38,10 @@ function CloseOutPanel({ status }: { status: SystemStatus }): ReactElement {
       {isOverdue && (
         <Notice
           tone="danger"
-          message={t('status.overdueVillages', { count: overdueVillageCount })}
+          message={t('status.overdueVillages', {
+            count: overdueVillageCount,
+            total: formatNumber(overdueVillageCount),
+          })}
         />
       )}
     </Panel>
@@ -47,14 +50,20 @@ function CloseOutPanel({ status }: { status: SystemStatus }): ReactElement {
 
 function MailPanel({ mail }: Pick<SystemStatus, 'mail'>): ReactElement {
   const { t } = useTranslation('setup');
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatNumber } = useFormatters();
   if (mail.oldestFailingAt) {
     return (
       <Panel
         title={t('status.mail')}
         trailing={<StatusPill tone="danger" label={t('status.failing')} />}
       >
-        <Notice tone="danger" message={t('status.failingMail', { count: mail.failingCount })} />
+        <Notice
+          tone="danger"
+          message={t('status.failingMail', {
+            count: mail.failingCount,
+            total: formatNumber(mail.failingCount),
+          })}
+        />
         <DetailRow label={t('status.failingSince')} value={formatDateTime(mail.oldestFailingAt)} />
       </Panel>
     );

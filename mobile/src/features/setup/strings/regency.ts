@@ -42,17 +42,17 @@ const en = {
     lastRun: 'Last run',
     never: 'Not yet',
     overdueVillages_one:
-      '{{count}} village has a day that should have closed. Tell the server’s operator; no tap is lost.',
+      '{{total}} village has a day that should have closed. Tell the server’s operator; no tap is lost.',
     overdueVillages_other:
-      '{{count}} villages have a day that should have closed. Tell the server’s operator; no tap is lost.',
+      '{{total}} villages have a day that should have closed. Tell the server’s operator; no tap is lost.',
     mail: 'E-mail',
     mailHealthy: 'No message is failing.',
     mailNotConfigured:
       'The server sends no e-mail, so nobody can reset a password with a mailed code. Its operator can set this up.',
     failingMail_one:
-      '{{count}} message could not be sent. Ask the server’s operator to check the mail server.',
+      '{{total}} message could not be sent. Ask the server’s operator to check the mail server.',
     failingMail_other:
-      '{{count}} messages could not be sent. Ask the server’s operator to check the mail server.',
+      '{{total}} messages could not be sent. Ask the server’s operator to check the mail server.',
     failingSince: 'Since',
     media: 'Selfies and files',
     mediaSize: 'Stored',
@@ -106,17 +106,17 @@ const id: Translation<typeof en> = {
     lastRun: 'Terakhir',
     never: 'Belum pernah',
     overdueVillages_one:
-      '{{count}} {{terms.villageNoun}} memiliki hari yang seharusnya sudah ditutup. Hubungi pengelola server; tidak ada absen yang hilang.',
+      '{{total}} {{terms.villageNoun}} memiliki hari yang seharusnya sudah ditutup. Hubungi pengelola server; tidak ada absen yang hilang.',
     overdueVillages_other:
-      '{{count}} {{terms.villageNoun}} memiliki hari yang seharusnya sudah ditutup. Hubungi pengelola server; tidak ada absen yang hilang.',
+      '{{total}} {{terms.villageNoun}} memiliki hari yang seharusnya sudah ditutup. Hubungi pengelola server; tidak ada absen yang hilang.',
     mail: 'E-mail',
     mailHealthy: 'Tidak ada pesan yang gagal terkirim.',
     mailNotConfigured:
       'Server tidak mengirim e-mail, jadi kata sandi tidak dapat diatur ulang lewat kode. Pengelola server dapat mengaturnya.',
     failingMail_one:
-      '{{count}} pesan gagal terkirim. Minta pengelola server memeriksa server e-mail.',
+      '{{total}} pesan gagal terkirim. Minta pengelola server memeriksa server e-mail.',
     failingMail_other:
-      '{{count}} pesan gagal terkirim. Minta pengelola server memeriksa server e-mail.',
+      '{{total}} pesan gagal terkirim. Minta pengelola server memeriksa server e-mail.',
     failingSince: 'Sejak',
     media: 'Swafoto dan berkas',
     mediaSize: 'Tersimpan',

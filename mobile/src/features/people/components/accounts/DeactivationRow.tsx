@@ -33,8 +33,8 @@ export function DeactivationRow({ account }: { account: Account }): ReactElement
           account={account}
           onClose={() => setIsOpen(false)}
           onConfirm={async (lastDay) => {
-            await deactivateUser({ userId: account.id, lastDay }).unwrap();
-            postToast(t('common:saved'));
+            const { finalMonths } = await deactivateUser({ userId: account.id, lastDay }).unwrap();
+            if (finalMonths.length === 0) postToast(t('common:saved'));
           }}
         />
       )}

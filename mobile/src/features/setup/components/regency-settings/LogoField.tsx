@@ -12,6 +12,7 @@ import {
   postToast,
 } from '../../../../shared/components';
 import { useFailureFormatter, usePorts } from '../../../../shared/hooks';
+import { LIGHT_PALETTE } from '../../../../shared/theme';
 import {
   useUpdateRegencySettingsMutation,
   useUploadLogoMutation,
@@ -87,5 +88,6 @@ export function LogoField({ logoKey }: { logoKey: string | null }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  logo: { width: LOGO_SIZE, height: LOGO_SIZE },
+  // White in both color modes, as on paper, so that a transparent logo stays visible.
+  logo: { width: LOGO_SIZE, height: LOGO_SIZE, backgroundColor: LIGHT_PALETTE.card },
 });
