@@ -29,7 +29,11 @@ function listChanges(
   const changes: string[] = [];
   const distanceM = pin ? computeDistanceM(pin, stored) : 0;
   if (distanceM >= MIN_MOVE_M)
-    changes.push(report.formatNote('pin_moved', { distanceM: Math.round(distanceM) }));
+    changes.push(
+      report.formatNote('pin_moved', {
+        distanceM: Math.round(distanceM).toLocaleString(report.language),
+      }),
+    );
   if (radiusM && radiusM !== stored.radiusM) {
     changes.push(
       report.formatChange(OFFICE_COLUMNS.radiusM, `${stored.radiusM} m`, `${radiusM} m`),

@@ -92,14 +92,7 @@ export const TEMPLATE_COLUMNS: Record<ImportKind, TemplateColumn[]> = {
         id: 'Boleh kosong. Tapak membuatkannya jika kosong.',
       },
     ],
-    [
-      STAFF_COLUMNS.nik,
-      "'3524014502800001",
-      {
-        en: 'Optional. Type an apostrophe first, or Excel drops the last digit.',
-        id: 'Boleh kosong. Awali dengan tanda petik satu agar Excel tidak membuang digit terakhir.',
-      },
-    ],
+    [STAFF_COLUMNS.nik, '3524014502800001', OPTIONAL],
     [STAFF_COLUMNS.nipd, '2001.004', OPTIONAL],
     [STAFF_COLUMNS.nip, '19800205 200906 2 001', OPTIONAL],
     [

@@ -2,6 +2,7 @@ import type { ImportKind } from '@tapak/core/api/imports';
 import type { Language } from '@tapak/core/language';
 import writeExcelFile, { type Feature, type FileContent, type Row } from 'write-excel-file/node';
 import { COLORS } from '../../../print/print-colors';
+import { BOLD_FONT } from '../../reports/xlsx/cells';
 import type { StoredRegion } from '../plan';
 import { GUIDE_NAME, GUIDE_TITLES, TEMPLATE_COLUMNS, TEMPLATE_NAMES } from './contents';
 
@@ -28,7 +29,7 @@ const TEXT_COLUMNS: Feature<string | FileContent> = {
 function createHeaderRow(titles: string[]): Row {
   return titles.map((value) => ({
     value,
-    fontWeight: 'bold',
+    ...BOLD_FONT,
     backgroundColor: COLORS.primaryTint,
     height: 22,
     alignVertical: 'center',

@@ -13,7 +13,10 @@ export const NOTES = {
     id: 'Tanggal ini sudah diliburkan oleh baris {{otherRow}}.',
   },
   no_coordinates: { en: 'No coordinates yet.', id: 'Koordinat belum diisi.' },
-  pin_moved: { en: 'The pin moves {{distanceM}} m.', id: 'Titik bergeser {{distanceM}} m.' },
+  pin_moved: {
+    en: 'The pin moves {{distanceM}}\u00a0m.',
+    id: 'Titik bergeser {{distanceM}}\u00a0m.',
+  },
   distant_pins: {
     en: 'Pins over 200 km from the other offices, to check on the map: {{list}}',
     id: 'Titik yang lebih dari 200 km dari kantor lain, perlu diperiksa di peta: {{list}}',
