@@ -94,14 +94,6 @@ export interface MatrixDayGroup extends Omit<MatrixDay, 'date'> {
   dates: IsoDate[];
 }
 
-function expandDayGroups(groups: MatrixDayGroup[]): MatrixDay[] {
-  const days: MatrixDay[] = [];
-  for (const { dates, status, leaveType, excused, closed } of groups) {
-    for (const date of dates) days.push({ date, status, leaveType, excused, closed });
-  }
-  return days.sort((first, second) => (first.date < second.date ? -1 : 1));
-}
-
 /**
  * The days of each person in `listOfficialRecaps`, by user id. After a transfer they include the
  * days in the previous village. A date outside every posting is in no group.
@@ -123,14 +115,4 @@ export async function loadDayGroups(
     [region.id, month, getFirstDate(month), getLastDate(month)],
   );
   return new Map(rows.map((row) => [row.userId, row.dayGroups]));
-}
-
-/** The result of `loadDayGroups`, with one entry for each day, oldest first. */
-export async function loadDayMatrix(
-  db: Queryable,
-  region: RegionKey,
-  month: IsoMonth,
-): Promise<Map<string, MatrixDay[]>> {
-  const groupsByUserId = await loadDayGroups(db, region, month);
-  return new Map([...groupsByUserId].map(([userId, groups]) => [userId, expandDayGroups(groups)]));
 }

@@ -97,6 +97,15 @@ export async function requireUser(
   return user;
 }
 
+export function listSubdistricts(
+  db: Queryable,
+  regencyId: string,
+): Promise<Pick<ScopedRegion, 'id' | 'type' | 'name'>[]> {
+  return db.query('SELECT id, type, name FROM regions WHERE parent_id = $1 ORDER BY name, id', [
+    regencyId,
+  ]);
+}
+
 export async function listVillageIds(db: Queryable, regionId: string): Promise<string[]> {
   const villages = await db.query<{ id: string }>('SELECT id FROM villages_in($1) ORDER BY id', [
     regionId,

@@ -30,13 +30,6 @@ export async function listMonthPoints(
   });
 }
 
-export function listSubdistricts(
-  db: Queryable,
-  regencyId: string,
-): Promise<{ id: string; name: string }[]> {
-  return db.query('SELECT id, name FROM regions WHERE parent_id = $1 ORDER BY id', [regencyId]);
-}
-
 export async function searchVillages(
   db: Queryable,
   regionId: string,

@@ -1,13 +1,19 @@
 import type { DayMatrix, RegionOverview, RegionSummary } from '@tapak/core/api/dashboard';
 import { groupByKey } from '@tapak/core/grouping';
 import { compareByAttention, findAttentionReason } from '@tapak/core/rules/attention';
+import type { MatrixDay } from '@tapak/core/rules/day-mark';
 import { countByCategory } from '@tapak/core/rules/today-counts';
 import { addMonths, getLocalDate, getMonth, type IsoMonth } from '@tapak/core/time';
 import type { Queryable } from '../../db/database';
-import { listOfficialRecaps, listVillageTotals, loadDayMatrix } from '../../records/month-figures';
-import { findRegion, type ScopedRegion } from '../../records/scope';
+import {
+  listOfficialRecaps,
+  listVillageTotals,
+  loadDayGroups,
+  type MatrixDayGroup,
+} from '../../records/month-figures';
+import { findRegion, listSubdistricts, type ScopedRegion } from '../../records/scope';
 import { countUncheckedAttemptsByVillage } from '../review/security-event-queries';
-import { listMonthPoints, listSubdistricts } from './queries';
+import { listMonthPoints } from './queries';
 import { summarizeRegion, summarizeVillage, type VillageState } from './summaries';
 import { countLiveStatusesByVillage } from './today-queries';
 
@@ -63,10 +69,10 @@ async function summarizeChildren(
 
   const villagesBySubdistrict = groupByKey(villages, (village) => village.totals.subdistrictId);
   const subdistricts = await listSubdistricts(db, region.id);
-  return subdistricts.map(({ id, name }) =>
+  return subdistricts.map((subdistrict) =>
     summarizeRegion(
-      { id, type: 'subdistrict', name, parentName: region.name },
-      villagesBySubdistrict.get(id) ?? [],
+      { ...subdistrict, parentName: region.name },
+      villagesBySubdistrict.get(subdistrict.id) ?? [],
     ),
   );
 }
@@ -112,19 +118,30 @@ export async function loadRegionOverview(
   };
 }
 
+/** One entry for each day, oldest first. */
+function expandDayGroups(groups: MatrixDayGroup[]): MatrixDay[] {
+  const days: MatrixDay[] = [];
+  for (const { dates, status, leaveType, excused, closed } of groups) {
+    for (const date of dates) days.push({ date, status, leaveType, excused, closed });
+  }
+  return days.sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
 export async function loadVillageMatrix(
   db: Queryable,
   village: ScopedRegion,
   month: IsoMonth,
   now: Date,
 ): Promise<DayMatrix> {
-  const [officials, daysByUser] = await Promise.all([
+  const [officials, dayGroupsByUserId] = await Promise.all([
     listOfficialRecaps(db, village, month),
-    loadDayMatrix(db, village, month),
+    loadDayGroups(db, village, month),
   ]);
   const today = getLocalDate(now.getTime(), village.timezone);
   const rows = officials.map(({ userId, fullName, position }) => {
-    const days = (daysByUser.get(userId) ?? []).filter((day) => day.date <= today);
+    const days = expandDayGroups(dayGroupsByUserId.get(userId) ?? []).filter(
+      (day) => day.date <= today,
+    );
     return { userId, fullName, position, days };
   });
   return { villageName: village.name, month, today, rows };

@@ -53,7 +53,7 @@ async function updateAccounts(tx: Transaction, changes: PlannedPerson[]): Promis
   );
 }
 
-function listVillageIds(people: PlannedPerson[]): string[] {
+function collectVillageIds(people: PlannedPerson[]): string[] {
   return [...new Set(people.map(({ villageId }) => villageId))];
 }
 
@@ -91,8 +91,8 @@ export const staffImporter: Importer<PlannedPerson> = {
     // takes them, and only a new Secretary or Head can change who decides an application.
     const newPeople = changes.filter(({ newAccount }) => newAccount);
     const newApprovers = newPeople.filter(({ newAccount }) => newAccount?.role !== 'official');
-    await rerouteApplications(tx, listVillageIds(newApprovers));
-    await requestSettlement(tx, listVillageIds(newPeople));
+    await rerouteApplications(tx, collectVillageIds(newApprovers));
+    await requestSettlement(tx, collectVillageIds(newPeople));
     const updates = changes
       .filter(({ newAccount }) => !newAccount)
       .map(({ userId, previousValues, values }) => ({

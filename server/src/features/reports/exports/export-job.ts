@@ -1,11 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { serialize } from 'node:v8';
 import type { ServerContext } from '../../../context';
-import type { Queryable } from '../../../db/database';
 import type { JobType } from '../../../db/job-queue';
 import { readSnapshot } from '../../../db/read-snapshot';
 import type { JobHandler } from '../../../feature';
-import type { RegionKey } from '../../../records/region-villages';
+import { listSubdistricts } from '../../../records/scope';
 import { loadDocumentOrigin } from '../data/origin';
 import type { ExportData } from '../render';
 import type { renderLargeExport, startRenderThread } from '../worker-tasks';
@@ -35,12 +34,6 @@ export const EXPORT_JOB: JobType<ExportJobData> = {
 /** The share of the progress that loading takes. Rendering takes the rest. */
 const LOADING_SHARE = 0.4;
 const PROGRESS_INTERVAL_MS = 400;
-
-function listSubdistricts(db: Queryable, regencyId: string): Promise<RegionKey[]> {
-  return db.query('SELECT id, type FROM regions WHERE parent_id = $1 ORDER BY name, id', [
-    regencyId,
-  ]);
-}
 
 /** Loads a regency one sub-district at a time, so that taps are served in between. */
 function loadInBatches({ db, clock }: ServerContext, job: ExportJobData): Promise<BatchedData> {
